@@ -1,0 +1,5 @@
+import { defineEndpoints } from './endpoint';
+
+export const alertErrors = {};
+
+export const alertEndpoints = defineEndpoints({});

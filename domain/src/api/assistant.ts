@@ -1,0 +1,5 @@
+import { defineEndpoints } from './endpoint';
+
+export const assistantErrors = {};
+
+export const assistantEndpoints = defineEndpoints({});

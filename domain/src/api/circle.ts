@@ -1,0 +1,5 @@
+import { defineEndpoints } from './endpoint';
+
+export const circleErrors = {};
+
+export const circleEndpoints = defineEndpoints({});

@@ -1,0 +1,5 @@
+import { defineEndpoints } from './endpoint';
+
+export const familyErrors = {};
+
+export const familyEndpoints = defineEndpoints({});

@@ -1,0 +1,5 @@
+import { defineEndpoints } from './endpoint';
+
+export const imageErrors = {};
+
+export const imageEndpoints = defineEndpoints({});

@@ -1,0 +1,5 @@
+import { defineEndpoints } from './endpoint';
+
+export const insightErrors = {};
+
+export const insightEndpoints = defineEndpoints({});

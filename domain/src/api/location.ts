@@ -1,0 +1,5 @@
+import { defineEndpoints } from './endpoint';
+
+export const locationErrors = {};
+
+export const locationEndpoints = defineEndpoints({});

@@ -1,0 +1,5 @@
+import { defineEndpoints } from './endpoint';
+
+export const planErrors = {};
+
+export const planEndpoints = defineEndpoints({});

@@ -1,0 +1,17 @@
+import * as z from 'zod';
+import { idSchema } from '../fields';
+
+export const SOCKET_PATH = '/api/socket';
+/** The close code for a missing, expired or revoked session. */
+export const SOCKET_UNAUTHORIZED_CODE = 4401;
+
+/** The client's only message. A token in the URL would reach proxy logs. */
+export const socketHelloSchema = z.object({ token: z.string() });
+
+/** Says that something changed, never what: the client fetches it through the checked API. */
+export const changeSignalSchema = z.discriminatedUnion('topic', [
+  z.object({ topic: z.literal('records'), ownerId: idSchema }),
+  /** Anything that the server decides: links, alerts, plan, sessions. Also sent on connection. */
+  z.object({ topic: z.literal('account') }),
+]);
+export type ChangeSignal = z.infer<typeof changeSignalSchema>;

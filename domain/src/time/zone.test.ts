@@ -1,0 +1,34 @@
+import { expect, test } from 'vitest';
+import { getPeriodEndingOn } from './local-date';
+import { getLocalDate, isTimeZone, resolveWallTime } from './zone';
+
+test.each([
+  ['America/New_York', '2027-03-14', '02:30', '2027-03-14T07:30Z'],
+  ['Europe/Madrid', '2027-03-28', '02:30', '2027-03-28T01:30Z'],
+  ['America/Santiago', '2027-09-05', '00:00', '2027-09-05T04:00Z'],
+  ['Australia/Lord_Howe', '2027-10-03', '02:15', '2027-10-02T15:45Z'],
+])('a time in the gap moves forward by the gap in %s', (zone, date, time, expected) => {
+  expect(resolveWallTime(date, time, zone)).toBe(Date.parse(expected));
+});
+
+test.each([
+  ['America/New_York', '2027-11-07', '01:30', '2027-11-07T05:30Z'],
+  ['Europe/Madrid', '2027-10-31', '02:30', '2027-10-31T00:30Z'],
+  ['America/Santiago', '2027-04-03', '23:30', '2027-04-04T02:30Z'],
+  ['Australia/Lord_Howe', '2027-04-04', '01:45', '2027-04-03T14:45Z'],
+])('a repeated time resolves to its first instant in %s', (zone, date, time, expected) => {
+  expect(resolveWallTime(date, time, zone)).toBe(Date.parse(expected));
+});
+
+test("a 7-day period ends on the date in the owner's zone", () => {
+  const today = getLocalDate(Date.parse('2027-06-11T03:00Z'), 'America/Mexico_City');
+  expect(getPeriodEndingOn(today, 7)).toEqual({ firstDate: '2027-06-04', lastDate: '2027-06-10' });
+});
+
+test.each(['Europe/Madrid', 'UTC', 'Asia/Calcutta', 'Asia/Kolkata'])('%s is a zone', (zone) => {
+  expect(isTimeZone(zone)).toBe(true);
+});
+
+test.each(['', 'Mars/Olympus', '2027-01-01T00:00Z'])('%j is not a zone', (zone) => {
+  expect(isTimeZone(zone)).toBe(false);
+});
