@@ -1,0 +1,31 @@
+import { createHmac } from 'node:crypto';
+import { ApiError } from '@steady/domain/api/errors';
+import type { ServerContext } from '../context';
+import { rateLimitsTable } from './tables';
+
+export interface RateLimit {
+  name: string;
+  maxAttempts: number;
+  windowMs: number;
+}
+
+/**
+ * Counts an attempt by `subject` (an account id, email or address) across all servers, and throws
+ * `rateLimited` past the limit. It commits on its own, so call it outside any transaction.
+ */
+export async function consumeAttempt(
+  { store, clock, tokenSecret }: ServerContext,
+  { name, maxAttempts, windowMs }: RateLimit,
+  subject: string,
+): Promise<void> {
+  const key = createHmac('sha256', tokenSecret).update(`${name}:${subject}`).digest('base64url');
+  await store.transaction([key], async (transaction) => {
+    const now = clock.now();
+    const [current] = await transaction.find(rateLimitsTable, { key, expiresAt: { gt: now } });
+    const { attemptCount, expiresAt } = current ?? { attemptCount: 0, expiresAt: now + windowMs };
+    if (attemptCount >= maxAttempts) {
+      throw new ApiError('rateLimited', `${name} allows ${maxAttempts} attempts in ${windowMs} ms`);
+    }
+    await transaction.put(rateLimitsTable, [{ key, attemptCount: attemptCount + 1, expiresAt }]);
+  });
+}

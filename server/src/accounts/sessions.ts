@@ -1,0 +1,67 @@
+import { randomUUID } from 'node:crypto';
+import type { SessionGrant } from '@steady/domain/api/accounts';
+import { ApiError } from '@steady/domain/api/errors';
+import { DAY_MS, HOUR_MS } from '@steady/domain/time/clock';
+import { jwtVerify, SignJWT } from 'jose';
+import type { ServerContext } from '../context';
+import { recordsTable, toSyncRecord } from '../records/tables';
+import type { Queries } from '../store/store';
+import { sessionsTable, type AccountRow } from './tables';
+
+const SESSION_IDLE_TIMEOUT_MS = 90 * DAY_MS;
+const LAST_SEEN_RESOLUTION_MS = HOUR_MS;
+
+export interface Identity {
+  accountId: string;
+  sessionId: string;
+}
+
+export async function startSession(
+  queries: Queries,
+  { id: accountId, email }: AccountRow,
+  deviceName: string,
+  { clock, tokenSecret }: ServerContext,
+): Promise<SessionGrant> {
+  const now = clock.now();
+  const id = randomUUID();
+  await queries.put(sessionsTable, [
+    { id, accountId, deviceName, createdAt: now, lastSeenAt: now },
+  ]);
+  const token = await new SignJWT()
+    .setProtectedHeader({ alg: 'HS256' })
+    .setJti(id)
+    .sign(Buffer.from(tokenSecret));
+  const rows = await queries.find(recordsTable, {
+    ownerId: accountId,
+    entity: { in: ['preferences', 'zoneChange'] },
+  });
+  return {
+    token,
+    account: { id: accountId, email },
+    records: rows.map(toSyncRecord),
+    serverTime: now,
+  };
+}
+
+/** Throws `unauthorized` unless `token` is validly signed and names a live session. */
+export async function authenticateToken(
+  token: string,
+  { store, clock, tokenSecret }: ServerContext,
+): Promise<Identity> {
+  const verified = await jwtVerify(token, Buffer.from(tokenSecret), {
+    algorithms: ['HS256'],
+  }).catch(() => null);
+  const id = verified?.payload.jti;
+  if (!id) throw new ApiError('unauthorized', 'Bearer token is missing or invalid');
+
+  const now = clock.now();
+  const [session] = await store.find(sessionsTable, {
+    id,
+    lastSeenAt: { gt: now - SESSION_IDLE_TIMEOUT_MS },
+  });
+  if (!session) throw new ApiError('unauthorized', 'Session has ended');
+  if (now - session.lastSeenAt > LAST_SEEN_RESOLUTION_MS) {
+    await store.update(sessionsTable, { id }, { lastSeenAt: now });
+  }
+  return { accountId: session.accountId, sessionId: id };
+}

@@ -1,0 +1,29 @@
+import { randomUUID } from 'node:crypto';
+import { hash } from '@node-rs/argon2';
+import { ApiError } from '@steady/domain/api/errors';
+import { SINGLETON_ID } from '@steady/domain/entities/define-entity';
+import type { Handler } from '../api/handler';
+import { applyEdits } from '../records/apply-edits';
+import { createPerson } from '../records/people';
+import { startSession } from './sessions';
+import { accountsTable } from './tables';
+
+export const signUp: Handler<'signUp'> = async (input, context) => {
+  const { email, displayName, language, zone } = input;
+  const id = randomUUID();
+  const now = context.clock.now();
+  const passwordHash = await hash(input.password);
+  const account = { id, email, isEmailVerified: false, passwordHash, createdAt: now };
+
+  return context.store.transaction([`email:${email}`], async (transaction) => {
+    const [existing] = await transaction.find(accountsTable, { email });
+    if (existing) throw new ApiError('emailTaken');
+    await transaction.put(accountsTable, [account]);
+    await createPerson(transaction, id, now);
+    await applyEdits(transaction, { ownerId: id, actorId: id, now }, [
+      { entity: 'preferences', id: SINGLETON_ID, data: { displayName, language } },
+      { entity: 'zoneChange', id: randomUUID(), data: { zone, from: now } },
+    ]);
+    return startSession(transaction, account, input.deviceName, context);
+  });
+};

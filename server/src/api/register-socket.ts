@@ -1,0 +1,81 @@
+import type { WebSocket } from '@fastify/websocket';
+import { getErrorCode } from '@steady/domain/api/errors';
+import {
+  SOCKET_PATH,
+  SOCKET_UNAUTHORIZED_CODE,
+  socketHelloSchema,
+  type ChangeSignal,
+} from '@steady/domain/api/socket';
+import type { FastifyInstance } from 'fastify';
+import { authenticateToken } from '../accounts/sessions';
+import type { ServerContext } from '../context';
+
+const HELLO_TIMEOUT_MS = 10_000;
+const PING_INTERVAL_MS = 30_000;
+
+interface Connection {
+  socket: WebSocket;
+  token: string;
+}
+
+function closeWithError(socket: WebSocket, error: unknown): void {
+  socket.close(getErrorCode(error) === 'unauthorized' ? SOCKET_UNAUTHORIZED_CODE : undefined);
+}
+
+/** Pings keep proxies from closing an idle socket, and detect a peer that has vanished. */
+function startHeartbeat(socket: WebSocket): void {
+  let hasAnswered = true;
+  socket.on('pong', () => (hasAnswered = true));
+  const timer = setInterval(() => {
+    if (!hasAnswered) return socket.terminate();
+    hasAnswered = false;
+    socket.ping();
+  }, PING_INTERVAL_MS);
+  socket.on('close', () => clearInterval(timer));
+}
+
+export async function registerSocket(app: FastifyInstance, context: ServerContext): Promise<void> {
+  const connectionsByAccount = new Map<string, Set<Connection>>();
+
+  function sendSignal(accountId: string, signal: ChangeSignal): void {
+    for (const { socket, token } of connectionsByAccount.get(accountId) ?? []) {
+      socket.send(JSON.stringify(signal));
+      if (signal.topic !== 'account') continue;
+      // The change may be the end of this session.
+      authenticateToken(token, context).catch((error: unknown) => closeWithError(socket, error));
+    }
+  }
+
+  async function acceptHello(socket: WebSocket, message: Buffer): Promise<void> {
+    const { token } = socketHelloSchema.parse(JSON.parse(message.toString()));
+    const { accountId } = await authenticateToken(token, context);
+    if (socket.readyState !== socket.OPEN) return;
+
+    const connection = { socket, token };
+    const connections = connectionsByAccount.get(accountId) ?? new Set();
+    connectionsByAccount.set(accountId, connections.add(connection));
+    socket.on('close', () => {
+      connections.delete(connection);
+      if (connections.size === 0) connectionsByAccount.delete(accountId);
+    });
+    startHeartbeat(socket);
+    socket.send(JSON.stringify({ topic: 'account' } satisfies ChangeSignal));
+  }
+
+  app.get(SOCKET_PATH, { websocket: true, schema: { hide: true } }, (socket) => {
+    const helloTimer = setTimeout(() => socket.terminate(), HELLO_TIMEOUT_MS).unref();
+    socket.once('message', (message: Buffer) => {
+      clearTimeout(helloTimer);
+      acceptHello(socket, message).catch((error: unknown) => closeWithError(socket, error));
+    });
+  });
+
+  const unsubscribe = await context.store.subscribe({
+    onSignal: sendSignal,
+    onReconnect() {
+      for (const accountId of connectionsByAccount.keys())
+        sendSignal(accountId, { topic: 'account' });
+    },
+  });
+  app.addHook('onClose', unsubscribe);
+}

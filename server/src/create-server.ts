@@ -1,0 +1,99 @@
+import fastifyCors from '@fastify/cors';
+import fastifyHelmet from '@fastify/helmet';
+import fastifySwagger from '@fastify/swagger';
+import fastifyWebsocket from '@fastify/websocket';
+import Fastify, { type FastifyInstance } from 'fastify';
+import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
+import { handleError } from './api/handle-error';
+import { logSerializers } from './api/log-serializers';
+import { registerEndpoints } from './api/register-endpoints';
+import { registerSocket } from './api/register-socket';
+import { buildHelmetOptions } from './api/security-headers';
+import { serveWebApp } from './api/serve-web-app';
+import type { ServerContext } from './context';
+import type { Job } from './jobs/define-job';
+import type { JobRunner, RunnableJob } from './jobs/job-runner';
+import { peopleTable } from './records/tables';
+import { handlers, jobs } from './registry';
+
+export interface ServerOptions extends Omit<ServerContext, 'log'> {
+  jobRunner: JobRunner;
+  /** The exported web app. Null: serve the API alone. */
+  webDirectory: string | null;
+  /** How many reverse proxies stand in front; decides which address rate limits count. */
+  proxyCount: number;
+  /** Where the web app may send crash reports. */
+  sentryDsn: string | null;
+  logStream: { write: (line: string) => unknown };
+}
+
+export interface Server {
+  app: FastifyInstance;
+  context: ServerContext;
+}
+
+const MAX_SOCKET_MESSAGE_BYTES = 2048;
+const PREFLIGHT_CACHE_SECONDS = 7200;
+
+function listOrigins(url: string | null): string[] {
+  return url ? [new URL(url).origin] : [];
+}
+
+function bindJob(job: Job, context: ServerContext): RunnableJob {
+  return {
+    ...job,
+    async run(payload) {
+      try {
+        await job.run(payload, context);
+      } catch (error) {
+        context.log.error({ err: error, job: job.name }, 'Job failed');
+        throw error;
+      }
+    },
+  };
+}
+
+export async function createServer(options: ServerOptions): Promise<Server> {
+  const { jobRunner, webDirectory, proxyCount, sentryDsn, logStream, ...dependencies } = options;
+  const app = Fastify({
+    logger: { stream: logStream, serializers: logSerializers },
+    trustProxy: (_address, hopIndex) => hopIndex < proxyCount,
+  });
+  const context: ServerContext = { ...dependencies, log: app.log };
+
+  app.setValidatorCompiler(validatorCompiler);
+  // Handlers are typed by the contract and the client validates each response.
+  app.setSerializerCompiler(() => JSON.stringify);
+  app.setErrorHandler(handleError);
+
+  await app.register(
+    fastifyHelmet,
+    buildHelmetOptions({
+      images: listOrigins(context.mapTileUrl),
+      connections: listOrigins(sentryDsn),
+    }),
+  );
+  // Any origin is safe: requests carry a Bearer token and never a cookie.
+  await app.register(fastifyCors, { origin: '*', maxAge: PREFLIGHT_CACHE_SECONDS });
+  await app.register(fastifyWebsocket, { options: { maxPayload: MAX_SOCKET_MESSAGE_BYTES } });
+  await app.register(fastifySwagger, {
+    openapi: {
+      info: { title: 'Steady API', version: '1' },
+      components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
+    },
+    transform: jsonSchemaTransform,
+  });
+
+  app.get('/api/openapi.json', () => app.swagger());
+  app.get('/api/health', () => ({}));
+  app.get('/api/ready', async () => {
+    await context.store.find(peopleTable, {}, { limit: 1 });
+    return {};
+  });
+  registerEndpoints(app, handlers, context);
+  await registerSocket(app, context);
+  await serveWebApp(app, webDirectory);
+
+  app.addHook('onClose', await jobRunner.start(jobs.map((job) => bindJob(job, context))));
+  return { app, context };
+}

@@ -1,0 +1,32 @@
+import { fileURLToPath } from 'node:url';
+import { systemClock } from '@steady/domain/time/clock';
+import { createServer } from './create-server';
+import { createSmtpMailer } from './mail/mailer';
+import { parseSettings } from './settings';
+import { exitWithError, openPostgresBackend, registerShutdown } from './startup';
+
+async function startServer(): Promise<void> {
+  const settings = parseSettings(process.env);
+  const backend = await openPostgresBackend(settings.DATABASE_URL);
+  const { app } = await createServer({
+    ...backend,
+    mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
+    clock: systemClock,
+    assistant: null,
+    pushSender: null,
+    mapTileUrl: settings.MAP_TILE_URL ?? null,
+    tokenSecret: settings.TOKEN_SECRET,
+    webDirectory: fileURLToPath(new URL('../../app/dist', import.meta.url)),
+    proxyCount: settings.PROXY_COUNT,
+    sentryDsn: settings.EXPO_PUBLIC_SENTRY_DSN ?? null,
+    logStream: process.stdout,
+  });
+  await app.listen({ host: settings.HOST, port: settings.PORT });
+
+  registerShutdown(async () => {
+    await app.close();
+    await backend.store.close();
+  });
+}
+
+startServer().catch(exitWithError);

@@ -1,0 +1,3 @@
+export default `
+  create table cards partition of records for values in ('card');
+`;

@@ -1,0 +1,3 @@
+export default `
+  create table emotion_entries partition of records for values in ('emotionEntry');
+`;

@@ -1,0 +1,7 @@
+export default `
+  create table medications partition of records for values in ('medication');
+  create table medication_revisions partition of records for values in ('medicationRevision');
+  create table dose_records partition of records for values in ('doseRecord');
+  create table appointments partition of records for values in ('appointment');
+  create table daily_logs partition of records for values in ('dailyLog');
+`;

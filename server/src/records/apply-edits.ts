@@ -1,0 +1,24 @@
+import { buildRecords, type UncheckedEdit } from '@steady/domain/records/edits';
+import { formatRecordKey, indexRecords } from '@steady/domain/records/record';
+import type { Transaction } from '../store/store';
+import { findRecordsByKey } from './find-records';
+import { requirePerson } from './people';
+import type { WriteOrigin } from './record-write';
+import { saveRecords } from './save-records';
+
+/** Stamps and saves edits made on the server. The caller holds the owner's lock. */
+export async function applyEdits(
+  transaction: Transaction,
+  origin: WriteOrigin,
+  edits: readonly UncheckedEdit[],
+): Promise<void> {
+  const owner = await requirePerson(transaction, origin.ownerId);
+  const stored = await findRecordsByKey(transaction, origin.ownerId, edits);
+  const storedByKey = indexRecords(stored);
+  const author = { personId: origin.actorId, deviceId: 'server', now: origin.now };
+  const writes = buildRecords(edits, stored, author).map((record) => ({
+    record,
+    previous: storedByKey.get(formatRecordKey(record)),
+  }));
+  await saveRecords(transaction, origin, owner, writes);
+}

@@ -1,0 +1,13 @@
+import { DAY_MS } from '@steady/domain/time/clock';
+import type { Job } from '../jobs/define-job';
+import { checkpointsTable } from './tables';
+
+/** A device that was away for longer syncs everything again, as after a restore. */
+const CHECKPOINT_RETENTION_MS = 90 * DAY_MS;
+
+export const purgeCheckpoints: Job = {
+  name: 'purge_checkpoints',
+  intervalMinutes: 30,
+  run: (_payload, { store, clock }) =>
+    store.remove(checkpointsTable, { createdAt: { lt: clock.now() - CHECKPOINT_RETENTION_MS } }),
+};

@@ -1,0 +1,19 @@
+import { canReadEntity, canReadRecord } from '@steady/domain/access/access';
+import { resolveReadAccess } from '../access/resolve-access';
+import type { Handler } from '../api/handler';
+import { findRecordsInRange } from './find-records';
+
+export const readRecords: Handler<'readRecords'> = async (input, { store, accountId }) => {
+  const { ownerId, entity, range } = input;
+  const access = await resolveReadAccess(store, accountId, input);
+  if (!canReadEntity(access, entity)) return { records: null };
+
+  // "Only me" records must not use up the limit: a short page would reveal that they exist.
+  for (let limit = range.limit; ; limit *= 2) {
+    const found = await findRecordsInRange(store, ownerId, entity, { ...range, limit });
+    const visible = found.filter(({ data }) => canReadRecord(access, { entity, data }));
+    if (limit === undefined || found.length < limit || visible.length >= (range.limit ?? 0)) {
+      return { records: visible.slice(0, range.limit) };
+    }
+  }
+};

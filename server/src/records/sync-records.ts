@@ -1,0 +1,75 @@
+import type { SyncCursor, SyncOutput } from '@steady/domain/api/records';
+import type { SyncRecord } from '@steady/domain/records/record';
+import { MINUTE_MS } from '@steady/domain/time/clock';
+import { requireFullAccess } from '../access/resolve-access';
+import type { Handler } from '../api/handler';
+import type { Store } from '../store/store';
+import { classifyChanges } from './classify-changes';
+import { findRecordsByKey } from './find-records';
+import { getPersonLockKey, INITIAL_CHECKPOINT, requirePerson } from './people';
+import { pullPage } from './pull-page';
+import type { WriteOrigin } from './record-write';
+import { saveRecords } from './save-records';
+import { checkpointsTable, peopleTable, type PersonRow } from './tables';
+
+interface PushResult extends Pick<SyncOutput, 'rejected' | 'restamped'> {
+  ownerBefore: PersonRow;
+  owner: PersonRow;
+}
+
+async function pushChanges(
+  store: Store,
+  origin: WriteOrigin,
+  changes: SyncRecord[],
+): Promise<PushResult> {
+  const { ownerId, actorId, now } = origin;
+  if (changes.length === 0) {
+    await requireFullAccess(store, actorId, ownerId);
+    const owner = await requirePerson(store, ownerId);
+    return { ownerBefore: owner, owner, rejected: [], restamped: [] };
+  }
+  return store.transaction([getPersonLockKey(ownerId)], async (transaction) => {
+    await requireFullAccess(transaction, actorId, ownerId);
+    const ownerBefore = await requirePerson(transaction, ownerId);
+    const stored = await findRecordsByKey(transaction, ownerId, changes);
+    const { writes, ...answers } = classifyChanges(changes, stored, now);
+    const owner = await saveRecords(
+      transaction,
+      origin,
+      { ...ownerBefore, lastSyncAt: now },
+      writes,
+    );
+    return { ownerBefore, owner, ...answers };
+  });
+}
+
+async function isKnownCheckpoint(store: Store, owner: PersonRow, { checkpoint }: SyncCursor) {
+  if (checkpoint === owner.checkpoint || checkpoint === INITIAL_CHECKPOINT) return true;
+  const rows = await store.find(checkpointsTable, { ownerId: owner.id, checkpoint });
+  return rows.length > 0;
+}
+
+export const syncRecords: Handler<'syncRecords'> = async (
+  { ownerId, cursor, changes },
+  { store, clock, accountId },
+) => {
+  const now = clock.now();
+  const origin = { ownerId, actorId: accountId, now };
+  const { ownerBefore, owner, ...answers } = await pushChanges(store, origin, changes);
+  if (now - owner.lastSyncAt >= MINUTE_MS) {
+    await store.update(peopleTable, { id: ownerId }, { lastSyncAt: now });
+  }
+
+  const wasRestored = cursor !== null && !(await isKnownCheckpoint(store, ownerBefore, cursor));
+  const knownVersion = cursor && !wasRestored ? cursor.version : 0;
+  // A device that was up to date needs no echo of what it has just pushed.
+  const afterVersion = knownVersion === ownerBefore.version ? owner.version : knownVersion;
+  const page = await pullPage(store, owner, afterVersion, now);
+  return {
+    ...answers,
+    ...page,
+    latestVersion: owner.version,
+    wasRestored,
+    serverTime: clock.now(),
+  };
+};

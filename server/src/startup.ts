@@ -1,0 +1,47 @@
+import type { JobRunner } from './jobs/job-runner';
+import { migrateDatabase } from './postgres/migrate';
+import { createPostgresJobRunner } from './postgres/postgres-job-runner';
+import { createPostgresStore } from './postgres/postgres-store';
+import type { Store } from './store/store';
+
+export interface Backend {
+  store: Store;
+  jobRunner: JobRunner;
+}
+
+function describeError(error: unknown): string {
+  const { code, message, port } = error as NodeJS.ErrnoException & { port?: number };
+  if (code === 'EADDRINUSE') return `Port ${port} is already in use.`;
+  // A refused connection to several addresses is an AggregateError with an empty message.
+  return message === '' ? String(code) : message;
+}
+
+export async function openPostgresBackend(databaseUrl: string): Promise<Backend> {
+  try {
+    await migrateDatabase(databaseUrl);
+  } catch (error) {
+    throw new Error(`Cannot use PostgreSQL at DATABASE_URL: ${describeError(error)}`, {
+      cause: error,
+    });
+  }
+  return {
+    store: createPostgresStore(databaseUrl),
+    jobRunner: createPostgresJobRunner(databaseUrl),
+  };
+}
+
+/** Reports a failed start in one line, with no stack trace. */
+export function exitWithError(error: unknown): never {
+  console.error(describeError(error));
+  process.exit(1);
+}
+
+export function registerShutdown(shutDown: () => Promise<void>): void {
+  let shutdown: Promise<void> | undefined;
+  for (const signal of ['SIGINT', 'SIGTERM']) {
+    // npm and the terminal can each deliver the signal.
+    process.on(signal, () => {
+      shutdown ??= shutDown().then(() => process.exit(0), exitWithError);
+    });
+  }
+}

@@ -1,0 +1,78 @@
+import type { ChangeSignal } from '@steady/domain/api/socket';
+
+type Column<Row> = keyof Row & string;
+
+export interface Table<Row> {
+  /** The name in PostgreSQL. Columns are snake_case there and camelCase in rows. */
+  name: string;
+  primaryKey: readonly Column<Row>[];
+  /** The columns that hold a person's id. Deleting that person deletes the row. */
+  personColumns: readonly Column<Row>[];
+  /** Never set; it lets the type checker infer `Row` from a table. */
+  rowType?: Row;
+}
+
+export interface Comparison<Value> {
+  in?: readonly Value[];
+  gt?: Value;
+  gte?: Value;
+  lt?: Value;
+  lte?: Value;
+}
+
+/** All conditions must hold. A plain value tests equality; an undefined one is an error. */
+export type Filter<Row> = { [Name in keyof Row]?: Row[Name] | Comparison<Row[Name]> };
+
+export interface FindOptions<Row> {
+  orderBy?: Column<Row>;
+  order?: 'asc' | 'desc';
+  limit?: number;
+}
+
+export interface Queries {
+  find: <Row>(
+    table: Table<Row>,
+    filter: NoInfer<Filter<Row>>,
+    options?: NoInfer<FindOptions<Row>>,
+  ) => Promise<Row[]>;
+  /** Inserts, or replaces by primary key. */
+  put: <Row>(table: Table<Row>, rows: NoInfer<readonly Row[]>) => Promise<void>;
+  /** Changes existing rows only, so it cannot bring back a row that was just removed. */
+  update: <Row>(
+    table: Table<Row>,
+    filter: NoInfer<Filter<Row>>,
+    patch: NoInfer<Partial<Row>>,
+  ) => Promise<void>;
+  remove: <Row>(table: Table<Row>, filter: NoInfer<Filter<Row>>) => Promise<void>;
+}
+
+export interface JobRequest {
+  name: string;
+  payload: unknown;
+  delayMs?: number;
+  /** A waiting job with the same key takes the new payload and keeps its run time. */
+  key?: string;
+}
+
+/** Signals and jobs take effect only if the transaction commits. */
+export interface Transaction extends Queries {
+  notify: (accountIds: readonly string[], signal: ChangeSignal) => Promise<void>;
+  enqueue: (job: JobRequest) => Promise<void>;
+}
+
+export interface SignalListener {
+  onSignal: (accountId: string, signal: ChangeSignal) => void;
+  /** The subscription was interrupted, so signals may have been lost. */
+  onReconnect: () => void;
+}
+
+export interface Store extends Queries {
+  /** Transactions that share a lock key run one at a time, across all servers. Never nest them. */
+  transaction: <Result>(
+    lockKeys: readonly string[],
+    work: (transaction: Transaction) => Promise<Result>,
+  ) => Promise<Result>;
+  /** Resolves to the function that unsubscribes. */
+  subscribe: (listener: SignalListener) => Promise<() => Promise<void>>;
+  close: () => Promise<void>;
+}
