@@ -1,0 +1,1 @@
+self.addEventListener('notificationclick', (event) => event.notification.close());

@@ -1,0 +1,56 @@
+import pLimit from 'p-limit';
+import type { SqlConnection, SqlValue } from '../../device/databases/types';
+
+export type Execute = SqlConnection['execute'];
+
+export interface Database {
+  execute: Execute;
+  /** `work` must use the `execute` that it is given; the outer one would wait for it for ever. */
+  transaction: <Result>(work: (execute: Execute) => Promise<Result>) => Promise<Result>;
+  close: () => Promise<void>;
+}
+
+export class StorageError extends Error {
+  override name = 'StorageError';
+
+  constructor(cause: unknown) {
+    super('Device database operation failed', { cause });
+  }
+}
+
+/** Queues all access, because a bare statement would otherwise join another caller's transaction. */
+export function createDatabase(connection: SqlConnection): Database {
+  const enqueue = pLimit(1);
+
+  async function execute<Row>(sql: string, parameters?: SqlValue[]): Promise<Row[]> {
+    try {
+      return await connection.execute<Row>(sql, parameters);
+    } catch (error) {
+      throw new StorageError(error);
+    }
+  }
+
+  return {
+    execute: (sql, parameters) => enqueue(() => execute(sql, parameters)),
+    transaction: (work) =>
+      enqueue(async () => {
+        await execute('BEGIN IMMEDIATE');
+        try {
+          const result = await work(execute);
+          await execute('COMMIT');
+          return result;
+        } catch (error) {
+          // On a full disk SQLite has already rolled back, and ROLLBACK itself fails.
+          await execute('ROLLBACK').catch(() => undefined);
+          throw error;
+        }
+      }),
+    close: () => enqueue(connection.close),
+  };
+}
+
+/** For storage that would not open: every read and write fails, and nothing is overwritten. */
+export function createUnavailableDatabase(cause: unknown): Database {
+  const rejectAccess = () => Promise.reject(new StorageError(cause));
+  return { execute: rejectAccess, transaction: rejectAccess, close: () => Promise.resolve() };
+}

@@ -1,0 +1,1 @@
+export const IMAGE_TABLES_V1: string[] = [];

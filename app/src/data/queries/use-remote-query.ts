@@ -1,0 +1,54 @@
+import type { EndpointInput, EndpointName, EndpointOutput } from '@steady/domain/api/contract';
+import { isRetryableError } from '@steady/domain/api/errors';
+import { MINUTE_MS, SECOND_MS } from '@steady/domain/time/clock';
+import { hashKey, useQuery, useQueryClient, type QueryFunction } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { useWorkspace } from '../session/session-context';
+import { toRead, type Read } from './read';
+
+/** Without the server a revocation cannot arrive, so what it sent may be shown only this long. */
+const MAX_REMOTE_AGE_MS = MINUTE_MS;
+const REMOTE_OPTIONS = {
+  refetchInterval: 45 * SECOND_MS,
+  refetchIntervalInBackground: true,
+};
+
+type ScopedKey = readonly [source: 'local' | 'remote', ownerId: string | null, ...rest: unknown[]];
+
+/** Remote data is held in memory only, rides out a brief outage, and is dropped after a minute. */
+export function useScopedQuery<Value>(
+  queryKey: ScopedKey,
+  queryFn: QueryFunction<Value>,
+): Read<Value> {
+  const client = useQueryClient();
+  const isRemote = queryKey[0] === 'remote';
+  const query = useQuery({ queryKey, queryFn, ...(isRemote && REMOTE_OPTIONS) });
+  const receivedAt = isRemote ? query.dataUpdatedAt : 0;
+  const keyHash = hashKey(queryKey);
+
+  useEffect(() => {
+    if (receivedAt === 0) return;
+    const dropData = () =>
+      void client.resetQueries({ predicate: ({ queryHash }) => queryHash === keyHash });
+    const timer = setTimeout(dropData, receivedAt + MAX_REMOTE_AGE_MS - Date.now());
+    return () => clearTimeout(timer);
+  }, [client, keyHash, receivedAt]);
+
+  if (query.data !== undefined && isRetryableError(query.error)) {
+    return { status: 'ready', value: query.data };
+  }
+  return toRead(query);
+}
+
+/**
+ * Reads an endpoint and keeps it current. It is read again on every `account` signal, and on the
+ * `records` signals of `input.ownerId` if it has one.
+ */
+export function useRemoteQuery<Name extends EndpointName>(
+  name: Name,
+  input: EndpointInput<Name>,
+): Read<EndpointOutput<Name>> {
+  const { callApi } = useWorkspace();
+  const { ownerId = null } = input as { ownerId?: string };
+  return useScopedQuery(['remote', ownerId, name, input], () => callApi(name, input));
+}

@@ -1,0 +1,77 @@
+import { recordDataSchema, type RecordKey, type SyncRecord } from '@steady/domain/records/record';
+import type { SqlValue } from '../../device/databases/types';
+import type { Execute } from '../database/database';
+
+type RecordRow = Omit<SyncRecord, 'data'> & { data: string | null };
+
+/** A row whose JSON is damaged is skipped and left in place, so it hides no other row. */
+function decodeRow(row: RecordRow): SyncRecord[] {
+  try {
+    return [
+      { ...row, data: row.data === null ? null : recordDataSchema.parse(JSON.parse(row.data)) },
+    ];
+  } catch {
+    return [];
+  }
+}
+
+export async function selectRecords(
+  execute: Execute,
+  clauses: string,
+  parameters: SqlValue[],
+): Promise<SyncRecord[]> {
+  const rows = await execute<RecordRow>(
+    `SELECT entity, id, data, updated_at AS updatedAt, updated_by AS updatedBy,
+       device_id AS deviceId, sort_key AS sortKey
+     FROM records ${clauses}`,
+    parameters,
+  );
+  return rows.flatMap(decodeRow);
+}
+
+export function selectRecordsByKey(
+  execute: Execute,
+  ownerId: string,
+  keys: readonly RecordKey[],
+): Promise<SyncRecord[]> {
+  return selectRecords(
+    execute,
+    // CROSS JOIN fixes the join order: one primary-key lookup for each key.
+    `WHERE rowid IN (
+       SELECT stored.rowid FROM json_each(?) CROSS JOIN records AS stored
+       WHERE stored.owner_id = ? AND stored.entity = value ->> 0 AND stored.id = value ->> 1
+     )`,
+    [JSON.stringify(keys.map(({ entity, id }) => [entity, id])), ownerId],
+  );
+}
+
+/** Stores each record unless the stored one is newer. One statement: each call has a high fixed cost. */
+export async function upsertRecords(
+  execute: Execute,
+  ownerId: string,
+  records: SyncRecord[],
+  syncState: 'pending' | 'synced',
+): Promise<void> {
+  if (records.length === 0) return;
+  const rows = records.map((record) => [
+    record.entity,
+    record.id,
+    record.data && JSON.stringify(record.data),
+    record.updatedAt,
+    record.updatedBy,
+    record.deviceId,
+    record.sortKey,
+  ]);
+  await execute(
+    `INSERT INTO records
+       (owner_id, entity, id, data, updated_at, updated_by, device_id, sort_key, sync_state)
+     SELECT ?, value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5,
+       value ->> 6, ?
+     FROM json_each(?) WHERE true
+     ON CONFLICT DO UPDATE SET
+       data = excluded.data, updated_at = excluded.updated_at, updated_by = excluded.updated_by,
+       device_id = excluded.device_id, sort_key = excluded.sort_key, sync_state = excluded.sync_state
+     WHERE (excluded.updated_at, excluded.device_id) >= (updated_at, device_id)`,
+    [ownerId, syncState, JSON.stringify(rows)],
+  );
+}

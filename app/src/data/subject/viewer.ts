@@ -1,0 +1,12 @@
+import type { Preferences } from '@steady/domain/entities/person';
+import { createRequiredContext } from '../../required-context';
+import type { Subject } from './subject';
+
+/** The person holding the device. Language, text size and motion follow them, not the subject. */
+export interface Viewer {
+  subject: Subject;
+  preferences: Preferences;
+  updatePreferences: (patch: Partial<Preferences>) => Promise<void>;
+}
+
+export const [ViewerContext, useViewer] = createRequiredContext<Viewer>('ViewerContext');

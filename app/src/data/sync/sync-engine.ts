@@ -1,0 +1,60 @@
+import { getErrorCode } from '@steady/domain/api/errors';
+import { createEmitter, createObservable } from '../observable';
+import { syncOwner, type SyncDependencies } from './sync-owner';
+
+/** The result of the latest attempt. It does not flicker while the next one runs. */
+export type SyncStatus = 'starting' | 'synced' | 'offline' | 'failed' | 'sessionExpired';
+
+interface SyncEngineOptions extends SyncDependencies {
+  listOwnerIds: () => string[];
+  /** Runs after the records, and holds up neither them nor an alert. */
+  syncImages: (ownerIds: string[]) => Promise<void>;
+}
+
+function getFailureStatus(error: unknown): SyncStatus {
+  const code = getErrorCode(error);
+  if (code === 'unauthorized') return 'sessionExpired';
+  return code === 'offline' || code === 'timeout' ? 'offline' : 'failed';
+}
+
+export type SyncEngine = ReturnType<typeof createSyncEngine>;
+
+export function createSyncEngine(options: SyncEngineOptions) {
+  const status = createObservable<SyncStatus>('starting');
+  /** From 0 to 1 while history arrives in several pages; otherwise null. */
+  const pullProgress = createObservable<number | null>(null);
+  const runEnds = createEmitter<SyncStatus>();
+  let lastRun: Promise<unknown> = Promise.resolve();
+  let queuedRun: Promise<SyncStatus> | null = null;
+
+  async function syncAllOwners(): Promise<void> {
+    await options.commands.sendCommands(options.callApi);
+    for (const ownerId of options.listOwnerIds()) {
+      try {
+        await syncOwner(options, ownerId, pullProgress.set);
+      } catch (error) {
+        // A profile that this account no longer manages must not block the others.
+        if (getErrorCode(error) !== 'forbidden') throw error;
+      }
+    }
+    // The next run retries whatever transfer fails.
+    options.syncImages(options.listOwnerIds()).catch(() => undefined);
+  }
+
+  /** Resolves after a run that starts no earlier than this call. Calls made meanwhile share it. */
+  function syncNow(): Promise<SyncStatus> {
+    queuedRun ??= lastRun.then(async () => {
+      queuedRun = null;
+      if (status.get() === 'sessionExpired') return 'sessionExpired';
+      const result = await syncAllOwners().then((): SyncStatus => 'synced', getFailureStatus);
+      pullProgress.set(null);
+      status.set(result);
+      runEnds.emit(result);
+      return result;
+    });
+    lastRun = queuedRun;
+    return queuedRun;
+  }
+
+  return { status, pullProgress, syncNow, onRunEnd: runEnds.subscribe };
+}

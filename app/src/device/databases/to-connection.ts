@@ -1,0 +1,10 @@
+import type { DB } from '@op-engineering/op-sqlite';
+import type { SqlConnection, SqlValue } from './types';
+
+export function toConnection(database: DB): SqlConnection {
+  return {
+    execute: async <Row>(sql: string, parameters?: SqlValue[]) =>
+      (await database.execute(sql, parameters)).rows as Row[],
+    close: () => database.closeAsync(),
+  };
+}

@@ -1,0 +1,14 @@
+/** Booleans are bound as 0 and 1. */
+export type SqlValue = string | number | Uint8Array | null;
+
+export interface SqlConnection {
+  /** Runs one statement. `Row` is the caller's claim about the selected columns. */
+  execute: <Row>(sql: string, parameters?: SqlValue[]) => Promise<Row[]>;
+  close: () => Promise<void>;
+}
+
+export interface Databases {
+  /** Resolves when this instance of the app may open them; calls `onBlocked` if it has to wait. */
+  acquireLock: (onBlocked: () => void) => Promise<void>;
+  open: (name: string) => Promise<SqlConnection>;
+}

@@ -1,0 +1,3 @@
+import type { Notifications } from './types';
+
+export const notifications: Notifications = {};

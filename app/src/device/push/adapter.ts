@@ -1,0 +1,3 @@
+import type { Push } from './types';
+
+export const push: Push = {};

@@ -1,0 +1,3 @@
+import type { SpeechRecognizer } from './types';
+
+export const speechRecognition: SpeechRecognizer = {};

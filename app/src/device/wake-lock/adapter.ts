@@ -1,0 +1,3 @@
+import type { ScreenWakeLock } from './types';
+
+export const wakeLock: ScreenWakeLock = {};

@@ -1,0 +1,3 @@
+export function InboxListener() {
+  return null;
+}

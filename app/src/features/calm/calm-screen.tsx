@@ -1,0 +1,7 @@
+import { useTranslation } from 'react-i18next';
+import { Screen } from '../../ui/screen';
+
+export function CalmScreen() {
+  const { t } = useTranslation();
+  return <Screen kind="tab" title={t('shell.tabs.calm')} />;
+}

@@ -1,0 +1,3 @@
+export function ActivityCounter() {
+  return null;
+}

@@ -1,0 +1,16 @@
+import { InboxListener } from '../alerts/inbox-listener';
+import { ActivityCounter } from '../insights/activity-counter';
+import { LocationRecorder } from '../location/location-recorder';
+import { ReminderScheduler } from '../reminders/reminder-scheduler';
+
+/** What runs above every screen while someone is signed in. Each may show a banner. */
+export function AccountServices() {
+  return (
+    <>
+      <LocationRecorder />
+      <InboxListener />
+      <ReminderScheduler />
+      <ActivityCounter />
+    </>
+  );
+}

@@ -1,0 +1,37 @@
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { lazy, Suspense, useEffect } from 'react';
+import { KeyboardAvoidingView, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { useWorkspace } from '../../data/session/session-context';
+import { useTheme } from '../../ui/theme/theme';
+import { MessageReset } from './message-reset';
+import { NavigationBar } from './navigation-bar';
+import { StackLayout } from './stack-layout';
+import { StorageBanner } from './storage-banner';
+
+const AccountServices = lazy(async () => ({
+  default: (await import('./account-services')).AccountServices,
+}));
+
+export function AppFrame() {
+  const { colors, isDark, isWide } = useTheme();
+  const { account } = useWorkspace();
+  useEffect(() => hideSplashScreen(), []);
+
+  return (
+    // Android draws edge to edge and no longer resizes the window, so both phones need the padding.
+    <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: colors.ground }}>
+      <StatusBar style={isDark ? 'light' : 'dark'} />
+      <SafeAreaView edges={['top', 'left', 'right']} style={{ flex: 1, flexDirection: 'row' }}>
+        {isWide && <NavigationBar />}
+        <View role="main" style={{ flex: 1 }}>
+          <StorageBanner />
+          <Suspense>{account && <AccountServices />}</Suspense>
+          <StackLayout />
+          <MessageReset />
+        </View>
+      </SafeAreaView>
+    </KeyboardAvoidingView>
+  );
+}

@@ -1,0 +1,76 @@
+import { router } from 'expo-router';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
+import Heart from 'lucide-react-native/icons/heart';
+import IdCard from 'lucide-react-native/icons/id-card';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Pill from 'lucide-react-native/icons/pill';
+import Settings from 'lucide-react-native/icons/settings';
+import Sun from 'lucide-react-native/icons/sun';
+import Users from 'lucide-react-native/icons/users';
+import { useTranslation } from 'react-i18next';
+import { useViewer } from '../../data/subject/viewer';
+import { Icon } from '../../ui/icon';
+import { Section, TwoColumns } from '../../ui/layout';
+import { List, ListRow } from '../../ui/list';
+import { Screen } from '../../ui/screen';
+import { SyncRow } from '../sync/sync-row';
+import { AccountRequired } from './account-required';
+
+/** Each name is also its route. */
+const ICONS = {
+  today: Sun,
+  routines: ListChecks,
+  health: Pill,
+  emotions: Heart,
+  insights: ChartColumn,
+  profile: IdCard,
+  circle: Users,
+  location: MapPin,
+  settings: Settings,
+};
+
+export function MoreScreen() {
+  const { t } = useTranslation();
+  const { role, hiddenFeatures, displayName } = useViewer().preferences;
+  const hiddenNames: string[] = [...hiddenFeatures, role === 'caregiver' ? 'circle' : 'today'];
+
+  const renderRows = (...names: (keyof typeof ICONS)[]) =>
+    names
+      .filter((name) => !hiddenNames.includes(name))
+      .map((name) => (
+        <ListRow
+          key={name}
+          title={t(`shell.more.${name}`)}
+          leading={<Icon glyph={ICONS[name]} color="primary" size={24} />}
+          onPress={() => router.push(`/${name}`)}
+        />
+      ));
+
+  return (
+    <AccountRequired>
+      <Screen kind="tab" width="full" title={t('shell.tabs.more')} subtitle={displayName}>
+        <TwoColumns
+          first={
+            <Section title={t('shell.more.myDay')}>
+              <List>{renderRows('today', 'routines', 'health', 'emotions', 'insights')}</List>
+            </Section>
+          }
+          second={
+            <>
+              <Section title={t('shell.more.mySupport')}>
+                <List>{renderRows('profile', 'circle', 'location')}</List>
+              </Section>
+              <Section title={t('shell.more.app')}>
+                <List>
+                  {renderRows('settings')}
+                  <SyncRow />
+                </List>
+              </Section>
+            </>
+          }
+        />
+      </Screen>
+    </AccountRequired>
+  );
+}

@@ -1,0 +1,33 @@
+import House from 'lucide-react-native/icons/house';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import Menu from 'lucide-react-native/icons/menu';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Sun from 'lucide-react-native/icons/sun';
+import Users from 'lucide-react-native/icons/users';
+import Waves from 'lucide-react-native/icons/waves-horizontal';
+import { useWorkspace } from '../../data/session/session-context';
+import { useViewer } from '../../data/subject/viewer';
+
+const TABS = {
+  start: { href: '/welcome', icon: House },
+  today: { href: '/', icon: Sun },
+  circle: { href: '/', icon: Users },
+  calm: { href: '/calm', icon: Waves },
+  cards: { href: '/cards', icon: LayoutGrid },
+  assistant: { href: '/assistant', icon: MessageCircle },
+  more: { href: '/more', icon: Menu },
+};
+
+type TabName = keyof typeof TABS;
+
+/** At most five, always in this order. The role chooses the first and nothing else. */
+export function useTabs() {
+  const { account } = useWorkspace();
+  const { role, hiddenFeatures } = useViewer().preferences;
+  const names: TabName[] = account
+    ? [role === 'caregiver' ? 'circle' : 'today', 'calm', 'cards', 'assistant', 'more']
+    : ['start', 'calm', 'cards'];
+  return names
+    .filter((name) => name !== 'assistant' || !hiddenFeatures.includes(name))
+    .map((name) => ({ name, ...TABS[name] }));
+}

@@ -1,0 +1,3 @@
+export const circle = {};
+
+export const circleErrors = {};

@@ -1,0 +1,3 @@
+export const location = {};
+
+export const locationErrors = {};

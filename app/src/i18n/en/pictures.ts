@@ -1,0 +1,3 @@
+export const pictures = {};
+
+export const picturesErrors = {};

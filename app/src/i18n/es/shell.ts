@@ -1,0 +1,61 @@
+import type * as en from '../en/shell';
+import type { Translation } from '../translation';
+
+export const shell: Translation<typeof en.shell> = {
+  tabs: {
+    start: 'Inicio',
+    today: 'Hoy',
+    circle: 'Círculo',
+    calm: 'Calma',
+    cards: 'Tarjetas',
+    assistant: 'Asistente',
+    more: 'Más',
+  },
+  more: {
+    myDay: 'Mi día',
+    mySupport: 'Mi apoyo',
+    app: 'Esta app',
+    today: 'Hoy',
+    routines: 'Rutinas',
+    health: 'Salud',
+    emotions: 'Emociones',
+    insights: 'Tendencias',
+    profile: 'Perfil',
+    circle: 'Círculo',
+    location: 'Historial de ubicación',
+    settings: 'Ajustes',
+  },
+  openElsewhere: {
+    title: 'Steady está abierta en otra pestaña',
+    text: 'Usa esa pestaña o ciérrala. Después, Steady se abrirá aquí.',
+  },
+  storageUnavailable:
+    'Tus datos guardados no se abrieron. No se borró nada. Calma, Tarjetas y Pedir ayuda funcionan.',
+};
+
+export const sync: Translation<typeof en.sync> = {
+  title: 'Sincronizar',
+  explanation:
+    'Todo se guarda primero en este dispositivo. Se envía a tu cuenta cuando hay conexión.',
+  status: {
+    starting: 'Buscando cambios.',
+    synced: 'Todo está actualizado.',
+    offline: 'No tienes conexión.',
+    failed: 'El envío no terminó. Se intentará de nuevo.',
+    sessionExpired: 'Vuelve a iniciar sesión para sincronizar.',
+  },
+  receiving: 'Recibiendo tu historial: {{percent}} %',
+  waitingCount_one: '{{count}} cambio está guardado solo en este dispositivo.',
+  waitingCount_other: '{{count}} cambios están guardados solo en este dispositivo.',
+  rejectedCount_one: 'No se pudo enviar {{count}} cambio.',
+  rejectedCount_other: 'No se pudieron enviar {{count}} cambios.',
+  rejectedTitle: 'Guardado solo en este dispositivo',
+  unnamedChange: 'Un cambio',
+  reasons: {
+    invalid: 'El servidor no puede leerlo. Edítalo y guárdalo de nuevo.',
+    tooLarge: 'Es demasiado largo. Acórtalo.',
+    unknownEntity: 'El servidor necesita una actualización para guardarlo.',
+  },
+  syncNow: 'Sincronizar ahora',
+  signInAgain: 'Volver a iniciar sesión',
+};

@@ -1,0 +1,63 @@
+import { addDays } from '@steady/domain/time/local-date';
+import { getLocalDate, getWallTime } from '@steady/domain/time/zone';
+import type { i18n as I18n } from 'i18next';
+import type { LocaleSettings } from '../device/system/types';
+
+const DATE_STYLES = {
+  full: { weekday: 'long', day: 'numeric', month: 'long', year: 'numeric' },
+  long: { weekday: 'long', day: 'numeric', month: 'long' },
+  medium: { day: 'numeric', month: 'short', year: 'numeric' },
+  short: { day: 'numeric', month: 'short' },
+  weekday: { weekday: 'long' },
+  shortWeekday: { weekday: 'short' },
+} satisfies Record<string, Intl.DateTimeFormatOptions>;
+
+type DateStyle = keyof typeof DATE_STYLES;
+const REFERENCE_SUNDAY = '2023-01-01';
+
+export type Formatter = ReturnType<typeof createFormatter>;
+
+/** Formats in the app's language and the device's region. Intl only ever sees UTC; zones are resolved first. */
+export function createFormatter({ language, t }: I18n, settings: LocaleSettings) {
+  const { uses24HourClock, firstWeekday, regionCode } = settings;
+  const locale = regionCode ? `${language}-${regionCode}` : language;
+  const formats = new Map<string, Intl.DateTimeFormat>();
+
+  function formatUtc(isoText: string, name: string, options: Intl.DateTimeFormatOptions): string {
+    const format =
+      formats.get(name) ?? new Intl.DateTimeFormat(locale, { ...options, timeZone: 'UTC' });
+    formats.set(name, format);
+    return format.format(new Date(isoText));
+  }
+
+  const formatDate = (date: string, style: DateStyle = 'long') =>
+    formatUtc(date, style, DATE_STYLES[style]);
+  const formatTime = (time: string) =>
+    formatUtc(`${REFERENCE_SUNDAY}T${time}:00Z`, 'time', {
+      hour: 'numeric',
+      minute: '2-digit',
+      hourCycle: uses24HourClock ? 'h23' : 'h12',
+    });
+  const formatInstantTime = (instant: number, zone: string) =>
+    formatTime(getWallTime(instant, zone));
+
+  return {
+    locale,
+    uses24HourClock,
+    /** 0 to 6 in the order in which the locale shows a week. */
+    orderedWeekdays: Array.from({ length: 7 }, (_, index) => (firstWeekday + index) % 7),
+    formatDate,
+    formatTime,
+    formatInstantTime,
+    formatDateTime: (instant: number, zone: string, style: DateStyle = 'short') =>
+      `${formatDate(getLocalDate(instant, zone), style)}, ${formatInstantTime(instant, zone)}`,
+    formatWeekday: (weekday: number, style: 'weekday' | 'shortWeekday' = 'weekday') =>
+      formatDate(addDays(REFERENCE_SUNDAY, weekday), style),
+    formatDuration: (minuteCount: number): string => {
+      const hours = t('common.hours', { count: Math.floor(minuteCount / 60) });
+      const minutes = t('common.minutes', { count: minuteCount % 60 });
+      if (minuteCount < 60) return minutes;
+      return minuteCount % 60 === 0 ? hours : `${hours} ${minutes}`;
+    },
+  };
+}

@@ -1,0 +1,57 @@
+import { router } from 'expo-router';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import LifeBuoy from 'lucide-react-native/icons/life-buoy';
+import { useTranslation } from 'react-i18next';
+import { Button } from './button';
+import { Column } from './layout';
+import { Text } from './text';
+import { RADIUS } from './theme/theme';
+
+/** Back and Get help must fit on one line at 320 dp. */
+const MAX_HEADER_TEXT_SCALE = 1.25;
+
+export function BackButton({ onPress }: { onPress: () => unknown }) {
+  const { t } = useTranslation();
+  return (
+    <Button
+      size="small"
+      variant="plain"
+      icon={ArrowLeft}
+      label={t('common.back')}
+      maxTextScale={MAX_HEADER_TEXT_SCALE}
+      onPress={onPress}
+      style={{ marginLeft: -12 }}
+    />
+  );
+}
+
+export function GetHelpButton() {
+  const { t } = useTranslation();
+  return (
+    <Button
+      size="small"
+      variant="help"
+      icon={LifeBuoy}
+      label={t('common.getHelp')}
+      maxTextScale={MAX_HEADER_TEXT_SCALE}
+      onPress={() => router.navigate('/crisis')}
+      style={{
+        marginLeft: 'auto',
+        alignSelf: 'flex-start',
+        borderRadius: RADIUS.pill,
+        borderColor: 'transparent',
+      }}
+    />
+  );
+}
+
+export function ScreenTitle({ title, subtitle }: { title: string; subtitle?: string }) {
+  return (
+    <Column gap={0} style={{ flexShrink: 1 }}>
+      <Text variant="title" headingLevel={1} maxScale={1.6}>
+        {title}
+      </Text>
+      {!!subtitle && <Text variant="secondary">{subtitle}</Text>}
+    </Column>
+  );
+}

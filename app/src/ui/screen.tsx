@@ -1,0 +1,133 @@
+import { useIsFocused } from 'expo-router';
+import type { ReactNode } from 'react';
+import { FlatList, ScrollView, View, type FlatListProps } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Column, Row } from './layout';
+import { MessageBar } from './message-bar';
+import { navigateBack } from './navigation';
+import { BackButton, GetHelpButton, ScreenTitle } from './screen-header';
+import { Text } from './text';
+import { useTheme } from './theme/theme';
+
+const MAX_WIDTHS = { reading: 680, full: 1080 };
+const CONTENT_STYLE = { flexGrow: 1, paddingHorizontal: 16, paddingTop: 4, paddingBottom: 16 };
+
+interface ScreenProps {
+  title: string;
+  subtitle?: string;
+  /** `tab` has no Back button. `focus` shows the title as a small centred caption. */
+  kind?: 'tab' | 'page' | 'focus';
+  /** `full` is for grids and `TwoColumns`. */
+  width?: keyof typeof MAX_WIDTHS;
+  /** The main action. It stays in view, unless large text needs the room; then it scrolls. */
+  footer?: ReactNode;
+  onBack?: () => unknown;
+  /** Only the Crisis screen hides Get help. */
+  hidesGetHelp?: boolean;
+  children?: ReactNode;
+}
+
+function FocusedMessageBar() {
+  return useIsFocused() && <MessageBar />;
+}
+
+/** The fixed parts of a screen. `children` gets the parts that belong inside the scrolling area. */
+export function ScreenFrame({
+  title,
+  subtitle,
+  kind = 'page',
+  width = 'reading',
+  footer,
+  onBack = navigateBack,
+  hidesGetHelp,
+  children,
+}: Omit<ScreenProps, 'children'> & {
+  children: (heading: ReactNode, footer: ReactNode) => ReactNode;
+}) {
+  const { colors, isWide, isLargeText } = useTheme();
+  const insets = useSafeAreaInsets();
+  const isTitleInHeader = kind === 'tab' && !isLargeText;
+  const hasTabBarBelow = kind === 'tab' && !isWide;
+  const heading =
+    kind === 'focus' ? (
+      <Text centered variant="label" headingLevel={1}>
+        {title}
+      </Text>
+    ) : (
+      <ScreenTitle title={title} subtitle={subtitle} />
+    );
+
+  return (
+    <View style={{ flex: 1, alignItems: 'center', backgroundColor: colors.ground }}>
+      <View
+        style={{
+          flex: 1,
+          width: '100%',
+          maxWidth: MAX_WIDTHS[width],
+          paddingBottom: hasTabBarBelow ? 0 : insets.bottom,
+        }}
+      >
+        <Row style={{ paddingHorizontal: 16, paddingTop: isWide ? 24 : 12, paddingBottom: 8 }}>
+          {kind !== 'tab' && <BackButton onPress={onBack} />}
+          {isTitleInHeader && heading}
+          {!hidesGetHelp && <GetHelpButton />}
+        </Row>
+        {children(
+          !isTitleInHeader && heading,
+          isLargeText && !!footer && <Column gap={8}>{footer}</Column>,
+        )}
+        <FocusedMessageBar />
+        {!isLargeText && !!footer && (
+          <Column gap={8} style={{ paddingHorizontal: 16, paddingTop: 8, paddingBottom: 12 }}>
+            {footer}
+          </Column>
+        )}
+      </View>
+    </View>
+  );
+}
+
+export function Screen({ children, ...frameProps }: ScreenProps) {
+  return (
+    <ScreenFrame {...frameProps}>
+      {(heading, footer) => (
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[CONTENT_STYLE, { gap: 16 }]}
+        >
+          {heading}
+          {children}
+          {footer}
+        </ScrollView>
+      )}
+    </ScreenFrame>
+  );
+}
+
+/** A screen whose main content is a virtualized list. `children` goes above the items. */
+export function ListScreen<Item>({
+  children,
+  list,
+  ...frameProps
+}: ScreenProps & { list: FlatListProps<Item> }) {
+  return (
+    <ScreenFrame {...frameProps}>
+      {(heading, footer) => (
+        <FlatList
+          // FlatList cannot change its column count while it is mounted.
+          key={list.numColumns}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[CONTENT_STYLE, { gap: 12 }]}
+          ListHeaderComponent={
+            <Column gap={16}>
+              {heading}
+              {children}
+            </Column>
+          }
+          ListFooterComponent={<>{footer}</>}
+          {...list}
+        />
+      )}
+    </ScreenFrame>
+  );
+}

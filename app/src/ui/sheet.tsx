@@ -1,0 +1,76 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button } from './button';
+import { MessageBar } from './message-bar';
+import { MessageProvider } from './messages';
+import { Text } from './text';
+import { RADIUS, useTheme } from './theme/theme';
+
+interface SheetProps {
+  title: string;
+  /** Defaults to "Close". */
+  closeLabel?: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** A modal dialog, shown while it is mounted. It stands in for `Alert`, which the web ignores. */
+export function Sheet({ title, closeLabel, onClose, children }: SheetProps) {
+  const { t } = useTranslation();
+  const { colors, isWide } = useTheme();
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: '#0B1010A6' }}>
+        <View
+          style={{
+            flex: 1,
+            alignItems: 'center',
+            justifyContent: isWide ? 'center' : 'flex-end',
+            padding: 8,
+            paddingTop: insets.top + 16,
+            paddingBottom: insets.bottom + 8,
+          }}
+        >
+          <View
+            style={{
+              width: '100%',
+              maxWidth: 560,
+              flexShrink: 1,
+              borderRadius: RADIUS.panel,
+              backgroundColor: colors.ground,
+            }}
+          >
+            {/* Its own provider, so a failure inside the sheet is not hidden behind it. */}
+            <MessageProvider>
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={{ padding: 16, paddingBottom: 4, gap: 12 }}
+              >
+                <Text variant="heading" headingLevel={2}>
+                  {title}
+                </Text>
+                {children}
+              </ScrollView>
+              <MessageBar />
+              <Button
+                variant="plain"
+                label={closeLabel ?? t('common.close')}
+                onPress={onClose}
+                style={{ margin: 4 }}
+              />
+            </MessageProvider>
+          </View>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
