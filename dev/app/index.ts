@@ -1,0 +1,17 @@
+import { startApp } from '@steady/app/start-app';
+import { createRealDevice } from '@steady/app/device/real-device';
+import Constants from 'expo-constants';
+import { Platform } from 'react-native';
+import { createLocalBilling } from './local-billing';
+
+/** The API runs on the machine that served this bundle. An exported bundle shares its port too. */
+function getDevApiUrl(): string {
+  const url = new URL(
+    Platform.OS === 'web' ? window.location.origin : `http://${Constants.expoConfig?.hostUri}`,
+  );
+  url.port = process.env.EXPO_PUBLIC_DEV_API_PORT ?? url.port;
+  return url.origin;
+}
+
+const device = createRealDevice(process.env.EXPO_PUBLIC_API_URL ?? getDevApiUrl());
+startApp({ device, createBilling: createLocalBilling(device.network) });

@@ -1,0 +1,5 @@
+import type { AssistantService } from '@steady/server/assistant/assistant-service';
+
+export function createLocalAssistant(): AssistantService {
+  return {};
+}

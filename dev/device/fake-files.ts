@@ -1,0 +1,5 @@
+import type { Files } from '@steady/app/device/files/types';
+
+export function createFakeFiles() {
+  return {} satisfies Files;
+}

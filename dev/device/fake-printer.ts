@@ -1,0 +1,5 @@
+import type { Printer } from '@steady/app/device/printer/types';
+
+export function createFakePrinter() {
+  return {} satisfies Printer;
+}

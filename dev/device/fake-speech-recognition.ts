@@ -1,0 +1,5 @@
+import type { SpeechRecognizer } from '@steady/app/device/speech-recognition/types';
+
+export function createFakeSpeechRecognition() {
+  return {} satisfies SpeechRecognizer;
+}

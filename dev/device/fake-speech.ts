@@ -1,0 +1,5 @@
+import type { Speech } from '@steady/app/device/speech/types';
+
+export function createFakeSpeech() {
+  return {} satisfies Speech;
+}

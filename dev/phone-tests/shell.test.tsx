@@ -1,0 +1,11 @@
+import { screen, userEvent } from '@testing-library/react-native';
+import { createTestAccount } from '../testing/test-account';
+import { createPhone, renderApp, setUpServer } from './phone-app';
+
+const server = setUpServer();
+
+test('a signed-in phone syncs and says so', async () => {
+  await renderApp(createPhone(server), { account: await createTestAccount(server) });
+  await userEvent.press(await screen.findByRole('tab', { name: 'More' }));
+  expect(await screen.findByText('Everything is up to date.')).toBeOnTheScreen();
+});

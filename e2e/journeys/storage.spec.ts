@@ -1,0 +1,26 @@
+import { createTestAccount } from '@steady/dev/testing/test-account';
+import { expect, goOffline, test } from '../support/fixtures';
+
+test('offline: a cached session opens with no server', async ({ server, openApp }) => {
+  const page = await openApp({ account: await createTestAccount(server), path: '/more' });
+  await expect(page.getByText('Everything is up to date.')).toBeVisible();
+
+  await goOffline(page);
+  await page.reload();
+
+  await expect(page.getByRole('button', { name: "Sync, You're offline." })).toBeVisible();
+});
+
+test('a second tab waits, and opens when the first one closes', async ({ server, openApp }) => {
+  const firstTab = await openApp({
+    account: await createTestAccount(server, { displayName: 'Robin' }),
+  });
+  await goOffline(firstTab);
+  const secondTab = await firstTab.context().newPage();
+  await secondTab.goto('/more');
+  await expect(secondTab.getByText('Steady is open in another tab')).toBeVisible();
+
+  await firstTab.close();
+
+  await expect(secondTab.getByText('Robin')).toBeVisible();
+});

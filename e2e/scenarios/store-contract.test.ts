@@ -1,0 +1,85 @@
+import { HAS_POSTGRES, openTestBackend } from '@steady/dev/testing/test-backend';
+import { rateLimitsTable as table } from '@steady/server/accounts/tables';
+import { afterAll, beforeAll, beforeEach, describe, expect, test, vi } from 'vitest';
+
+const buildRow = (key, attemptCount) => ({ key, attemptCount, expiresAt: 2 ** 42 });
+
+for (const name of ['in-memory', 'PostgreSQL']) {
+  describe.runIf(name === 'in-memory' || HAS_POSTGRES)(`${name} store`, () => {
+    let backend;
+    let store;
+    const findKeys = async (filter, options) =>
+      (await store.find(table, filter, { orderBy: 'key', ...options })).map(({ key }) => key);
+
+    beforeAll(async () => {
+      backend = await openTestBackend(name === 'PostgreSQL');
+      ({ store } = backend);
+    });
+    afterAll(() => backend.close());
+    beforeEach(async () => {
+      await store.remove(table, {});
+      await store.put(table, [buildRow('a', 1), buildRow('b', 2), buildRow('c', 3)]);
+    });
+
+    test.each([
+      [{ key: 'b' }, ['b']],
+      [{ key: { in: ['a', 'c', 'z'] } }, ['a', 'c']],
+      [{ key: { in: [] } }, []],
+      [{ attemptCount: { gt: 1, lte: 2 } }, ['b']],
+      [{ attemptCount: { gte: 2, lt: undefined } }, ['b', 'c']],
+    ])('filters by %j', async (filter, expected) => {
+      expect(await findKeys(filter)).toEqual(expected);
+    });
+
+    test('refuses an undefined filter value', async () => {
+      await expect(findKeys({ key: undefined })).rejects.toThrow('undefined');
+    });
+
+    test('orders before it limits', async () => {
+      expect(await findKeys({}, { order: 'desc', limit: 2 })).toEqual(['c', 'b']);
+    });
+
+    test('put replaces by primary key', async () => {
+      await store.put(table, [buildRow('a', 9)]);
+      expect(await store.find(table, { key: 'a' })).toEqual([buildRow('a', 9)]);
+    });
+
+    test('update creates no row', async () => {
+      await store.update(table, { key: 'z' }, { attemptCount: 9 });
+      expect(await findKeys({ attemptCount: 9 })).toEqual([]);
+    });
+
+    test('a failed transaction changes nothing', async () => {
+      const failing = store.transaction([], async (transaction) => {
+        await transaction.remove(table, { key: 'a' });
+        throw new Error('expected');
+      });
+      await expect(failing).rejects.toThrow('expected');
+      expect(await findKeys({})).toEqual(['a', 'b', 'c']);
+    });
+
+    test('transactions that share a lock key lose no update', async () => {
+      const incrementCount = () =>
+        store.transaction(['counter'], async (transaction) => {
+          const [row] = await transaction.find(table, { key: 'a' });
+          await transaction.put(table, [buildRow('a', row.attemptCount + 1)]);
+        });
+      await Promise.all(Array.from({ length: 30 }, incrementCount));
+      expect(await findKeys({ attemptCount: 31 })).toEqual(['a']);
+    });
+
+    test('only a committed transaction sends its signal', async () => {
+      const accountIds = [];
+      const unsubscribe = await store.subscribe({ onSignal: (id) => accountIds.push(id) });
+      const failing = store.transaction([], async (transaction) => {
+        await transaction.notify(['rolled-back'], { topic: 'account' });
+        throw new Error('expected');
+      });
+      await failing.catch(() => undefined);
+      await store.transaction([], ({ notify }) => notify(['committed'], { topic: 'account' }));
+
+      await vi.waitFor(() => expect(accountIds).toEqual(['committed']), 10_000);
+      await unsubscribe();
+    });
+  });
+}

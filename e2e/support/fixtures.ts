@@ -1,0 +1,75 @@
+import { fileURLToPath } from 'node:url';
+import { test as base, expect } from '@playwright/test';
+import { startTestServer } from '@steady/dev/testing/test-server';
+
+export { expect };
+
+const WEB_DIRECTORY = fileURLToPath(new URL('../../dev/dist', import.meta.url));
+
+export async function signIn(page, { credentials }) {
+  await page.getByRole('textbox', { name: /^(Email|Correo)$/ }).fill(credentials.email);
+  await page.getByRole('textbox', { name: /^(Password|Contraseña)$/ }).fill(credentials.password);
+  const button = page.getByRole('button', { name: /^(Sign in|Iniciar sesión)$/ });
+  await button.click();
+  await page.waitForURL(({ pathname }) => pathname !== '/sign-in');
+}
+
+/** Waits until the app is cached, then turns the network off. Reload afterwards for a cold start. */
+export async function goOffline(page) {
+  await page.evaluate(() => navigator.serviceWorker.ready);
+  await page.context().setOffline(true);
+}
+
+/** The notifications that the browser is really showing. */
+export function readNotifications(page) {
+  return page.evaluate(async () => {
+    const notifications = await (await navigator.serviceWorker.ready).getNotifications();
+    return notifications.map(({ title, body }) => ({ title, body }));
+  });
+}
+
+export const test = base.extend({
+  serverOptions: [{}, { option: true }],
+
+  /** A server, database, mailbox and clock of this test's own. */
+  server: async ({ serverOptions }, provide) => {
+    const server = await startTestServer({ webDirectory: WEB_DIRECTORY, ...serverOptions });
+    await provide(server);
+    await server.close();
+  },
+
+  /** Opens the app in a separate browser profile. Other options go to `newContext`. */
+  openApp: async ({ browser, server }, provide) => {
+    const contexts = [];
+    const pageErrors = [];
+    await provide(async ({ account, path = '/', ...contextOptions } = {}) => {
+      const context = await browser.newContext({
+        baseURL: server.url,
+        permissions: ['notifications'],
+        ...contextOptions,
+      });
+      contexts.push(context);
+      context.on('weberror', (webError) => pageErrors.push(webError.error()));
+      await context.clock.install({ time: server.clock.now() });
+      const page = await context.newPage();
+      await context.clock.setSystemTime(server.clock.now());
+      if (account) {
+        await page.goto('/sign-in');
+        await signIn(page, account);
+      }
+      if (!account || path !== '/') await page.goto(path);
+      return page;
+    });
+    for (const context of contexts) await context.close();
+    expect(pageErrors).toEqual([]);
+  },
+
+  /** Moves the server's clock and every browser's forward to an ISO time, firing due timers once. */
+  advanceTimeTo: async ({ browser, server }, provide) => {
+    await provide(async (isoTime) => {
+      const durationMs = Date.parse(isoTime) - server.clock.now();
+      server.clock.setTime(isoTime);
+      for (const context of browser.contexts()) await context.clock.fastForward(durationMs);
+    });
+  },
+});
