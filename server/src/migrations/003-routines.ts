@@ -4,4 +4,9 @@ export default `
   create table routine_steps partition of records for values in ('routineStep');
   create table routine_step_revisions partition of records for values in ('routineStepRevision');
   create table step_completions partition of records for values in ('stepCompletion');
+  create table one_off_tasks partition of records for values in ('oneOffTask');
+  create table routine_adjustments partition of records for values in ('routineAdjustment');
+  create table low_energy_days partition of records for values in ('lowEnergyDay');
+  create table routine_history_starts partition of records for values in ('routineHistoryStart');
+  create table routine_change_reviews partition of records for values in ('routineChangeReview');
 `;

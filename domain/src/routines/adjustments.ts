@@ -1,0 +1,53 @@
+import type { EntityData } from '../entities/registry';
+import type { RecordEdit } from '../records/edits';
+import { buildOccurrenceId, MISSED_AFTER_MS } from '../schedule/occurrence';
+import { MINUTE_MS } from '../time/clock';
+import type { PlannedStep } from './planned-step';
+
+type Adjustment = EntityData<'routineAdjustment'>;
+
+/** One routine on one date. */
+export interface RunKey {
+  routineId: string;
+  date: string;
+}
+
+export function buildRunId({ routineId, date }: RunKey): string {
+  return buildOccurrenceId(routineId, date);
+}
+
+/** A delay moves each step that was unmarked at the time, unless it would be missed even so. */
+export function applyDelays(step: PlannedStep, delays: Adjustment['delays']): PlannedStep {
+  let { dueAt, delayMin } = step;
+  if (dueAt === null) return step;
+  for (const delay of delays) {
+    const delayedDueAt: number = dueAt + delay.delayMin * MINUTE_MS;
+    const wasMarked = step.mark !== null && step.mark.at <= delay.at;
+    if (wasMarked || delay.at - delayedDueAt > MISSED_AFTER_MS) continue;
+    dueAt = delayedDueAt;
+    delayMin += delay.delayMin;
+  }
+  return { ...step, dueAt, delayMin };
+}
+
+/** A marked step never rests, so what was done before the plan changed still counts. */
+export function applyAdjustments(
+  step: PlannedStep,
+  adjustment: Adjustment | undefined,
+  isLowEnergyDay: boolean,
+): PlannedStep {
+  const isLeftOut = !!adjustment?.isResting || (isLowEnergyDay && !step.step.essential);
+  return { ...applyDelays(step, adjustment?.delays ?? []), isResting: isLeftOut && !step.mark };
+}
+
+export function buildAdjustmentEdit(
+  { routineId, date }: RunKey,
+  change: Partial<Pick<Adjustment, 'isResting' | 'delays'>>,
+): RecordEdit {
+  const id = buildRunId({ routineId, date });
+  return { entity: 'routineAdjustment', id, data: { routineId, date, ...change } };
+}
+
+export function buildLowEnergyEdit(date: string, isLowEnergy: boolean): RecordEdit {
+  return { entity: 'lowEnergyDay', id: date, data: isLowEnergy ? { date } : null };
+}
