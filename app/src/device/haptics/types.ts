@@ -1,1 +1,4 @@
-export type Haptics = object;
+export interface Haptics {
+  /** One gentle tap. Many devices cannot play it, so it is never the only cue. */
+  playTap: () => void;
+}

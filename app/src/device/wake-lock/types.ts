@@ -1,1 +1,4 @@
-export type ScreenWakeLock = object;
+export interface ScreenWakeLock {
+  /** Keeps the screen on, where the device allows it. Returns the release function. */
+  acquireLock: () => () => void;
+}
