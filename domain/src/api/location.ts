@@ -1,5 +1,13 @@
-import { defineEndpoints } from './endpoint';
+import * as z from 'zod';
+import { defineEndpoints, emptySchema } from './endpoint';
 
 export const locationErrors = {};
 
-export const locationEndpoints = defineEndpoints({});
+export const locationEndpoints = defineEndpoints({
+  getMapSettings: {
+    path: '/api/location/map-settings',
+    summary: "Read the operator's map tile template; null if there is none",
+    input: emptySchema,
+    output: z.object({ tileUrl: z.string().nullable() }),
+  },
+});
