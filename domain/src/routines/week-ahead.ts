@@ -1,0 +1,83 @@
+import type { RecordReader } from '../records/reader';
+import { buildOccurrenceId } from '../schedule/occurrence';
+import { getValueAt, type Timeline } from '../schedule/timeline';
+import { DAY_MS } from '../time/clock';
+import { addDays, listDates, type Period } from '../time/local-date';
+import { resolveWallTime } from '../time/zone';
+import type { PlannedStep } from './planned-step';
+import { loadPlannedSteps } from './step-occurrences';
+
+const DAYS_PER_WEEK = 7;
+
+/** How a step differs from usual, which is the same weekday one week earlier. */
+export type StepDifference =
+  { kind: 'oneOff' | 'added' | 'removed' | 'resting' } | { kind: 'moved'; usualTime: string };
+
+export interface UpcomingStep extends PlannedStep {
+  difference: StepDifference | null;
+}
+
+export interface UpcomingDay {
+  date: string;
+  /** Includes the usual steps that will not happen, as `removed` or `resting`. */
+  steps: UpcomingStep[];
+  hasClockChange: boolean;
+}
+
+/** Tomorrow and the six days after it. */
+export function getWeekAhead(today: string): Period {
+  return { firstDate: addDays(today, 1), lastDate: addDays(today, DAYS_PER_WEEK) };
+}
+
+function findDifference(
+  step: PlannedStep,
+  usual: PlannedStep | undefined,
+  hasUsualDay: boolean,
+): StepDifference | null {
+  if (step.isResting) return { kind: 'resting' };
+  if (!step.routine) return { kind: 'oneOff' };
+  if (!usual) return hasUsualDay ? { kind: 'added' } : null;
+  if (usual.step.title !== step.step.title) return { kind: 'added' };
+  const usualTime = usual.step.time;
+  return usualTime && usualTime !== step.step.time ? { kind: 'moved', usualTime } : null;
+}
+
+function compareWithUsual(allSteps: PlannedStep[], date: string): UpcomingStep[] {
+  const usualDate = addDays(date, -DAYS_PER_WEEK);
+  const steps = allSteps.filter((step) => step.date === date);
+  const usualSteps = allSteps.filter((step) => step.routine && step.date === usualDate);
+  // Before the first routine there is no usual day, and marking every step would say nothing.
+  const hasUsualDay = allSteps.some((step) => step.routine && step.date <= usualDate);
+  const findStep = (candidates: PlannedStep[], { stepId }: PlannedStep) =>
+    candidates.find((candidate) => candidate.stepId === stepId);
+
+  const removedSteps = usualSteps
+    .filter((usual) => !findStep(steps, usual))
+    .map((usual): UpcomingStep => {
+      const id = buildOccurrenceId(usual.stepId, date);
+      return { ...usual, id, date, dueAt: null, mark: null, difference: { kind: 'removed' } };
+    });
+  return [
+    ...steps.map((step) => ({
+      ...step,
+      difference: findDifference(step, findStep(usualSteps, step), hasUsualDay),
+    })),
+    ...removedSteps,
+  ];
+}
+
+export async function loadWeekAhead(
+  reader: RecordReader,
+  zones: Timeline<string>,
+  today: string,
+): Promise<UpcomingDay[]> {
+  const week = getWeekAhead(today);
+  const firstDate = addDays(week.firstDate, -DAYS_PER_WEEK);
+  const allSteps = await loadPlannedSteps(reader, zones, { ...week, firstDate });
+  const getMidnight = (date: string) => resolveWallTime(date, '00:00', getValueAt(zones, Infinity));
+  return listDates(week).map((date) => ({
+    date,
+    steps: compareWithUsual(allSteps, date),
+    hasClockChange: getMidnight(addDays(date, 1)) - getMidnight(date) !== DAY_MS,
+  }));
+}
