@@ -3,9 +3,9 @@ import type { FastifyBaseLogger } from 'fastify';
 import type { PushSender } from './alerts/push-sender';
 import type { AssistantService } from './assistant/assistant-service';
 import type { Mailer } from './mail/mailer';
-import type { Store } from './store/store';
+import type { AnyTable, Store } from './store/store';
 
-/** What handlers and jobs work with. An entry point hands in everything but `log`. */
+/** What handlers and jobs work with. An entry point hands in everything but `log` and `tables`. */
 export interface ServerContext {
   store: Store;
   mailer: Mailer;
@@ -17,6 +17,8 @@ export interface ServerContext {
   /** A `{z}/{x}/{y}` template. Null: locations are drawn on a plain ground. */
   mapTileUrl: string | null;
   tokenSecret: string;
+  /** Every table of every module, for deletion and export. */
+  tables: readonly AnyTable[];
   /** Never log users' text, addresses, coordinates or error messages. */
   log: FastifyBaseLogger;
 }

@@ -1,3 +1,4 @@
+import fastifyCompress from '@fastify/compress';
 import fastifyCors from '@fastify/cors';
 import fastifyHelmet from '@fastify/helmet';
 import fastifySwagger from '@fastify/swagger';
@@ -14,9 +15,9 @@ import type { ServerContext } from './context';
 import type { Job } from './jobs/define-job';
 import type { JobRunner, RunnableJob } from './jobs/job-runner';
 import { peopleTable } from './records/tables';
-import { handlers, jobs } from './registry';
+import { handlers, jobs, tables } from './registry';
 
-export interface ServerOptions extends Omit<ServerContext, 'log'> {
+export interface ServerOptions extends Omit<ServerContext, 'log' | 'tables'> {
   jobRunner: JobRunner;
   /** The exported web app. Null: serve the API alone. */
   webDirectory: string | null;
@@ -33,6 +34,7 @@ export interface Server {
 }
 
 const MAX_SOCKET_MESSAGE_BYTES = 2048;
+const MIN_COMPRESSED_BYTES = 8192;
 const PREFLIGHT_CACHE_SECONDS = 7200;
 
 function listOrigins(url: string | null): string[] {
@@ -59,7 +61,7 @@ export async function createServer(options: ServerOptions): Promise<Server> {
     logger: { stream: logStream, serializers: logSerializers },
     trustProxy: (_address, hopIndex) => hopIndex < proxyCount,
   });
-  const context: ServerContext = { ...dependencies, log: app.log };
+  const context: ServerContext = { ...dependencies, tables, log: app.log };
 
   app.setValidatorCompiler(validatorCompiler);
   // Handlers are typed by the contract and the client validates each response.
@@ -75,6 +77,12 @@ export async function createServer(options: ServerOptions): Promise<Server> {
   );
   // Any origin is safe: requests carry a Bearer token and never a cookie.
   await app.register(fastifyCors, { origin: '*', maxAge: PREFLIGHT_CACHE_SECONDS });
+  await app.register(fastifyCompress, {
+    encodings: ['gzip'],
+    threshold: MIN_COMPRESSED_BYTES,
+    zlibOptions: { level: 1 },
+    globalDecompression: false,
+  });
   await app.register(fastifyWebsocket, { options: { maxPayload: MAX_SOCKET_MESSAGE_BYTES } });
   await app.register(fastifySwagger, {
     openapi: {

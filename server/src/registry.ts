@@ -10,6 +10,7 @@ import { plans } from './plans';
 import { records } from './records';
 import type { Handlers } from './api/handler';
 import type { Job } from './jobs/define-job';
+import type { AnyTable } from './store/store';
 
 const modules = [
   accounts,
@@ -39,3 +40,5 @@ export const handlers: Handlers = {
 };
 
 export const jobs = modules.flatMap((module): Job[] => module.jobs);
+
+export const tables = modules.flatMap((module): AnyTable[] => module.tables);

@@ -1,7 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Children, isValidElement, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { Icon } from './icon';
+import { Icon, type IconGlyph } from './icon';
 import { Column, Row } from './layout';
 import { Text } from './text';
 import { RADIUS, TARGET_SIZE, useTheme } from './theme/theme';
@@ -33,20 +33,21 @@ export function List({ children }: { children: ReactNode }) {
 interface ListRowProps {
   title: string;
   detail?: string;
-  /** A picture or an `Icon`. */
+  icon?: IconGlyph;
+  /** A picture, in place of `icon`. */
   leading?: ReactNode;
   /** Small buttons. They move below the text when there is no room beside it. */
   actions?: ReactNode;
   onPress?: () => unknown;
 }
 
-export function ListRow({ title, detail, leading, actions, onPress }: ListRowProps) {
+export function ListRow({ title, detail, icon, leading, actions, onPress }: ListRowProps) {
   const { textScale, isLargeText } = useTheme();
   const mainStyle = { flexGrow: 1, flexShrink: 1, flexBasis: 170 * textScale };
   const Layout = isLargeText ? Column : Row;
   const content = (
     <Layout gap={isLargeText ? 4 : 12} style={{ minHeight: TARGET_SIZE.small }}>
-      {leading}
+      {icon ? <Icon glyph={icon} color="primary" size={24} /> : leading}
       <Column gap={0} style={!isLargeText && { flex: 1 }}>
         <Text variant="strong">{title}</Text>
         {!!detail && <Text variant="secondary">{detail}</Text>}

@@ -1,17 +1,30 @@
-import { router } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { BackHandler, Platform } from 'react-native';
 import { Button } from './button';
 import { Column } from './layout';
+import { navigateBack } from './navigation';
 import { Text } from './text';
 import { RADIUS } from './theme/theme';
 
 /** Back and Get help must fit on one line at 320 dp. */
 const MAX_HEADER_TEXT_SCALE = 1.25;
 
-export function BackButton({ onPress }: { onPress: () => unknown }) {
+export function BackButton({ onBack }: { onBack?: () => unknown }) {
   const { t } = useTranslation();
+  const isFocused = useIsFocused();
+  useEffect(() => {
+    if (!onBack || !isFocused || Platform.OS !== 'android') return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      onBack();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [onBack, isFocused]);
+
   return (
     <Button
       size="small"
@@ -19,7 +32,7 @@ export function BackButton({ onPress }: { onPress: () => unknown }) {
       icon={ArrowLeft}
       label={t('common.back')}
       maxTextScale={MAX_HEADER_TEXT_SCALE}
-      onPress={onPress}
+      onPress={onBack ?? navigateBack}
       style={{ marginLeft: -12 }}
     />
   );

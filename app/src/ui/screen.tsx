@@ -4,7 +4,6 @@ import { FlatList, ScrollView, View, type FlatListProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Column, Row } from './layout';
 import { MessageBar } from './message-bar';
-import { navigateBack } from './navigation';
 import { BackButton, GetHelpButton, ScreenTitle } from './screen-header';
 import { Text } from './text';
 import { useTheme } from './theme/theme';
@@ -15,12 +14,13 @@ const CONTENT_STYLE = { flexGrow: 1, paddingHorizontal: 16, paddingTop: 4, paddi
 interface ScreenProps {
   title: string;
   subtitle?: string;
-  /** `tab` has no Back button. `focus` shows the title as a small centred caption. */
-  kind?: 'tab' | 'page' | 'focus';
+  /** `tab` and `root` have no Back button. `focus` shows the title as a small centred caption. */
+  kind?: 'tab' | 'root' | 'page' | 'focus';
   /** `full` is for grids and `TwoColumns`. */
   width?: keyof typeof MAX_WIDTHS;
   /** The main action. It stays in view, unless large text needs the room; then it scrolls. */
   footer?: ReactNode;
+  /** Replaces leaving the screen, for the Back button and Android's back gesture alike. */
   onBack?: () => unknown;
   /** Only the Crisis screen hides Get help. */
   hidesGetHelp?: boolean;
@@ -38,7 +38,7 @@ export function ScreenFrame({
   kind = 'page',
   width = 'reading',
   footer,
-  onBack = navigateBack,
+  onBack,
   hidesGetHelp,
   children,
 }: Omit<ScreenProps, 'children'> & {
@@ -46,7 +46,8 @@ export function ScreenFrame({
 }) {
   const { colors, isWide, isLargeText } = useTheme();
   const insets = useSafeAreaInsets();
-  const isTitleInHeader = kind === 'tab' && !isLargeText;
+  const hasBack = kind === 'page' || kind === 'focus';
+  const isTitleInHeader = !hasBack && !isLargeText;
   const hasTabBarBelow = kind === 'tab' && !isWide;
   const heading =
     kind === 'focus' ? (
@@ -68,7 +69,7 @@ export function ScreenFrame({
         }}
       >
         <Row style={{ paddingHorizontal: 16, paddingTop: isWide ? 24 : 12, paddingBottom: 8 }}>
-          {kind !== 'tab' && <BackButton onPress={onBack} />}
+          {hasBack && <BackButton onBack={onBack} />}
           {isTitleInHeader && heading}
           {!hidesGetHelp && <GetHelpButton />}
         </Row>

@@ -1,8 +1,6 @@
-import { useRef, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import type { ReactNode } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
-import { describeError } from '../i18n/describe-error';
-import { useShowMessage } from './messages';
+import { useAction } from './use-action';
 
 export interface TouchableProps extends Omit<PressableProps, 'onPress' | 'style' | 'children'> {
   /** The spoken name. It must contain the visible text. */
@@ -22,37 +20,14 @@ export function Touchable({
   disabled,
   ...props
 }: TouchableProps) {
-  const { t } = useTranslation();
-  const showMessage = useShowMessage();
-  const [isBusy, setIsBusy] = useState(false);
-  const isRunning = useRef(false);
-
-  async function handlePress(): Promise<void> {
-    if (isRunning.current) return;
-    isRunning.current = true;
-    try {
-      const result = onPress();
-      if (result instanceof Promise) {
-        setIsBusy(true);
-        await result;
-      }
-    } catch (error) {
-      showMessage({ text: describeError(error, t), isError: true });
-    } finally {
-      isRunning.current = false;
-      setIsBusy(false);
-    }
-  }
+  const { runAction, isBusy } = useAction(onPress);
 
   // react-native-web activates only role="button" with the space bar.
-  const keyboardProps = role !== 'button' &&
-    !disabled && {
-      onKeyDown(event: KeyboardEvent) {
-        if (event.key !== ' ') return;
-        event.preventDefault();
-        void handlePress();
-      },
-    };
+  function handleKeyDown(event: KeyboardEvent): void {
+    if (event.key !== ' ') return;
+    event.preventDefault();
+    runAction();
+  }
 
   return (
     <Pressable
@@ -60,13 +35,13 @@ export function Touchable({
       aria-label={label}
       aria-busy={isBusy}
       disabled={disabled}
-      onPress={() => void handlePress()}
+      onPress={runAction}
       style={({ pressed }) => [
         style,
         (pressed || isBusy) && { opacity: 0.7 },
         disabled && { opacity: 0.45 },
       ]}
-      {...keyboardProps}
+      {...(role !== 'button' && !disabled && { onKeyDown: handleKeyDown })}
       {...props}
     />
   );

@@ -12,7 +12,7 @@ import { syncRecordSchema } from '../records/record';
 import { defineEndpoints, emptySchema } from './endpoint';
 
 export const emailSchema = z.string().trim().toLowerCase().max(254).pipe(z.email());
-const passwordSchema = z.string().normalize('NFKC').min(1).max(128);
+export const passwordSchema = z.string().normalize('NFKC').min(1).max(128);
 export const newPasswordSchema = passwordSchema.min(8);
 
 const credentialsSchema = z.object({
@@ -30,7 +30,23 @@ export const sessionGrantSchema = z.object({
 });
 export type SessionGrant = z.infer<typeof sessionGrantSchema>;
 
-export const accountErrors = { emailTaken: 409, wrongCredentials: 400 };
+export const EMAIL_CODE_LENGTH = 8;
+/** People type or paste the code with its spaces or dashes. */
+export const emailCodeSchema = z
+  .string()
+  .max(40)
+  .overwrite((code) => code.replace(/[\s-]/g, ''))
+  .min(1);
+
+export const accountErrors = {
+  emailTaken: 409,
+  wrongCredentials: 400,
+  wrongPassword: 400,
+  commonPassword: 400,
+  wrongEmailCode: 400,
+  soleGuardian: 409,
+  accountDeleted: 410,
+};
 
 export const accountEndpoints = defineEndpoints({
   signUp: {
@@ -56,6 +72,66 @@ export const accountEndpoints = defineEndpoints({
     path: '/api/accounts/sign-out',
     summary: 'End the current session',
     input: emptySchema,
+    output: emptySchema,
+  },
+  getAccount: {
+    path: '/api/accounts/get',
+    summary: 'Read the address status and the signed-in devices',
+    input: emptySchema,
+    output: z.object({
+      isEmailVerified: z.boolean(),
+      sessions: z.array(
+        z.object({
+          id: idSchema,
+          deviceName: z.string(),
+          lastSeenAt: instantSchema,
+          isCurrent: z.boolean(),
+        }),
+      ),
+    }),
+  },
+  endSession: {
+    path: '/api/accounts/end-session',
+    summary: "End one of the account's sessions",
+    input: z.object({ sessionId: idSchema }),
+    output: emptySchema,
+  },
+  requestEmailVerification: {
+    path: '/api/accounts/request-email-verification',
+    summary: 'Email a code that verifies the address',
+    input: emptySchema,
+    output: emptySchema,
+  },
+  verifyEmail: {
+    path: '/api/accounts/verify-email',
+    summary: 'Verify the address with an emailed code',
+    input: z.object({ code: emailCodeSchema }),
+    output: emptySchema,
+  },
+  requestPasswordReset: {
+    path: '/api/accounts/request-password-reset',
+    summary: 'Email a reset code; the answer is the same for an unknown address',
+    isPublic: true,
+    input: z.object({ email: emailSchema }),
+    output: emptySchema,
+  },
+  resetPassword: {
+    path: '/api/accounts/reset-password',
+    summary: 'Set a password with an emailed code, end every session and start a new one',
+    isPublic: true,
+    input: credentialsSchema.extend({ password: newPasswordSchema, code: emailCodeSchema }),
+    output: sessionGrantSchema,
+  },
+  changePassword: {
+    path: '/api/accounts/change-password',
+    summary: 'Change the password and end every other session',
+    input: z.object({ currentPassword: passwordSchema, newPassword: newPasswordSchema }),
+    output: emptySchema,
+  },
+  deleteAccount: {
+    path: '/api/accounts/delete',
+    summary: 'Delete the account with all of its records, images and links',
+    input: z.object({ password: passwordSchema }),
     output: emptySchema,
   },
 });

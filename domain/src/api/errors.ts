@@ -64,3 +64,8 @@ const RETRYABLE_CODES: (ErrorCode | null)[] = [
 export function isRetryableError(error: unknown): boolean {
   return RETRYABLE_CODES.includes(getErrorCode(error));
 }
+
+export function isSessionEndedError(error: unknown): boolean {
+  const code = getErrorCode(error);
+  return code === 'unauthorized' || code === 'accountDeleted';
+}

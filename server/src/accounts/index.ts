@@ -1,10 +1,35 @@
+import { changePassword } from './change-password';
+import { deleteAccount } from './delete-account';
+import { endSession, signOut } from './end-session';
+import { getAccount } from './get-account';
+import { purgeExpiredCredentials } from './purge-expired-credentials';
+import { requestPasswordReset, resetPassword } from './reset-password';
+import { sendEmailCode } from './send-email-code';
 import { signIn } from './sign-in';
-import { signOut } from './sign-out';
 import { signUp } from './sign-up';
-import { accountsTable, rateLimitsTable, sessionsTable } from './tables';
+import {
+  accountsTable,
+  deletedAccountsTable,
+  emailCodesTable,
+  rateLimitsTable,
+  sessionsTable,
+} from './tables';
+import { requestEmailVerification, verifyEmail } from './verify-email';
 
 export const accounts = {
-  handlers: { signUp, signIn, signOut },
-  jobs: [],
-  tables: [accountsTable, sessionsTable, rateLimitsTable],
+  handlers: {
+    signUp,
+    signIn,
+    signOut,
+    getAccount,
+    endSession,
+    requestEmailVerification,
+    verifyEmail,
+    requestPasswordReset,
+    resetPassword,
+    changePassword,
+    deleteAccount,
+  },
+  jobs: [sendEmailCode, purgeExpiredCredentials],
+  tables: [accountsTable, sessionsTable, emailCodesTable, deletedAccountsTable, rateLimitsTable],
 };

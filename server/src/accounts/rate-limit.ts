@@ -1,6 +1,6 @@
-import { createHmac } from 'node:crypto';
 import { ApiError } from '@steady/domain/api/errors';
 import type { ServerContext } from '../context';
+import { computeKeyedHash } from './keyed-hash';
 import { rateLimitsTable } from './tables';
 
 export interface RateLimit {
@@ -18,7 +18,7 @@ export async function consumeAttempt(
   { name, maxAttempts, windowMs }: RateLimit,
   subject: string,
 ): Promise<void> {
-  const key = createHmac('sha256', tokenSecret).update(`${name}:${subject}`).digest('base64url');
+  const key = computeKeyedHash(tokenSecret, name, subject);
   await store.transaction([key], async (transaction) => {
     const now = clock.now();
     const [current] = await transaction.find(rateLimitsTable, { key, expiresAt: { gt: now } });

@@ -6,9 +6,10 @@ import { jwtVerify, SignJWT } from 'jose';
 import type { ServerContext } from '../context';
 import { recordsTable, toSyncRecord } from '../records/tables';
 import type { Queries } from '../store/store';
-import { sessionsTable, type AccountRow } from './tables';
+import { computeKeyedHash } from './keyed-hash';
+import { deletedAccountsTable, sessionsTable, type AccountRow } from './tables';
 
-const SESSION_IDLE_TIMEOUT_MS = 90 * DAY_MS;
+export const SESSION_IDLE_TIMEOUT_MS = 90 * DAY_MS;
 const LAST_SEEN_RESOLUTION_MS = HOUR_MS;
 
 export interface Identity {
@@ -30,6 +31,7 @@ export async function startSession(
   const token = await new SignJWT()
     .setProtectedHeader({ alg: 'HS256' })
     .setJti(id)
+    .setSubject(accountId)
     .sign(Buffer.from(tokenSecret));
   const rows = await queries.find(recordsTable, {
     ownerId: accountId,
@@ -51,17 +53,21 @@ export async function authenticateToken(
   const verified = await jwtVerify(token, Buffer.from(tokenSecret), {
     algorithms: ['HS256'],
   }).catch(() => null);
-  const id = verified?.payload.jti;
-  if (!id) throw new ApiError('unauthorized', 'Bearer token is missing or invalid');
+  const { jti: id, sub: accountId } = verified?.payload ?? {};
+  if (!id || !accountId) throw new ApiError('unauthorized', 'Bearer token is missing or invalid');
 
   const now = clock.now();
   const [session] = await store.find(sessionsTable, {
     id,
     lastSeenAt: { gt: now - SESSION_IDLE_TIMEOUT_MS },
   });
-  if (!session) throw new ApiError('unauthorized', 'Session has ended');
+  if (!session) {
+    const accountIdHash = computeKeyedHash(tokenSecret, accountId);
+    const [deletion] = await store.find(deletedAccountsTable, { accountIdHash });
+    throw new ApiError(deletion ? 'accountDeleted' : 'unauthorized', 'Session has ended');
+  }
   if (now - session.lastSeenAt > LAST_SEEN_RESOLUTION_MS) {
     await store.update(sessionsTable, { id }, { lastSeenAt: now });
   }
-  return { accountId: session.accountId, sessionId: id };
+  return { accountId, sessionId: id };
 }

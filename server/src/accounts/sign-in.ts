@@ -1,13 +1,29 @@
-import { verify } from '@node-rs/argon2';
 import { ApiError } from '@steady/domain/api/errors';
 import type { Handler } from '../api/handler';
+import { getPersonLockKey } from '../records/people';
+import { PUBLIC_CALLS_PER_ADDRESS, SIGN_INS_PER_CLIENT, SIGN_INS_PER_EMAIL } from './limits';
+import { isPasswordCorrect } from './passwords';
+import { consumeAttempt } from './rate-limit';
 import { startSession } from './sessions';
 import { accountsTable } from './tables';
 
 export const signIn: Handler<'signIn'> = async ({ email, password, deviceName }, context) => {
-  const [account] = await context.store.find(accountsTable, { email });
-  if (!account || !(await verify(account.passwordHash, password))) {
-    throw new ApiError('wrongCredentials');
-  }
-  return startSession(context.store, account, deviceName, context);
+  const { store, clientAddress } = context;
+  await consumeAttempt(context, PUBLIC_CALLS_PER_ADDRESS, clientAddress);
+  await consumeAttempt(context, SIGN_INS_PER_CLIENT, `${email} ${clientAddress}`);
+  await consumeAttempt(context, SIGN_INS_PER_EMAIL, email);
+
+  const [account] = await store.find(accountsTable, { email });
+  const isCorrect = await isPasswordCorrect(account?.passwordHash, password);
+  if (!account || !isCorrect) throw new ApiError('wrongCredentials');
+
+  return store.transaction([getPersonLockKey(account.id)], async (transaction) => {
+    // A reset or a deletion may have committed while the password was being verified.
+    const [unchanged] = await transaction.find(accountsTable, {
+      id: account.id,
+      passwordHash: account.passwordHash,
+    });
+    if (!unchanged) throw new ApiError('wrongCredentials');
+    return startSession(transaction, account, deviceName, context);
+  });
 };

@@ -1,18 +1,21 @@
 import { randomUUID } from 'node:crypto';
-import { hash } from '@node-rs/argon2';
 import { ApiError } from '@steady/domain/api/errors';
 import { SINGLETON_ID } from '@steady/domain/entities/define-entity';
 import type { Handler } from '../api/handler';
 import { applyEdits } from '../records/apply-edits';
 import { createPerson } from '../records/people';
+import { PUBLIC_CALLS_PER_ADDRESS } from './limits';
+import { hashNewPassword } from './passwords';
+import { consumeAttempt } from './rate-limit';
 import { startSession } from './sessions';
 import { accountsTable } from './tables';
 
 export const signUp: Handler<'signUp'> = async (input, context) => {
   const { email, displayName, language, zone } = input;
+  await consumeAttempt(context, PUBLIC_CALLS_PER_ADDRESS, context.clientAddress);
   const id = randomUUID();
   const now = context.clock.now();
-  const passwordHash = await hash(input.password);
+  const passwordHash = await hashNewPassword(input.password);
   const account = { id, email, isEmailVerified: false, passwordHash, createdAt: now };
 
   return context.store.transaction([`email:${email}`], async (transaction) => {

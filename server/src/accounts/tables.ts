@@ -41,3 +41,28 @@ export const rateLimitsTable: Table<RateLimitRow> = {
   primaryKey: ['key'],
   personColumns: [],
 };
+
+export interface EmailCodeRow {
+  personId: string;
+  /** A person has one live code for each purpose. */
+  purpose: string;
+  codeHash: string;
+  failureCount: number;
+  expiresAt: number;
+}
+
+export const emailCodesTable: Table<EmailCodeRow> = {
+  name: 'email_codes',
+  primaryKey: ['personId', 'purpose'],
+  personColumns: ['personId'],
+};
+
+/**
+ * Lets other devices learn of a deletion. A missing account is no proof of one: it may only be
+ * newer than a restored backup, and its devices then hold the only copy.
+ */
+export const deletedAccountsTable: Table<{ accountIdHash: string }> = {
+  name: 'deleted_accounts',
+  primaryKey: ['accountIdHash'],
+  personColumns: [],
+};

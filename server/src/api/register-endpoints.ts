@@ -5,6 +5,7 @@ import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { authenticateToken, type Identity } from '../accounts/sessions';
 import type { ServerContext } from '../context';
 import type { Handlers } from './handler';
+import { createRequestLimiter } from './request-limiter';
 
 const MAX_BODY_DEPTH = 24;
 
@@ -19,12 +20,15 @@ export function registerEndpoints(
   handlers: Handlers,
   context: ServerContext,
 ): void {
+  const countRequest = createRequestLimiter(context);
   const identities = new WeakMap<FastifyRequest, Identity>();
 
   // Runs before the body is read, so a stranger cannot make the server parse a large one.
   async function authenticateRequest(request: FastifyRequest): Promise<void> {
     const token = request.headers.authorization?.replace(/^Bearer /i, '') ?? '';
-    identities.set(request, await authenticateToken(token, context));
+    const identity = await authenticateToken(token, context);
+    await countRequest(identity.accountId);
+    identities.set(request, identity);
   }
 
   for (const [name, endpoint] of Object.entries<Endpoint>(endpoints)) {

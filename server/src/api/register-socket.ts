@@ -1,5 +1,5 @@
 import type { WebSocket } from '@fastify/websocket';
-import { getErrorCode } from '@steady/domain/api/errors';
+import { isSessionEndedError } from '@steady/domain/api/errors';
 import {
   SOCKET_PATH,
   SOCKET_UNAUTHORIZED_CODE,
@@ -19,7 +19,7 @@ interface Connection {
 }
 
 function closeWithError(socket: WebSocket, error: unknown): void {
-  socket.close(getErrorCode(error) === 'unauthorized' ? SOCKET_UNAUTHORIZED_CODE : undefined);
+  socket.close(isSessionEndedError(error) ? SOCKET_UNAUTHORIZED_CODE : undefined);
 }
 
 /** Pings keep proxies from closing an idle socket, and detect a peer that has vanished. */

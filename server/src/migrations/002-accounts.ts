@@ -16,6 +16,17 @@ export default `
   );
   create index on sessions (account_id);
 
+  create table email_codes (
+    person_id text not null,
+    purpose text not null,
+    code_hash text not null,
+    failure_count integer not null,
+    expires_at bigint not null,
+    primary key (person_id, purpose)
+  );
+
+  create table deleted_accounts (account_id_hash text primary key);
+
   create table rate_limits (
     key text primary key,
     attempt_count integer not null,

@@ -12,6 +12,8 @@ export interface Table<Row> {
   rowType?: Row;
 }
 
+export type AnyTable = Omit<Table<Record<string, unknown>>, 'rowType'>;
+
 export interface Comparison<Value> {
   in?: readonly Value[];
   gt?: Value;

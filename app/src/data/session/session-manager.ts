@@ -29,6 +29,7 @@ export type SessionManager = ReturnType<typeof createSessionManager>;
 export function createSessionManager(device: Device) {
   const state = createObservable<SessionState>({ status: 'opening' });
   let databaseLock: Promise<void> | undefined;
+  let sessionEnding: Promise<void> | undefined;
   let current: Promise<OpenSessionState> | undefined;
 
   async function openStoredSession(grant?: SessionGrant): Promise<OpenSessionState> {
@@ -65,6 +66,9 @@ export function createSessionManager(device: Device) {
     current = (async () => {
       await (await previous)?.workspace.database.close();
       const opened = await openStoredSession(grant);
+      opened.workspace.sync.status.subscribe((status) => {
+        if (status === 'accountDeleted' && state.get() === opened) void endSession();
+      });
       state.set(opened);
       return opened;
     })();
@@ -81,14 +85,18 @@ export function createSessionManager(device: Device) {
     await reopenWorkspace(grant);
   }
 
-  /** Erases the account's data from this device, unsent edits included. Ask the user first. */
-  async function endSession(): Promise<void> {
+  async function eraseCurrentAccount(): Promise<void> {
     const { workspace, hasStorage } = await openWorkspace();
     // Offline, the server's session stays until it idles out or another device ends it.
     workspace.callApi('signOut', {}).catch(() => undefined);
     if (hasStorage) await eraseDatabase(workspace.database);
     await clearSession(device.secrets, hasStorage ? workspace.personId : null);
     await reopenWorkspace();
+  }
+
+  /** Erases the account's data from this device, unsent edits included. Ask the user first. */
+  function endSession(): Promise<void> {
+    return (sessionEnding ??= eraseCurrentAccount().finally(() => (sessionEnding = undefined)));
   }
 
   return { state, openWorkspace, reopenWorkspace, startSession, endSession };

@@ -1,5 +1,10 @@
 import type { EndpointInput, EndpointName } from '@steady/domain/api/contract';
-import { getErrorCode, isRetryableError, type ErrorCode } from '@steady/domain/api/errors';
+import {
+  getErrorCode,
+  isRetryableError,
+  isSessionEndedError,
+  type ErrorCode,
+} from '@steady/domain/api/errors';
 import type { CallApi } from '../api/api-client';
 import type { Database } from '../database/database';
 import { createEmitter } from '../observable';
@@ -55,7 +60,7 @@ export function createCommandQueue(database: Database) {
       await database.execute('DELETE FROM commands WHERE id = ? AND input = ?', key);
     } catch (error) {
       const code = getErrorCode(error);
-      if (code === null || code === 'unauthorized' || isRetryableError(error)) throw error;
+      if (code === null || isSessionEndedError(error) || isRetryableError(error)) throw error;
       await database.execute('UPDATE commands SET error_code = ? WHERE id = ? AND input = ?', [
         code,
         ...key,

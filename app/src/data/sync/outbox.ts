@@ -5,6 +5,7 @@ import {
   type RejectionReason,
   type SyncOutput,
 } from '@steady/domain/api/records';
+import { groupBy } from '@steady/domain/group-by';
 import { restampRecord } from '@steady/domain/records/edits';
 import { formatRecordKey, type RecordKey, type SyncRecord } from '@steady/domain/records/record';
 import type { Database, Execute } from '../database/database';
@@ -22,21 +23,19 @@ export interface UnsentRecord extends RecordKey {
   syncState: Exclude<SyncState, 'synced'>;
 }
 
-/** Leaves alone any record that was edited again after `record` was read. */
+/** Leaves alone any record that was edited again after it was read. */
 async function setSyncStates(execute: Execute, ownerId: string, states: [SyncRecord, SyncState][]) {
-  if (states.length === 0) return;
-  const rows = states.map(([{ entity, id, updatedAt }, state]) => [entity, id, updatedAt, state]);
-  await execute(
-    `UPDATE records SET sync_state = matched.state
-     FROM (
-       SELECT stored.rowid AS row_id, value ->> 3 AS state
-       FROM json_each(?) CROSS JOIN records AS stored
-       WHERE stored.owner_id = ? AND stored.entity = value ->> 0 AND stored.id = value ->> 1
-         AND stored.updated_at = value ->> 2
-     ) AS matched
-     WHERE records.rowid = matched.row_id`,
-    [JSON.stringify(rows), ownerId],
-  );
+  for (const [syncState, group] of groupBy(states, ([, state]) => state)) {
+    const keys = group.map(([{ entity, id, updatedAt }]) => [entity, id, updatedAt]);
+    await execute(
+      `UPDATE records SET sync_state = ? WHERE rowid IN (
+         SELECT stored.rowid FROM json_each(?) CROSS JOIN records AS stored
+         WHERE stored.owner_id = ? AND stored.entity = value ->> 0 AND stored.id = value ->> 1
+           AND stored.updated_at = value ->> 2
+       )`,
+      [syncState, JSON.stringify(keys), ownerId],
+    );
+  }
 }
 
 /** The oldest pending records that fit in one request. */

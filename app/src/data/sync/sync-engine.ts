@@ -3,7 +3,8 @@ import { createEmitter, createObservable } from '../observable';
 import { syncOwner, type SyncDependencies } from './sync-owner';
 
 /** The result of the latest attempt. It does not flicker while the next one runs. */
-export type SyncStatus = 'starting' | 'synced' | 'offline' | 'failed' | 'sessionExpired';
+export type SyncStatus =
+  'starting' | 'synced' | 'offline' | 'failed' | 'sessionExpired' | 'accountDeleted';
 
 interface SyncEngineOptions extends SyncDependencies {
   listOwnerIds: () => string[];
@@ -13,6 +14,7 @@ interface SyncEngineOptions extends SyncDependencies {
 
 function getFailureStatus(error: unknown): SyncStatus {
   const code = getErrorCode(error);
+  if (code === 'accountDeleted') return code;
   if (code === 'unauthorized') return 'sessionExpired';
   return code === 'offline' || code === 'timeout' ? 'offline' : 'failed';
 }
@@ -45,7 +47,6 @@ export function createSyncEngine(options: SyncEngineOptions) {
   function syncNow(): Promise<SyncStatus> {
     queuedRun ??= lastRun.then(async () => {
       queuedRun = null;
-      if (status.get() === 'sessionExpired') return 'sessionExpired';
       const result = await syncAllOwners().then((): SyncStatus => 'synced', getFailureStatus);
       pullProgress.set(null);
       status.set(result);

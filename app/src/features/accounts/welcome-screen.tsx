@@ -1,7 +1,71 @@
+import { router } from 'expo-router';
+import Languages from 'lucide-react-native/icons/languages';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import Waves from 'lucide-react-native/icons/waves-horizontal';
 import { useTranslation } from 'react-i18next';
+import { useViewer } from '../../data/subject/viewer';
+import { Button } from '../../ui/button';
+import { Column, Panel, Row } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
+import { Text } from '../../ui/text';
+import { Logo } from './logo';
+import { SignedOutOnly } from './signed-out-only';
 
 export function WelcomeScreen() {
   const { t } = useTranslation();
-  return <Screen kind="tab" title={t('shell.tabs.start')} />;
+  const { preferences, updatePreferences } = useViewer();
+  const otherLanguage = preferences.language === 'en' ? 'es' : 'en';
+  const footer = (
+    <>
+      <Button
+        variant="primary"
+        label={t('accounts.signUp')}
+        onPress={() => router.push('/sign-up')}
+      />
+      <Button label={t('accounts.signIn')} onPress={() => router.push('/sign-in')} />
+    </>
+  );
+
+  return (
+    <SignedOutOnly>
+      <Screen kind="root" title={t('accounts.appName')} footer={footer}>
+        <Column gap={16} style={{ flexGrow: 1, justifyContent: 'center' }}>
+          <Logo />
+          <Text centered variant="heading">
+            {t('accounts.tagline')}
+          </Text>
+          <Button
+            size="small"
+            icon={Languages}
+            label={t(`settings.languages.${otherLanguage}`)}
+            onPress={() => updatePreferences({ language: otherLanguage })}
+            style={{ alignSelf: 'center' }}
+          />
+        </Column>
+        <Panel tone="calmTint">
+          <Text variant="label" headingLevel={2}>
+            {t('accounts.noAccountNeeded')}
+          </Text>
+          <Row wrap>
+            <Button
+              grow={1}
+              size="large"
+              variant="calm"
+              icon={Waves}
+              label={t('shell.tabs.calm')}
+              onPress={() => router.push('/calm')}
+            />
+            <Button
+              grow={1}
+              size="large"
+              variant="calm"
+              icon={LayoutGrid}
+              label={t('shell.tabs.cards')}
+              onPress={() => router.push('/cards')}
+            />
+          </Row>
+        </Panel>
+      </Screen>
+    </SignedOutOnly>
+  );
 }

@@ -10,7 +10,6 @@ import Sun from 'lucide-react-native/icons/sun';
 import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 import { useViewer } from '../../data/subject/viewer';
-import { Icon } from '../../ui/icon';
 import { Section, TwoColumns } from '../../ui/layout';
 import { List, ListRow } from '../../ui/list';
 import { Screen } from '../../ui/screen';
@@ -42,7 +41,7 @@ export function MoreScreen() {
         <ListRow
           key={name}
           title={t(`shell.more.${name}`)}
-          leading={<Icon glyph={ICONS[name]} color="primary" size={24} />}
+          icon={ICONS[name]}
           onPress={() => router.push(`/${name}`)}
         />
       ));

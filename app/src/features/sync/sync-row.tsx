@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import Cloud from 'lucide-react-native/icons/cloud';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useTranslation } from 'react-i18next';
-import { Icon } from '../../ui/icon';
 import { List, ListRow } from '../../ui/list';
 import { useSyncSummary } from './use-sync-summary';
 
@@ -13,7 +12,7 @@ export function SyncRow() {
     <ListRow
       title={t('sync.title')}
       detail={text}
-      leading={<Icon glyph={isSettled ? Cloud : CloudOff} color="primary" size={24} />}
+      icon={isSettled ? Cloud : CloudOff}
       onPress={() => router.push('/sync')}
     />
   );

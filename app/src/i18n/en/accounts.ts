@@ -1,6 +1,70 @@
-export const accounts = { signIn: 'Sign in', email: 'Email', password: 'Password' };
+export const accounts = {
+  appName: 'Steady',
+  tagline: 'Routines, calm and communication, in your own way.',
+  noAccountNeeded: 'Use these now, with no account',
+  privacyPromise: 'Your records are private. A caregiver sees only what you choose to share.',
+  signIn: 'Sign in',
+  signUp: 'Create account',
+  signUpTitle: 'New account',
+  name: 'Name',
+  nameHint: 'People you link with see this name.',
+  email: 'Email',
+  password: 'Password',
+  passwordHint: 'Use 8 characters or more. Three words together work well.',
+  show: 'Show',
+  hide: 'Hide',
+  forgotPassword: 'I forgot my password',
+  code: 'Code from the email',
+  sendCode: 'Email me a code',
+  sendNewCode: 'Email me a new code',
+  currentPassword: 'Current password',
+  newPassword: 'New password',
+  savePassword: 'Save password',
+  changePassword: 'Change password',
+  changePasswordEffect: 'Your other devices will need to sign in again.',
+  passwordChanged: 'Your password is changed.',
+  devices: 'Signed-in devices',
+  thisDevice: 'This device',
+  lastUsed: 'Last used {{time}}',
+  exportFirst: 'Export my data first',
+  reset: {
+    title: 'Set a new password',
+    explanation: 'We will email you a code. Then you can choose a new password.',
+    codeSent: 'Look in your email',
+    codeSentTo: 'If {{email}} has an account, we sent a code to it. The code works for 15 minutes.',
+  },
+  verification: {
+    title: 'Your email address is not checked yet',
+    reason:
+      'Steady emails alerts and updates only to a checked address. Everything else works now.',
+    codeSent: 'We sent you a code. It works for 15 minutes.',
+    submit: 'Check my address',
+    done: 'Your email address is checked',
+  },
+  signOut: {
+    title: 'Sign out of this device?',
+    effect:
+      'Your data is removed from this device, and reminders stop here. What has synced stays in your account.',
+    unsentWarning: 'If you sign out now, you lose what has not been sent.',
+    action: 'Sign out',
+    discard: 'Sign out and lose changes',
+    stay: 'Stay signed in',
+  },
+  deletion: {
+    title: 'Delete account',
+    warning: 'This cannot be undone',
+    effect:
+      'All your records, photos and links are deleted now. Your other devices are cleared when they next connect.',
+    action: 'Delete my account',
+  },
+};
 
 export const accountsErrors = {
-  emailTaken: 'This email already has an account.',
+  emailTaken: 'This email already has an account. Go back and sign in.',
   wrongCredentials: 'The email or the password is not right.',
+  wrongPassword: 'The password is not right.',
+  commonPassword: 'Many people use this password, so it is easy to guess. Choose another one.',
+  wrongEmailCode: 'This code is not right, or it no longer works. Check it, or ask for a new one.',
+  soleGuardian: 'You are the only guardian of a profile. Hand it over or delete it first.',
+  accountDeleted: 'This account was deleted.',
 };

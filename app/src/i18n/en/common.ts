@@ -60,5 +60,6 @@ export const commonErrors = {
   serverError: 'The server had a problem. Try again.',
   unavailable: 'The server is not available. Try again.',
   storage: 'This device could not save or read your data. Check that it has free space.',
+  fileTooLarge: '“{{name}}” is too large. The limit is {{megabytes}} MB.',
   unknown: 'That did not work. Try again.',
 };

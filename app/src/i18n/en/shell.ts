@@ -39,6 +39,7 @@ export const sync = {
     synced: 'Everything is up to date.',
     offline: "You're offline.",
     failed: 'Sync did not finish. It will try again.',
+    accountDeleted: 'This account was deleted.',
     sessionExpired: 'Sign in again to sync.',
   },
   receiving: 'Receiving your history: {{percent}}%',

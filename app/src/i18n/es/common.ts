@@ -63,5 +63,6 @@ export const commonErrors: Translation<typeof en.commonErrors> = {
   serverError: 'El servidor tuvo un problema. Inténtalo de nuevo.',
   unavailable: 'El servidor no está disponible. Inténtalo de nuevo.',
   storage: 'Este dispositivo no pudo guardar o leer tus datos. Comprueba que tiene espacio libre.',
+  fileTooLarge: '«{{name}}» es demasiado grande. El límite es de {{megabytes}} MB.',
   unknown: 'No funcionó. Inténtalo de nuevo.',
 };

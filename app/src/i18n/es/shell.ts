@@ -42,6 +42,7 @@ export const sync: Translation<typeof en.sync> = {
     synced: 'Todo está actualizado.',
     offline: 'No tienes conexión.',
     failed: 'El envío no terminó. Se intentará de nuevo.',
+    accountDeleted: 'Esta cuenta se eliminó.',
     sessionExpired: 'Vuelve a iniciar sesión para sincronizar.',
   },
   receiving: 'Recibiendo tu historial: {{percent}} %',
