@@ -1,0 +1,42 @@
+import type { Medication } from '@steady/domain/health/medication-schedule';
+import type { TFunction } from 'i18next';
+import type { Formatter } from '../../i18n/formatter';
+
+export function joinDetails(...details: (string | false | null | undefined)[]): string {
+  return details.filter(Boolean).join(' · ');
+}
+
+export function formatMedicationTitle({ name, dose }: Medication): string {
+  return dose ? `${name}, ${dose}` : name;
+}
+
+function describeFrequency({ frequency }: Medication, t: TFunction, formatter: Formatter): string {
+  switch (frequency.kind) {
+    case 'weekdays':
+      return formatter.orderedWeekdays
+        .filter((weekday) => frequency.days.includes(weekday))
+        .map((weekday) => formatter.formatWeekday(weekday))
+        .join(', ');
+    case 'interval':
+      return t('health.medication.everyDays', { count: frequency.everyDays });
+    default:
+      return t(`health.frequency.${frequency.kind}`);
+  }
+}
+
+/** For example "Every day · 8:00, 20:00 · until 20 Jun 2027". */
+export function describeSchedule(
+  medication: Medication,
+  today: string,
+  t: TFunction,
+  formatter: Formatter,
+): string {
+  const { times, startDate, endDate } = medication;
+  const formatDate = (date: string) => formatter.formatDate(date, 'medium');
+  return joinDetails(
+    describeFrequency(medication, t, formatter),
+    times.map(({ time }) => formatter.formatTime(time)).join(', '),
+    startDate && startDate > today && t('health.medication.from', { date: formatDate(startDate) }),
+    endDate && t('health.medication.until', { date: formatDate(endDate) }),
+  );
+}

@@ -1,0 +1,89 @@
+import {
+  getDoseStatus,
+  isScheduledDose,
+  type DoseOccurrence,
+} from '@steady/domain/health/dose-occurrences';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useNow } from '../../data/subject/use-now';
+import { useFormatter } from '../../i18n/use-formatter';
+import { Button } from '../../ui/button';
+import { Row } from '../../ui/layout';
+import { ListRow } from '../../ui/list';
+import { Picture } from '../pictures/picture';
+import { formatMedicationTitle, joinDetails } from './describe-medication';
+import { getDosePath, useOpenHealthRoute } from './health-routes';
+import { TakenButton } from './taken-button';
+import { useDoseActions } from './use-dose-actions';
+import { useDoseStatusText } from './use-dose-status-text';
+
+interface DoseRowProps {
+  dose: DoseOccurrence;
+  /** In the history, "taken now" would be wrong, so the row only opens the dose. */
+  hidesActions?: boolean;
+}
+
+/** One dose inside a `List`. Pressing it opens the dose, which has every action. */
+export function DoseRow({ dose, hidesActions }: DoseRowProps) {
+  const { t } = useTranslation();
+  const now = useNow();
+  const openRoute = useOpenHealthRoute();
+  const { canMark, canSnooze, tapLockStyle, setMark, markNow, snoozeDose } = useDoseActions();
+  const time = useFormatter().formatInstantTime(dose.dueAt, dose.zone);
+  const statusText = useDoseStatusText(dose, now);
+  const status = getDoseStatus(dose, now);
+  const hasActions = canMark && !hidesActions;
+
+  const getButtonProps = (label: string) => ({
+    label,
+    spokenLabel: `${label}: ${dose.medication.name}, ${time}`,
+    size: 'small' as const,
+  });
+  const singleAction = dose.mark ? (
+    <Button
+      {...getButtonProps(t('common.undo'))}
+      variant="plain"
+      onPress={() => setMark(dose, null)}
+    />
+  ) : (
+    <TakenButton {...getButtonProps(t('health.dose.take'))} dose={dose} />
+  );
+
+  return (
+    <View style={tapLockStyle}>
+      <ListRow
+        title={formatMedicationTitle(dose.medication)}
+        detail={joinDetails(
+          isScheduledDose(dose) ? time : t('health.frequency.asNeeded'),
+          statusText,
+          status === 'due' && dose.medication.instructions,
+        )}
+        leading={<Picture picture={dose.medication.picture ?? 'pill'} size={40} />}
+        onPress={() => openRoute(getDosePath(dose))}
+        actions={hasActions && status !== 'due' && singleAction}
+      />
+      {hasActions && status === 'due' && (
+        <Row wrap style={{ paddingBottom: 12 }}>
+          <TakenButton
+            {...getButtonProps(t('health.dose.take'))}
+            dose={dose}
+            variant="primary"
+            grow={3}
+          />
+          <Button
+            {...getButtonProps(t('health.dose.skip'))}
+            grow={1}
+            onPress={() => markNow(dose, 'skipped')}
+          />
+          {canSnooze && (
+            <Button
+              {...getButtonProps(t('health.dose.snooze'))}
+              grow={1}
+              onPress={() => snoozeDose(dose)}
+            />
+          )}
+        </Row>
+      )}
+    </View>
+  );
+}

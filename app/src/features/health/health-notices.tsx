@@ -1,0 +1,54 @@
+import { getMedicationState } from '@steady/domain/health/medication-schedule';
+import { loadMedications } from '@steady/domain/health/medications';
+import { needsRefill } from '@steady/domain/health/supply';
+import PillBottle from 'lucide-react-native/icons/pill-bottle';
+import { useTranslation } from 'react-i18next';
+import { getReadValue } from '../../data/queries/read';
+import { useRecordQuery } from '../../data/queries/use-records';
+import { useSubjectTime } from '../../data/subject/use-now';
+import { Button } from '../../ui/button';
+import { Notice } from '../../ui/notice';
+import { useOpenHealthRoute } from './health-routes';
+import { useCanWrite } from './use-can-write';
+import { ZoneChangeNotice } from './zone-change-notice';
+
+function RefillNotices() {
+  const { t } = useTranslation();
+  const { today } = useSubjectTime();
+  const openRoute = useOpenHealthRoute();
+  const canRefill = useCanWrite('medicationSupply');
+  const medications = getReadValue(useRecordQuery(['medications'], loadMedications)) ?? [];
+
+  return medications.map(
+    ({ medication, supply }) =>
+      supply &&
+      needsRefill(supply) &&
+      getMedicationState(medication, today) === 'current' && (
+        <Notice
+          key={medication.id}
+          icon={PillBottle}
+          title={t('health.supply.lowTitle', { name: medication.name })}
+          text={t('health.supply.remaining', { count: supply.remainingCount })}
+        >
+          {canRefill && (
+            <Button
+              size="small"
+              label={t('health.supply.refill')}
+              spokenLabel={`${t('health.supply.refill')}: ${medication.name}`}
+              onPress={() => openRoute(`medications/${medication.id}?action=refill`)}
+            />
+          )}
+        </Notice>
+      ),
+  );
+}
+
+/** A change of time zone with its effect on doses, and each medication that needs a refill. */
+export function HealthNotices() {
+  return (
+    <>
+      <ZoneChangeNotice />
+      <RefillNotices />
+    </>
+  );
+}

@@ -1,0 +1,50 @@
+import { isEarlyMark } from '@steady/domain/health/dose-edits';
+import type { DoseOccurrence } from '@steady/domain/health/dose-occurrences';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDevice } from '../../device/device-context';
+import { Button, type ButtonProps } from '../../ui/button';
+import { Sheet } from '../../ui/sheet';
+import { Text } from '../../ui/text';
+import { formatMedicationTitle, joinDetails } from './describe-medication';
+import { useDayFormatter } from './use-day-formatter';
+import { useDoseActions } from './use-dose-actions';
+
+/** Marks `dose` as taken now. It asks first if the dose is hours away. */
+export function TakenButton({
+  dose,
+  ...buttonProps
+}: { dose: DoseOccurrence } & Omit<ButtonProps, 'onPress'>) {
+  const { t } = useTranslation();
+  const { clock } = useDevice();
+  const { formatDayAndTime } = useDayFormatter();
+  const { markNow } = useDoseActions();
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  async function markTaken(): Promise<void> {
+    await markNow(dose, 'taken');
+    setIsConfirming(false);
+  }
+
+  return (
+    <>
+      <Button
+        {...buttonProps}
+        onPress={() => (isEarlyMark(dose, clock.now()) ? setIsConfirming(true) : markTaken())}
+      />
+      {isConfirming && (
+        <Sheet
+          title={t('health.dose.earlyTitle')}
+          closeLabel={t('common.cancel')}
+          onClose={() => setIsConfirming(false)}
+        >
+          <Text>
+            {joinDetails(formatMedicationTitle(dose.medication), formatDayAndTime(dose.dueAt))}
+          </Text>
+          <Text>{t('health.dose.earlyText')}</Text>
+          <Button variant="primary" label={t('health.dose.earlyConfirm')} onPress={markTaken} />
+        </Sheet>
+      )}
+    </>
+  );
+}

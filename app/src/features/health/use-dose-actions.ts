@@ -1,0 +1,69 @@
+import { canWriteEntity } from '@steady/domain/access/access';
+import {
+  buildDoseMarkEdit,
+  buildDoseSnoozeEdit,
+  SNOOZE_MINUTES,
+  type MarkValues,
+} from '@steady/domain/health/dose-edits';
+import type { DoseOccurrence } from '@steady/domain/health/dose-occurrences';
+import type { RecordOf } from '@steady/domain/records/record';
+import { getValueAt } from '@steady/domain/schedule/timeline';
+import { getLocalDate } from '@steady/domain/time/zone';
+import { useTranslation } from 'react-i18next';
+import type { LocalValue } from '../../data/local-values/local-values';
+import { useLocalValue } from '../../data/local-values/use-local-value';
+import { useSubject } from '../../data/subject/subject';
+import { useZones } from '../../data/subject/subject-provider';
+import { useDevice } from '../../device/device-context';
+import { useShowMessage } from '../../ui/messages';
+
+const DOUBLE_TAP_WINDOW_MS = 600;
+const tapLockValue: LocalValue<boolean> = {
+  key: 'doseTapLock',
+  defaultValue: false,
+  isMemoryOnly: true,
+};
+
+type MarkTarget = Pick<
+  DoseOccurrence,
+  'id' | 'medicationId' | 'medication' | 'slotId' | 'date' | 'mark'
+>;
+
+/** Every write to a dose, each with its message and Undo. */
+export function useDoseActions() {
+  const { t } = useTranslation();
+  const { access, viewAs, writeEdits } = useSubject();
+  const { clock, system } = useDevice();
+  const zones = useZones();
+  const showMessage = useShowMessage();
+  const [isTapLocked, setIsTapLocked] = useLocalValue(tapLockValue);
+
+  async function setMark(dose: MarkTarget, mark: MarkValues | null): Promise<void> {
+    await writeEdits([buildDoseMarkEdit(dose, mark)]);
+    setIsTapLocked(true);
+    setTimeout(() => setIsTapLocked(false), DOUBLE_TAP_WINDOW_MS);
+    showMessage({
+      text: t(`health.dose.saved.${mark?.status ?? 'cleared'}`, { name: dose.medication.name }),
+      onUndo: () => writeEdits([buildDoseMarkEdit(dose, dose.mark)]),
+    });
+  }
+
+  return {
+    canMark: !viewAs && canWriteEntity(access, 'doseRecord'),
+    canSnooze: canWriteEntity(access, 'doseSnooze'),
+    /** A mark changes the buttons, so the second tap of a double tap would press another one. */
+    tapLockStyle: { pointerEvents: isTapLocked ? 'none' : 'auto' } as const,
+    setMark,
+    markNow: (dose: DoseOccurrence, status: MarkValues['status']) =>
+      setMark(dose, { status, at: clock.now() }),
+    recordAsNeededDose: (medication: RecordOf<'medication'>, at = clock.now()) => {
+      const date = getLocalDate(at, getValueAt(zones, at));
+      const key = { id: system.createId(), medicationId: medication.id, slotId: null, date };
+      return setMark({ ...key, medication, mark: null }, { status: 'taken', at });
+    },
+    snoozeDose: async (dose: DoseOccurrence): Promise<void> => {
+      await writeEdits([buildDoseSnoozeEdit(dose, clock.now())]);
+      showMessage({ text: t('health.dose.saved.snoozed', { count: SNOOZE_MINUTES }) });
+    },
+  };
+}

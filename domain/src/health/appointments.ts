@@ -1,0 +1,40 @@
+import type { RecordReader } from '../records/reader';
+import type { RecordOf } from '../records/record';
+import { MINUTE_MS } from '../time/clock';
+import { addDays } from '../time/local-date';
+import { getLocalDate } from '../time/zone';
+
+export type Appointment = RecordOf<'appointment'>;
+export type AppointmentTiming = Pick<Appointment, 'date' | 'start' | 'durationMin'>;
+
+export const DEFAULT_DURATION_MIN = 60;
+export const DEFAULT_REMINDER_MIN = 60;
+/** The stored date is from the zone in which it was saved, which can be 26 hours from another. */
+const ZONE_MARGIN_DAYS = 2;
+const NEXT_APPOINTMENT_CANDIDATE_COUNT = 200;
+
+/** A timed appointment is an instant, so after travel its date can differ from the stored one. */
+export function getAppointmentDate({ date, start }: AppointmentTiming, zone: string): string {
+  return start === null ? date : getLocalDate(start, zone);
+}
+
+function hasEnded({ date, start, durationMin }: AppointmentTiming, now: number, today: string) {
+  if (start === null) return date < today;
+  return start + (durationMin ?? DEFAULT_DURATION_MIN) * MINUTE_MS < now;
+}
+
+/** Keeps the order of `appointments` for `upcoming`, and reverses it for `past`. */
+export function splitAppointments(appointments: Appointment[], now: number, today: string) {
+  return {
+    upcoming: appointments.filter((appointment) => !hasEnded(appointment, now, today)),
+    past: appointments.filter((appointment) => hasEnded(appointment, now, today)).reverse(),
+  };
+}
+
+/** The first appointments that can be upcoming on `today`. Pass them to `splitAppointments`. */
+export function loadNextAppointments(reader: RecordReader, today: string): Promise<Appointment[]> {
+  return reader.list('appointment', {
+    from: addDays(today, -ZONE_MARGIN_DAYS),
+    limit: NEXT_APPOINTMENT_CANDIDATE_COUNT,
+  });
+}

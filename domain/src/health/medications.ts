@@ -1,0 +1,45 @@
+import type { RecordReader } from '../records/reader';
+import type { RecordOf } from '../records/record';
+import type { DoseMark } from './dose-occurrences';
+import { loadSupplies, type Supply } from './supply';
+
+export interface MedicationWithSupply {
+  medication: RecordOf<'medication'>;
+  supply: Supply | null;
+}
+
+const FIRST_PAGE_SIZE = 200;
+const PAGE_GROWTH_FACTOR = 8;
+
+/** Every medication, in order of name. */
+export async function loadMedications(reader: RecordReader): Promise<MedicationWithSupply[]> {
+  const [medications, supplies] = await Promise.all([
+    reader.list('medication'),
+    loadSupplies(reader),
+  ]);
+  return medications
+    .sort((a, b) => a.name.localeCompare(b.name))
+    .map((medication) => ({
+      medication,
+      supply: supplies.find(({ id }) => id === medication.id) ?? null,
+    }));
+}
+
+/** Reads backwards in growing pages, and stops at the medication's creation. */
+export async function loadLastTakenMark(
+  reader: RecordReader,
+  medicationId: string,
+): Promise<DoseMark | null> {
+  const revisions = await reader.list('medicationRevision');
+  const firstRevision = revisions.find(({ recordId }) => recordId === medicationId);
+  const createdAt = firstRevision?.before === null ? firstRevision.at : 0;
+
+  for (let limit = FIRST_PAGE_SIZE; ; limit *= PAGE_GROWTH_FACTOR) {
+    const marks = await reader.list('doseRecord', { order: 'desc', limit });
+    const [lastTaken] = marks
+      .filter((mark) => mark.medicationId === medicationId && mark.status === 'taken')
+      .sort((a, b) => b.at - a.at);
+    if (lastTaken) return lastTaken;
+    if (marks.length < limit || marks.some(({ at }) => at < createdAt)) return null;
+  }
+}

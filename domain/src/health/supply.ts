@@ -1,0 +1,32 @@
+import { toInstantSortKey } from '../entities/define-entity';
+import type { RecordReader } from '../records/reader';
+import type { RecordOf } from '../records/record';
+import { DAY_MS } from '../time/clock';
+
+export type Supply = RecordOf<'medicationSupply'> & { remainingCount: number };
+
+/** Marks sort by their scheduled date, and a weekly dose can be taken days after it. */
+const LATE_DOSE_MARGIN_MS = 8 * DAY_MS;
+
+/** Each supply, with the doses taken since its count subtracted. */
+export async function loadSupplies(reader: RecordReader): Promise<Supply[]> {
+  const supplies = await reader.list('medicationSupply');
+  if (supplies.length === 0) return [];
+  const earliestCountAt = Math.min(...supplies.map(({ countedAt }) => countedAt));
+  const marks = await reader.list('doseRecord', {
+    from: toInstantSortKey(earliestCountAt - LATE_DOSE_MARGIN_MS),
+  });
+
+  return supplies.map((supply) => {
+    const takenCount = marks.filter(
+      ({ medicationId, status, at }) =>
+        medicationId === supply.id && status === 'taken' && at > supply.countedAt,
+    ).length;
+    const exactCount = Math.max(0, supply.unitCount - takenCount * supply.unitsPerDose);
+    return { ...supply, remainingCount: Math.round(exactCount * 100) / 100 };
+  });
+}
+
+export function needsRefill({ remainingCount, refillThreshold }: Supply): boolean {
+  return remainingCount <= refillThreshold;
+}
