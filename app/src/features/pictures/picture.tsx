@@ -1,8 +1,43 @@
 import type { PictureRef } from '@steady/domain/fields';
 import { Image } from 'expo-image';
 import { View } from 'react-native';
+import { useImage } from '../../data/images/use-image';
+import { PALETTES } from '../../ui/theme/palettes';
+import { RADIUS, useTheme } from '../../ui/theme/theme';
 import type { PictureName } from './picture-names';
 import { PICTURE_SOURCES } from './picture-sources';
+
+function BundledPicture({ name }: { name: string }) {
+  if (!Object.hasOwn(PICTURE_SOURCES, name)) return null;
+  return (
+    <Image
+      source={PICTURE_SOURCES[name]}
+      accessibilityLabel=""
+      contentFit="contain"
+      style={{ flex: 1 }}
+    />
+  );
+}
+
+function OwnImage({ imageId, size }: { imageId: string; size: number }) {
+  const { colors, isDark } = useTheme();
+  const uri = useImage(imageId);
+  const frameStyle = { flex: 1, borderRadius: Math.min(size / 6, RADIUS.control) };
+  if (!uri) return <View style={[frameStyle, { backgroundColor: colors.divider }]} />;
+
+  // A symbol drawn in black on a transparent ground would vanish in the dark theme.
+  const needsLightGround = isDark && !uri.startsWith('data:image/jpeg');
+  return (
+    <Image
+      source={{ uri, cacheKey: imageId }}
+      // The default policy would write an unencrypted copy to disk.
+      cachePolicy="none"
+      accessibilityLabel=""
+      contentFit="contain"
+      style={[frameStyle, needsLightGround && { backgroundColor: PALETTES.light.divider }]}
+    />
+  );
+}
 
 /** Decorative: the text beside it carries the meaning. Null keeps the space, so rows stay aligned. */
 export function Picture({
@@ -12,13 +47,12 @@ export function Picture({
   picture: PictureRef | PictureName | null;
   size: number;
 }) {
-  const name = typeof picture === 'string' ? picture : picture?.kind === 'bundled' && picture.name;
-  const source = name ? PICTURE_SOURCES[name] : undefined;
+  const reference: PictureRef | null =
+    typeof picture === 'string' ? { kind: 'bundled', name: picture } : picture;
   return (
     <View aria-hidden style={{ width: size, height: size }}>
-      {!!source && (
-        <Image source={source} accessibilityLabel="" contentFit="contain" style={{ flex: 1 }} />
-      )}
+      {reference?.kind === 'bundled' && <BundledPicture name={reference.name} />}
+      {reference?.kind === 'image' && <OwnImage imageId={reference.imageId} size={size} />}
     </View>
   );
 }

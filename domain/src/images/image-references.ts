@@ -1,0 +1,24 @@
+import { canReadEntity, canReadRecord, canWriteEntity, type Access } from '../access/access';
+import { ENTITY_NAMES, getEntity } from '../entities/registry';
+import type { RecordReader } from '../records/reader';
+
+export const IMAGE_ENTITIES = ENTITY_NAMES.filter((name) => 'getImageIds' in getEntity(name));
+
+/** The ids of the images used by the records that `access` may read. */
+export async function loadReferencedImageIds(
+  reader: RecordReader,
+  access: Access = { kind: 'full' },
+): Promise<Set<string>> {
+  const imageIds = new Set<string>();
+  for (const entity of IMAGE_ENTITIES.filter((name) => canReadEntity(access, name))) {
+    for (const data of await reader.list(entity)) {
+      if (!canReadRecord(access, { entity, data })) continue;
+      for (const imageId of getEntity(entity).getImageIds?.(data) ?? []) imageIds.add(imageId);
+    }
+  }
+  return imageIds;
+}
+
+export function canUploadImages(access: Access): boolean {
+  return IMAGE_ENTITIES.some((entity) => canWriteEntity(access, entity));
+}
