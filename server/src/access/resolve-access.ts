@@ -34,12 +34,22 @@ export async function requireFullAccess(
     throw new ApiError('forbidden', 'ownerId is not this account or a profile that it manages');
 }
 
+/** Whose access a read uses. Only the owner or a guardian may name a caregiver in `viewAs`. */
+export async function resolveReaderId(
+  queries: Queries,
+  accountId: string,
+  { ownerId, viewAs }: SubjectInput,
+): Promise<string> {
+  if (viewAs) await requireFullAccess(queries, accountId, ownerId);
+  return viewAs ?? accountId;
+}
+
 /** The access for a read. "See what they see" and the caregiver's own view both go through here. */
 export async function resolveReadAccess(
   queries: Queries,
   accountId: string,
-  { ownerId, viewAs }: SubjectInput,
+  subject: SubjectInput,
 ): Promise<Access> {
-  if (viewAs) await requireFullAccess(queries, accountId, ownerId);
-  return resolveAccess(queries, viewAs ?? accountId, ownerId);
+  const readerId = await resolveReaderId(queries, accountId, subject);
+  return resolveAccess(queries, readerId, subject.ownerId);
 }

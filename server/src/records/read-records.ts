@@ -1,12 +1,17 @@
 import { canReadEntity, canReadRecord } from '@steady/domain/access/access';
+import { findEntityTopic } from '@steady/domain/circle/view-topics';
+import { recordView } from '../access/link-views';
 import { resolveReadAccess } from '../access/resolve-access';
 import type { Handler } from '../api/handler';
 import { findRecordsInRange } from './find-records';
 
-export const readRecords: Handler<'readRecords'> = async (input, { store, accountId }) => {
+export const readRecords: Handler<'readRecords'> = async (input, context) => {
+  const { store, accountId } = context;
   const { ownerId, entity, range } = input;
   const access = await resolveReadAccess(store, accountId, input);
   if (!canReadEntity(access, entity)) return { records: null };
+  const topic = findEntityTopic(entity);
+  if (topic) await recordView(context, input, topic);
 
   // "Only me" records must not use up the limit: a short page would reveal that they exist.
   for (let limit = range.limit; ; limit *= 2) {

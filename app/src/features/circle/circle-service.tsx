@@ -1,0 +1,40 @@
+import { router, usePathname } from 'expo-router';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import { useTranslation } from 'react-i18next';
+import type { LocalValue } from '../../data/local-values/local-values';
+import { useLocalValue } from '../../data/local-values/use-local-value';
+import { getReadValue } from '../../data/queries/read';
+import { useViewer } from '../../data/subject/viewer';
+import { Banner } from '../../ui/banner';
+import { useEntitlement } from '../plans/use-entitlement';
+import { useCaregiverLinks } from './use-caregiver-links';
+
+const postponedLinkIdsValue: LocalValue<string[]> = { key: 'postponedLinkIds', defaultValue: [] };
+
+/** Keeps the cached links and entitlement current, and shows a new request above Today. */
+export function CircleService() {
+  const { t } = useTranslation();
+  const { role } = useViewer().preferences;
+  const [postponedIds, setPostponedIds] = useLocalValue(postponedLinkIdsValue);
+  const links = getReadValue(useCaregiverLinks()) ?? [];
+  const isOnToday = usePathname() === (role === 'recipient' ? '/' : '/today');
+  useEntitlement();
+
+  const requests = links.filter(({ status }) => status === 'pending');
+  const request = requests.find(({ id }) => !postponedIds.includes(id));
+  if (!request || !isOnToday) return null;
+  return (
+    <Banner
+      icon={UserPlus}
+      tone="tint"
+      text={t('circle.request.title', { name: request.name })}
+      actions={[
+        { label: t('circle.request.open'), onPress: () => router.push(`/circle/${request.id}`) },
+        {
+          label: t('circle.request.later'),
+          onPress: () => setPostponedIds(requests.map(({ id }) => id)),
+        },
+      ]}
+    />
+  );
+}

@@ -1,0 +1,61 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import Eye from 'lucide-react-native/icons/eye';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { getReadValue } from '../../data/queries/read';
+import { useRemoteQuery } from '../../data/queries/use-remote-query';
+import { useWorkspace } from '../../data/session/session-context';
+import { createLinkedSubject } from '../../data/subject/subject';
+import { SubjectProvider } from '../../data/subject/subject-provider';
+import { Banner } from '../../ui/banner';
+import { ReadView } from '../../ui/read-view';
+import { Screen } from '../../ui/screen';
+import { StackLayout } from '../shell/stack-layout';
+import { LinkedPersonContext } from './linked-person-context';
+import { NotLinked } from './not-linked';
+import { formatPersonPath, parsePersonSegment } from './person-path';
+import { usePersonName } from './use-person-name';
+
+/** Makes a linked person the subject of every route under `/people/[personId]`. */
+export function PersonLayout() {
+  const { t } = useTranslation();
+  const workspace = useWorkspace();
+  const getPersonName = usePersonName();
+  const { personId } = useLocalSearchParams<{ personId: string }>();
+  const { ownerId, viewAs } = parsePersonSegment(personId);
+  const read = useRemoteQuery('getLinkedPerson', { ownerId, viewAs });
+  const linked = getReadValue(read);
+  const permissions = linked?.person?.permissions;
+  const subject = useMemo(() => {
+    const basePath = formatPersonPath({ ownerId, viewAs });
+    return (
+      permissions && createLinkedSubject(workspace, { ownerId, viewAs, permissions, basePath })
+    );
+  }, [workspace, ownerId, viewAs, permissions]);
+
+  if (!linked?.person || !subject) {
+    return (
+      <Screen title={t('circle.title')}>
+        <ReadView read={read}>{() => <NotLinked />}</ReadView>
+      </Screen>
+    );
+  }
+
+  const { linkId } = linked.person;
+  const closePreview = () => router.dismissTo(`/circle/${linkId}`);
+  return (
+    <LinkedPersonContext value={linked}>
+      {!!viewAs && (
+        <Banner
+          icon={Eye}
+          tone="calmTint"
+          text={t('circle.preview', { name: getPersonName(viewAs) })}
+          actions={[{ label: t('common.close'), onPress: closePreview }]}
+        />
+      )}
+      <SubjectProvider key={personId} subject={subject}>
+        <StackLayout />
+      </SubjectProvider>
+    </LinkedPersonContext>
+  );
+}

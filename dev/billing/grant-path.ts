@@ -1,0 +1,1 @@
+export const GRANT_PATH = '/dev/billing/grant';
