@@ -1,5 +1,14 @@
+import { randomUUID } from 'node:crypto';
 import type { Push } from '@steady/app/device/push/types';
 
-export function createFakePush() {
-  return {} satisfies Push;
+/** As on a phone, the token is stable until it is unregistered. */
+export function createFakePush(): Push {
+  let token: string | null = null;
+  return {
+    getToken: () => Promise.resolve((token ??= `ExponentPushToken[${randomUUID()}]`)),
+    unregister() {
+      token = null;
+      return Promise.resolve();
+    },
+  };
 }

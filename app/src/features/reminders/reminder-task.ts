@@ -1,4 +1,32 @@
 import type { SessionManager } from '../../data/session/session-manager';
+import { recordZoneChange } from '../../data/session/record-zone-change';
 import type { Device } from '../../device/device';
 
-export function registerReminderTask(_device: Device, _sessionManager: SessionManager): void {}
+/** Loaded on demand, which keeps the planner out of the first screen's script. */
+const importUpdater = () => import('./update-reminders');
+
+async function renewReminders(device: Device, sessionManager: SessionManager): Promise<void> {
+  const { workspace, session, hasStorage } = await sessionManager.openWorkspace();
+  if (!session || !hasStorage) return;
+  const updateReminders = (await importUpdater()).createReminderUpdater(workspace, device);
+  await recordZoneChange(workspace, workspace.personId, device);
+  // The system can end the task at any moment, so the plan does not wait for the network.
+  await updateReminders('all');
+  await workspace.sync.syncNow();
+  await updateReminders('changes');
+}
+
+async function releaseDevice(device: Device): Promise<void> {
+  await Promise.all([(await importUpdater()).clearNotifications(device), device.push.unregister()]);
+}
+
+/** The work on reminders that needs no screen: the background top-up, and clearing at sign-out. */
+export function registerReminderTask(device: Device, sessionManager: SessionManager): void {
+  device.notifications.registerBackgroundTask(() => renewReminders(device, sessionManager));
+  sessionManager.state.subscribe((state) => {
+    // A session that storage failed to read has not ended, and keeps its reminders.
+    if (state.status !== 'open' || state.session || !state.hasStorage) return;
+    // Each signed-out launch tries again.
+    releaseDevice(device).catch(() => undefined);
+  });
+}

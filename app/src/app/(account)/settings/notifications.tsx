@@ -1,0 +1,7 @@
+import { createLazyScreen } from '../../../ui/lazy-screen';
+
+export default createLazyScreen(
+  async () =>
+    (await import('../../../features/reminders/notification-settings-screen'))
+      .NotificationSettingsScreen,
+);

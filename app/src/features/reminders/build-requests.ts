@@ -1,0 +1,108 @@
+import { sha256 } from '@noble/hashes/sha2.js';
+import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
+import { SINGLETON_ID } from '@steady/domain/entities/define-entity';
+import type {
+  PlannedNotification,
+  PlanWindow,
+  Trigger,
+} from '@steady/domain/reminders/build-triggers';
+import { loadReminders } from '@steady/domain/reminders/load-reminders';
+import { getPlanWindow, planReminders } from '@steady/domain/reminders/plan-reminders';
+import { applyHold } from '@steady/domain/reminders/reminder';
+import { buildReminderPayload } from '@steady/domain/reminders/reminder-payload';
+import type { Workspace } from '../../data/session/workspace';
+import { getDefaultPreferences } from '../../data/subject/default-preferences';
+import type { Device } from '../../device/device';
+import type { NotificationRequest } from '../../device/notifications/types';
+import { createFormatter } from '../../i18n/formatter';
+import { getI18n } from '../../i18n/i18n';
+import { reminderHoldValue } from './reminder-hold';
+import { wordReminders } from './word-reminders';
+
+export const REMINDER_ID_PREFIX = 'reminder.';
+
+export interface ScheduleRequest {
+  request: NotificationRequest;
+  trigger: Trigger;
+  isDue: boolean;
+}
+
+type Owner = Awaited<ReturnType<typeof loadOwner>>;
+
+async function loadOwner(
+  workspace: Workspace,
+  { system }: Device,
+  ownerId: string,
+  window: PlanWindow,
+) {
+  const reader = workspace.records.createReader(ownerId);
+  const preferences =
+    (await reader.get('preferences', SINGLETON_ID)) ?? getDefaultPreferences(system);
+  const i18n = getI18n(preferences.language);
+  return {
+    ownerId,
+    schedule: await loadReminders(reader, { ownerId, preferences, window }),
+    channel: preferences.sound ? ('reminders' as const) : ('quietReminders' as const),
+    t: i18n.t,
+    formatter: createFormatter(i18n, system.getLocaleSettings()),
+    ownerName: workspace.listOwnerIds().length > 1 ? preferences.displayName : null,
+  };
+}
+
+/** The id derives from all the rest, so the system's list of ids shows which requests are current. */
+function toScheduleRequest(
+  content: Omit<NotificationRequest, 'id'>,
+  { trigger, isDue }: Omit<ScheduleRequest, 'request'>,
+): ScheduleRequest {
+  const digest = bytesToHex(sha256(utf8ToBytes(JSON.stringify([content, trigger]))));
+  return { request: { ...content, id: REMINDER_ID_PREFIX + digest }, trigger, isDue };
+}
+
+function buildReminderRequest(notification: PlannedNotification, owner: Owner): ScheduleRequest {
+  const content = {
+    ...wordReminders(notification.reminders, owner),
+    channel: owner.channel,
+    isTimeSensitive: notification.reminders[0].kind === 'dose',
+    payload: buildReminderPayload(notification),
+  };
+  return toScheduleRequest(content, notification);
+}
+
+function buildRenewalRequest(at: number, { t, channel }: Owner): ScheduleRequest {
+  const content = {
+    title: t('reminders.text.renewalTitle'),
+    body: t('reminders.text.renewalBody'),
+    channel,
+    isTimeSensitive: true,
+    payload: {},
+  };
+  return toScheduleRequest(content, { trigger: { type: 'date', at }, isDue: false });
+}
+
+/** What the system should hold for everyone on the device. */
+export async function buildRequests(workspace: Workspace, device: Device) {
+  const window = getPlanWindow(device.clock.now(), device.system.getLocaleSettings().zone);
+  const owners = await Promise.all(
+    workspace.listOwnerIds().map((ownerId) => loadOwner(workspace, device, ownerId, window)),
+  );
+  const reminders = applyHold(
+    owners.flatMap(({ schedule }) => schedule.reminders),
+    workspace.localValues.get(reminderHoldValue),
+  );
+  const changesAfterWindow = owners.some(({ schedule }) => schedule.changesAfterWindow);
+  const { notifications, renewAt } = planReminders(
+    { reminders, changesAfterWindow },
+    window,
+    device.notifications.platform,
+  );
+
+  const requests = owners.flatMap((owner) => [
+    ...notifications
+      .filter((notification) => notification.reminders[0].ownerId === owner.ownerId)
+      .map((notification) => buildReminderRequest(notification, owner)),
+    ...(renewAt !== null && owner.ownerId === workspace.personId
+      ? [buildRenewalRequest(renewAt, owner)]
+      : []),
+  ]);
+  return { requests, reminders, renewAt };
+}
