@@ -1,0 +1,98 @@
+import type { SupportDetails } from '@steady/domain/profile/support-details';
+import { router } from 'expo-router';
+import IdCard from 'lucide-react-native/icons/id-card';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import Plus from 'lucide-react-native/icons/plus';
+import User from 'lucide-react-native/icons/user';
+import { useTranslation } from 'react-i18next';
+import { useWorkspace } from '../../data/session/session-context';
+import { useViewer } from '../../data/subject/viewer';
+import { Button } from '../../ui/button';
+import { Row, Section } from '../../ui/layout';
+import { ReadView } from '../../ui/read-view';
+import { Screen } from '../../ui/screen';
+import { useTheme } from '../../ui/theme/theme';
+import { useSupportDetails } from '../profile/use-support-details';
+import { ContactList } from './contact-list';
+import { CrisisPlan, hasCrisisPlan } from './crisis-plan';
+import { EmergencyButton } from './emergency-button';
+import { Helplines } from './helplines';
+
+function PlanAndContacts({ details }: { details: SupportDetails }) {
+  const { t } = useTranslation();
+  const renderAddButton = (label: string, route: string) => (
+    <Button icon={Plus} label={label} onPress={() => router.push(route)} />
+  );
+  return (
+    <>
+      <Section title={t('crisis.plan.title')}>
+        {hasCrisisPlan(details) ? (
+          <CrisisPlan isCollapsible details={details} />
+        ) : (
+          renderAddButton(t('crisis.plan.write'), '/profile/plan')
+        )}
+      </Section>
+      <Section title={t('crisis.contacts.title')}>
+        {details.contacts.length > 0 ? (
+          <ContactList details={details} />
+        ) : (
+          renderAddButton(t('crisis.contacts.add'), '/profile/contact')
+        )}
+      </Section>
+    </>
+  );
+}
+
+function PersonalSupport() {
+  const { t } = useTranslation();
+  return (
+    <>
+      <ReadView read={useSupportDetails()}>
+        {(details) => <PlanAndContacts details={details} />}
+      </ReadView>
+      <Row wrap>
+        <Button
+          grow={1}
+          icon={IdCard}
+          label={t('profile.aboutMe.title')}
+          onPress={() => router.push('/about-me')}
+        />
+        <Button
+          grow={1}
+          icon={User}
+          label={t('profile.title')}
+          onPress={() => router.push('/profile')}
+        />
+      </Row>
+    </>
+  );
+}
+
+export function CrisisScreen() {
+  const { t } = useTranslation();
+  const { account } = useWorkspace();
+  const { isLargeText } = useTheme();
+  const prefersCards = useViewer().preferences.commStyle === 'cards';
+  const cardButton = (
+    <Button
+      size="large"
+      variant={prefersCards ? 'primary' : 'secondary'}
+      icon={LayoutGrid}
+      label={t('crisis.showCard')}
+      onPress={() =>
+        router.push({ pathname: '/cards/show', params: { text: t('crisis.cardText') } })
+      }
+    />
+  );
+
+  // With large text the footer scrolls, which would put the emergency number last.
+  return (
+    <Screen hidesGetHelp title={t('common.getHelp')} footer={!isLargeText && <EmergencyButton />}>
+      {isLargeText && <EmergencyButton />}
+      {prefersCards && cardButton}
+      {account && <PersonalSupport />}
+      {!prefersCards && cardButton}
+      <Helplines />
+    </Screen>
+  );
+}

@@ -1,0 +1,51 @@
+import { COUNTRIES } from '@steady/domain/crisis/countries';
+import { suggestCountry } from '@steady/domain/crisis/emergency-number';
+import { router } from 'expo-router';
+import Phone from 'lucide-react-native/icons/phone';
+import { useTranslation } from 'react-i18next';
+import { useDevice } from '../../device/device-context';
+import { Button } from '../../ui/button';
+import { Notice } from '../../ui/notice';
+import { useEmergencySettings } from './use-emergency-settings';
+import { usePhone } from './use-phone';
+
+/** Calls the emergency number. Until the user has confirmed a country, it asks for that first. */
+export function EmergencyButton() {
+  const { t } = useTranslation();
+  const { system } = useDevice();
+  const { startCall } = usePhone();
+  const { isLoading, emergencyNumber, saveSettings } = useEmergencySettings();
+  const buttonProps = { size: 'large', variant: 'help', icon: Phone } as const;
+  const openCountryList = () => router.push('/crisis/country');
+
+  if (isLoading) return null;
+  if (emergencyNumber) {
+    return (
+      <Button
+        {...buttonProps}
+        label={t('crisis.emergency.call', { number: emergencyNumber })}
+        onPress={() => startCall(emergencyNumber)}
+      />
+    );
+  }
+
+  const countryCode = suggestCountry(system.getLocaleSettings());
+  if (!countryCode) {
+    return <Button {...buttonProps} label={t('crisis.emergency.find')} onPress={openCountryList} />;
+  }
+  return (
+    <Notice
+      tone="helpTint"
+      icon={Phone}
+      title={t('crisis.emergency.question', { country: t(`crisis.countries.${countryCode}`) })}
+      text={t('crisis.emergency.numberThere', { number: COUNTRIES[countryCode].emergencyNumber })}
+    >
+      <Button
+        grow={1}
+        label={t('crisis.emergency.confirm')}
+        onPress={() => saveSettings({ countryCode, customNumber: '' })}
+      />
+      <Button grow={1} label={t('crisis.emergency.otherCountry')} onPress={openCountryList} />
+    </Notice>
+  );
+}

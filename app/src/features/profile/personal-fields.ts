@@ -1,0 +1,10 @@
+/** The profile fields that are not part of the crisis plan. */
+export const PERSONAL_FIELDS = [
+  'preferredName',
+  'pronouns',
+  'commNotes',
+  'sensoryTriggers',
+  'calmingStrategies',
+  'diagnoses',
+  'allergies',
+] as const;

@@ -1,0 +1,58 @@
+import type { EmergencySettings } from '../entities/support';
+import { COUNTRIES, COUNTRY_CODES, findCountryCode, type CountryCode } from './countries';
+
+/** Segments of the IANA zone names of each country's main zones. */
+const ZONE_SEGMENTS: Record<CountryCode, string[]> = {
+  AR: ['Argentina', 'Buenos_Aires', 'Cordoba', 'Mendoza'],
+  AU: ['Australia'],
+  BO: ['La_Paz'],
+  CA: ['Toronto', 'Vancouver', 'Edmonton', 'Winnipeg', 'Halifax', 'Regina', 'St_Johns'],
+  CL: ['Santiago', 'Punta_Arenas'],
+  CO: ['Bogota'],
+  CR: ['Costa_Rica'],
+  CU: ['Havana'],
+  DE: ['Berlin'],
+  DO: ['Santo_Domingo'],
+  EC: ['Guayaquil'],
+  ES: ['Madrid', 'Canary', 'Ceuta'],
+  FR: ['Paris'],
+  GB: ['London'],
+  GT: ['Guatemala'],
+  HN: ['Tegucigalpa'],
+  IE: ['Dublin'],
+  IN: ['Kolkata', 'Calcutta'],
+  IT: ['Rome'],
+  MX: ['Mexico_City', 'Monterrey', 'Tijuana', 'Cancun', 'Merida', 'Hermosillo', 'Mazatlan'],
+  NI: ['Managua'],
+  NL: ['Amsterdam'],
+  NZ: ['Auckland'],
+  PA: ['Panama'],
+  PE: ['Lima'],
+  PR: ['Puerto_Rico'],
+  PT: ['Lisbon'],
+  PY: ['Asuncion'],
+  SV: ['El_Salvador'],
+  US: ['New_York', 'Chicago', 'Denver', 'Phoenix', 'Los_Angeles', 'Anchorage', 'Honolulu'],
+  UY: ['Montevideo'],
+  VE: ['Caracas'],
+  ZA: ['Johannesburg'],
+};
+
+/** The country to ask the user about. `zone` follows travel, so it outranks the region setting. */
+export function suggestCountry(settings: {
+  zone: string;
+  regionCode: string | null;
+}): CountryCode | null {
+  const segments = settings.zone.split('/');
+  const zoneCountry = COUNTRY_CODES.find((code) =>
+    ZONE_SEGMENTS[code].some((segment) => segments.includes(segment)),
+  );
+  return zoneCountry ?? findCountryCode(settings.regionCode);
+}
+
+/** Null until the user has confirmed a country or typed a number. */
+export function getEmergencyNumber(settings: EmergencySettings | null): string | null {
+  if (settings?.customNumber) return settings.customNumber;
+  const countryCode = findCountryCode(settings?.countryCode);
+  return countryCode && COUNTRIES[countryCode].emergencyNumber;
+}
