@@ -12,6 +12,13 @@ const familyUsageSchema = z.object({
 });
 export type FamilyUsage = z.infer<typeof familyUsageSchema>;
 
+const seatUsageSchema = z.object({
+  caregiverCount: z.int(),
+  caregiverLimit: z.int(),
+  family: familyUsageSchema.nullable(),
+});
+export type SeatUsage = z.infer<typeof seatUsageSchema>;
+
 export const planErrors = { circleFull: 409, addOnNeedsPlan: 409, familyPlanRequired: 403 };
 
 /** No endpoint grants a plan: only server code that has verified a purchase does. */
@@ -26,11 +33,7 @@ export const planEndpoints = defineEndpoints({
     path: '/api/plans/seats',
     summary: "Read a person's caregiver limit and the seats of their Family plan",
     input: z.object({ ownerId: idSchema }),
-    output: z.object({
-      caregiverCount: z.int(),
-      caregiverLimit: z.int(),
-      family: familyUsageSchema.nullable(),
-    }),
+    output: seatUsageSchema,
   },
   setFamilySeat: {
     path: '/api/plans/set-seat',

@@ -1,7 +1,31 @@
 import { useTranslation } from 'react-i18next';
+import { useViewer } from '../../data/subject/viewer';
+import { TwoColumns } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
+import { CaregiverSection } from './caregiver-section';
+import { PeopleSection } from './people-section';
+import { UnsentReductions } from './unsent-reductions';
 
-export function CircleScreen() {
+/** Anyone can both support and be supported. The role only decides which comes first. */
+export function CircleScreen({ kind = 'tab' }: { kind?: 'tab' | 'page' }) {
   const { t } = useTranslation();
-  return <Screen kind="tab" title={t('shell.tabs.circle')} />;
+  const { subject, preferences } = useViewer();
+  const isCaregiver = preferences.role === 'caregiver';
+  const caregivers = <CaregiverSection isPrimary={!isCaregiver} />;
+  // A managed profile must not see the people whom its guardian supports.
+  const people = subject.kind === 'own' && <PeopleSection isPrimary={isCaregiver} />;
+
+  return (
+    <Screen kind={kind} width="full" title={t('circle.title')}>
+      <UnsentReductions />
+      <TwoColumns
+        first={isCaregiver ? people : caregivers}
+        second={isCaregiver ? caregivers : people}
+      />
+    </Screen>
+  );
+}
+
+export function CirclePage() {
+  return <CircleScreen kind="page" />;
 }

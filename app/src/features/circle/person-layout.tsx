@@ -8,11 +8,9 @@ import { useWorkspace } from '../../data/session/session-context';
 import { createLinkedSubject } from '../../data/subject/subject';
 import { SubjectProvider } from '../../data/subject/subject-provider';
 import { Banner } from '../../ui/banner';
-import { ReadView } from '../../ui/read-view';
-import { Screen } from '../../ui/screen';
 import { StackLayout } from '../shell/stack-layout';
 import { LinkedPersonContext } from './linked-person-context';
-import { NotLinked } from './not-linked';
+import { MissingLinkScreen } from './missing-link-screen';
 import { formatPersonPath, parsePersonSegment } from './person-path';
 import { usePersonName } from './use-person-name';
 
@@ -33,13 +31,7 @@ export function PersonLayout() {
     );
   }, [workspace, ownerId, viewAs, permissions]);
 
-  if (!linked?.person || !subject) {
-    return (
-      <Screen title={t('circle.title')}>
-        <ReadView read={read}>{() => <NotLinked />}</ReadView>
-      </Screen>
-    );
-  }
+  if (!linked?.person || !subject) return <MissingLinkScreen read={read} />;
 
   const { linkId } = linked.person;
   const closePreview = () => router.dismissTo(`/circle/${linkId}`);

@@ -27,9 +27,11 @@ export const plans = {
   addSeats_other: 'Add {{count}} seats',
   purchase: {
     confirm: 'Confirm purchase',
-    replacesPremium: 'This replaces your Premium plan today.',
-    replacesFamily:
-      'This replaces your Family plan today. The people in your seats lose Premium. Their links stay.',
+    replaces: {
+      premium: 'This replaces your Premium plan today.',
+      family:
+        'This replaces your Family plan today. The people in your seats lose Premium. Their links stay.',
+    },
     planDone: 'You have {{name}}.',
     seatsDone_one: '{{count}} seat added.',
     seatsDone_other: '{{count}} seats added.',
@@ -45,12 +47,13 @@ export const plans = {
   },
   seats: {
     title: 'Circle seats',
-    caregivers: 'My caregivers',
-    caregiverUsage: '{{used}} of {{limit}} linked',
-    overLimit: '{{used}} linked',
+    caregiverUsage_one: '{{used}} of {{count}} caregiver linked',
+    caregiverUsage_other: '{{used}} of {{count}} caregivers linked',
+    caregiverText:
+      'Each person who supports you uses one seat. You can support any number of people.',
+    overLimit: '{{used}} caregivers linked',
     overLimitText:
       'Your plan includes {{limit}}. Your links stay. One more caregiver needs a free seat.',
-    family: 'Family seats',
     familyUsage: '{{used}} of {{limit}} seats used',
     familyText:
       "A seat gives Premium. It gives no access to anyone's data. Freeing a seat does not end a link.",

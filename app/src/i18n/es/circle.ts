@@ -61,6 +61,7 @@ export const circle: Translation<typeof en.circle> = {
     codeHint: '6 letras y números',
     codeFormat:
       'Un código tiene 6 letras y números, sin la letra U. Revísalo y escríbelo otra vez.',
+    lifetime: 'Un código sirve una vez, durante 24 horas. Después, pide un código nuevo.',
     send: 'Enviar solicitud',
     sent: 'Solicitud enviada. Verás a la persona en Círculo cuando acepte.',
   },
@@ -131,6 +132,7 @@ export const circle: Translation<typeof en.circle> = {
     change: 'Cambiar permisos',
     save: 'Guardar permisos',
     saved: 'Permisos guardados.',
+    unsaved: 'Nada cambia para {{name}} hasta que guardes.',
     noNotification: '{{name}} no recibe ningún aviso cuando compartes menos.',
     seeAs: 'Ver lo que ve {{name}}',
     lastLooked: 'Cuándo miró {{name}} por última vez',

@@ -30,9 +30,11 @@ export const plans: Translation<typeof en.plans> = {
   addSeats_other: 'Añadir {{count}} plazas',
   purchase: {
     confirm: 'Confirmar compra',
-    replacesPremium: 'Esto sustituye hoy a tu plan Premium.',
-    replacesFamily:
-      'Esto sustituye hoy a tu plan Familia. Las personas con plaza pierden Premium. Sus vínculos se mantienen.',
+    replaces: {
+      premium: 'Esto sustituye hoy a tu plan Premium.',
+      family:
+        'Esto sustituye hoy a tu plan Familia. Las personas con plaza pierden Premium. Sus vínculos se mantienen.',
+    },
     planDone: 'Tienes el plan {{name}}.',
     seatsDone_one: '{{count}} plaza añadida.',
     seatsDone_other: '{{count}} plazas añadidas.',
@@ -48,12 +50,13 @@ export const plans: Translation<typeof en.plans> = {
   },
   seats: {
     title: 'Plazas del círculo',
-    caregivers: 'Mis personas de apoyo',
-    caregiverUsage: '{{used}} de {{limit}} con vínculo',
-    overLimit: '{{used}} con vínculo',
+    caregiverUsage_one: '{{used}} de {{count}} persona de apoyo',
+    caregiverUsage_other: '{{used}} de {{count}} personas de apoyo',
+    caregiverText:
+      'Cada persona que te apoya ocupa una plaza. Tú puedes apoyar a todas las personas que quieras.',
+    overLimit: '{{used}} personas de apoyo',
     overLimitText:
       'Tu plan incluye {{limit}}. Tus vínculos se mantienen. Una persona más necesita una plaza libre.',
-    family: 'Plazas del plan Familia',
     familyUsage: '{{used}} de {{limit}} plazas en uso',
     familyText:
       'Una plaza da Premium. No da acceso a los datos de nadie. Liberar una plaza no termina ningún vínculo.',

@@ -1,0 +1,84 @@
+import type { CaregiverLink } from '@steady/domain/api/circle';
+import { router } from 'expo-router';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import { useTranslation } from 'react-i18next';
+import { Avatar } from '../../ui/avatar';
+import { Button } from '../../ui/button';
+import { EmptyState } from '../../ui/empty-state';
+import { Section } from '../../ui/layout';
+import { List, ListRow } from '../../ui/list';
+import { ReadView } from '../../ui/read-view';
+import { Picture } from '../pictures/picture';
+import { RequestNotice } from './request-notice';
+import { useCaregiverLinks } from './use-caregiver-links';
+
+function CaregiverRow({ link }: { link: CaregiverLink }) {
+  const { t } = useTranslation();
+  const summary = t('circle.caregivers.permissionCount', { count: link.permissions.length });
+  return (
+    <ListRow
+      leading={<Avatar name={link.name} />}
+      title={link.name}
+      detail={
+        link.isGuardian
+          ? t('circle.caregivers.guardian')
+          : `${t('circle.caregivers.linked')} · ${summary}`
+      }
+      onPress={() => router.push(`/circle/${link.id}`)}
+    />
+  );
+}
+
+function CaregiverList({ links, isPrimary }: { links: CaregiverLink[]; isPrimary: boolean }) {
+  const { t } = useTranslation();
+  const requests = links.filter(({ status }) => status === 'pending');
+  const activeLinks = links.filter(({ status }) => status === 'active');
+  const showsEmptyState = isPrimary && requests.length + activeLinks.length === 0;
+  const inviteButton = (
+    <Button
+      variant={showsEmptyState ? 'primary' : 'secondary'}
+      icon={UserPlus}
+      label={t('circle.invite.title')}
+      onPress={() => router.push('/circle/invite')}
+    />
+  );
+
+  if (showsEmptyState) {
+    return (
+      <EmptyState
+        picture={<Picture picture="people-hugging" size={72} />}
+        title={t('circle.caregivers.emptyTitle')}
+        text={t('circle.caregivers.emptyText')}
+      >
+        {inviteButton}
+      </EmptyState>
+    );
+  }
+  return (
+    <>
+      {requests.map((link) => (
+        <RequestNotice key={link.id} link={link} onOpen={() => router.push(`/circle/${link.id}`)} />
+      ))}
+      {activeLinks.length > 0 && (
+        <List>
+          {activeLinks.map((link) => (
+            <CaregiverRow key={link.id} link={link} />
+          ))}
+        </List>
+      )}
+      {inviteButton}
+    </>
+  );
+}
+
+export function CaregiverSection({ isPrimary }: { isPrimary: boolean }) {
+  const { t } = useTranslation();
+  const read = useCaregiverLinks();
+  return (
+    <Section title={t('circle.caregivers.title')}>
+      <ReadView read={read}>
+        {(links) => <CaregiverList links={links} isPrimary={isPrimary} />}
+      </ReadView>
+    </Section>
+  );
+}

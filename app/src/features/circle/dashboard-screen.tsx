@@ -1,0 +1,25 @@
+import { useTranslation } from 'react-i18next';
+import { useSubject } from '../../data/subject/subject';
+import { Screen } from '../../ui/screen';
+import { DashboardLinks } from './dashboard-links';
+import { useLinkedPerson } from './linked-person-context';
+import { UnlinkButton } from './unlink-button';
+import { useFormatAge } from './use-format-age';
+
+export function DashboardScreen() {
+  const { t } = useTranslation();
+  const { viewAs } = useSubject();
+  const person = useLinkedPerson();
+  const formatAge = useFormatAge();
+  if (!person) throw new Error('DashboardScreen must be rendered inside PersonLayout');
+  const { name, linkId, lastSyncAt, isGuardian } = person;
+  const subtitle =
+    lastSyncAt === null ? undefined : t('circle.people.lastNews', { age: formatAge(lastSyncAt) });
+
+  return (
+    <Screen width="full" title={name} subtitle={subtitle}>
+      <DashboardLinks name={name} />
+      {!viewAs && !isGuardian && <UnlinkButton linkId={linkId} name={name} side="asCaregiver" />}
+    </Screen>
+  );
+}

@@ -1,0 +1,57 @@
+import type { LinkedPerson } from '@steady/domain/api/circle';
+import { foldText } from '@steady/domain/fold-text';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Avatar } from '../../ui/avatar';
+import { TextBox } from '../../ui/fields/text-field';
+import { List, ListRow } from '../../ui/list';
+import { Text } from '../../ui/text';
+import { formatPersonPath } from './person-path';
+import { useFormatAge } from './use-format-age';
+
+/** A shorter list fits on a phone's screen. */
+const MIN_PEOPLE_FOR_SEARCH = 8;
+
+export function PeopleList({ people }: { people: LinkedPerson[] }) {
+  const { t, i18n } = useTranslation();
+  const formatAge = useFormatAge();
+  const [query, setQuery] = useState('');
+  const matches = people
+    .filter(({ name }) => foldText(name).includes(foldText(query)))
+    .sort((a, b) => a.name.localeCompare(b.name, i18n.language));
+
+  return (
+    <>
+      {(people.length >= MIN_PEOPLE_FOR_SEARCH || query !== '') && (
+        <TextBox
+          label={t('circle.people.search')}
+          placeholder={t('circle.people.search')}
+          inputMode="search"
+          autoCorrect={false}
+          value={query}
+          onChange={setQuery}
+        />
+      )}
+      {matches.length === 0 ? (
+        <Text role="status">{t('circle.people.noMatch')}</Text>
+      ) : (
+        <List>
+          {matches.map(({ id, name, lastSyncAt }) => (
+            <ListRow
+              key={id}
+              leading={<Avatar name={name} />}
+              title={name}
+              detail={
+                lastSyncAt === null
+                  ? t('circle.caregivers.linked')
+                  : t('circle.people.lastNews', { age: formatAge(lastSyncAt) })
+              }
+              onPress={() => router.push(formatPersonPath({ ownerId: id }))}
+            />
+          ))}
+        </List>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,87 @@
+import type { EndpointOutput } from '@steady/domain/api/contract';
+import { router } from 'expo-router';
+import Clock from 'lucide-react-native/icons/clock';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import { useTranslation } from 'react-i18next';
+import { useRemoteQuery } from '../../data/queries/use-remote-query';
+import { useWorkspace } from '../../data/session/session-context';
+import { Button } from '../../ui/button';
+import { EmptyState } from '../../ui/empty-state';
+import { Section } from '../../ui/layout';
+import { Notice } from '../../ui/notice';
+import { ReadView } from '../../ui/read-view';
+import { Picture } from '../pictures/picture';
+import { PeopleList } from './people-list';
+import { useFormatAge } from './use-format-age';
+
+function SentRequest({ linkId, createdAt }: { linkId: string; createdAt: number }) {
+  const { t } = useTranslation();
+  const { callApi, signals } = useWorkspace();
+  const formatAge = useFormatAge();
+
+  async function withdrawRequest(): Promise<void> {
+    await callApi('revokeLink', { linkId });
+    signals.emit({ topic: 'account' });
+  }
+
+  return (
+    <Notice
+      tone="surface"
+      icon={Clock}
+      title={t('circle.people.waiting')}
+      text={t('circle.people.sent', { age: formatAge(createdAt) })}
+    >
+      <Button size="small" label={t('circle.people.withdraw')} onPress={withdrawRequest} />
+    </Notice>
+  );
+}
+
+function PeopleAndRequests({
+  people,
+  requests,
+  isPrimary,
+}: EndpointOutput<'listLinkedPeople'> & { isPrimary: boolean }) {
+  const { t } = useTranslation();
+  const showsEmptyState = isPrimary && people.length + requests.length === 0;
+  const joinButton = (
+    <Button
+      variant={showsEmptyState ? 'primary' : 'secondary'}
+      icon={KeyRound}
+      label={t('circle.join.title')}
+      onPress={() => router.push('/circle/join')}
+    />
+  );
+
+  if (showsEmptyState) {
+    return (
+      <EmptyState
+        picture={<Picture picture="people-hugging" size={72} />}
+        title={t('circle.people.emptyTitle')}
+        text={t('circle.people.emptyText')}
+      >
+        {joinButton}
+      </EmptyState>
+    );
+  }
+  return (
+    <>
+      {people.length > 0 && <PeopleList people={people} />}
+      {requests.map((request) => (
+        <SentRequest key={request.linkId} {...request} />
+      ))}
+      {joinButton}
+    </>
+  );
+}
+
+export function PeopleSection({ isPrimary }: { isPrimary: boolean }) {
+  const { t } = useTranslation();
+  const read = useRemoteQuery('listLinkedPeople', {});
+  return (
+    <Section title={t('circle.people.title')}>
+      <ReadView read={read}>
+        {(output) => <PeopleAndRequests {...output} isPrimary={isPrimary} />}
+      </ReadView>
+    </Section>
+  );
+}

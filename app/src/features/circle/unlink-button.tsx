@@ -1,0 +1,50 @@
+import Unlink from 'lucide-react-native/icons/unlink';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWorkspace } from '../../data/session/session-context';
+import { Button } from '../../ui/button';
+import { navigateBack } from '../../ui/navigation';
+import { Sheet } from '../../ui/sheet';
+import { Text } from '../../ui/text';
+import { queueLinkRevocation } from './reduce-access';
+
+interface UnlinkButtonProps {
+  linkId: string;
+  /** The other person's name. */
+  name: string;
+  side: 'asRecipient' | 'asCaregiver';
+}
+
+/** It asks first: linking again takes both people, so there can be no Undo. */
+export function UnlinkButton({ linkId, name, side }: UnlinkButtonProps) {
+  const { t } = useTranslation();
+  const workspace = useWorkspace();
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  async function revokeLink(): Promise<void> {
+    await queueLinkRevocation(workspace, linkId);
+    setIsConfirming(false);
+    navigateBack();
+  }
+
+  return (
+    <>
+      <Button
+        variant="plain"
+        icon={Unlink}
+        label={t('circle.unlink.action', { name })}
+        onPress={() => setIsConfirming(true)}
+      />
+      {isConfirming && (
+        <Sheet
+          title={t('circle.unlink.title', { name })}
+          closeLabel={t('circle.unlink.keep')}
+          onClose={() => setIsConfirming(false)}
+        >
+          <Text>{t(`circle.unlink.${side}`, { name })}</Text>
+          <Button variant="primary" label={t('circle.unlink.confirm')} onPress={revokeLink} />
+        </Sheet>
+      )}
+    </>
+  );
+}

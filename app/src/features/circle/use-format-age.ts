@@ -1,0 +1,25 @@
+import { MINUTE_MS } from '@steady/domain/time/clock';
+import { addDays } from '@steady/domain/time/local-date';
+import { getLocalDate } from '@steady/domain/time/zone';
+import { useTranslation } from 'react-i18next';
+import { useSubjectTime } from '../../data/subject/use-now';
+import { useFormatter } from '../../i18n/use-formatter';
+
+/** Words a past instant: "5 minutes ago" within the hour, and its day and time after that. */
+export function useFormatAge(): (instant: number) => string {
+  const { t } = useTranslation();
+  const { now, zone, today } = useSubjectTime();
+  const { formatInstantTime, formatDateTime } = useFormatter();
+
+  return (instant) => {
+    const minuteCount = Math.floor((now - instant) / MINUTE_MS);
+    if (minuteCount < 1) return t('circle.age.justNow');
+    if (minuteCount < 60) return t('circle.age.minutes', { count: minuteCount });
+
+    const date = getLocalDate(instant, zone);
+    const time = formatInstantTime(instant, zone);
+    if (date === today) return t('circle.age.today', { time });
+    if (date === addDays(today, -1)) return t('circle.age.yesterday', { time });
+    return formatDateTime(instant, zone, 'medium');
+  };
+}
