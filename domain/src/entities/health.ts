@@ -14,7 +14,13 @@ import {
 import { defineEntity, defineRevisionEntity, toDateTimeSortKey } from './define-entity';
 
 export const MAX_DOSES_PER_DAY = 8;
-export const APPOINTMENT_LIMITS = { title: 200, place: 300, notes: 4000, reminderMin: 10_080 };
+export const APPOINTMENT_LIMITS = {
+  title: 200,
+  place: 300,
+  notes: 4000,
+  listItem: 200,
+  reminderMin: 10_080,
+};
 
 export const intervalDaysSchema = z.int().min(2).max(365);
 
@@ -107,8 +113,8 @@ const appointment = defineEntity({
     place: defineText(APPOINTMENT_LIMITS.place),
     notes: defineText(APPOINTMENT_LIMITS.notes),
     reminderMin: z.int().min(0).max(APPOINTMENT_LIMITS.reminderMin).nullable(),
-    steps: z.array(defineRequiredText(200)).max(30).default([]),
-    questions: z.array(defineRequiredText(200)).max(30).default([]),
+    steps: z.array(defineRequiredText(APPOINTMENT_LIMITS.listItem)).max(30).default([]),
+    questions: z.array(defineRequiredText(APPOINTMENT_LIMITS.listItem)).max(30).default([]),
     onlyMe: z.boolean().default(false),
     /** Shared by the occurrences of one imported calendar event. */
     seriesId: idSchema.nullable().default(null),

@@ -38,3 +38,13 @@ export function loadNextAppointments(reader: RecordReader, today: string): Promi
     limit: NEXT_APPOINTMENT_CANDIDATE_COUNT,
   });
 }
+
+/** `appointment` and the later occurrences of the calendar event that it was imported from. */
+export async function loadRestOfSeries(
+  reader: RecordReader,
+  appointment: Appointment,
+): Promise<Appointment[]> {
+  if (appointment.seriesId === null) return [appointment];
+  const appointments = await reader.list('appointment', { from: appointment.date });
+  return appointments.filter(({ seriesId }) => seriesId === appointment.seriesId);
+}

@@ -133,33 +133,49 @@ function compareDoses(a: DoseOccurrence, b: DoseOccurrence): number {
   return a.dueAt - b.dueAt || a.medication.name.localeCompare(b.medication.name);
 }
 
-/** The scheduled and as-needed doses of `period`, in time order. */
-export async function loadDoseHistory(
-  reader: RecordReader,
-  zones: Timeline<string>,
-  period: Period,
-): Promise<DoseOccurrence[]> {
-  const [medications, revisions, markRecords, snoozeRecords, cutoffs] = await Promise.all([
+export type DoseRecords = Awaited<ReturnType<typeof loadDoseRecords>>;
+
+export async function loadDoseRecords(reader: RecordReader, period: Period) {
+  const [medications, revisions, marks, snoozes, cutoffs] = await Promise.all([
     reader.list('medication'),
     reader.list('medicationRevision', getRevisionRange(period)),
     reader.list('doseRecord', toRecordRange(period)),
     reader.list('doseSnooze', toRecordRange(period)),
     reader.list('doseHistoryCutoff'),
   ]);
-  const marks = new Map(markRecords.map((mark) => [mark.id, mark]));
-  const snoozes = new Map(snoozeRecords.map(({ id, until }) => [id, until]));
-  const dates = listDates(period);
+  return {
+    schedules: buildRecordTimelines<Medication>(medications, revisions),
+    marks: new Map(marks.map((mark) => [mark.id, mark])),
+    snoozes: new Map(snoozes.map(({ id, until }) => [id, until])),
+    cutoffDates: new Map(cutoffs.map(({ id, firstDate }) => [id, firstDate])),
+  };
+}
 
-  return [...buildRecordTimelines<Medication>(medications, revisions)]
+/** The scheduled and as-needed doses of `period`, in time order. */
+export function listDoses(
+  { schedules, marks, snoozes, cutoffDates }: DoseRecords,
+  zones: Timeline<string>,
+  period: Period,
+): DoseOccurrence[] {
+  const dates = listDates(period);
+  return [...schedules]
     .flatMap(([medicationId, schedule]) => {
       const history = { medicationId, schedule, zones, marks, snoozes };
-      const { firstDate } = cutoffs.find(({ id }) => id === medicationId) ?? period;
+      const firstDate = cutoffDates.get(medicationId) ?? period.firstDate;
       return [
         ...dates.flatMap((date) => listScheduledDoses(history, date)),
         ...listAsNeededDoses(history),
       ].filter(({ date }) => date >= firstDate);
     })
     .sort(compareDoses);
+}
+
+export async function loadDoseHistory(
+  reader: RecordReader,
+  zones: Timeline<string>,
+  period: Period,
+): Promise<DoseOccurrence[]> {
+  return listDoses(await loadDoseRecords(reader, period), zones, period);
 }
 
 export function isScheduledDose({ slotId }: DoseOccurrence): boolean {

@@ -28,3 +28,9 @@ export function isScheduledOn(medication: Medication, date: string): boolean {
       return false;
   }
 }
+
+export function isAvailableAsNeeded(medication: Medication, date: string): boolean {
+  return (
+    medication.frequency.kind === 'asNeeded' && getMedicationState(medication, date) === 'current'
+  );
+}

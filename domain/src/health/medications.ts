@@ -43,3 +43,19 @@ export async function loadLastTakenMark(
     if (marks.length < limit || marks.some(({ at }) => at < createdAt)) return null;
   }
 }
+
+/** The latest name of every medication that has a history, deleted ones included. */
+export async function loadMedicationNames(
+  reader: RecordReader,
+): Promise<{ id: string; name: string }[]> {
+  const [revisions, medications] = await Promise.all([
+    reader.list('medicationRevision'),
+    reader.list('medication'),
+  ]);
+  const names = new Map<string, string>();
+  for (const { recordId, before } of revisions) if (before) names.set(recordId, before.name);
+  for (const { id, name } of medications) names.set(id, name);
+  return [...names]
+    .map(([id, name]) => ({ id, name }))
+    .sort((a, b) => a.name.localeCompare(b.name));
+}

@@ -1,4 +1,5 @@
 import { toInstantSortKey } from '../entities/define-entity';
+import type { RecordEdit } from '../records/edits';
 import type { RecordReader } from '../records/reader';
 import type { RecordOf } from '../records/record';
 import { DAY_MS } from '../time/clock';
@@ -29,4 +30,25 @@ export async function loadSupplies(reader: RecordReader): Promise<Supply[]> {
 
 export function needsRefill({ remainingCount, refillThreshold }: Supply): boolean {
   return remainingCount <= refillThreshold;
+}
+
+export function buildRecountEdit(supply: Supply, unitCount: number, countedAt: number): RecordEdit {
+  const { id, unitsPerDose, refillThreshold } = supply;
+  const data = { unitCount, countedAt, unitsPerDose, refillThreshold };
+  return { entity: 'medicationSupply', id, data };
+}
+
+/** Saves the editor's supply `fields`; null stops counting. Unchanged amounts are not a new count. */
+export function buildSupplyEdits(
+  medicationId: string,
+  fields: Pick<Supply, 'unitCount' | 'unitsPerDose' | 'refillThreshold'> | null,
+  previous: Supply | null,
+  now: number,
+): RecordEdit[] {
+  const key = { entity: 'medicationSupply', id: medicationId } as const;
+  if (!fields) return previous ? [{ ...key, data: null }] : [];
+  const isSameCount =
+    previous?.remainingCount === fields.unitCount && previous.unitsPerDose === fields.unitsPerDose;
+  const { unitCount, countedAt } = isSameCount ? previous : { ...fields, countedAt: now };
+  return [{ ...key, data: { ...fields, unitCount, countedAt } }];
 }

@@ -1,4 +1,5 @@
 import type { Medication } from '@steady/domain/health/medication-schedule';
+import type { Score } from '@steady/domain/schedule/score';
 import type { TFunction } from 'i18next';
 import type { Formatter } from '../../i18n/formatter';
 
@@ -39,4 +40,9 @@ export function describeSchedule(
     startDate && startDate > today && t('health.medication.from', { date: formatDate(startDate) }),
     endDate && t('health.medication.until', { date: formatDate(endDate) }),
   );
+}
+
+export function describeAdherence({ numerator, denominator }: Score, t: TFunction): string {
+  if (denominator === 0) return t('health.adherence.none');
+  return t('health.adherence.counts', { taken: numerator, count: denominator });
 }

@@ -1,14 +1,13 @@
 import { getMedicationState } from '@steady/domain/health/medication-schedule';
-import { loadMedications } from '@steady/domain/health/medications';
 import { needsRefill } from '@steady/domain/health/supply';
 import PillBottle from 'lucide-react-native/icons/pill-bottle';
 import { useTranslation } from 'react-i18next';
 import { getReadValue } from '../../data/queries/read';
-import { useRecordQuery } from '../../data/queries/use-records';
 import { useSubjectTime } from '../../data/subject/use-now';
 import { Button } from '../../ui/button';
 import { Notice } from '../../ui/notice';
 import { useOpenHealthRoute } from './health-routes';
+import { useMedications } from './medications/use-medications';
 import { useCanWrite } from './use-can-write';
 import { ZoneChangeNotice } from './zone-change-notice';
 
@@ -17,7 +16,7 @@ function RefillNotices() {
   const { today } = useSubjectTime();
   const openRoute = useOpenHealthRoute();
   const canRefill = useCanWrite('medicationSupply');
-  const medications = getReadValue(useRecordQuery(['medications'], loadMedications)) ?? [];
+  const medications = getReadValue(useMedications()) ?? [];
 
   return medications.map(
     ({ medication, supply }) =>

@@ -1,0 +1,89 @@
+import { splitAppointments } from '@steady/domain/health/appointments';
+import CalendarSync from 'lucide-react-native/icons/calendar-sync';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { getReadValue } from '../../../data/queries/read';
+import { useRecords } from '../../../data/queries/use-records';
+import { useSubjectTime } from '../../../data/subject/use-now';
+import { Button } from '../../../ui/button';
+import { EmptyState } from '../../../ui/empty-state';
+import { Column, Panel, Row } from '../../../ui/layout';
+import { ReadView } from '../../../ui/read-view';
+import { ListScreen } from '../../../ui/screen';
+import { Text } from '../../../ui/text';
+import { Picture } from '../../pictures/picture';
+import { AddButton } from '../add-button';
+import { AppointmentRow } from '../appointment-row';
+import { useOpenHealthRoute } from '../health-routes';
+import { useCanWrite } from '../use-can-write';
+
+function NoAppointments({ showsPast }: { showsPast: boolean }) {
+  const { t } = useTranslation();
+  const upcomingText = t(
+    useCanWrite('appointment')
+      ? 'health.appointment.emptyText'
+      : 'health.appointment.emptyLinkedText',
+  );
+  return (
+    <EmptyState
+      picture={<Picture picture="spiral-calendar" size={64} />}
+      title={t(showsPast ? 'health.appointment.noPastTitle' : 'health.appointment.emptyTitle')}
+      text={showsPast ? t('health.appointment.noPastText') : upcomingText}
+    />
+  );
+}
+
+export function AppointmentsTab({ tabs }: { tabs: ReactNode }) {
+  const { t } = useTranslation();
+  const { now, today } = useSubjectTime();
+  const openRoute = useOpenHealthRoute();
+  const canEdit = useCanWrite('appointment');
+  const [showsPast, setShowsPast] = useState(false);
+  const read = useRecords('appointment');
+  const { upcoming, past } = splitAppointments(getReadValue(read) ?? [], now, today);
+  const appointments = showsPast ? past : upcoming;
+
+  return (
+    <ListScreen
+      title={t('health.title')}
+      footer={canEdit && <AddButton label={t('health.appointment.add')} path="edit-appointment" />}
+      list={{
+        data: appointments,
+        renderItem: ({ item }) => (
+          <Panel style={{ paddingVertical: 4 }}>
+            <AppointmentRow appointment={item} />
+          </Panel>
+        ),
+      }}
+    >
+      {tabs}
+      {canEdit && (
+        <Button
+          size="small"
+          icon={CalendarSync}
+          label={t('health.appointment.calendarFiles')}
+          onPress={() => openRoute('calendar-files')}
+        />
+      )}
+      <ReadView read={read}>
+        {() => (
+          <Column gap={8}>
+            <Row wrap style={{ justifyContent: 'space-between' }}>
+              <Text variant="heading" headingLevel={2}>
+                {t(showsPast ? 'health.appointment.past' : 'health.appointment.upcoming')}
+              </Text>
+              <Button
+                size="small"
+                label={t(
+                  showsPast ? 'health.appointment.showUpcoming' : 'health.appointment.showPast',
+                )}
+                onPress={() => setShowsPast(!showsPast)}
+              />
+            </Row>
+            {appointments.length === 0 && <NoAppointments showsPast={showsPast} />}
+          </Column>
+        )}
+      </ReadView>
+    </ListScreen>
+  );
+}

@@ -1,0 +1,57 @@
+import { buildEraseHistoryEdits } from '@steady/domain/health/erase-history';
+import Eraser from 'lucide-react-native/icons/eraser';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSubject } from '../../../data/subject/subject';
+import { useSubjectTime } from '../../../data/subject/use-now';
+import { useDevice } from '../../../device/device-context';
+import { Button } from '../../../ui/button';
+import { useShowMessage } from '../../../ui/messages';
+import { Sheet } from '../../../ui/sheet';
+import { Text } from '../../../ui/text';
+
+/** With a null `medication`, erases the history of all of them. */
+export function EraseHistoryButton({
+  medication,
+}: {
+  medication: { id: string; name: string } | null;
+}) {
+  const { t } = useTranslation();
+  const { reader, writeEdits } = useSubject();
+  const { today, zone } = useSubjectTime();
+  const { clock } = useDevice();
+  const showMessage = useShowMessage();
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  async function eraseHistory(): Promise<void> {
+    const options = { medicationId: medication?.id ?? null, now: clock.now(), today, zone };
+    await writeEdits(await buildEraseHistoryEdits(reader, options));
+    setIsConfirming(false);
+    showMessage({ text: t('health.history.erased') });
+  }
+
+  return (
+    <>
+      <Button
+        variant="plain"
+        icon={Eraser}
+        label={t('health.history.erase')}
+        onPress={() => setIsConfirming(true)}
+      />
+      {isConfirming && (
+        <Sheet
+          title={
+            medication
+              ? t('health.history.eraseOneTitle', { name: medication.name })
+              : t('health.history.eraseAllTitle')
+          }
+          closeLabel={t('common.cancel')}
+          onClose={() => setIsConfirming(false)}
+        >
+          <Text>{t('health.history.eraseText')}</Text>
+          <Button variant="help" label={t('health.history.eraseConfirm')} onPress={eraseHistory} />
+        </Sheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,28 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { SegmentedTabs } from '../../ui/fields/choice-field';
+import { AppointmentsTab } from './appointments/appointments-tab';
+import { LogTab } from './log/log-tab';
+import { MedicationsTab } from './medications/medications-tab';
+
+const TAB_NAMES = ['medications', 'appointments', 'log'] as const;
+const TAB_SCREENS = { medications: MedicationsTab, appointments: AppointmentsTab, log: LogTab };
+
+export function HealthScreen() {
+  const { t } = useTranslation();
+  const { tab } = useLocalSearchParams<{ tab?: string }>();
+  const tabName = TAB_NAMES.find((name) => name === tab) ?? 'medications';
+  const TabScreen = TAB_SCREENS[tabName];
+  return (
+    <TabScreen
+      tabs={
+        <SegmentedTabs
+          label={t('health.title')}
+          options={TAB_NAMES.map((value) => ({ value, label: t(`health.tabs.${value}`) }))}
+          value={tabName}
+          onChange={(name) => router.setParams({ tab: name })}
+        />
+      }
+    />
+  );
+}
