@@ -28,6 +28,8 @@ const card = defineEntity({
     linkedGroupId: idSchema.nullable().default(null),
     /** Shown only in edit mode. */
     isHidden: z.boolean().default(false),
+    /** A starter card keeps following the app's language until its text is edited. */
+    usesStarterText: z.boolean().default(false),
   }),
   readableWith: [],
   writableWith: [],

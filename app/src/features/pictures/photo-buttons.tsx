@@ -23,12 +23,8 @@ function PhotoErrorNotice({ error }: { error: unknown }) {
       title={fileName ? t('pictures.fileNotAdded', { fileName }) : t('pictures.notAdded')}
       text={text}
     >
-      {code === 'cameraDenied' && (
-        <Button
-          size="small"
-          label={t('pictures.openSettings')}
-          onPress={() => links.openSettings?.()}
-        />
+      {code === 'cameraDenied' && links.openSettings && (
+        <Button size="small" label={t('pictures.openSettings')} onPress={links.openSettings} />
       )}
     </Notice>
   );

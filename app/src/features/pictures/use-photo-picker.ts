@@ -19,7 +19,7 @@ interface PhotoPickerOptions {
   onPicked: (imageId: string) => void;
 }
 
-/** Stores a photo as an image of the subject. Show `error` with `PhotoErrorNotice`. */
+/** Stores a photo as an image of the subject. `error` is the latest refusal or failure. */
 export function usePhotoPicker({ size, onPicked }: PhotoPickerOptions) {
   const { photos } = useDevice();
   const { images, account } = useWorkspace();

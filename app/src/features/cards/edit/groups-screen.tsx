@@ -1,0 +1,53 @@
+import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../ui/button';
+import { EmptyState } from '../../../ui/empty-state';
+import { Panel } from '../../../ui/layout';
+import { ListRow } from '../../../ui/list';
+import { ListScreen } from '../../../ui/screen';
+import { LibraryGate } from '../library-gate';
+import { GroupEditor } from './group-editor';
+
+export function GroupsScreen() {
+  const { t } = useTranslation();
+  const [editorTarget, setEditorTarget] = useState<{ groupId: string | null } | null>(null);
+  return (
+    <LibraryGate title={t('cards.groups.title')}>
+      {({ groups: [, ...groups] }) => (
+        <>
+          <ListScreen
+            title={t('cards.groups.title')}
+            footer={
+              <Button
+                variant="primary"
+                icon={Plus}
+                label={t('cards.groups.add')}
+                onPress={() => setEditorTarget({ groupId: null })}
+              />
+            }
+            list={{
+              data: groups,
+              renderItem: ({ item: { id, name, cards } }) => (
+                <Panel style={{ paddingVertical: 4 }}>
+                  <ListRow
+                    title={name}
+                    detail={t('cards.cardCount', { count: cards.length })}
+                    onPress={() => setEditorTarget({ groupId: id })}
+                  />
+                </Panel>
+              ),
+            }}
+          >
+            {groups.length === 0 && (
+              <EmptyState title={t('cards.groups.emptyTitle')} text={t('cards.groups.emptyText')} />
+            )}
+          </ListScreen>
+          {editorTarget && (
+            <GroupEditor groups={groups} {...editorTarget} onClose={() => setEditorTarget(null)} />
+          )}
+        </>
+      )}
+    </LibraryGate>
+  );
+}
