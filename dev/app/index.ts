@@ -13,5 +13,8 @@ function getDevApiUrl(): string {
   return url.origin;
 }
 
-const device = createRealDevice(process.env.EXPO_PUBLIC_API_URL ?? getDevApiUrl());
+// A journey sets this global to the address of its own collector.
+const { DEV_SENTRY_DSN = null } = globalThis as { DEV_SENTRY_DSN?: string };
+
+const device = createRealDevice(process.env.EXPO_PUBLIC_API_URL ?? getDevApiUrl(), DEV_SENTRY_DSN);
 startApp({ device, createBilling: createLocalBilling(device.network) });

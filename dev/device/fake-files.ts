@@ -1,5 +1,17 @@
-import type { Files } from '@steady/app/device/files/types';
+import { FileTooLargeError, type Files, type NamedFile } from '@steady/app/device/files/types';
 
 export function createFakeFiles() {
-  return {} satisfies Files;
+  /** A test adds what the user will pick; with nothing here, the user cancels. */
+  const filesToPick: NamedFile[] = [];
+  const sharedFiles: NamedFile[] = [];
+  const files: Files = {
+    pickFile({ maxBytes }) {
+      const file = filesToPick.shift() ?? null;
+      if (file && file.bytes.length > maxBytes)
+        return Promise.reject(new FileTooLargeError(file.name, maxBytes));
+      return Promise.resolve(file);
+    },
+    shareFile: (file) => Promise.resolve(void sharedFiles.push(file)),
+  };
+  return { ...files, filesToPick, sharedFiles };
 }

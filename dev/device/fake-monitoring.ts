@@ -1,5 +1,4 @@
-import type { Monitoring } from '@steady/app/device/monitoring/types';
-
 export function createFakeMonitoring() {
-  return {} satisfies Monitoring;
+  const reportedErrors: unknown[] = [];
+  return { reportedErrors, reportError: (error: unknown) => void reportedErrors.push(error) };
 }

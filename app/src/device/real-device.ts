@@ -8,7 +8,7 @@ import { files } from './files/adapter';
 import { haptics } from './haptics/adapter';
 import { links } from './links/adapter';
 import { location } from './location/adapter';
-import { monitoring } from './monitoring/adapter';
+import { createMonitoring } from './monitoring/adapter';
 import { notifications } from './notifications/adapter';
 import { photos } from './photos/adapter';
 import { printer } from './printer/adapter';
@@ -20,7 +20,7 @@ import { system } from './system/adapter';
 import { wakeLock } from './wake-lock/adapter';
 
 /** Only an entry point imports this: several adapters throw on import without their native module. */
-export function createRealDevice(apiUrl: string): Device {
+export function createRealDevice(apiUrl: string, sentryDsn: string | null): Device {
   return {
     clock: systemClock,
     network: createNetwork(apiUrl),
@@ -31,7 +31,7 @@ export function createRealDevice(apiUrl: string): Device {
     haptics,
     links,
     location,
-    monitoring,
+    monitoring: createMonitoring(sentryDsn),
     notifications,
     photos,
     printer,

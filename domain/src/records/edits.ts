@@ -9,9 +9,11 @@ import { computeSortKey } from './range';
 import { formatRecordKey, indexRecords, type SyncRecord } from './record';
 
 /** A write of one record. Null `data` deletes it. Fields that `data` omits keep their value. */
-export type RecordEdit = {
-  [Name in EntityName]: { entity: Name; id: string; data: (EntityInput<Name> & object) | null };
-}[EntityName];
+export type RecordEdit =
+  | {
+      [Name in EntityName]: { entity: Name; id: string; data: EntityInput<Name> & object };
+    }[EntityName]
+  | { entity: EntityName; id: string; data: null };
 
 /** An edit from outside the type checker's reach, such as a request or a file. */
 export interface UncheckedEdit {

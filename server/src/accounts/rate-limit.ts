@@ -29,3 +29,21 @@ export async function consumeAttempt(
     await transaction.put(rateLimitsTable, [{ key, attemptCount: attemptCount + 1, expiresAt }]);
   });
 }
+
+/** Gives back one attempt, for a limit that counts only failures. */
+export async function refundAttempt(
+  { store, tokenSecret }: ServerContext,
+  { name }: RateLimit,
+  subject: string,
+): Promise<void> {
+  const key = computeKeyedHash(tokenSecret, name, subject);
+  await store.transaction([key], async (transaction) => {
+    const [current] = await transaction.find(rateLimitsTable, { key, attemptCount: { gt: 0 } });
+    if (current)
+      await transaction.update(
+        rateLimitsTable,
+        { key },
+        { attemptCount: current.attemptCount - 1 },
+      );
+  });
+}

@@ -17,11 +17,13 @@ export function usePullProgress(): number | null {
   return useSyncExternalStore(pullProgress.subscribe, pullProgress.get);
 }
 
-/** Revisions are left out, because to the user an edit and its revision are one change. */
+/** The user's own changes: revisions and visit counts are written automatically. */
 export function useUnsentRecords(): Read<UnsentRecord[]> {
   const { database } = useWorkspace();
   const queryFn = async () =>
-    (await listUnsentRecords(database)).filter(({ entity }) => !isRevisionEntity(entity));
+    (await listUnsentRecords(database)).filter(
+      ({ entity }) => !isRevisionEntity(entity) && entity !== 'appUse',
+    );
   return toRead(useQuery({ queryKey: ['outbox'], queryFn }));
 }
 

@@ -1,3 +1,7 @@
 import type { Monitoring } from './types';
 
-export const monitoring: Monitoring = {};
+/** With no DSN, Sentry's code is never loaded. */
+export function createMonitoring(dsn: string | null): Monitoring {
+  const sentry = dsn ? import('./sentry').then(({ startSentry }) => startSentry(dsn)) : null;
+  return { reportError: (error) => void sentry?.then(({ reportError }) => reportError(error)) };
+}

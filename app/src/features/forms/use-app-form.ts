@@ -40,7 +40,9 @@ export function useAppForm<Input extends FieldValues, Output>({
   /** The props that connect a field component to `path`. */
   function bindField<Path extends FieldPath<Input>>(path: Path) {
     type Value = Exclude<FieldPathValue<Input, Path>, undefined>;
-    const error: FieldError | undefined = get(errors, path);
+    const fieldErrors: FieldError | FieldError[] | undefined = get(errors, path);
+    // A list field shows the error of its first wrong item.
+    const error = [fieldErrors].flat().find(Boolean);
     return {
       value: get<Input, Value>(values, path),
       error: error?.message ?? error?.root?.message,

@@ -1,4 +1,5 @@
 import { InboxListener } from '../alerts/inbox-listener';
+import { CircleService } from '../circle/circle-service';
 import { ActivityCounter } from '../insights/activity-counter';
 import { LocationRecorder } from '../location/location-recorder';
 import { ReminderScheduler } from '../reminders/reminder-scheduler';
@@ -11,6 +12,7 @@ export function AccountServices() {
       <InboxListener />
       <ReminderScheduler />
       <ActivityCounter />
+      <CircleService />
     </>
   );
 }

@@ -1,10 +1,13 @@
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { lazy, Suspense, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useWorkspace } from '../../data/session/session-context';
+import { Banner } from '../../ui/banner';
 import { useTheme } from '../../ui/theme/theme';
+import { CrashBoundary } from './crash-boundary';
 import { MessageReset } from './message-reset';
 import { NavigationBar } from './navigation-bar';
 import { StackLayout } from './stack-layout';
@@ -16,6 +19,7 @@ const AccountServices = lazy(async () => ({
 
 export function AppFrame() {
   const { colors, isDark, isWide } = useTheme();
+  const { t } = useTranslation();
   const { account } = useWorkspace();
   useEffect(() => hideSplashScreen(), []);
 
@@ -27,7 +31,16 @@ export function AppFrame() {
         {isWide && <NavigationBar />}
         <View role="main" style={{ flex: 1 }}>
           <StorageBanner />
-          <Suspense>{account && <AccountServices />}</Suspense>
+          <CrashBoundary
+            renderFallback={(retry) => (
+              <Banner
+                text={t('shell.servicesStopped')}
+                actions={[{ label: t('common.retry'), onPress: retry }]}
+              />
+            )}
+          >
+            <Suspense>{account && <AccountServices />}</Suspense>
+          </CrashBoundary>
           <StackLayout />
           <MessageReset />
         </View>

@@ -22,6 +22,15 @@ export const shell = {
     location: 'Location history',
     settings: 'Settings',
   },
+  crashed: {
+    title: 'This screen did not open',
+    text: 'Your saved data is safe. You can try again, go back, or use Get help.',
+  },
+  notFound: {
+    title: 'Nothing is here',
+    text: 'This address is not part of Steady. Use Back to go to the start.',
+  },
+  servicesStopped: 'Reminders and alerts stopped updating.',
   openElsewhere: {
     title: 'Steady is open in another tab',
     text: 'Use that tab, or close it. Then Steady opens here.',

@@ -25,6 +25,15 @@ export const shell: Translation<typeof en.shell> = {
     location: 'Historial de ubicación',
     settings: 'Ajustes',
   },
+  crashed: {
+    title: 'Esta pantalla no se abrió',
+    text: 'Tus datos guardados están a salvo. Puedes reintentar, volver atrás o usar Pedir ayuda.',
+  },
+  notFound: {
+    title: 'Aquí no hay nada',
+    text: 'Esta dirección no es parte de Steady. Usa Atrás para ir al inicio.',
+  },
+  servicesStopped: 'Los recordatorios y las alertas dejaron de actualizarse.',
   openElsewhere: {
     title: 'Steady está abierta en otra pestaña',
     text: 'Usa esa pestaña o ciérrala. Después, Steady se abrirá aquí.',
