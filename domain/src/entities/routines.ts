@@ -13,6 +13,7 @@ import {
 import { defineEntity, defineRevisionEntity } from './define-entity';
 
 export const MAX_STEP_TITLE_LENGTH = 80;
+export const MAX_DELAY_MIN = 24 * 60;
 
 const routine = defineEntity({
   schema: defineOpenObject({
@@ -83,7 +84,7 @@ const routineAdjustment = defineEntity({
     date: localDateSchema,
     isResting: z.boolean().default(false),
     delays: z
-      .array(defineOpenObject({ at: instantSchema, delayMin: z.int().min(1).max(1440) }))
+      .array(defineOpenObject({ at: instantSchema, delayMin: z.int().min(1).max(MAX_DELAY_MIN) }))
       .default([]),
   }),
   readableWith: ['routinesView'],

@@ -1,4 +1,5 @@
 import type { EntityData } from '../entities/registry';
+import { MAX_DELAY_MIN } from '../entities/routines';
 import type { RecordEdit } from '../records/edits';
 import { buildOccurrenceId, MISSED_AFTER_MS } from '../schedule/occurrence';
 import { MINUTE_MS } from '../time/clock';
@@ -17,7 +18,7 @@ export function buildRunId({ routineId, date }: RunKey): string {
 }
 
 /** A delay moves each step that was unmarked at the time, unless it would be missed even so. */
-export function applyDelays(step: PlannedStep, delays: Adjustment['delays']): PlannedStep {
+function applyDelays(step: PlannedStep, delays: Adjustment['delays']): PlannedStep {
   let { dueAt, delayMin } = step;
   if (dueAt === null) return step;
   for (const delay of delays) {
@@ -50,4 +51,14 @@ export function buildAdjustmentEdit(
 
 export function buildLowEnergyEdit(date: string, isLowEnergy: boolean): RecordEdit {
   return { entity: 'lowEnergyDay', id: date, data: isLowEnergy ? { date } : null };
+}
+
+/** The delay that moves the step after the last marked one to `now`; 0 if it is not late. */
+export function computeStartNowDelay(runSteps: readonly PlannedStep[], now: number): number {
+  const lastMarkedIndex = runSteps.map(({ mark }) => mark !== null).lastIndexOf(true);
+  const next = runSteps
+    .slice(lastMarkedIndex + 1)
+    .find(({ dueAt, isResting }) => dueAt && !isResting);
+  const lateMin = Math.floor((now - (next?.dueAt ?? now)) / MINUTE_MS);
+  return Math.min(Math.max(lateMin, 0), MAX_DELAY_MIN);
 }

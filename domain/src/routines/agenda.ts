@@ -1,4 +1,6 @@
 import { MISSED_AFTER_MS } from '../schedule/occurrence';
+import { MINUTE_MS } from '../time/clock';
+import type { PlannedStep } from './planned-step';
 
 /** What places a step, a dose or an appointment on Today. */
 export interface AgendaItem {
@@ -33,8 +35,17 @@ function getGroup({ dueAt, endsAt, markedAt }: AgendaItem, now: number): keyof A
   return now <= Math.max(dueAt + MISSED_AFTER_MS, endsAt ?? 0) ? 'pending' : 'overdue';
 }
 
+export function toAgendaItem({ id, date, dueAt, step, mark }: PlannedStep): AgendaItem {
+  const endsAt = dueAt === null ? null : dueAt + step.durationMin * MINUTE_MS;
+  return { id, date, dueAt, endsAt, markedAt: mark?.at ?? null };
+}
+
+export function isStepPending(step: PlannedStep, now: number): boolean {
+  return getGroup(toAgendaItem(step), now) === 'pending';
+}
+
 /** Yesterday's item stays past midnight while it is pending, and if it was due or marked today. */
-export function isOnAgenda(item: AgendaItem, { now, today, midnight }: AgendaTime): boolean {
+function isOnAgenda(item: AgendaItem, { now, today, midnight }: AgendaTime): boolean {
   return (
     item.date === today ||
     getGroup(item, now) === 'pending' ||

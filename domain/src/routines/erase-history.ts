@@ -1,5 +1,4 @@
 import { SINGLETON_ID, toInstantSortKey } from '../entities/define-entity';
-import type { EntityName } from '../entities/registry';
 import type { RecordEdit } from '../records/edits';
 import type { RecordReader } from '../records/reader';
 import { getValueAt, type Timeline } from '../schedule/timeline';
@@ -15,6 +14,7 @@ const DATED_ENTITIES = [
   'lowEnergyDay',
 ] as const;
 const REVISION_ENTITIES = ['routineRevision', 'routineStepRevision'] as const;
+type HistoryEntity = (typeof DATED_ENTITIES | typeof REVISION_ENTITIES)[number];
 
 /** Deletes the marks, tasks, adjustments and revisions from before `today`. Routines stay. */
 export async function buildEraseHistoryEdits(
@@ -29,7 +29,7 @@ export async function buildEraseHistoryEdits(
   ).filter(({ dayOffset }) => dayOffset > 0);
   const keptIds = new Set(nightSteps.flatMap((step) => [step.id, buildRunId(step), step.date]));
 
-  async function listDeletions(entity: EntityName, before: string): Promise<RecordEdit[]> {
+  async function listDeletions(entity: HistoryEntity, before: string): Promise<RecordEdit[]> {
     const records = await reader.list(entity, { before });
     return records.flatMap(({ id }) => (keptIds.has(id) ? [] : [{ entity, id, data: null }]));
   }

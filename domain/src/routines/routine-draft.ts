@@ -58,7 +58,7 @@ export const EMPTY_ROUTINE_DRAFT: RoutineDraft = {
   steps: [],
 };
 
-const EMPTY_STEP_DRAFT = {
+export const EMPTY_STEP_DRAFT = {
   title: '',
   time: '08:00',
   durationMin: 10,

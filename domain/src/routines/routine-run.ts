@@ -2,11 +2,13 @@ import { toRecordRange } from '../records/range';
 import type { RecordReader } from '../records/reader';
 import { buildOccurrenceId } from '../schedule/occurrence';
 import { getValueAt, type Timeline } from '../schedule/timeline';
-import { getPeriodEndingOn } from '../time/local-date';
+import { addDays, getPeriodEndingOn } from '../time/local-date';
 import type { RunKey } from './adjustments';
+import { isStepPending } from './agenda';
 import type { PlannedStep } from './planned-step';
 import { loadSavedRoutines } from './saved-routine';
 import { loadPlannedSteps } from './step-occurrences';
+import { isResumable, type StepTimer } from './step-timer';
 
 /** The steps to follow for one routine or task on one date. Empty if it does not exist. */
 export interface RoutineRun {
@@ -63,4 +65,28 @@ export async function loadRoutineRun(
   }
   const activeSteps = scheduledSteps.filter(({ isResting }) => !isResting);
   return { steps: activeSteps.length > 0 ? activeSteps : scheduledSteps, isScheduled: true };
+}
+
+interface RunDateQuery {
+  routineId: string;
+  today: string;
+  now: number;
+  timer: StepTimer | undefined;
+}
+
+/** Yesterday while a night shift, or a plan started before midnight, is unfinished; else today. */
+export async function findRunDate(
+  reader: RecordReader,
+  zones: Timeline<string>,
+  { routineId, today, now, timer }: RunDateQuery,
+): Promise<string> {
+  const yesterday = addDays(today, -1);
+  const { steps } = await loadRoutineRun(reader, zones, { routineId, date: yesterday });
+  const hasRecentTimer = timer?.date === yesterday && isResumable(timer, now);
+  const isUnfinished = steps.some((step) =>
+    step.dueAt === null
+      ? hasRecentTimer && !step.mark
+      : !step.isResting && isStepPending(step, now),
+  );
+  return isUnfinished ? yesterday : today;
 }

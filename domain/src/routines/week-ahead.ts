@@ -1,26 +1,34 @@
+import { getAppointmentDate, loadNextAppointments, type Appointment } from '../health/appointments';
+import { loadDoseOccurrences, type DoseOccurrence } from '../health/dose-occurrences';
 import type { RecordReader } from '../records/reader';
 import { buildOccurrenceId } from '../schedule/occurrence';
 import { getValueAt, type Timeline } from '../schedule/timeline';
 import { DAY_MS } from '../time/clock';
 import { addDays, listDates, type Period } from '../time/local-date';
-import { resolveWallTime } from '../time/zone';
+import { getWallTime, resolveWallTime } from '../time/zone';
 import type { PlannedStep } from './planned-step';
 import { loadPlannedSteps } from './step-occurrences';
 
 const DAYS_PER_WEEK = 7;
 
-/** How a step differs from usual, which is the same weekday one week earlier. */
-export type StepDifference =
+/** How a step or dose differs from usual, which is the same weekday one week earlier. */
+export type Difference =
   { kind: 'oneOff' | 'added' | 'removed' | 'resting' } | { kind: 'moved'; usualTime: string };
 
 export interface UpcomingStep extends PlannedStep {
-  difference: StepDifference | null;
+  difference: Difference | null;
+}
+
+export interface UpcomingDose extends DoseOccurrence {
+  difference: Difference | null;
 }
 
 export interface UpcomingDay {
   date: string;
   /** Includes the usual steps that will not happen, as `removed` or `resting`. */
   steps: UpcomingStep[];
+  doses: UpcomingDose[];
+  appointments: Appointment[];
   hasClockChange: boolean;
 }
 
@@ -29,11 +37,11 @@ export function getWeekAhead(today: string): Period {
   return { firstDate: addDays(today, 1), lastDate: addDays(today, DAYS_PER_WEEK) };
 }
 
-function findDifference(
+function findStepDifference(
   step: PlannedStep,
   usual: PlannedStep | undefined,
   hasUsualDay: boolean,
-): StepDifference | null {
+): Difference | null {
   if (step.isResting) return { kind: 'resting' };
   if (!step.routine) return { kind: 'oneOff' };
   if (!usual) return hasUsualDay ? { kind: 'added' } : null;
@@ -60,10 +68,24 @@ function compareWithUsual(allSteps: PlannedStep[], date: string): UpcomingStep[]
   return [
     ...steps.map((step) => ({
       ...step,
-      difference: findDifference(step, findStep(usualSteps, step), hasUsualDay),
+      difference: findStepDifference(step, findStep(usualSteps, step), hasUsualDay),
     })),
     ...removedSteps,
   ];
+}
+
+/** A dose need not be weekly, so its usual is its latest occurrence up to `today`. */
+function findDoseDifference(
+  dose: DoseOccurrence,
+  allDoses: DoseOccurrence[],
+  today: string,
+): Difference | null {
+  const usual = allDoses
+    .filter(({ slotId, date }) => slotId === dose.slotId && date <= today)
+    .at(-1);
+  if (!usual) return { kind: 'added' };
+  const usualTime = getWallTime(usual.dueAt, usual.zone);
+  return usualTime === getWallTime(dose.dueAt, dose.zone) ? null : { kind: 'moved', usualTime };
 }
 
 export async function loadWeekAhead(
@@ -73,11 +95,22 @@ export async function loadWeekAhead(
 ): Promise<UpcomingDay[]> {
   const week = getWeekAhead(today);
   const firstDate = addDays(week.firstDate, -DAYS_PER_WEEK);
-  const allSteps = await loadPlannedSteps(reader, zones, { ...week, firstDate });
-  const getMidnight = (date: string) => resolveWallTime(date, '00:00', getValueAt(zones, Infinity));
+  const [allSteps, allDoses, appointments] = await Promise.all([
+    loadPlannedSteps(reader, zones, { ...week, firstDate }),
+    loadDoseOccurrences(reader, zones, { ...week, firstDate }),
+    loadNextAppointments(reader, today),
+  ]);
+  const zone = getValueAt(zones, Infinity);
+  const getMidnight = (date: string) => resolveWallTime(date, '00:00', zone);
   return listDates(week).map((date) => ({
     date,
     steps: compareWithUsual(allSteps, date),
+    doses: allDoses
+      .filter((dose) => dose.date === date)
+      .map((dose) => ({ ...dose, difference: findDoseDifference(dose, allDoses, today) })),
+    appointments: appointments.filter(
+      (appointment) => getAppointmentDate(appointment, zone) === date,
+    ),
     hasClockChange: getMidnight(addDays(date, 1)) - getMidnight(date) !== DAY_MS,
   }));
 }

@@ -1,0 +1,111 @@
+import type { PlannedStep } from '@steady/domain/routines/planned-step';
+import { useIsFocused } from 'expo-router';
+import { useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+import { useViewer } from '../../data/subject/viewer';
+import { useDevice } from '../../device/device-context';
+import { useFormatter } from '../../i18n/use-formatter';
+import { Column, Row } from '../../ui/layout';
+import { ProgressRing } from '../../ui/progress-ring';
+import { Screen } from '../../ui/screen';
+import { Text } from '../../ui/text';
+import { useAnnouncement } from '../../ui/use-announcement';
+import { useWakeLock } from '../../ui/use-wake-lock';
+import { EditTaskButton } from '../routines/edit-task-button';
+import { StepPicture } from '../routines/step-picture';
+import { ReadAloudButton } from '../speech/read-aloud-button';
+import { StepFooter } from './step-footer';
+import { useStepTimer } from './use-step-timer';
+
+/** The height that the text and controls around the ring need at the standard text size. */
+const RESERVED_HEIGHT = 560;
+const RING_SIZE = { min: 160, max: 400 };
+
+function useRingSize(): number {
+  const { width, height } = useWindowDimensions();
+  return Math.max(Math.min(height - RESERVED_HEIGHT, width * 0.72, RING_SIZE.max), RING_SIZE.min);
+}
+
+/** One gentle vibration each time `isActive` becomes true, if the user allows it. */
+function useHapticCue(isActive: boolean): void {
+  const { haptics } = useDevice();
+  const isAllowed = useViewer().preferences.haptics;
+  useEffect(() => {
+    if (isActive && isAllowed) haptics.playTap();
+  }, [isActive, isAllowed, haptics]);
+}
+
+interface StepViewProps {
+  steps: PlannedStep[];
+  current: PlannedStep;
+  undoButton: ReactNode;
+}
+
+/** One step. When its timer ends, nothing advances until the user marks it. */
+export function StepView({ steps, current, undoButton }: StepViewProps) {
+  const { t } = useTranslation();
+  const { formatDuration } = useFormatter();
+  const { sound } = useViewer().preferences;
+  const isFocused = useIsFocused();
+  const ringSize = useRingSize();
+  const timer = useStepTimer(current);
+  const { step, stepIndex, routine } = current;
+  const index = steps.indexOf(current);
+  const next = steps[index + 1];
+
+  const isChangeNear = !!routine?.changeNotice && timer.phase !== 'running';
+  const soonText = t('today.follow.soon', { title: next?.step.title ?? t('today.follow.finish') });
+  const spokenText = isChangeNear ? `${step.title}. ${soonText}` : step.title;
+  const position = { number: index + 1, total: steps.length };
+  useWakeLock(timer.phase !== 'ended');
+  useHapticCue(isChangeNear && isFocused);
+  useAnnouncement(isFocused ? spokenText : undefined);
+
+  return (
+    <Screen
+      kind="focus"
+      title={
+        routine
+          ? t('today.follow.position', { name: routine.name, ...position })
+          : t('today.task.label')
+      }
+      footer={
+        <StepFooter
+          current={current}
+          next={next}
+          changeNotice={isChangeNear ? soonText : null}
+          onAddTime={timer.addTime}
+        />
+      }
+    >
+      <ProgressRing fraction={timer.remainingFraction} size={ringSize}>
+        <StepPicture
+          picture={step.picture}
+          stepIndex={routine && stepIndex}
+          size={ringSize * 0.54}
+        />
+      </ProgressRing>
+      <Column gap={4}>
+        <Text centered variant="title" headingLevel={2} maxScale={1.6}>
+          {step.title}
+        </Text>
+        <Text centered role="timer" variant="secondary">
+          {timer.phase === 'ended'
+            ? t('today.follow.timeEnded')
+            : t('today.follow.timeLeft', { duration: formatDuration(timer.remainingMin) })}
+        </Text>
+      </Column>
+      <Row wrap style={{ justifyContent: 'center' }}>
+        <ReadAloudButton
+          key={current.id}
+          size="small"
+          text={spokenText}
+          autoPlay={isFocused && sound && routine?.readAloud}
+        />
+        {undoButton}
+        {!routine && <EditTaskButton replacesScreen taskId={current.stepId} />}
+      </Row>
+    </Screen>
+  );
+}

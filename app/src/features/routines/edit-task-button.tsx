@@ -1,0 +1,25 @@
+import { router } from 'expo-router';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../ui/button';
+
+/** With `replacesScreen`, saving or deleting the task does not return to a screen that shows it. */
+export function EditTaskButton({
+  taskId,
+  replacesScreen,
+}: {
+  taskId: string;
+  replacesScreen?: boolean;
+}) {
+  const { t } = useTranslation();
+  const path = `/tasks/${taskId}`;
+  return (
+    <Button
+      size="small"
+      variant="plain"
+      icon={Pencil}
+      label={t('today.task.editTitle')}
+      onPress={() => (replacesScreen ? router.replace(path) : router.push(path))}
+    />
+  );
+}

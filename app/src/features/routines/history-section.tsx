@@ -1,0 +1,62 @@
+import { buildEraseHistoryEdits } from '@steady/domain/routines/erase-history';
+import { router } from 'expo-router';
+import Eraser from 'lucide-react-native/icons/eraser';
+import Users from 'lucide-react-native/icons/users';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSubject } from '../../data/subject/subject';
+import { useZones } from '../../data/subject/subject-provider';
+import { useSubjectTime } from '../../data/subject/use-now';
+import { Button } from '../../ui/button';
+import { Section } from '../../ui/layout';
+import { List, ListRow } from '../../ui/list';
+import { useShowMessage } from '../../ui/messages';
+import { Sheet } from '../../ui/sheet';
+import { Text } from '../../ui/text';
+
+export function HistorySection() {
+  const { t } = useTranslation();
+  const { reader, writeEdits } = useSubject();
+  const { today } = useSubjectTime();
+  const zones = useZones();
+  const showMessage = useShowMessage();
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  async function eraseHistory(): Promise<void> {
+    await writeEdits(await buildEraseHistoryEdits(reader, zones, today));
+    setIsConfirming(false);
+    showMessage({ text: t('routines.history.erased') });
+  }
+
+  return (
+    <Section title={t('routines.history.title')}>
+      <List>
+        <ListRow
+          icon={Users}
+          title={t('routines.changes.title')}
+          onPress={() => router.push('/routines/changes')}
+        />
+        <ListRow
+          icon={Eraser}
+          title={t('routines.history.erase')}
+          onPress={() => setIsConfirming(true)}
+        />
+      </List>
+      {isConfirming && (
+        <Sheet
+          title={t('routines.history.eraseQuestion')}
+          closeLabel={t('common.cancel')}
+          onClose={() => setIsConfirming(false)}
+        >
+          <Text>{t('routines.history.eraseEffect')}</Text>
+          <Text variant="strong">{t('routines.history.eraseKeeps')}</Text>
+          <Button
+            variant="help"
+            label={t('routines.history.eraseConfirm')}
+            onPress={eraseHistory}
+          />
+        </Sheet>
+      )}
+    </Section>
+  );
+}

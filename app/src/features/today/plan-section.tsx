@@ -1,0 +1,44 @@
+import { router } from 'expo-router';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import Plus from 'lucide-react-native/icons/plus';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Section } from '../../ui/layout';
+import { List, ListRow } from '../../ui/list';
+import { AdjustDaySheet } from './adjust/adjust-day-sheet';
+
+export function PlanSection({ today }: { today: string }) {
+  const { t } = useTranslation();
+  const [isAdjusting, setIsAdjusting] = useState(false);
+  return (
+    <Section title={t('today.plan')}>
+      <List>
+        <ListRow
+          icon={SlidersHorizontal}
+          title={t('today.adjust.title')}
+          detail={t('today.adjust.summary')}
+          onPress={() => setIsAdjusting(true)}
+        />
+        <ListRow
+          icon={Plus}
+          title={t('today.task.add')}
+          onPress={() => router.push('/tasks/new')}
+        />
+        <ListRow
+          icon={CalendarDays}
+          title={t('today.ahead.title')}
+          detail={t('today.ahead.summary')}
+          onPress={() => router.push('/ahead')}
+        />
+        <ListRow
+          icon={ListChecks}
+          title={t('routines.title')}
+          onPress={() => router.push('/routines')}
+        />
+      </List>
+      {isAdjusting && <AdjustDaySheet date={today} onClose={() => setIsAdjusting(false)} />}
+    </Section>
+  );
+}

@@ -1,0 +1,25 @@
+import type { LocalValue } from '../data/local-values/local-values';
+import { useLocalValue } from '../data/local-values/use-local-value';
+
+const DOUBLE_TAP_WINDOW_MS = 500;
+
+const tapLockValue: LocalValue<boolean> = {
+  key: 'tapLock',
+  defaultValue: false,
+  isMemoryOnly: true,
+};
+
+/**
+ * Marking a step or dose puts the next one's buttons under the finger. After `lockTaps`, every view
+ * with `tapLockStyle` briefly ignores touches, so a double tap marks one thing.
+ */
+export function useTapLock() {
+  const [isLocked, setIsLocked] = useLocalValue(tapLockValue);
+  return {
+    tapLockStyle: { pointerEvents: isLocked ? 'none' : 'auto' } as const,
+    lockTaps: (): void => {
+      setIsLocked(true);
+      setTimeout(() => setIsLocked(false), DOUBLE_TAP_WINDOW_MS);
+    },
+  };
+}

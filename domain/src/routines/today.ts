@@ -1,0 +1,95 @@
+import {
+  getAppointmentDate,
+  loadNextAppointments,
+  splitAppointments,
+  type Appointment,
+} from '../health/appointments';
+import { loadDoseOccurrences, type DoseOccurrence } from '../health/dose-occurrences';
+import type { RecordReader } from '../records/reader';
+import type { Timeline } from '../schedule/timeline';
+import { getPeriodEndingOn } from '../time/local-date';
+import { resolveWallTime } from '../time/zone';
+import { buildAgenda, toAgendaItem, type Agenda, type AgendaItem } from './agenda';
+import { loadDayPlan, type DayPlan } from './day-plan';
+import type { PlannedStep } from './planned-step';
+
+export interface TodayRecords {
+  plan: DayPlan;
+  doses: DoseOccurrence[];
+  appointments: Appointment[];
+  hasRoutines: boolean;
+}
+
+/** Every read is bounded by date, so its cost does not depend on the length of the history. */
+export async function loadTodayRecords(
+  reader: RecordReader,
+  zones: Timeline<string>,
+  today: string,
+): Promise<TodayRecords> {
+  const [plan, doses, appointments, routines] = await Promise.all([
+    loadDayPlan(reader, zones, today),
+    loadDoseOccurrences(reader, zones, getPeriodEndingOn(today, 2)),
+    loadNextAppointments(reader, today),
+    reader.list('routine', { limit: 1 }),
+  ]);
+  return { plan, doses, appointments, hasRoutines: routines.length > 0 };
+}
+
+export type TodayItem = AgendaItem &
+  (
+    | { kind: 'step'; step: PlannedStep }
+    | { kind: 'dose'; dose: DoseOccurrence }
+    | { kind: 'appointment'; appointment: Appointment }
+  );
+
+export interface TodayAgenda extends Agenda<TodayItem> {
+  /** The one thing to do. It is in none of the lists. */
+  current: TodayItem | null;
+  /** Null if there is one today, because that is among the items. */
+  laterAppointment: Appointment | null;
+}
+
+/**
+ * An appointment cannot be marked, so once it has begun it gives way. Something untimed is current
+ * only when nothing timed is left.
+ */
+function findCurrentItem({ pending, untimed }: Agenda<TodayItem>, now: number): TodayItem | null {
+  const isCandidate = ({ kind, dueAt }: TodayItem) => kind !== 'appointment' || (dueAt ?? 0) > now;
+  return [...pending, ...untimed].find(isCandidate) ?? null;
+}
+
+export function buildTodayAgenda(
+  { plan, doses, appointments }: TodayRecords,
+  { now, zone }: { now: number; zone: string },
+): TodayAgenda {
+  const today = plan.date;
+  const { upcoming } = splitAppointments(appointments, now, today);
+  const todayAppointments = upcoming.filter((item) => getAppointmentDate(item, zone) <= today);
+
+  const items = [
+    ...plan.steps
+      .filter(({ isResting }) => !isResting)
+      .map((step): TodayItem => ({ ...toAgendaItem(step), kind: 'step', step })),
+    ...doses.map((dose): TodayItem => {
+      const { id, date, dueAt, snoozedUntil: endsAt, mark } = dose;
+      return { id, date, dueAt, endsAt, markedAt: mark?.at ?? null, kind: 'dose', dose };
+    }),
+    ...todayAppointments.map((appointment): TodayItem => {
+      const timing = { date: today, dueAt: appointment.start, endsAt: now, markedAt: null };
+      return { ...timing, id: appointment.id, kind: 'appointment', appointment };
+    }),
+  ];
+  const agenda = buildAgenda(items, {
+    now,
+    today,
+    midnight: resolveWallTime(today, '00:00', zone),
+  });
+  const current = findCurrentItem(agenda, now);
+  return {
+    ...agenda,
+    current,
+    pending: agenda.pending.filter((item) => item !== current),
+    untimed: agenda.untimed.filter((item) => item !== current),
+    laterAppointment: todayAppointments.length > 0 ? null : (upcoming[0] ?? null),
+  };
+}
