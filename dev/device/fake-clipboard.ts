@@ -1,5 +1,10 @@
-import type { DeviceClipboard } from '@steady/app/device/clipboard/types';
-
 export function createFakeClipboard() {
-  return {} satisfies DeviceClipboard;
+  let content = '';
+  return {
+    copyText(text: string): Promise<void> {
+      content = text;
+      return Promise.resolve();
+    },
+    readText: () => content,
+  };
 }

@@ -1,4 +1,5 @@
 import type { Device } from '@steady/app/device/device';
+import { FakeCamera } from './fake-camera';
 import { createFakeClipboard } from './fake-clipboard';
 import { createFakeFiles } from './fake-files';
 import { createFakeHaptics } from './fake-haptics';
@@ -28,6 +29,7 @@ export function createFakeDevice(options: FakeDeviceOptions) {
     databases: createNodeDatabases(),
     secrets: createFakeSecrets(),
     system: createFakeSystem(),
+    Camera: FakeCamera,
     DateTimePicker: () => null,
     clipboard: createFakeClipboard(),
     files: createFakeFiles(),

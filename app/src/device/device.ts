@@ -1,5 +1,6 @@
 import type { Clock } from '@steady/domain/time/clock';
 import type { ComponentType } from 'react';
+import type { CameraProps } from './camera/types';
 import type { DateTimePickerProps } from './date-time-picker/types';
 import type { Network } from './network/types';
 import type { DeviceClipboard } from './clipboard/types';
@@ -23,6 +24,7 @@ import type { ScreenWakeLock } from './wake-lock/types';
 export interface Device {
   clock: Clock;
   network: Network;
+  Camera: ComponentType<CameraProps>;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   clipboard: DeviceClipboard;
   databases: Databases;

@@ -1,4 +1,5 @@
 import { systemClock } from '@steady/domain/time/clock';
+import { Camera } from './camera/adapter';
 import { DateTimePicker } from './date-time-picker/adapter';
 import type { Device } from './device';
 import { createNetwork } from './network/adapter';
@@ -24,6 +25,7 @@ export function createRealDevice(apiUrl: string, sentryDsn: string | null): Devi
   return {
     clock: systemClock,
     network: createNetwork(apiUrl),
+    Camera,
     DateTimePicker,
     clipboard,
     databases,

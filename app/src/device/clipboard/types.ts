@@ -1,1 +1,4 @@
-export type DeviceClipboard = object;
+export interface DeviceClipboard {
+  /** Rejects if the system refuses the write. */
+  copyText: (text: string) => Promise<void>;
+}

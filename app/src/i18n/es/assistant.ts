@@ -1,6 +1,80 @@
 import type * as en from '../en/assistant';
 import type { Translation } from '../translation';
 
-export const assistant: Translation<typeof en.assistant> = {};
+export const assistant: Translation<typeof en.assistant> = {
+  name: 'Alba',
+  disclaimer: 'Un programa, no un servicio médico',
+  introduction: 'Soy Alba. Soy un programa, no una persona ni un servicio médico.',
+  abilities:
+    'Puedo dividir una tarea en pasos, leer una foto de instrucciones, explicar una expresión y darte frases para una conversación difícil.',
+  starters: {
+    task: 'Ayúdame a lavar la ropa',
+    idiom: '¿Qué significa «meter la pata»?',
+    script: '¿Cómo digo que no?',
+    overload: 'Tengo una sobrecarga',
+    change: 'Mi plan ha cambiado',
+  },
+  readyMessages: 'Mensajes preparados',
+  sendSuggestion: 'Enviar: {{text}}',
+  messageLabel: 'Mensaje para Alba',
+  send: 'Enviar',
+  call: 'Llamar',
+  callAlba: 'Llamar a Alba',
+  waiting: 'Alba está respondiendo…',
+  you: 'Tú',
+  said: '{{name}}: {{text}}',
+  remaining: 'Hoy te quedan {{remainingCount}} de {{limit}} mensajes',
+  limitReached: 'Has usado tus {{limit}} mensajes gratis de hoy.',
+  limitResets: 'Mensajes nuevos: {{dateTime}}.',
+  notSent: 'Tu mensaje no se ha enviado. Sigue aquí.',
+  historyOffline: 'Puedes leer este chat. Alba necesita conexión para responder.',
+  crisisTitle: 'Puedes pedir ayuda a una persona',
+  crisisText:
+    'Aquí están tu plan, tus contactos y el número de emergencias. No se ha avisado a nadie.',
+  getHelpNow: 'Pedir ayuda ahora',
+  addAsRoutine: 'Añadir como pasos de rutina',
+  saveAsCard: 'Guardar como tarjeta',
+  saveAsCardNamed: 'Guardar como tarjeta: {{text}}',
+  calm: {
+    breathing: 'Abrir la respiración pausada',
+    grounding: 'Abrir el ejercicio 5-4-3-2-1',
+    timer: 'Abrir el temporizador',
+  },
+  options: 'Opciones',
+  chatOptions: 'Opciones del chat',
+  messageOptions: 'Opciones del mensaje',
+  optionsNamed: 'Opciones: {{text}}',
+  copy: 'Copiar',
+  copied: 'Copiado.',
+  deleteMessage: 'Borrar mensaje',
+  messageDeleted: 'Mensaje borrado.',
+  showEarlier: 'Ver mensajes anteriores',
+  fromCall: 'En una llamada, {{time}}',
+  privacy: 'Ningún permiso deja que una persona de apoyo lea este chat.',
+  deleteChat: 'Borrar todos los mensajes',
+  deleteChatHint:
+    'Se borran los mensajes, las fotos y el texto de las llamadas en todos tus dispositivos.',
+  chatDeleted: 'Se han borrado todos los mensajes.',
+  photo: {
+    label: 'Foto',
+    attach: 'Adjuntar una foto',
+    hint: 'Alba lee texto impreso. Pon la hoja plana y con buena luz.',
+    camera: 'Usar la cámara',
+    library: 'Elegir de mis fotos',
+    take: 'Hacer foto',
+    attached: 'Foto adjunta',
+    remove: 'Quitar foto',
+    denied: 'Steady no tiene permiso para usar la cámara',
+    deniedHint:
+      'Permite la cámara en los ajustes del dispositivo o del navegador, o elige una foto.',
+    unavailable: 'La cámara no se ha encendido',
+    unavailableHint: 'Cierra otras aplicaciones que la usen, o elige una foto.',
+    openSettings: 'Abrir ajustes',
+  },
+};
 
-export const assistantErrors: Translation<typeof en.assistantErrors> = {};
+export const assistantErrors: Translation<typeof en.assistantErrors> = {
+  assistantUnavailable: 'El asistente no está disponible, inténtalo de nuevo',
+  quotaExhausted: 'Hoy no te quedan mensajes gratis.',
+  callNeedsPlan: 'Las llamadas necesitan Premium o Familia.',
+};

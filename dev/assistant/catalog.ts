@@ -1,0 +1,73 @@
+import { createSpellingCorrector, splitWords } from '@steady/domain/assistant/spelling';
+import type { Language } from '@steady/domain/fields';
+import { distance } from 'fastest-levenshtein';
+import { loadResponseEntries, type ResponseEntry } from './response-files';
+import { englishPhrases } from './responses/en/phrases';
+import { spanishPhrases } from './responses/es/phrases';
+
+const PHRASES = { en: englishPhrases, es: spanishPhrases };
+const MIN_STEM_LENGTH = 3;
+const MIN_MISSPELLING_LENGTH = 4;
+/** A trigger with more words outscores any trigger with fewer. */
+const SCORE_PER_WORD = 100;
+/** A trigger that starts with this must be the whole message, apart from filler words. */
+const WHOLE_MESSAGE_PREFIX = '=';
+
+export interface EntryMatch {
+  entry: ResponseEntry;
+  score: number;
+}
+
+export type Catalog = ReturnType<typeof loadCatalog>;
+
+function isNearMiss(word: string, expected: string): boolean {
+  if (word.length < MIN_MISSPELLING_LENGTH || word[0] !== expected[0]) return false;
+  return distance(word, expected) <= (expected.length >= 7 ? 2 : 1);
+}
+
+/** One language's responses, and the matching of messages against their triggers. */
+export function loadCatalog(language: Language) {
+  const phrases = PHRASES[language];
+  const entries = loadResponseEntries(language);
+  const knownWords = new Set(splitWords(JSON.stringify(entries).replaceAll('\\n', ' ')));
+  const allTriggers = [...entries.map(({ triggers }) => triggers), Object.values(phrases.commands)];
+  const correctWord = createSpellingCorrector(splitWords(allTriggers.join()), [...knownWords]);
+
+  function toStem(word: string): string {
+    const stem = word.replace(phrases.inflection, '').replace(/(.)\1$/, '$1');
+    return stem.length >= MIN_STEM_LENGTH ? stem : word;
+  }
+
+  /** Returns a function that gives the best score among triggers, or 0 if none matches `text`. */
+  function createScorer(text: string) {
+    const words = splitWords(text).filter((word) => !phrases.fillerWords.includes(word));
+    const stems = new Set([...words, ...words.map(correctWord)].map(toStem));
+    const unknownWords = words.filter((word) => !knownWords.has(word));
+
+    function scoreTrigger(trigger: string): number {
+      const expectedWords = splitWords(trigger);
+      if (trigger.startsWith(WHOLE_MESSAGE_PREFIX) && words.length > expectedWords.length) return 0;
+      const score = expectedWords.length * SCORE_PER_WORD + expectedWords.join('').length;
+      const [missing, ...otherMissing] = expectedWords.filter((word) => !stems.has(toStem(word)));
+      if (!missing) return score;
+      // The trigger's other words are evidence enough to accept a worse misspelling of one.
+      const hasEvidence = otherMissing.length === 0 && expectedWords.length > 1;
+      return hasEvidence && unknownWords.some((word) => isNearMiss(word, missing)) ? score - 1 : 0;
+    }
+
+    return (triggers: string[]) => Math.max(0, ...triggers.map(scoreTrigger));
+  }
+
+  function findBestMatch(text: string): EntryMatch | undefined {
+    const scoreTriggers = createScorer(text);
+    const matches = entries
+      .map((entry) => ({ entry, score: scoreTriggers(entry.triggers) }))
+      .filter(({ score }) => score > 0)
+      .sort((first, second) => second.score - first.score);
+    return matches.find(({ entry }) => entry.category === 'safety') ?? matches[0];
+  }
+
+  const findEntry = (title: string | undefined) => entries.find((entry) => entry.title === title);
+
+  return { language, phrases, createScorer, findBestMatch, findEntry };
+}

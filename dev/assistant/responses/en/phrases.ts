@@ -1,0 +1,103 @@
+/** The wording and the grammar that the assistant's own logic needs. */
+export const englishPhrases = {
+  inflection: /(ing|ed|es|e|s)$/,
+  fillerWords: ['please', 'alba', 'um', 'oh'],
+  numberWords: [
+    'one first',
+    'two second',
+    'three third',
+    'four fourth',
+    'five fifth',
+    'six sixth',
+    'seven seventh',
+    'eight eighth',
+    'nine ninth',
+    'ten tenth',
+  ],
+  lastWord: 'last',
+  commands: {
+    expand: [
+      'smaller',
+      'simpler',
+      'easier',
+      'break step',
+      'break it down',
+      'split step',
+      'more detail',
+      'too hard',
+      'too big',
+      'stuck step',
+      'explain step',
+      'how do step',
+      'help step',
+      'dont understand step',
+    ],
+    start: [
+      'one at a time',
+      'one by one',
+      '=start',
+      '=lets start',
+      'guide me',
+      'walk me through it',
+    ],
+    next: [
+      '=next',
+      'next step',
+      'what next',
+      '=done',
+      '=ok done',
+      '=im done',
+      '=finished',
+      '=i did it',
+      '=now what',
+      '=then what',
+    ],
+    previous: ['=back', '=go back', 'previous', 'step before'],
+    show: ['step'],
+    repeat: [
+      '=repeat',
+      '=repeat that',
+      '=again',
+      'say that again',
+      'say it again',
+      'can you repeat',
+    ],
+  },
+
+  crisis: [
+    'This sounds serious, and you deserve help from a person.',
+    'If you or someone else may be in danger, call your emergency number now.',
+    'Press "Get help now" to see that number, your plan and your people. You can text your people if speaking is hard.',
+    'I am software. I cannot call anyone, and I have not told anyone.',
+  ].join('\n'),
+  notUnderstood: [
+    'I did not understand that. I only know some topics.',
+    'I can break a task into steps, read a list or a photo, explain an idiom, give you words for a conversation, or help with overload.',
+  ].join('\n'),
+  starterSuggestions: ['Which tasks do you know?', 'What can I say?', 'I feel overwhelmed'],
+  listSuggestions: ['Make a step smaller', 'One step at a time'],
+  stepSuggestions: ['Next step', 'Make it smaller'],
+  listSteps: 'Here is your list as steps.',
+  photoSteps: 'I read these steps in your photo. I can misread, so check them.',
+  photoWithoutSteps: 'I found no steps in this photo. This is the text that I read:',
+  photoUnreadable: [
+    'I could not read this photo.',
+    'I read printed text. I cannot read most handwriting.',
+    'Take the photo closer and with more light, or type the words.',
+  ].join('\n'),
+  medicationInList: 'I do not check doses. Follow the label, or ask your pharmacist.',
+  stepsFinished: 'That was the last step. You have finished.',
+
+  introduceTask: (title: string) => `${title}: here are the steps.`,
+  explainIdiom: (idiom: string, meaning: string) =>
+    `"${idiom}" is usually not literal.\nIt means: ${meaning}`,
+  askWhichStep: (stepCount: number) => `Which step? Tell me a number from 1 to ${stepCount}.`,
+  describeExpansion: (first: number, last: number) =>
+    `Step ${first} is now steps ${first} to ${last}.`,
+  describeSmallestStep: (step: string) =>
+    `I do not know a smaller version of "${step}".\nYou can get what you need for it, then do it for one minute only.`,
+  describeStep: (stepNumber: number, stepCount: number, step: string) =>
+    `Step ${stepNumber} of ${stepCount}: ${step}.\nTell me "next" when you are ready.`,
+  describeListLimit: (maxCount: number) =>
+    `This list is too long for me. Send up to ${maxCount} steps at a time.`,
+};
