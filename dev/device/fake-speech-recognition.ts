@@ -1,5 +1,39 @@
-import type { SpeechRecognizer } from '@steady/app/device/speech-recognition/types';
+import type {
+  MicrophoneProblem,
+  RecognitionListeners,
+  SpeechRecognizer,
+} from '@steady/app/device/speech-recognition/types';
 
+/** Like the real engines, it allows one session at a time and ends it asynchronously. */
 export function createFakeSpeechRecognition() {
-  return {} satisfies SpeechRecognizer;
+  let listeners: RecognitionListeners | null = null;
+  const state = { isAvailable: true, isOnDevice: true, isPermitted: true };
+
+  function endSession(problem: MicrophoneProblem | null = null): void {
+    const endedListeners = listeners;
+    listeners = null;
+    endedListeners?.onEnd(problem);
+  }
+  const endSessionLater = () => void setTimeout(() => endSession(), 0);
+
+  const recognizer: SpeechRecognizer = {
+    getSupport(language) {
+      const { isAvailable, isOnDevice } = state;
+      const support = { languageTag: `${language}-US`, isOnDevice, downloadModel: null };
+      return Promise.resolve(isAvailable ? support : null);
+    },
+    requestPermission: () => Promise.resolve(state.isPermitted),
+    startSession(_support, sessionListeners) {
+      if (listeners) throw new Error('startSession was called before the previous session ended');
+      listeners = sessionListeners;
+    },
+    stopSession: endSessionLater,
+    abortSession: endSessionLater,
+  };
+
+  return Object.assign(state, recognizer, {
+    isListening: () => listeners !== null,
+    emitResult: (text: string, isFinal = true) => listeners?.onResult(text, isFinal),
+    endSession,
+  });
 }

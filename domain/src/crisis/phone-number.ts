@@ -9,7 +9,8 @@ const SEPARATORS = /[\s().·/\u200b\u200e-\u2015\u202a-\u202e\u2066-\u2069\u2212
 /** The "(0)" of "+44 (0)20", which must not be dialed after a country code. */
 const OPTIONAL_TRUNK_PREFIX = /((?:\+|00)\d{1,3})\s*\(0\)/;
 /** E.164 allows 15 digits, which can follow a two-digit international prefix. */
-const NUMBER_PATTERN = /^(?:tel:)?([+*#]?\d{2,17})(?:(?:,+|;?ext=?|extensi[oó]n|x|#)(\d{1,6}))?$/;
+const NUMBER_PATTERN =
+  /^(?:tel:?)?([+*#]?\d{2,17})(?:(?:,+|[,;]?(?:ext[=:]?|extensi[oó]n|x|#))(\d{1,6}))?$/;
 
 /**
  * Reads a number in any usual notation, or returns null. It does not validate against a numbering

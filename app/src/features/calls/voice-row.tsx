@@ -1,0 +1,84 @@
+import { findCountryCode } from '@steady/domain/crisis/countries';
+import type { NamedVoice, VoiceSettings } from '@steady/domain/speech/voices';
+import type { TFunction } from 'i18next';
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Play from 'lucide-react-native/icons/play';
+import Square from 'lucide-react-native/icons/square';
+import { useTranslation } from 'react-i18next';
+import { getI18n } from '../../i18n/i18n';
+import { Button } from '../../ui/button';
+import { Icon } from '../../ui/icon';
+import { Column, Row } from '../../ui/layout';
+import { Text } from '../../ui/text';
+import { TARGET_SIZE, useTheme } from '../../ui/theme/theme';
+import { Touchable } from '../../ui/touchable';
+import { describeSpeechFailure } from '../speech/describe-speech-failure';
+import { useSpeech } from '../speech/use-speech';
+
+/** The accent, and how the entry differs from the installed voice that it uses. */
+function describeSettings({ voice, pitch, rate }: VoiceSettings, t: TFunction): string {
+  const region = voice.languageTag.split('-')[1];
+  const countryCode = findCountryCode(region?.toUpperCase());
+  return [
+    countryCode && t(`crisis.countries.${countryCode}`),
+    pitch !== 1 && t(pitch < 1 ? 'calls.voices.lower' : 'calls.voices.higher'),
+    rate !== 1 && t(rate < 1 ? 'calls.voices.slower' : 'calls.voices.faster'),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+interface VoiceRowProps {
+  voice: NamedVoice;
+  /** Null if the device has no voice of this language. */
+  settings: VoiceSettings | null;
+  isSelected: boolean;
+  onSelect: () => unknown;
+}
+
+export function VoiceRow({ voice, settings, isSelected, onSelect }: VoiceRowProps) {
+  const { t } = useTranslation();
+  const { textScale } = useTheme();
+  const { speakText, stopSpeaking, isSpeaking, failure } = useSpeech();
+  const detail = settings ? describeSettings(settings, t) : '';
+  const buttonLabel = t(isSpeaking ? 'calls.stopSpeaking' : 'calls.voices.preview');
+  const playPreview = () => speakText(getI18n(voice.language).t('calls.voices.sample'), voice);
+
+  return (
+    <Row wrap style={{ paddingVertical: 8, justifyContent: 'flex-end' }}>
+      <Touchable
+        role="radio"
+        aria-checked={isSelected}
+        label={detail ? `${voice.name}, ${detail}` : voice.name}
+        onPress={onSelect}
+        style={{ flexGrow: 1, flexShrink: 1, flexBasis: 130 * textScale }}
+      >
+        <Row gap={12} style={{ minHeight: TARGET_SIZE.small }}>
+          <Icon
+            glyph={isSelected ? CircleCheck : Circle}
+            color={isSelected ? 'primary' : 'line'}
+            size={28}
+          />
+          <Column gap={0} style={{ flex: 1 }}>
+            <Text variant="strong">{voice.name}</Text>
+            {!!detail && <Text variant="secondary">{detail}</Text>}
+          </Column>
+        </Row>
+      </Touchable>
+      <Button
+        size="small"
+        icon={isSpeaking ? Square : Play}
+        label={buttonLabel}
+        spokenLabel={`${buttonLabel}: ${voice.name}`}
+        onPress={isSpeaking ? stopSpeaking : playPreview}
+        style={{ minWidth: 116 }}
+      />
+      {failure && (
+        <Text role="alert" variant="secondary" style={{ width: '100%' }}>
+          {describeSpeechFailure(failure, t)}
+        </Text>
+      )}
+    </Row>
+  );
+}

@@ -1,0 +1,86 @@
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { createTestAccount } from '../testing/test-account';
+import { createPhone, renderApp, setUpServer } from './phone-app';
+
+const server = setUpServer();
+const CONTACT = { name: 'Mum', phone: '+44 (0)7700 900123', order: 0 };
+
+async function pressButton(name) {
+  await userEvent.press(await screen.findByRole('button', { name }));
+}
+
+async function openSignedIn(path, preferences) {
+  const phone = createPhone(server);
+  const account = await createTestAccount(server, preferences);
+  await account.writeEdits([{ entity: 'crisisContact', id: 'mum', data: CONTACT }]);
+  await renderApp(phone, { account, path });
+  return phone;
+}
+
+test.each([
+  [true, 2],
+  [false, 0],
+])('with haptics %s, two grounding steps play %i taps', async (haptics, expectedCount) => {
+  const phone = await openSignedIn('/calm/grounding', { haptics });
+  await pressButton('Done');
+  expect(phone.haptics.tapCount).toBe(expectedCount);
+});
+
+test('the screen stays awake only while the breathing runs', async () => {
+  const phone = createPhone(server);
+  await renderApp(phone, { path: '/calm/breathing' });
+  await pressButton('Start');
+  expect(phone.wakeLock.heldLockCount).toBe(1);
+
+  await pressButton('Finish');
+
+  await waitFor(() => expect(phone.wakeLock.heldLockCount).toBe(0));
+});
+
+test.each([
+  ['speak', 'Call: Mum'],
+  ['type', 'Text: Mum'],
+  ['cards', 'Show a help card'],
+])('the preference to %s puts "%s" first on Crisis', async (commStyle, expectedName) => {
+  await openSignedIn('/crisis', { commStyle });
+  await screen.findByText('Mum');
+  const [firstButton] = screen.getAllByRole('button', { name: /: Mum$|help card$/ });
+  expect(firstButton).toHaveAccessibleName(expectedName);
+});
+
+test('Text opens the messaging app with prepared words', async () => {
+  const phone = await openSignedIn('/crisis');
+  await pressButton('Text: Mum');
+  expect(decodeURIComponent(phone.links.openedUrls[0])).toMatch(
+    'sms:+447700900123?body=I need help.',
+  );
+});
+
+test('a device that cannot call shows the number to dial', async () => {
+  const phone = await openSignedIn('/crisis');
+  phone.links.hasTelephony = false;
+  await pressButton('Call: Mum');
+  expect(await screen.findByRole('alert')).toHaveTextContent(CONTACT.phone, { exact: false });
+});
+
+test('the emergency number works when storage does not', async () => {
+  const phone = createPhone(server);
+  phone.databases.open = () => Promise.reject(new Error('disk I/O error'));
+  await renderApp(phone, { path: '/crisis' });
+
+  await pressButton('Yes, I am');
+  await pressButton('Call emergency: 112');
+
+  expect(phone.links.openedUrls).toEqual(['tel:112']);
+});
+
+test('the voice picker says how many voices the device has', async () => {
+  await openSignedIn('/settings/voice');
+  expect(await screen.findByText('This device has 2 Spanish voices')).toBeOnTheScreen();
+});
+
+test('starting a call on the free plan shows the upgrade sheet', async () => {
+  await openSignedIn('/assistant/call');
+  await pressButton('Start call');
+  expect(await screen.findByRole('button', { name: 'See plans' })).toBeOnTheScreen();
+});

@@ -1,0 +1,61 @@
+import { createTestAccount } from '@steady/dev/testing/test-account';
+import { expect, goOffline, test } from '../support/fixtures';
+
+async function openCalmOffline(openApp, account) {
+  const page = await openApp({ account });
+  await goOffline(page);
+  await page.goto('/calm');
+  return page;
+}
+
+test('offline: breathing with no account ends in a rating that Calm remembers', async ({
+  openApp,
+}) => {
+  const page = await openCalmOffline(openApp);
+  await page.getByRole('button', { name: /^Paced breathing/ }).click();
+  await page.getByRole('radio', { name: '4', exact: true }).click();
+  await page.getByRole('button', { name: 'Start' }).click();
+  await expect(page.getByRole('heading', { name: 'breath 1 of 4' })).toBeVisible();
+
+  await page.clock.fastForward('00:40');
+  await page.getByRole('button', { name: '4 · Good' }).click();
+
+  await expect(page.getByText('You felt good afterwards 1 of 1 time.')).toBeVisible();
+});
+
+test('offline: any sense of grounding can be skipped, and so can the rating', async ({
+  server,
+  openApp,
+}) => {
+  const page = await openCalmOffline(openApp, await createTestAccount(server));
+  await page.getByRole('button', { name: /^5-4-3-2-1 grounding/ }).click();
+
+  for (const sense of ['see', 'touch', 'hear', 'smell', 'taste']) {
+    await expect(page.getByText(`you can ${sense}`)).toBeVisible();
+    await page.getByRole('button', { name: 'Skip this sense' }).click();
+  }
+  await page.getByRole('button', { name: 'Skip this question' }).click();
+
+  await expect(page.getByRole('heading', { name: 'My strategies' })).toBeVisible();
+});
+
+test('offline: the timer counts through a locked screen and a restart, and finishes once', async ({
+  openApp,
+}) => {
+  const page = await openCalmOffline(openApp);
+  await page.getByRole('button', { name: /^Sound-off timer/ }).click();
+  await page.getByRole('radio', { name: '10 minutes' }).click();
+  await page.clock.setFixedTime('2027-06-10T08:00:00Z');
+  await page.getByRole('button', { name: 'Start' }).click();
+
+  await page.clock.setFixedTime('2027-06-10T08:04:00Z');
+  await expect(page.getByRole('timer')).toHaveText('6:00');
+  await page.goto('/calm');
+  await page.clock.setFixedTime('2027-06-10T08:15:00Z');
+  await page.getByRole('button', { name: /^Sound-off timer/ }).click();
+  await page.getByRole('button', { name: '5 · Very good' }).click();
+
+  await expect(page.getByText('You felt good afterwards 1 of 1 time.')).toBeVisible();
+  await page.getByRole('button', { name: /^Sound-off timer/ }).click();
+  await expect(page.getByRole('button', { name: 'Start' })).toBeVisible();
+});
