@@ -3,6 +3,7 @@ import { useViewer } from '../../data/subject/viewer';
 import { Section } from '../../ui/layout';
 import { List } from '../../ui/list';
 import { Screen } from '../../ui/screen';
+import { ReachNotice } from '../alerts/reach-notice';
 import { NotificationToggle } from './notification-toggle';
 import { PermissionNotice } from './permission-notice';
 import { AndroidDeliveryHelp, ReminderSettings } from './reminder-settings';
@@ -17,6 +18,7 @@ export function NotificationSettingsScreen() {
       <AndroidDeliveryHelp />
       {hasAccount && (
         <Section title={t('reminders.settings.circle')}>
+          <ReachNotice />
           <List>
             <NotificationToggle name="alertsOn" />
             <NotificationToggle name="pushOn" />

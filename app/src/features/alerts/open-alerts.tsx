@@ -1,0 +1,55 @@
+import type { ReceivedAlert } from '@steady/domain/alerts/alert';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { getReadValue } from '../../data/queries/read';
+import { useRemoteQuery } from '../../data/queries/use-remote-query';
+import { Button } from '../../ui/button';
+import { Column, Panel } from '../../ui/layout';
+import { Text } from '../../ui/text';
+import { PermissionNotice } from '../reminders/permission-notice';
+import { ReachNotice } from './reach-notice';
+import { useFormatMoment } from './use-format-moment';
+import { useOpenAlerts } from './use-open-alerts';
+
+function OpenAlertPanel({ id, ownerName: name, need, pressedAt, response }: ReceivedAlert) {
+  const { t } = useTranslation();
+  const time = useFormatMoment()(pressedAt);
+  const label = t(response ? 'alerts.received.open' : 'alerts.received.answer');
+  return (
+    <Panel tone="helpTint">
+      <Column gap={0}>
+        <Text variant="heading" headingLevel={2}>
+          {t('alerts.received.title', { name })}
+        </Text>
+        <Text variant="secondary">{need ? `${t(`alerts.needs.${need}`)} · ${time}` : time}</Text>
+        {response && (
+          <Text variant="secondary">
+            {t('alerts.received.answered', { answer: t(`alerts.responses.${response}`) })}
+          </Text>
+        )}
+      </Column>
+      <Button
+        variant={response ? 'secondary' : 'primary'}
+        label={label}
+        spokenLabel={`${label}: ${name}`}
+        onPress={() => router.push(`/alerts/${id}`)}
+      />
+    </Panel>
+  );
+}
+
+/** The top of Circle: the open alerts, then whatever would keep the next one from arriving. */
+export function OpenAlerts() {
+  const { t } = useTranslation();
+  const alerts = useOpenAlerts();
+  const people = getReadValue(useRemoteQuery('listLinkedPeople', {}))?.people ?? [];
+  return (
+    <>
+      {alerts.map((alert) => (
+        <OpenAlertPanel key={alert.id} {...alert} />
+      ))}
+      {people.length > 0 && <PermissionNotice title={t('reminders.permission.title')} />}
+      <ReachNotice />
+    </>
+  );
+}

@@ -1,0 +1,80 @@
+import type { Update } from '@steady/domain/alerts/update';
+import { router } from 'expo-router';
+import type { TFunction } from 'i18next';
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import Heart from 'lucide-react-native/icons/heart';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Pill from 'lucide-react-native/icons/pill';
+import StickyNote from 'lucide-react-native/icons/sticky-note';
+import { useTranslation } from 'react-i18next';
+import { useSubject } from '../../data/subject/subject';
+import { ListRow } from '../../ui/list';
+import { usePersonName } from '../circle/use-person-name';
+import { useFormatMoment } from './use-format-moment';
+
+const ICONS = {
+  routine: ListChecks,
+  routineChange: Pencil,
+  dose: Pill,
+  emotion: Heart,
+  crisis: BellRing,
+  note: StickyNote,
+};
+
+function wordUpdate(
+  update: Update,
+  t: TFunction,
+  getName: (personId: string) => string,
+): [title: string, detail: string] {
+  switch (update.kind) {
+    case 'routine':
+      return [
+        update.name,
+        t('alerts.updates.steps', { done: update.doneCount, count: update.stepCount }),
+      ];
+    case 'routineChange': {
+      const key = update.isPending ? 'alerts.updates.changePending' : 'alerts.updates.changed';
+      return [update.name, t(key, { name: getName(update.authorId) })];
+    }
+    case 'dose':
+      return [update.name, t(`alerts.updates.doses.${update.status}`)];
+    case 'emotion': {
+      const { emotion, intensity } = update;
+      const detail = intensity
+        ? t('emotions.intensityValue', {
+            word: t('emotions.intensities', { returnObjects: true })[intensity],
+            value: intensity,
+          })
+        : t('alerts.updates.checkIn');
+      return [t(`emotions.names.${emotion}`), detail];
+    }
+    case 'crisis':
+      return [
+        t('alerts.updates.crisis'),
+        t(update.isResolved ? 'alerts.updates.crisisResolved' : 'alerts.updates.crisisOpen'),
+      ];
+    case 'note':
+      return [t('alerts.updates.note', { name: getName(update.authorId) }), update.text];
+  }
+}
+
+export function getUpdateKey({ kind, id }: Update): string {
+  return `${kind}/${id}`;
+}
+
+export function UpdateRow({ update }: { update: Update }) {
+  const { t } = useTranslation();
+  const formatMoment = useFormatMoment();
+  const { viewAs } = useSubject();
+  const [title, detail] = wordUpdate(update, t, usePersonName());
+  const canOpen = update.kind === 'crisis' && !viewAs;
+  return (
+    <ListRow
+      icon={ICONS[update.kind]}
+      title={title}
+      detail={`${detail} · ${formatMoment(update.at)}`}
+      onPress={canOpen ? () => router.push(`/alerts/${update.id}`) : undefined}
+    />
+  );
+}

@@ -1,0 +1,20 @@
+import { addDays } from '@steady/domain/time/local-date';
+import { getLocalDate } from '@steady/domain/time/zone';
+import { useTranslation } from 'react-i18next';
+import { useSubjectTime } from '../../data/subject/use-now';
+import { useFormatter } from '../../i18n/use-formatter';
+
+/** Returns a function that formats an instant in the subject's zone, with its day unless that is today. */
+export function useFormatMoment(): (instant: number) => string {
+  const { t } = useTranslation();
+  const { formatInstantTime, formatDateTime } = useFormatter();
+  const { zone, today } = useSubjectTime();
+  return (instant) => {
+    const date = getLocalDate(instant, zone);
+    const time = formatInstantTime(instant, zone);
+    if (date === today) return time;
+    return date === addDays(today, -1)
+      ? `${t('common.yesterday')}, ${time}`
+      : formatDateTime(instant, zone);
+  };
+}

@@ -1,0 +1,106 @@
+import { messagePayloadSchema } from '@steady/domain/alerts/message-payload';
+import type { WordedMessage } from '@steady/domain/api/alerts';
+import { groupBy } from '@steady/domain/group-by';
+import type { Workspace } from '../../data/session/workspace';
+import type { Device } from '../../device/device';
+import { configureChannels } from '../reminders/configure-channels';
+import { permissionValue } from '../reminders/notification-permission';
+import { refreshOwnAlert } from './own-alert';
+
+/** Shows `message` in place of earlier ones about the same screen, unless its remote push is showing. */
+async function showMessage(
+  { notifications }: Device,
+  { title, body, isUrgent, payload }: WordedMessage,
+) {
+  let isShowing = false;
+  for (const delivered of await notifications.listDelivered()) {
+    const shown = messagePayloadSchema.safeParse(delivered.payload).data;
+    if (shown?.messageId === payload.messageId) isShowing = true;
+    else if (shown?.path === payload.path) await notifications.dismiss(delivered.id);
+  }
+  if (isShowing) return;
+  const channel = isUrgent ? 'alerts' : 'updates';
+  await notifications.show({
+    id: payload.messageId,
+    title,
+    body,
+    channel,
+    isTimeSensitive: isUrgent,
+    payload,
+  });
+}
+
+/** A device that cannot show the messages leaves them for the account's other devices and for email. */
+export async function receiveMessages(workspace: Workspace, device: Device): Promise<void> {
+  if ((await device.notifications.getPermission()) !== 'granted') return;
+  const { messages } = await workspace.callApi('listInbox', {});
+  if (messages.length === 0) return;
+
+  await configureChannels(workspace, device);
+  for (const [newest] of groupBy(messages, ({ payload }) => payload.path).values()) {
+    if (newest?.shouldNotify) await showMessage(device, newest);
+  }
+  await workspace.callApi('acknowledgeMessages', {
+    ids: messages.map(({ payload }) => payload.messageId),
+  });
+}
+
+/** Returns the function that requests a run. Runs never overlap, and waiting requests share one. */
+function createSerialTask(task: () => Promise<unknown>): () => void {
+  let lastRun: Promise<unknown> = Promise.resolve();
+  let isWaiting = false;
+  return () => {
+    if (isWaiting) return;
+    isWaiting = true;
+    lastRun = lastRun.then(() => {
+      isWaiting = false;
+      // Polling and reconnection both emit a signal, which runs it again.
+      return task().catch(() => undefined);
+    });
+  };
+}
+
+/** Keeps the inbox, the push token and this device's own alerts current. Returns the stop function. */
+export function watchInbox(workspace: Workspace, device: Device): () => void {
+  const { signals, commands, localValues, callApi, listOwnerIds } = workspace;
+  let registeredPermission = permissionValue.defaultValue;
+  let lastPermission = localValues.get(permissionValue);
+
+  // The server takes a token to mean that pushes show, so it has one only while they may.
+  const updatePushToken = createSerialTask(async () => {
+    const permission = await device.notifications.getPermission();
+    if (permission === registeredPermission) return;
+    await callApi('setPushToken', {
+      token: permission === 'granted' ? await device.push.getToken() : null,
+    });
+    registeredPermission = permission;
+  });
+  const updateInbox = createSerialTask(() => receiveMessages(workspace, device));
+  const updateOwnAlerts = createSerialTask(() =>
+    Promise.all(listOwnerIds().map((ownerId) => refreshOwnAlert(workspace, ownerId))),
+  );
+
+  function updateAll(): void {
+    updateInbox();
+    updateOwnAlerts();
+    updatePushToken();
+  }
+
+  const unsubscribers = [
+    signals.subscribe(({ topic }) => {
+      if (topic === 'account') updateAll();
+    }),
+    commands.subscribe((event) => {
+      if (event === 'settled') updateOwnAlerts();
+    }),
+    localValues.subscribe(() => {
+      if (localValues.get(permissionValue) === lastPermission) return;
+      lastPermission = localValues.get(permissionValue);
+      updateAll();
+    }),
+  ];
+  updateAll();
+  return () => {
+    for (const unsubscribe of unsubscribers) unsubscribe();
+  };
+}
