@@ -5,7 +5,9 @@ import type { Subject } from './subject';
 /** The person holding the device. Language, text size and motion follow them, not the subject. */
 export interface Viewer {
   subject: Subject;
+  /** What applies now. Quiet mode overrides some of `savedPreferences`. */
   preferences: Preferences;
+  savedPreferences: Preferences;
   updatePreferences: (patch: Partial<Preferences>) => Promise<void>;
 }
 

@@ -11,7 +11,7 @@ import { MotionPreview } from './motion-preview';
 /** Each preview runs only when its switch is changed, so nothing moves or sounds unasked. */
 export function SensoryPreferences() {
   const { t } = useTranslation();
-  const { preferences, updatePreferences } = useViewer();
+  const { savedPreferences: preferences, updatePreferences } = useViewer();
   const { haptics } = useDevice();
   const { speakText } = useSpeech();
   const [isMotionPreviewed, setIsMotionPreviewed] = useState(false);

@@ -3,9 +3,9 @@ import { useViewer } from '../../data/subject/viewer';
 
 /** The props that connect a field to one preference. A change is saved at once. */
 export function usePreference<Name extends keyof Preferences>(name: Name) {
-  const { preferences, updatePreferences } = useViewer();
+  const { savedPreferences, updatePreferences } = useViewer();
   return {
-    value: preferences[name],
+    value: savedPreferences[name],
     onChange: (value: Preferences[Name]) => updatePreferences({ [name]: value }),
   };
 }

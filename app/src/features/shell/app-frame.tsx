@@ -7,6 +7,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { useWorkspace } from '../../data/session/session-context';
 import { Banner } from '../../ui/banner';
 import { useTheme } from '../../ui/theme/theme';
+import { QuietBanner } from '../cards/quiet-banner';
 import { CrashBoundary } from './crash-boundary';
 import { MessageReset } from './message-reset';
 import { NavigationBar } from './navigation-bar';
@@ -31,6 +32,7 @@ export function AppFrame() {
         {isWide && <NavigationBar />}
         <View role="main" style={{ flex: 1 }}>
           <StorageBanner />
+          <QuietBanner />
           <CrashBoundary
             renderFallback={(retry) => (
               <Banner

@@ -10,7 +10,15 @@ import { createLocalSubject } from '../../data/subject/subject';
 import { SubjectProvider } from '../../data/subject/subject-provider';
 import { ViewerContext, type Viewer } from '../../data/subject/viewer';
 import { useDevice } from '../../device/device-context';
+import { useIsQuiet } from '../cards/quiet-mode';
 import { AppearanceProvider } from './appearance-provider';
+
+const QUIET_PREFERENCES = {
+  theme: 'dark',
+  sound: false,
+  haptics: false,
+  reduceMotion: true,
+} as const;
 
 export function ViewerProvider({ children }: { children: ReactNode }) {
   const { system } = useDevice();
@@ -22,12 +30,15 @@ export function ViewerProvider({ children }: { children: ReactNode }) {
     reader.get('preferences', SINGLETON_ID),
   );
   const storedPreferences = getReadValue(read);
+  const isQuiet = useIsQuiet();
 
   const viewer = useMemo((): Viewer => {
-    const preferences = storedPreferences ?? getDefaultPreferences(system);
+    const savedPreferences = storedPreferences ?? getDefaultPreferences(system);
+    const preferences = isQuiet ? { ...savedPreferences, ...QUIET_PREFERENCES } : savedPreferences;
     return {
       subject,
       preferences,
+      savedPreferences,
       updatePreferences: (patch) =>
         subject.writeEdits([
           {
@@ -37,7 +48,7 @@ export function ViewerProvider({ children }: { children: ReactNode }) {
           },
         ]),
     };
-  }, [subject, storedPreferences, system]);
+  }, [subject, storedPreferences, system, isQuiet]);
 
   if (read.status === 'loading') return null;
   return (

@@ -1,0 +1,41 @@
+import { getEntity, isEntityName } from '../entities/registry';
+import type { EditAuthor } from '../records/edits';
+import { computeSortKey } from '../records/range';
+import type { SyncRecord } from '../records/record';
+import type { ExportedPerson } from './export-document';
+
+export interface RestorePlan {
+  records: SyncRecord[];
+  /** Records that are damaged, or of a kind that only a newer version knows. */
+  skippedCount: number;
+}
+
+/**
+ * Restored records keep their ids and stamps. So restoring twice adds nothing, and whatever was
+ * edited or deleted after the export stays as it is now.
+ */
+export function prepareRestore(
+  person: ExportedPerson,
+  ownerId: string,
+  now: EditAuthor['now'],
+): RestorePlan {
+  const records = person.records.flatMap((record): SyncRecord[] => {
+    const { entity } = record;
+    if (!isEntityName(entity)) return [];
+    const { success, data } = getEntity(entity).schema.safeParse(record.data);
+    if (!success) return [];
+
+    // A new account's own preferences are always newer, yet they are only the defaults.
+    const replacesDefaults = entity === 'preferences' && person.id !== ownerId;
+    return [
+      {
+        ...record,
+        data,
+        sortKey: computeSortKey(entity, data),
+        updatedAt: replacesDefaults ? now : record.updatedAt,
+        updatedBy: record.updatedBy === person.id ? ownerId : record.updatedBy,
+      },
+    ];
+  });
+  return { records, skippedCount: person.records.length - records.length };
+}
