@@ -1,1 +1,3 @@
-export const insights = { handlers: {}, jobs: [], tables: [] };
+import { readActivityDays } from './read-activity-days';
+
+export const insights = { handlers: { readActivityDays }, jobs: [], tables: [] };

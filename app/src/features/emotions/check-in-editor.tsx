@@ -1,0 +1,117 @@
+import {
+  buildEmotionEntry,
+  createCheckInSchema,
+  toCheckInInput,
+  type CheckIn,
+  type CheckInInput,
+} from '@steady/domain/emotions/check-in';
+import { listSuggestions } from '@steady/domain/emotions/suggestions';
+import type { EmotionEntry } from '@steady/domain/entities/emotions';
+import type { RecordOf } from '@steady/domain/records/record';
+import { getValueAt } from '@steady/domain/schedule/timeline';
+import { getLocalDate, getWallTime } from '@steady/domain/time/zone';
+import { router } from 'expo-router';
+import Check from 'lucide-react-native/icons/check';
+import Plus from 'lucide-react-native/icons/plus';
+import Trash from 'lucide-react-native/icons/trash';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSubject } from '../../data/subject/subject';
+import { useZones } from '../../data/subject/subject-provider';
+import { useDevice } from '../../device/device-context';
+import { Button } from '../../ui/button';
+import { ToggleField } from '../../ui/fields/toggle-field';
+import { useShowMessage } from '../../ui/messages';
+import { Screen } from '../../ui/screen';
+import { DraftNotice } from '../forms/draft-notice';
+import { useDraftForm } from '../forms/use-draft-form';
+import { CheckInDetails } from './check-in-details';
+import { CheckInQuestions } from './check-in-questions';
+import { useKnownTags } from './use-known-tags';
+
+function hasDetails({ trigger, behaviors, note, localTime }: CheckInInput): boolean {
+  return trigger !== '' || behaviors.length > 0 || note !== '' || localTime !== null;
+}
+
+/** `entry` is null for a new check-in. */
+export function CheckInEditor({ entry }: { entry: RecordOf<'emotionEntry'> | null }) {
+  const { t } = useTranslation();
+  const { clock, system } = useDevice();
+  const { writeEdits, basePath } = useSubject();
+  const showMessage = useShowMessage();
+  const knownTags = useKnownTags();
+  const zone = getValueAt(useZones(), entry?.at ?? Infinity);
+  const schema = useMemo(() => createCheckInSchema(clock, zone), [clock, zone]);
+  const form = useDraftForm(`checkIn.${entry?.id ?? 'new'}`, {
+    schema,
+    initialValues: toCheckInInput(entry),
+  });
+  const [id] = useState(() => entry?.id ?? system.createId());
+  const [areDetailsOpen, setAreDetailsOpen] = useState(() => hasDetails(form.values));
+
+  const getDefaultInstant = () => entry?.at ?? clock.now();
+  const writeEntry = (data: EmotionEntry | null) =>
+    writeEdits([{ entity: 'emotionEntry', id, data }]);
+
+  function showTimeFields(): void {
+    const instant = getDefaultInstant();
+    const localTime = { date: getLocalDate(instant, zone), time: getWallTime(instant, zone) };
+    form.bindField('localTime').onChange(localTime);
+  }
+
+  async function saveEntry(checkIn: CheckIn): Promise<void> {
+    const data = buildEmotionEntry(checkIn, {
+      defaultInstant: getDefaultInstant(),
+      zone,
+      knownTriggers: knownTags.triggers,
+    });
+    await writeEntry(data);
+    const isAboutNow = !entry && !checkIn.localTime;
+    if (isAboutNow && listSuggestions(data).cards.length > 0) {
+      router.replace(`${basePath}/emotions/suggestions?entryId=${id}`);
+    } else {
+      showMessage({ text: t('emotions.checkIn.saved') });
+      router.dismissTo(`${basePath}/emotions`);
+    }
+  }
+
+  async function deleteEntry(): Promise<void> {
+    await writeEntry(null);
+    await form.clearDraft();
+    showMessage({ text: t('emotions.checkIn.deleted'), onUndo: () => writeEntry(entry) });
+    router.dismissTo(`${basePath}/emotions`);
+  }
+
+  return (
+    <Screen
+      title={t(entry ? 'emotions.checkIn.editTitle' : 'emotions.checkIn.title')}
+      footer={
+        <Button
+          variant="primary"
+          size="large"
+          icon={Check}
+          label={t('emotions.checkIn.save')}
+          onPress={() => form.submitForm(saveEntry)}
+        />
+      }
+    >
+      <DraftNotice form={form} />
+      <CheckInQuestions form={form} />
+      {areDetailsOpen ? (
+        <CheckInDetails form={form} knownTags={knownTags} onChangeTime={showTimeFields} />
+      ) : (
+        <Button
+          icon={Plus}
+          label={t('emotions.checkIn.addDetails')}
+          onPress={() => setAreDetailsOpen(true)}
+        />
+      )}
+      <ToggleField
+        label={t('common.onlyMe')}
+        hint={t('common.onlyMeHint')}
+        {...form.bindField('onlyMe')}
+      />
+      {entry && <Button icon={Trash} label={t('emotions.checkIn.delete')} onPress={deleteEntry} />}
+    </Screen>
+  );
+}

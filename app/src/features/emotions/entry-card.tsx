@@ -1,0 +1,51 @@
+import { canWriteEntity } from '@steady/domain/access/access';
+import type { RecordOf } from '@steady/domain/records/record';
+import { getValueAt } from '@steady/domain/schedule/timeline';
+import { router } from 'expo-router';
+import Lock from 'lucide-react-native/icons/lock';
+import { useTranslation } from 'react-i18next';
+import { useSubject } from '../../data/subject/subject';
+import { useZones } from '../../data/subject/subject-provider';
+import { useFormatter } from '../../i18n/use-formatter';
+import { Icon } from '../../ui/icon';
+import { Column, Panel, Row } from '../../ui/layout';
+import { ListRow } from '../../ui/list';
+import { Text } from '../../ui/text';
+import { Picture } from '../pictures/picture';
+import { describeEmotion, listEntryDetails } from './describe-entry';
+import { EMOTION_PICTURES } from './emotion-pictures';
+
+export function EntryCard({ entry }: { entry: RecordOf<'emotionEntry'> }) {
+  const { t } = useTranslation();
+  const { access, basePath } = useSubject();
+  const { formatDateTime } = useFormatter();
+  const zone = getValueAt(useZones(), entry.at);
+  const details = listEntryDetails(entry, t);
+  const openEditor = () => router.push(`${basePath}/emotions/check-in?entryId=${entry.id}`);
+
+  return (
+    <Panel gap={0} style={{ paddingVertical: 4 }}>
+      <ListRow
+        title={describeEmotion(entry, t)}
+        detail={formatDateTime(entry.at, zone, 'long')}
+        leading={<Picture picture={EMOTION_PICTURES[entry.emotion]} size={40} />}
+        onPress={canWriteEntity(access, 'emotionEntry') ? openEditor : undefined}
+      />
+      {(details.length > 0 || entry.onlyMe) && (
+        <Column gap={4} style={{ paddingBottom: 12 }}>
+          {details.map((line, index) => (
+            <Text key={index} variant="secondary" color="ink">
+              {line}
+            </Text>
+          ))}
+          {entry.onlyMe && (
+            <Row gap={4}>
+              <Icon glyph={Lock} size={16} color="softInk" />
+              <Text variant="label">{t('common.onlyMe')}</Text>
+            </Row>
+          )}
+        </Column>
+      )}
+    </Panel>
+  );
+}

@@ -1,0 +1,71 @@
+import { canWriteEntity } from '@steady/domain/access/access';
+import { toRecordRange } from '@steady/domain/records/range';
+import { getPeriodEndingOn } from '@steady/domain/time/local-date';
+import { router } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { getReadValue } from '../../data/queries/read';
+import { useRecords } from '../../data/queries/use-records';
+import { useSubject } from '../../data/subject/subject';
+import { useSubjectTime } from '../../data/subject/use-now';
+import { useFormatter } from '../../i18n/use-formatter';
+import { Button } from '../../ui/button';
+import { EmptyState } from '../../ui/empty-state';
+import { ListScreen } from '../../ui/screen';
+import { DEFAULT_DAY_COUNT, PeriodTabs } from '../charts/period-tabs';
+import { useLinkedPerson } from '../circle/linked-person-context';
+import { Picture } from '../pictures/picture';
+import { EntryCard } from './entry-card';
+import { IntensityChart } from './intensity-chart';
+import { PeriodPager } from './period-pager';
+
+export function HistoryScreen() {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatter();
+  const { access, basePath } = useSubject();
+  const person = useLinkedPerson();
+  const { today } = useSubjectTime();
+  const [dayCount, setDayCount] = useState(DEFAULT_DAY_COUNT);
+  const [lastDate, setLastDate] = useState<string | null>(null);
+  const period = getPeriodEndingOn(lastDate ?? today, dayCount);
+  const read = useRecords('emotionEntry', { ...toRecordRange(period), order: 'desc' });
+  const entries = getReadValue(read);
+  const canEdit = canWriteEntity(access, 'emotionEntry');
+  const dateRange = `${formatDate(period.firstDate, 'short')} – ${formatDate(period.lastDate, 'medium')}`;
+
+  function startCheckIn(): void {
+    setLastDate(null);
+    router.push(`${basePath}/emotions/check-in`);
+  }
+
+  return (
+    <ListScreen
+      title={t('emotions.history.title')}
+      subtitle={person ? `${person.name} · ${dateRange}` : dateRange}
+      footer={
+        canEdit && (
+          <Button
+            variant="primary"
+            icon={Plus}
+            label={t('emotions.history.add')}
+            onPress={startCheckIn}
+          />
+        )
+      }
+      list={{ data: entries, renderItem: ({ item }) => <EntryCard entry={item} /> }}
+    >
+      <PeriodTabs value={dayCount} onChange={setDayCount} />
+      {entries?.length === 0 ? (
+        <EmptyState
+          picture={<Picture picture="thought-balloon" size={64} />}
+          title={t('emotions.history.emptyTitle')}
+          text={t(canEdit ? 'emotions.history.emptyText' : 'emotions.history.emptyLinkedText')}
+        />
+      ) : (
+        <IntensityChart period={period} read={read} />
+      )}
+      <PeriodPager period={period} dayCount={dayCount} onChangeLastDate={setLastDate} />
+    </ListScreen>
+  );
+}

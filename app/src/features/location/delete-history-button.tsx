@@ -1,0 +1,46 @@
+import Trash from 'lucide-react-native/icons/trash';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWorkspace } from '../../data/session/session-context';
+import { useDevice } from '../../device/device-context';
+import { Button } from '../../ui/button';
+import { useShowMessage } from '../../ui/messages';
+import { Sheet } from '../../ui/sheet';
+import { Text } from '../../ui/text';
+import { recordLocationEvent } from './location-history';
+
+/** Asks first and offers no Undo, because an undoable deletion would have to keep the points. */
+export function DeleteHistoryButton() {
+  const { t } = useTranslation();
+  const device = useDevice();
+  const workspace = useWorkspace();
+  const showMessage = useShowMessage();
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  async function deleteHistory(): Promise<void> {
+    await recordLocationEvent(workspace, device, 'cleared');
+    setIsConfirming(false);
+    showMessage({ text: t('location.deletion.done') });
+  }
+
+  return (
+    <>
+      <Button
+        size="small"
+        icon={Trash}
+        label={t('location.deletion.start')}
+        onPress={() => setIsConfirming(true)}
+      />
+      {isConfirming && (
+        <Sheet
+          title={t('location.deletion.title')}
+          closeLabel={t('common.cancel')}
+          onClose={() => setIsConfirming(false)}
+        >
+          <Text>{t('location.deletion.text')}</Text>
+          <Button variant="help" label={t('location.deletion.confirm')} onPress={deleteHistory} />
+        </Sheet>
+      )}
+    </>
+  );
+}
