@@ -3,7 +3,7 @@ import { ApiError } from '@steady/domain/api/errors';
 import { getInviteStatus } from '@steady/domain/circle/invite-code';
 import { MINUTE_MS } from '@steady/domain/time/clock';
 import { careLinksTable, type CareLinkRow } from '../access/care-links-table';
-import { consumeAttempt } from '../accounts/rate-limit';
+import { consumeAttempt, refundAttempt } from '../accounts/rate-limit';
 import type { Handler, RequestContext } from '../api/handler';
 import { getPersonLockKey } from '../records/people';
 import type { Queries } from '../store/store';
@@ -57,5 +57,7 @@ export const requestLink: Handler<'requestLink'> = async ({ code }, context) => 
   await consumeAttempt(context, ACCOUNT_LIMIT, context.accountId);
   await consumeAttempt(context, ADDRESS_LIMIT, context.clientAddress);
   const linkId = await redeemInvite(code, context);
+  await refundAttempt(context, ACCOUNT_LIMIT, context.accountId);
+  await refundAttempt(context, ADDRESS_LIMIT, context.clientAddress);
   return { linkId };
 };
