@@ -1,7 +1,7 @@
 import { getEntity, type EntityName } from '../entities/registry';
 
-/** Each is named for the permission that reads it. */
-const PERMISSION_TOPICS = [
+/** What a recipient is told that a caregiver looked at. Each is named for the permission that reads it. */
+export const VIEW_TOPICS = [
   'routinesView',
   'health',
   'emotions',
@@ -9,14 +9,11 @@ const PERMISSION_TOPICS = [
   'location',
   'supportDetails',
 ] as const;
-
-/** What a recipient is told that a caregiver looked at. */
-export const VIEW_TOPICS = [...PERMISSION_TOPICS, 'updates'] as const;
 export type ViewTopic = (typeof VIEW_TOPICS)[number];
 
 /** Null for an entity that several topics need, such as the time zone. */
 export function findEntityTopic(entity: EntityName): ViewTopic | null {
   const { readableWith } = getEntity(entity);
-  const [topic = null, ...others] = PERMISSION_TOPICS.filter((name) => readableWith.includes(name));
-  return others.length === 0 ? topic : null;
+  const [topic = null, ...otherTopics] = VIEW_TOPICS.filter((name) => readableWith.includes(name));
+  return otherTopics.length === 0 ? topic : null;
 }

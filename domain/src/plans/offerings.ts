@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import offeringsFile from './offerings.json';
+import offeringsFile from './offerings.json' with { type: 'json' };
 
 const pricedSchema = z.object({ price: z.number().min(0), currency: z.string().length(3) });
 

@@ -1,10 +1,12 @@
 import type { CaregiverLink } from '@steady/domain/api/circle';
 import { router } from 'expo-router';
 import Eye from 'lucide-react-native/icons/eye';
+import MessageSquare from 'lucide-react-native/icons/message-square';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../ui/button';
 import { CheckList } from '../../ui/check-list';
 import { Panel, Section } from '../../ui/layout';
+import { List, ListRow } from '../../ui/list';
 import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
@@ -52,6 +54,13 @@ export function CaregiverDetails({ link }: { link: CaregiverLink }) {
           />
         </Panel>
       </Section>
+      <List>
+        <ListRow
+          icon={MessageSquare}
+          title={t('alerts.notes.title')}
+          onPress={() => router.push(`/notes/${id}`)}
+        />
+      </List>
       <LinkViews linkId={id} name={name} />
       <UnlinkButton linkId={id} name={name} side="asRecipient" />
     </Screen>

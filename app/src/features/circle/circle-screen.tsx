@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useViewer } from '../../data/subject/viewer';
 import { TwoColumns } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
+import { OpenAlerts } from '../alerts/open-alerts';
 import { CaregiverSection } from './caregiver-section';
 import { PeopleSection } from './people-section';
 import { UnsentReductions } from './unsent-reductions';
@@ -13,10 +14,12 @@ export function CircleScreen({ kind = 'tab' }: { kind?: 'tab' | 'page' }) {
   const isCaregiver = preferences.role === 'caregiver';
   const caregivers = <CaregiverSection isPrimary={!isCaregiver} />;
   // A managed profile must not see the people whom its guardian supports.
-  const people = subject.kind === 'own' && <PeopleSection isPrimary={isCaregiver} />;
+  const isAccountHolder = subject.kind === 'own';
+  const people = isAccountHolder && <PeopleSection isPrimary={isCaregiver} />;
 
   return (
     <Screen kind={kind} width="full" title={t('circle.title')}>
+      {isAccountHolder && <OpenAlerts />}
       <UnsentReductions />
       <TwoColumns
         first={isCaregiver ? people : caregivers}

@@ -1,6 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { useSubject } from '../../data/subject/subject';
+import { TwoColumns } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
+import { RecentUpdates } from '../alerts/recent-updates';
+import { DashboardSections } from '../insights/dashboard-sections';
 import { DashboardLinks } from './dashboard-links';
 import { useLinkedPerson } from './linked-person-context';
 import { UnlinkButton } from './unlink-button';
@@ -18,7 +21,15 @@ export function DashboardScreen() {
 
   return (
     <Screen width="full" title={name} subtitle={subtitle}>
-      <DashboardLinks name={name} />
+      <TwoColumns
+        first={<DashboardSections />}
+        second={
+          <>
+            <DashboardLinks name={name} />
+            <RecentUpdates />
+          </>
+        }
+      />
       {!viewAs && !isGuardian && <UnlinkButton linkId={linkId} name={name} side="asCaregiver" />}
     </Screen>
   );

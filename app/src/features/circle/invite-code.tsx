@@ -1,8 +1,12 @@
+import Copy from 'lucide-react-native/icons/copy';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSubjectTime } from '../../data/subject/use-now';
+import { useDevice } from '../../device/device-context';
 import { useFormatter } from '../../i18n/use-formatter';
+import { Button } from '../../ui/button';
 import { Column, Panel } from '../../ui/layout';
+import { useShowMessage } from '../../ui/messages';
 import { Text } from '../../ui/text';
 
 /** A fixed size: six of the widest letters fit on one line at 320 dp. */
@@ -12,7 +16,14 @@ export function InviteCode({ code, expiresAt }: { code: string; expiresAt: numbe
   const { t } = useTranslation();
   const { zone } = useSubjectTime();
   const { formatDateTime } = useFormatter();
+  const { clipboard } = useDevice();
+  const showMessage = useShowMessage();
   const spelledCode = [...code].join(' ');
+
+  async function copyCode(): Promise<void> {
+    await clipboard.copyText(code);
+    showMessage({ text: t('circle.invite.copied') });
+  }
 
   return (
     <Panel tone="tint">
@@ -30,6 +41,7 @@ export function InviteCode({ code, expiresAt }: { code: string; expiresAt: numbe
           {t('circle.invite.validUntil', { time: formatDateTime(expiresAt, zone, 'long') })}
         </Text>
       </Column>
+      <Button variant="primary" icon={Copy} label={t('circle.invite.copy')} onPress={copyCode} />
     </Panel>
   );
 }

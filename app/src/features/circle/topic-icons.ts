@@ -4,7 +4,6 @@ import Heart from 'lucide-react-native/icons/heart';
 import IdCard from 'lucide-react-native/icons/id-card';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import Newspaper from 'lucide-react-native/icons/newspaper';
 import Pill from 'lucide-react-native/icons/pill';
 import type { IconGlyph } from '../../ui/icon';
 
@@ -15,5 +14,4 @@ export const TOPIC_ICONS: Record<ViewTopic, IconGlyph> = {
   activity: ChartColumn,
   location: MapPin,
   supportDetails: IdCard,
-  updates: Newspaper,
 };

@@ -117,7 +117,6 @@ export const circle = {
     activity: 'Activity',
     location: 'Location',
     supportDetails: 'Support details',
-    updates: 'Recent updates',
   },
   link: {
     allowed: 'What {{name}} can do',
@@ -128,7 +127,6 @@ export const circle = {
     saved: 'Permissions saved.',
     unsaved: 'Nothing changes for {{name}} until you save.',
     noNotification: '{{name}} gets no notification when you share less.',
-    notes: 'Notes with {{name}}',
     seeAs: 'See what {{name}} sees',
     lastLooked: 'When {{name}} last looked',
     notLooked: '{{name}} has not looked at anything yet.',

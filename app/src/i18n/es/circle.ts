@@ -124,7 +124,6 @@ export const circle: Translation<typeof en.circle> = {
     activity: 'Actividad',
     location: 'Ubicación',
     supportDetails: 'Datos de apoyo',
-    updates: 'Novedades',
   },
   link: {
     allowed: 'Qué puede hacer {{name}}',
@@ -135,7 +134,6 @@ export const circle: Translation<typeof en.circle> = {
     saved: 'Permisos guardados.',
     unsaved: 'Nada cambia para {{name}} hasta que guardes.',
     noNotification: '{{name}} no recibe ningún aviso cuando compartes menos.',
-    notes: 'Notas con {{name}}',
     seeAs: 'Ver lo que ve {{name}}',
     lastLooked: 'Cuándo miró {{name}} por última vez',
     notLooked: '{{name}} aún no ha mirado nada.',
