@@ -11,7 +11,7 @@ import { Notice } from '../../ui/notice';
 import { useAnnouncement } from '../../ui/use-announcement';
 import { usePhotoPicker } from './use-photo-picker';
 
-function PhotoErrorNotice({ error }: { error: unknown }) {
+export function PhotoErrorNotice({ error }: { error: unknown }) {
   const { t } = useTranslation();
   const { links } = useDevice();
   const { code, fileName } = error instanceof PhotoError ? error : { code: null, fileName: null };
