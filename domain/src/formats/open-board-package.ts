@@ -1,0 +1,105 @@
+import type * as z from 'zod';
+import { identifyImage, MEGABYTE, type ImageFile } from '../images/image-data';
+import { decodeText } from './decode-text';
+import { OPEN_BOARD_LIMITS, OpenBoardError } from './open-board-limits';
+import { boardSchema, manifestSchema, type ObfBoard } from './open-board-schema';
+import { isZip, readZip, ZipError } from './zip';
+
+/** An .obf or an .obz, with its paths resolved. */
+export interface BoardPackage {
+  /** The root board is first. */
+  boards: ObfBoard[];
+  unreadableBoardCount: number;
+  findBoard: (path: string) => ObfBoard | undefined;
+  findImage: (imageId: string, path: string | undefined) => ImageFile | undefined;
+}
+
+const MANIFEST_NAME = 'manifest.json';
+/** Sounds, and the metadata that macOS adds to a zip. */
+const IGNORED_PATH = /(^|\/)(__MACOSX|sounds)\/|\.(mp3|wav|ogg|m4a|aac|webm)$/i;
+
+function parseJsonFile<Value>(
+  schema: z.ZodType<Value>,
+  bytes: Uint8Array | undefined,
+): Value | undefined {
+  try {
+    return bytes && schema.parse(JSON.parse(decodeText(bytes)));
+  } catch {
+    return undefined;
+  }
+}
+
+/** Zip tools differ in separators, leading slashes and how they write accents. */
+function normalizePath(path: string): string {
+  const segments = path.normalize('NFC').split(/[\\/]/);
+  return segments.filter((segment) => segment !== '' && segment !== '.').join('/');
+}
+
+function unpackFiles(bytes: Uint8Array): Map<string, Uint8Array> {
+  try {
+    const files = readZip(bytes, {
+      maxEntryCount: OPEN_BOARD_LIMITS.entryCount,
+      maxUnpackedBytes: OPEN_BOARD_LIMITS.unpackedMegabytes * MEGABYTE,
+      isIncluded: (path) => !IGNORED_PATH.test(path),
+    });
+    return new Map([...files].map(([path, content]) => [normalizePath(path), content]));
+  } catch (cause) {
+    if (!(cause instanceof ZipError)) throw cause;
+    throw new OpenBoardError(cause.code === 'tooLarge' ? 'tooLarge' : 'unreadable', cause.message, {
+      cause,
+    });
+  }
+}
+
+function openArchive(bytes: Uint8Array): BoardPackage {
+  const files = unpackFiles(bytes);
+  const filePaths = [...files.keys()];
+  // A package that was unpacked and zipped again is inside a directory.
+  const manifestPath =
+    filePaths.find((path) => path.split('/').at(-1) === MANIFEST_NAME) ?? MANIFEST_NAME;
+  const baseDirectory = manifestPath.slice(0, -MANIFEST_NAME.length);
+  const resolvePath = (path = '') => normalizePath(baseDirectory + path);
+  const manifest = parseJsonFile(manifestSchema, files.get(manifestPath));
+
+  const listedPaths = [manifest?.root, ...(manifest?.paths?.boards.values() ?? [])].map((path) =>
+    resolvePath(path),
+  );
+  const boardPaths = new Set([
+    ...listedPaths.filter((path) => files.has(path)),
+    ...filePaths.filter((path) => path.endsWith('.obf')),
+  ]);
+  if (boardPaths.size > OPEN_BOARD_LIMITS.boardCount) {
+    throw new OpenBoardError(
+      'tooManyCards',
+      `Board count ${boardPaths.size} exceeds ${OPEN_BOARD_LIMITS.boardCount}`,
+    );
+  }
+
+  const boardsByPath = new Map(
+    [...boardPaths].map((path) => [path, parseJsonFile(boardSchema, files.get(path))]),
+  );
+  const imagesByPath = new Map(
+    [...files].map(([path, content]) => [path, identifyImage(content) ?? undefined]),
+  );
+  const boards = [...boardsByPath.values()].filter((board) => board !== undefined);
+  return {
+    boards,
+    unreadableBoardCount: boardPaths.size - boards.length,
+    findBoard: (path) => boardsByPath.get(resolvePath(path)),
+    findImage: (imageId, path) =>
+      imagesByPath.get(resolvePath(path)) ??
+      imagesByPath.get(resolvePath(manifest?.paths?.images.get(imageId))),
+  };
+}
+
+/** Tells the two formats apart by content, since sharing a file often changes its name. */
+export function openBoardPackage(bytes: Uint8Array): BoardPackage {
+  if (isZip(bytes)) return openArchive(bytes);
+  const board = parseJsonFile(boardSchema, bytes);
+  return {
+    boards: board ? [board] : [],
+    unreadableBoardCount: 0,
+    findBoard: () => undefined,
+    findImage: () => undefined,
+  };
+}
