@@ -118,6 +118,8 @@ const appointment = defineEntity({
     onlyMe: z.boolean().default(false),
     /** Shared by the occurrences of one imported calendar event. */
     seriesId: idSchema.nullable().default(null),
+    /** While it matches `notes`, the user has not edited them, and an import may replace them. */
+    importedNotesHash: idSchema.nullable().default(null),
   }),
   readableWith: ['health'],
   writableWith: [],

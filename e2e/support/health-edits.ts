@@ -1,0 +1,36 @@
+import {
+  buildMedication,
+  medicationFormSchema,
+  toMedicationFormValues,
+} from '@steady/domain/health/medication-form';
+
+/** What the editor saves for `values`. The id is the name in lower case; slots are `<id>.1`, …. */
+export function buildMedicationEdit(values = {}, previous = null) {
+  const form = medicationFormSchema.parse({
+    ...toMedicationFormValues(null, '2027-06-10'),
+    name: 'Examplol',
+    ...values,
+  });
+  const id = form.name.toLowerCase().replace(/\W/g, '');
+  return { entity: 'medication', id, data: buildMedication(id, form, previous) };
+}
+
+export function buildAppointmentEdit(id, fields = {}) {
+  const data = {
+    title: 'Dentist',
+    date: '2027-06-11',
+    start: Date.parse('2027-06-11T13:00Z'),
+    place: '',
+    notes: '',
+    reminderMin: 60,
+  };
+  return { entity: 'appointment', id, data: { ...data, ...fields } };
+}
+
+export function buildLogEdit(id, fields) {
+  return {
+    entity: 'dailyLog',
+    id,
+    data: { date: '2027-06-10', at: 0, tags: [], onlyMe: false, ...fields },
+  };
+}
