@@ -11,13 +11,17 @@ export function formatMedicationTitle({ name, dose }: Medication): string {
   return dose ? `${name}, ${dose}` : name;
 }
 
+export function formatWeekdays(days: number[], formatter: Formatter): string {
+  return formatter.orderedWeekdays
+    .filter((weekday) => days.includes(weekday))
+    .map((weekday) => formatter.formatWeekday(weekday))
+    .join(', ');
+}
+
 function describeFrequency({ frequency }: Medication, t: TFunction, formatter: Formatter): string {
   switch (frequency.kind) {
     case 'weekdays':
-      return formatter.orderedWeekdays
-        .filter((weekday) => frequency.days.includes(weekday))
-        .map((weekday) => formatter.formatWeekday(weekday))
-        .join(', ');
+      return formatWeekdays(frequency.days, formatter);
     case 'interval':
       return t('health.medication.everyDays', { count: frequency.everyDays });
     default:

@@ -10,19 +10,11 @@ import type { RecordOf } from '@steady/domain/records/record';
 import { getValueAt } from '@steady/domain/schedule/timeline';
 import { getLocalDate } from '@steady/domain/time/zone';
 import { useTranslation } from 'react-i18next';
-import type { LocalValue } from '../../data/local-values/local-values';
-import { useLocalValue } from '../../data/local-values/use-local-value';
 import { useSubject } from '../../data/subject/subject';
 import { useZones } from '../../data/subject/subject-provider';
 import { useDevice } from '../../device/device-context';
 import { useShowMessage } from '../../ui/messages';
-
-const DOUBLE_TAP_WINDOW_MS = 600;
-const tapLockValue: LocalValue<boolean> = {
-  key: 'doseTapLock',
-  defaultValue: false,
-  isMemoryOnly: true,
-};
+import { useTapLock } from '../../ui/use-tap-lock';
 
 type MarkTarget = Pick<
   DoseOccurrence,
@@ -36,12 +28,11 @@ export function useDoseActions() {
   const { clock, system } = useDevice();
   const zones = useZones();
   const showMessage = useShowMessage();
-  const [isTapLocked, setIsTapLocked] = useLocalValue(tapLockValue);
+  const { tapLockStyle, lockTaps } = useTapLock();
 
   async function setMark(dose: MarkTarget, mark: MarkValues | null): Promise<void> {
     await writeEdits([buildDoseMarkEdit(dose, mark)]);
-    setIsTapLocked(true);
-    setTimeout(() => setIsTapLocked(false), DOUBLE_TAP_WINDOW_MS);
+    lockTaps();
     showMessage({
       text: t(`health.dose.saved.${mark?.status ?? 'cleared'}`, { name: dose.medication.name }),
       onUndo: () => writeEdits([buildDoseMarkEdit(dose, dose.mark)]),
@@ -51,8 +42,7 @@ export function useDoseActions() {
   return {
     canMark: !viewAs && canWriteEntity(access, 'doseRecord'),
     canSnooze: canWriteEntity(access, 'doseSnooze'),
-    /** A mark changes the buttons, so the second tap of a double tap would press another one. */
-    tapLockStyle: { pointerEvents: isTapLocked ? 'none' : 'auto' } as const,
+    tapLockStyle,
     setMark,
     markNow: (dose: DoseOccurrence, status: MarkValues['status']) =>
       setMark(dose, { status, at: clock.now() }),

@@ -35,8 +35,6 @@ export const health = {
     earlyText: 'If you mark it now, there will be no reminder for it.',
     earlyConfirm: 'Mark as taken now',
     recordedBy: 'Recorded by {{name}}',
-    recordedByYou: 'Recorded by you',
-    recordedByCaregiver: 'Recorded by a caregiver',
     lastTaken: 'Last taken: {{time}}',
     elapsed: '{{duration}} ago',
     neverTaken: 'No dose recorded yet',

@@ -38,8 +38,6 @@ export const health: Translation<typeof en.health> = {
     earlyText: 'Si la marcas ahora, no habrá recordatorio para esta dosis.',
     earlyConfirm: 'Marcar como tomada ahora',
     recordedBy: 'Registrada por {{name}}',
-    recordedByYou: 'Registrada por ti',
-    recordedByCaregiver: 'Registrada por una persona de apoyo',
     lastTaken: 'Última toma: {{time}}',
     elapsed: 'hace {{duration}}',
     neverTaken: 'Aún no hay tomas registradas',

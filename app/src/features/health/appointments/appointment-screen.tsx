@@ -14,6 +14,7 @@ import { Column, Panel, Section } from '../../../ui/layout';
 import { List, ListRow } from '../../../ui/list';
 import { Screen } from '../../../ui/screen';
 import { Text } from '../../../ui/text';
+import { TextList } from '../../../ui/text-list';
 import { useOpenHealthRoute } from '../health-routes';
 import { RecordGate } from '../record-gate';
 import { useCanWrite } from '../use-can-write';
@@ -77,10 +78,8 @@ function AppointmentDetails({ appointment }: { appointment: Appointment }) {
       <AppointmentFacts appointment={appointment} />
       {steps.length > 0 && (
         <Section title={t('health.appointment.steps')}>
-          <Panel gap={8} role="list">
-            {steps.map((step, index) => (
-              <Text key={index} role="listitem">{`${index + 1}. ${step}`}</Text>
-            ))}
+          <Panel>
+            <TextList isNumbered items={steps} />
           </Panel>
         </Section>
       )}

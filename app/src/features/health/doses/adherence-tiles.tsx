@@ -35,7 +35,9 @@ export function AdherenceTiles({ doses }: { doses: DoseOccurrence[] }) {
           >
             <Text variant="label">{title}</Text>
             {showPercentages && (
-              <Text variant="title">{score.percent === null ? '—' : `${score.percent}%`}</Text>
+              <Text variant="title">
+                {score.percent === null ? '—' : t('insights.percent', { percent: score.percent })}
+              </Text>
             )}
             <Text variant="secondary">{describeAdherence(score, t)}</Text>
           </Panel>

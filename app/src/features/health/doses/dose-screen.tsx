@@ -12,6 +12,7 @@ import { RecordGate } from '../record-gate';
 import { useDayFormatter } from '../use-day-formatter';
 import { useDoseStatusText } from '../use-dose-status-text';
 import { DoseActions } from './dose-actions';
+import { NoNewsNotice } from './no-news-notice';
 import { useDoseHistory } from './use-dose-history';
 
 function DoseDetails({ dose }: { dose: DoseOccurrence }) {
@@ -38,6 +39,7 @@ function DoseDetails({ dose }: { dose: DoseOccurrence }) {
           {statusText || t('health.dose.status.upcoming')}
         </Text>
       </Panel>
+      <NoNewsNotice doses={[dose]} />
       <DoseActions dose={dose} />
     </Screen>
   );

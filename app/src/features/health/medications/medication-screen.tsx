@@ -23,6 +23,7 @@ import { Picture } from '../../pictures/picture';
 import { describeSchedule } from '../describe-medication';
 import { ADHERENCE_DAY_COUNT } from '../doses/adherence-tiles';
 import { HistorySummary, TodayDoses } from '../doses/dose-sections';
+import { NoNewsNotice } from '../doses/no-news-notice';
 import { useDoseHistory } from '../doses/use-dose-history';
 import { useOpenHealthRoute } from '../health-routes';
 import { RecordGate } from '../record-gate';
@@ -112,6 +113,7 @@ function MedicationDetails({ medication, supply }: MedicationWithSupply) {
       <ReadView read={dosesRead}>
         {(doses) => (
           <>
+            <NoNewsNotice doses={doses} />
             <TodayDoses doses={doses} />
             {supply && <SupplySection supply={supply} />}
             <HistorySummary doses={doses} medicationId={medication.id} />

@@ -15,6 +15,7 @@ import { AddButton } from '../add-button';
 import { describeSchedule, formatMedicationTitle, joinDetails } from '../describe-medication';
 import { ADHERENCE_DAY_COUNT } from '../doses/adherence-tiles';
 import { HistorySummary, TodayDoses } from '../doses/dose-sections';
+import { NoNewsNotice } from '../doses/no-news-notice';
 import { useDoseHistory } from '../doses/use-dose-history';
 import { HealthNotices } from '../health-notices';
 import { useOpenHealthRoute } from '../health-routes';
@@ -95,6 +96,7 @@ export function MedicationsTab({ tabs }: { tabs: ReactNode }) {
         {(doses) => (
           <>
             <HealthNotices />
+            <NoNewsNotice doses={doses} />
             <TodayDoses doses={doses} />
             <ReadView read={medicationsRead}>
               {(medications) => <MedicationLists medications={medications} />}

@@ -1,0 +1,38 @@
+import { base64 } from '@scure/base';
+import { Asset } from 'expo-asset';
+import type { Printer } from './types';
+
+function loadFrame(html: string): Promise<HTMLIFrameElement> {
+  const frame = document.createElement('iframe');
+  // Without allow-scripts, nothing in the document can run.
+  frame.sandbox.add('allow-same-origin', 'allow-modals');
+  frame.style.cssText = 'position: fixed; width: 0; height: 0; border: 0';
+  frame.ariaHidden = 'true';
+  frame.srcdoc = html;
+  return new Promise((resolve) => {
+    frame.addEventListener('load', () => resolve(frame), { once: true });
+    document.body.append(frame);
+  });
+}
+
+export const printer: Printer = {
+  // On the web, expo-print ignores `html` and prints the app's own page.
+  async print({ html }) {
+    const frame = await loadFrame(html);
+    const frameWindow = frame.contentWindow;
+    if (!frameWindow) throw new Error('The print frame has no contentWindow');
+    const { fonts } = frameWindow.document;
+    await Promise.allSettled([...fonts].map((font) => font.load()));
+    frameWindow.addEventListener('afterprint', () => setTimeout(() => frame.remove()));
+    frameWindow.print();
+  },
+
+  createPdf: null,
+
+  async readAssetBase64(assetId) {
+    const { uri } = Asset.fromModule(assetId);
+    const response = await fetch(uri);
+    if (!response.ok) throw new Error(`Asset ${uri} returned status ${response.status}`);
+    return base64.encode(new Uint8Array(await response.arrayBuffer()));
+  },
+};
