@@ -1,0 +1,152 @@
+import { createTestAccount } from '@steady/dev/testing/test-account';
+import { expect, goOffline, test } from '../support/fixtures';
+import { linkAccounts } from '../support/links';
+
+const getButton = (page, name) => page.getByRole('button', { name, exact: true });
+const getCheckbox = (page, name) => page.getByRole('checkbox', { name });
+const getSection = (page, title) => page.getByRole('listitem').filter({ hasText: title });
+
+async function createPeople(server) {
+  const sam = await createTestAccount(server);
+  const alex = await createTestAccount(server, { displayName: 'Alex', role: 'caregiver' });
+  await sam.writeEdits([
+    {
+      entity: 'emotionEntry',
+      id: 'morning',
+      data: {
+        date: '2027-06-10',
+        at: server.clock.now(),
+        emotion: 'anxious',
+        intensity: 4,
+        trigger: '',
+        behaviors: [],
+        note: '',
+        onlyMe: false,
+      },
+    },
+  ]);
+  return { sam, alex };
+}
+
+async function createCode(page) {
+  await getButton(page, 'Invite a caregiver').click();
+  await getButton(page, 'Create invite code').click();
+  return page.getByRole('img', { name: 'Your invite code' }).innerText();
+}
+
+async function enterCode(page, code) {
+  await getButton(page, 'Enter a code').click();
+  await page.getByRole('textbox', { name: 'Invite code' }).fill(code);
+  await getButton(page, 'Send request').click();
+}
+
+async function removeEmotionsPermission(page) {
+  await getButton(page, 'Change permissions').click();
+  await getCheckbox(page, 'See my emotions').uncheck();
+  await getButton(page, 'Save permissions').click();
+}
+
+test('check 3: a code entered after 25 hours says "Code expired"', async ({
+  server,
+  openApp,
+  advanceTimeTo,
+}) => {
+  const { sam, alex } = await createPeople(server);
+  const code = await createCode(await openApp({ account: sam, path: '/circle' }));
+  await advanceTimeTo('2027-06-11T06:01:00Z');
+  const alexPage = await openApp({ account: alex });
+
+  await enterCode(alexPage, code);
+
+  await expect(alexPage.getByText('Code expired', { exact: true })).toBeVisible();
+});
+
+test('check 4: without the emotions permission, Emotions shows "Not shared"', async ({
+  server,
+  openApp,
+}) => {
+  const { sam, alex } = await createPeople(server);
+  const samPage = await openApp({ account: sam, path: '/circle' });
+  const alexPage = await openApp({ account: alex });
+
+  await enterCode(alexPage, (await createCode(samPage)).toLowerCase());
+  await expect(alexPage.getByText('Waiting for an answer')).toBeVisible();
+  await getButton(samPage, 'See request: Alex').click();
+  await expect(samPage.getByRole('checkbox', { checked: false })).toHaveCount(9);
+  await getCheckbox(samPage, 'See my routines').check();
+  await getButton(samPage, 'Accept').click();
+  await getButton(alexPage, /^Sam,/).click();
+
+  await expect(getSection(alexPage, 'Emotions')).toContainText('Not shared');
+  await expect(getButton(alexPage, 'Routines')).toBeVisible();
+});
+
+test('circle: a reduction made offline says that it is not yet in effect, then applies', async ({
+  server,
+  openApp,
+}) => {
+  const { sam, alex } = await createPeople(server);
+  const linkId = await linkAccounts(sam, alex, ['emotions']);
+  const alexPage = await openApp({ account: alex, path: `/people/${sam.id}` });
+  const samPage = await openApp({ account: sam, path: `/circle/${linkId}` });
+  await expect(getSection(samPage, 'Emotions').getByText(/^Looked/)).toBeVisible();
+
+  await goOffline(samPage);
+  await removeEmotionsPermission(samPage);
+  await expect(getButton(samPage, 'Change permissions')).toBeVisible();
+  await samPage.reload();
+  await expect(samPage.getByText('Not yet in effect')).toBeVisible();
+  await expect(alexPage.getByText(/Anxious/).first()).toBeVisible();
+  await samPage.context().setOffline(false);
+
+  await expect(samPage.getByText('Not yet in effect')).toBeHidden();
+  await expect(alexPage.getByText(/Anxious/)).toHaveCount(0);
+});
+
+test('circle: "See what they see" shows the same dashboard as the caregiver gets', async ({
+  server,
+  openApp,
+}) => {
+  const { sam, alex } = await createPeople(server);
+  const linkId = await linkAccounts(sam, alex, ['emotions']);
+  const page = await openApp({ account: sam, path: `/circle/${linkId}` });
+
+  await getButton(page, 'See what Alex sees').click();
+  await expect(page.getByText(/Anxious/).first()).toBeVisible();
+  await getButton(page, 'Close').click();
+  await removeEmotionsPermission(page);
+  await getButton(page, 'See what Alex sees').click();
+
+  await expect(getSection(page, 'Emotions')).toContainText('Not shared');
+  await expect(page.getByText(/Anxious/)).toHaveCount(0);
+});
+
+test("circle: unlinking clears the caregiver's open dashboard", async ({ server, openApp }) => {
+  const { sam, alex } = await createPeople(server);
+  const linkId = await linkAccounts(sam, alex, ['emotions']);
+  const alexPage = await openApp({ account: alex, path: `/people/${sam.id}` });
+  const samPage = await openApp({ account: sam, path: `/circle/${linkId}` });
+  await expect(alexPage.getByText(/Anxious/).first()).toBeVisible();
+
+  await getButton(samPage, 'Unlink Alex').click();
+  await getButton(samPage, 'Unlink').click();
+
+  await expect(alexPage.getByText('You are not linked with this person')).toBeVisible();
+  await expect(alexPage.getByText(/Sam|Anxious/)).toHaveCount(0);
+});
+
+test('circle: after a minute offline the dashboard says so, not "Not shared"', async ({
+  server,
+  openApp,
+}) => {
+  const { sam, alex } = await createPeople(server);
+  await linkAccounts(sam, alex, ['emotions']);
+  const page = await openApp({ account: alex, path: `/people/${sam.id}` });
+  await expect(page.getByText(/Anxious/).first()).toBeVisible();
+
+  await goOffline(page);
+  await page.clock.fastForward('01:01');
+
+  await expect(page.getByText("You're offline", { exact: true })).toBeVisible();
+  await expect(page.getByText(/Anxious|Not shared/)).toHaveCount(0);
+});
