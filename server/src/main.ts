@@ -1,5 +1,6 @@
 import { fileURLToPath } from 'node:url';
 import { systemClock } from '@steady/domain/time/clock';
+import { createExpoPushSender } from './alerts/push/expo-push-sender';
 import { createServer } from './create-server';
 import { createSmtpMailer } from './mail/mailer';
 import { parseSettings } from './settings';
@@ -13,7 +14,12 @@ async function startServer(): Promise<void> {
     mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
     clock: systemClock,
     assistant: null,
-    pushSender: null,
+    pushSender: settings.EXPO_PUSH_URL
+      ? createExpoPushSender({
+          url: settings.EXPO_PUSH_URL,
+          accessToken: settings.EXPO_ACCESS_TOKEN,
+        })
+      : null,
     mapTileUrl: settings.MAP_TILE_URL ?? null,
     tokenSecret: settings.TOKEN_SECRET,
     webDirectory: fileURLToPath(new URL('../../app/dist', import.meta.url)),

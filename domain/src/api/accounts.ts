@@ -38,6 +38,8 @@ export const emailCodeSchema = z
   .overwrite((code) => code.replace(/[\s-]/g, ''))
   .min(1);
 
+export const serverDataSchema = z.record(z.string(), z.array(z.record(z.string(), z.unknown())));
+
 export const accountErrors = {
   emailTaken: 409,
   wrongCredentials: 400,
@@ -127,6 +129,12 @@ export const accountEndpoints = defineEndpoints({
     summary: 'Change the password and end every other session',
     input: z.object({ currentPassword: passwordSchema, newPassword: newPasswordSchema }),
     output: emptySchema,
+  },
+  exportServerData: {
+    path: '/api/accounts/export',
+    summary: 'Read the rows about the account and its managed profiles that only the server holds',
+    input: emptySchema,
+    output: serverDataSchema,
   },
   deleteAccount: {
     path: '/api/accounts/delete',

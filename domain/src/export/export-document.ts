@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { serverDataSchema } from '../api/accounts';
 import { idSchema } from '../fields';
 import { syncRecordSchema } from '../records/record';
 
@@ -22,7 +23,7 @@ export const exportDocumentSchema = z.object({
   /** The account first, then its managed profiles. */
   people: z.array(exportedPersonSchema).min(1),
   /** Rows that only the server holds, by table. Null offline. They are never restored. */
-  serverData: z.record(z.string(), z.array(z.record(z.string(), z.unknown()))).nullable(),
+  serverData: serverDataSchema.nullable(),
 });
 export type ExportDocument = z.infer<typeof exportDocumentSchema>;
 

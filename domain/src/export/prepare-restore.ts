@@ -1,11 +1,11 @@
 import { getEntity, isEntityName } from '../entities/registry';
-import type { EditAuthor } from '../records/edits';
 import { computeSortKey } from '../records/range';
 import type { SyncRecord } from '../records/record';
 import type { ExportedPerson } from './export-document';
 
 export interface RestorePlan {
   records: SyncRecord[];
+  imageIds: Set<string>;
   /** Records that are damaged, or of a kind that only a newer version knows. */
   skippedCount: number;
 }
@@ -14,16 +14,14 @@ export interface RestorePlan {
  * Restored records keep their ids and stamps. So restoring twice adds nothing, and whatever was
  * edited or deleted after the export stays as it is now.
  */
-export function prepareRestore(
-  person: ExportedPerson,
-  ownerId: string,
-  now: EditAuthor['now'],
-): RestorePlan {
+export function prepareRestore(person: ExportedPerson, ownerId: string, now: number): RestorePlan {
+  const imageIds = new Set<string>();
   const records = person.records.flatMap((record): SyncRecord[] => {
     const { entity } = record;
     if (!isEntityName(entity)) return [];
     const { success, data } = getEntity(entity).schema.safeParse(record.data);
     if (!success) return [];
+    for (const imageId of getEntity(entity).getImageIds?.(data) ?? []) imageIds.add(imageId);
 
     // A new account's own preferences are always newer, yet they are only the defaults.
     const replacesDefaults = entity === 'preferences' && person.id !== ownerId;
@@ -37,5 +35,5 @@ export function prepareRestore(
       },
     ];
   });
-  return { records, skippedCount: person.records.length - records.length };
+  return { records, imageIds, skippedCount: person.records.length - records.length };
 }

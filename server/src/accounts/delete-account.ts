@@ -1,19 +1,12 @@
 import { ApiError } from '@steady/domain/api/errors';
 import { careLinksTable } from '../access/care-links-table';
+import { GUARDIAN_LINK, listManagedProfileIds } from '../access/managed-profiles';
 import type { Handler } from '../api/handler';
 import { getPersonLockKey } from '../records/people';
-import type { Queries } from '../store/store';
 import { deletePerson } from './delete-person';
 import { computeKeyedHash } from './keyed-hash';
 import { requirePassword } from './passwords';
 import { deletedAccountsTable } from './tables';
-
-const GUARDIAN_LINK = { isGuardian: true, status: 'active' } as const;
-
-async function listManagedProfileIds(queries: Queries, accountId: string): Promise<string[]> {
-  const links = await queries.find(careLinksTable, { ...GUARDIAN_LINK, caregiverId: accountId });
-  return links.map(({ recipientId }) => recipientId);
-}
 
 export const deleteAccount: Handler<'deleteAccount'> = async ({ password }, context) => {
   const { store, accountId, tables, tokenSecret } = context;

@@ -1,6 +1,7 @@
 import { changePassword } from './change-password';
 import { deleteAccount } from './delete-account';
 import { endSession, signOut } from './end-session';
+import { exportServerData } from './export-server-data';
 import { getAccount } from './get-account';
 import { purgeExpiredCredentials } from './purge-expired-credentials';
 import { requestPasswordReset, resetPassword } from './reset-password';
@@ -29,6 +30,7 @@ export const accounts = {
     resetPassword,
     changePassword,
     deleteAccount,
+    exportServerData,
   },
   jobs: [sendEmailCode, purgeExpiredCredentials],
   tables: [accountsTable, sessionsTable, emailCodesTable, deletedAccountsTable, rateLimitsTable],

@@ -7,6 +7,7 @@ import { upsertRecords } from '../records/record-rows';
 import {
   clearSession,
   getDatabaseName,
+  GUEST_DATABASE_NAME,
   loadStoredSession,
   storeSession,
   type Session,
@@ -99,5 +100,11 @@ export function createSessionManager(device: Device) {
     return (sessionEnding ??= eraseCurrentAccount().finally(() => (sessionEnding = undefined)));
   }
 
-  return { state, openWorkspace, reopenWorkspace, startSession, endSession };
+  /** Call it only while an account is signed in, so the guest's database is closed. */
+  async function eraseGuestDatabase(): Promise<void> {
+    const database = createDatabase(await device.databases.open(GUEST_DATABASE_NAME));
+    await eraseDatabase(database).finally(database.close);
+  }
+
+  return { state, eraseGuestDatabase, openWorkspace, reopenWorkspace, startSession, endSession };
 }

@@ -3,6 +3,7 @@ import * as z from 'zod';
 import type { Secrets } from '../../device/secrets/types';
 
 const SECRET_NAME = 'session';
+export const GUEST_DATABASE_NAME = 'guest';
 
 const sessionSchema = sessionGrantSchema.pick({ token: true, account: true });
 export type Session = z.infer<typeof sessionSchema>;
@@ -23,7 +24,7 @@ export async function loadStoredSession(secrets: Secrets): Promise<StoredSession
 }
 
 export function getDatabaseName({ session, databaseOwners }: StoredSession): string {
-  return session ? `account-${databaseOwners.indexOf(session.account.id)}` : 'guest';
+  return session ? `account-${databaseOwners.indexOf(session.account.id)}` : GUEST_DATABASE_NAME;
 }
 
 /** Another account's database stays, so its unsent edits outlive an expired session. */

@@ -3,6 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 import { toRead, type Read } from '../queries/read';
 import { useWorkspace } from '../session/session-context';
+import type { Workspace } from '../session/workspace';
 import type { QueuedCommand } from './command-queue';
 import { listUnsentRecords, type UnsentRecord } from './outbox';
 import type { SyncStatus } from './sync-engine';
@@ -17,14 +18,25 @@ export function usePullProgress(): number | null {
   return useSyncExternalStore(pullProgress.subscribe, pullProgress.get);
 }
 
-/** The user's own changes: revisions and visit counts are written automatically. */
+/** Revisions and visit counts are written automatically, so they are not the user's changes. */
+async function listUnsentChanges({ database }: Workspace): Promise<UnsentRecord[]> {
+  const unsent = await listUnsentRecords(database);
+  return unsent.filter(({ entity }) => !isRevisionEntity(entity) && entity !== 'appUse');
+}
+
 export function useUnsentRecords(): Read<UnsentRecord[]> {
-  const { database } = useWorkspace();
+  const workspace = useWorkspace();
+  return toRead(useQuery({ queryKey: ['outbox'], queryFn: () => listUnsentChanges(workspace) }));
+}
+
+/** Everything that signing out would lose: changes, queued commands and photos. */
+export function useUnsentCount(): Read<number> {
+  const workspace = useWorkspace();
   const queryFn = async () =>
-    (await listUnsentRecords(database)).filter(
-      ({ entity }) => !isRevisionEntity(entity) && entity !== 'appUse',
-    );
-  return toRead(useQuery({ queryKey: ['outbox'], queryFn }));
+    (await listUnsentChanges(workspace)).length +
+    (await workspace.commands.listCommands()).length +
+    (await workspace.images.countUnsentImages());
+  return toRead(useQuery({ queryKey: ['outbox', 'count'], queryFn }));
 }
 
 export function useQueuedCommands(): Read<QueuedCommand[]> {

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { getReadValue } from '../../data/queries/read';
 import { useSession } from '../../data/session/session-context';
-import { useQueuedCommands, useUnsentRecords } from '../../data/sync/use-sync-state';
+import { useUnsentCount } from '../../data/sync/use-sync-state';
 import { Button } from '../../ui/button';
 import { Notice } from '../../ui/notice';
 import { Sheet } from '../../ui/sheet';
@@ -11,15 +11,15 @@ import { Text } from '../../ui/text';
 export function SignOutSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();
   const { manager } = useSession();
-  const reads = [useUnsentRecords(), useQueuedCommands()];
-  const unsentCount = reads.flatMap((read) => getReadValue<unknown[]>(read) ?? []).length;
+  const read = useUnsentCount();
+  const unsentCount = getReadValue(read) ?? 0;
 
   function openExport(): void {
     onClose();
     router.push('/settings/data');
   }
 
-  if (reads.some(({ status }) => status === 'loading')) return null;
+  if (read.status === 'loading') return null;
   return (
     <Sheet
       title={t('accounts.signOut.title')}

@@ -1,6 +1,7 @@
 import { accountEndpoints } from '@steady/domain/api/accounts';
 import { useTranslation } from 'react-i18next';
 import { useSession } from '../../data/session/session-context';
+import { startFirstSession } from '../../data/session/start-first-session';
 import { useViewer } from '../../data/subject/viewer';
 import { useDevice } from '../../device/device-context';
 import { Button } from '../../ui/button';
@@ -29,7 +30,7 @@ export function SignUpScreen() {
   });
   const signUp = () =>
     form.submitForm(async (input) =>
-      manager.startSession(await workspace.callApi('signUp', input)),
+      startFirstSession(manager, await workspace.callApi('signUp', input)),
     );
 
   return (

@@ -1,0 +1,75 @@
+import { SINGLETON_ID } from '@steady/domain/entities/define-entity';
+import type { ExportedPerson } from '@steady/domain/export/export-document';
+import { prepareRestore } from '@steady/domain/export/prepare-restore';
+import type { ImageFile } from '@steady/domain/images/image-data';
+import { loadReferencedImageIds } from '@steady/domain/images/image-references';
+import { selectRecords, upsertRecords } from '../records/record-rows';
+import type { Workspace } from '../session/workspace';
+
+const RECORDS_PER_STATEMENT = 2000;
+
+/** Every live record on this device, sent or not, including kinds that this version does not know. */
+export async function collectPerson(
+  { database, records }: Workspace,
+  id: string,
+): Promise<ExportedPerson> {
+  const stored = await selectRecords(
+    database.execute,
+    'WHERE owner_id = ? AND data IS NOT NULL ORDER BY entity, sort_key',
+    [id],
+  );
+  const preferences = await records.createReader(id).get('preferences', SINGLETON_ID);
+  return {
+    id,
+    name: preferences?.displayName ?? '',
+    records: stored.map(({ entity, id, data, updatedAt, updatedBy, deviceId }) => ({
+      entity,
+      id,
+      data,
+      updatedAt,
+      updatedBy,
+      deviceId,
+    })),
+  };
+}
+
+export async function collectImages({
+  records,
+  images,
+  listOwnerIds,
+}: Workspace): Promise<Map<string, ImageFile>> {
+  const files = new Map<string, ImageFile>();
+  for (const ownerId of listOwnerIds()) {
+    for (const imageId of await loadReferencedImageIds(records.createReader(ownerId))) {
+      const file = await images.readImageFile(imageId);
+      if (file) files.set(imageId, file);
+    }
+  }
+  return files;
+}
+
+/** Adds `person`'s records to `ownerId`'s, all or none. Resolves to the number of unreadable ones. */
+export async function restorePerson(
+  { database, records, images, serverClock }: Workspace,
+  ownerId: string,
+  person: ExportedPerson,
+  imageFiles: Map<string, { bytes: Uint8Array }>,
+): Promise<number> {
+  const plan = prepareRestore(person, ownerId, serverClock.now());
+  for (const imageId of plan.imageIds) {
+    const file = imageFiles.get(imageId);
+    if (file) await images.restoreImageFile(imageId, file.bytes);
+  }
+  await database.transaction(async (execute) => {
+    for (let index = 0; index < plan.records.length; index += RECORDS_PER_STATEMENT) {
+      await upsertRecords(
+        execute,
+        ownerId,
+        plan.records.slice(index, index + RECORDS_PER_STATEMENT),
+        'pending',
+      );
+    }
+  });
+  records.announceChange(ownerId, plan.records, 'edit');
+  return plan.skippedCount;
+}

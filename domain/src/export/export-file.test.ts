@@ -1,0 +1,57 @@
+import { expect, test } from 'vitest';
+import { decodeText } from '../formats/decode-text';
+import { readZip, writeZip } from '../formats/zip';
+import { readExportFile, writeExportFile } from './export-file';
+
+const stamp = { updatedAt: 1, updatedBy: 'ana', deviceId: 'phone' };
+const at = Date.parse('2027-06-10T06:05Z');
+const records = [
+  { ...stamp, entity: 'zoneChange', id: 'z', data: { zone: 'Europe/Madrid', from: 0 } },
+  {
+    ...stamp,
+    entity: 'medicationRevision',
+    id: 'r',
+    data: { recordId: 'm', at, before: { name: 'Ácido fólico' }, after: null },
+  },
+  { ...stamp, entity: 'doseRecord', id: 'd', data: { medicationId: 'm', status: 'taken', at } },
+];
+const document = {
+  format: 'steady-export',
+  version: 1,
+  exportedAt: '2027-06-10T07:00:00.000Z',
+  people: [{ id: 'ana', name: '../Ana Ñ', records }],
+  serverData: null,
+};
+const image = { mimeType: 'image/jpeg', bytes: new Uint8Array([1, 2, 3]) };
+const bytes = writeExportFile(document, new Map([['photo', image]]), false);
+const entries = readZip(bytes, { maxEntryCount: 10, maxUnpackedBytes: 10_000 });
+
+test('a written file reads back whole', () => {
+  expect(readExportFile(bytes)).toEqual({
+    document,
+    imageFiles: new Map([['photo', { bytes: image.bytes }]]),
+  });
+});
+
+test('a file that was unpacked and zipped again reads the same', () => {
+  const rezipped = writeZip(
+    [...entries].map(([path, content]) => [`steady export\\${path}`, content]),
+  );
+  expect(readExportFile(rezipped)).toEqual(readExportFile(bytes));
+});
+
+test("a dose's CSV row has its deleted medication's name and the local time", () => {
+  expect(decodeText(entries.get('csv/1--ana-n/doseRecord.csv'))).toContain(
+    '"Ácido fólico","m","taken","2027-06-10 08:05"',
+  );
+});
+
+test.each([
+  ['notAnExport', new TextEncoder().encode('hello')],
+  ['notAnExport', writeZip([['other.json', '{}']])],
+  ['newerVersion', writeZip([['steady.json', JSON.stringify({ ...document, version: 2 })]])],
+  ['damaged', bytes.subarray(0, 200)],
+  ['damaged', writeZip([['steady.json', '{"format":']])],
+])('refuses a file as %s', (reason, input) => {
+  expect(() => readExportFile(input)).toThrow(expect.objectContaining({ reason }));
+});

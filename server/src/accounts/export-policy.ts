@@ -1,0 +1,35 @@
+interface ExportRule {
+  /** A row is exported if one of these columns holds the person's id. */
+  matchColumns: string[];
+  /** Secrets and other people's private details. */
+  omitColumns?: string[];
+}
+
+/** For each table, how it is exported, or the reason why it is not. */
+export const EXPORT_POLICY: Record<string, ExportRule | string> = {
+  accounts: { matchColumns: ['id'], omitColumns: ['passwordHash'] },
+  alert_deliveries: { matchColumns: ['ownerId', 'caregiverId'] },
+  alerts: { matchColumns: ['ownerId'] },
+  care_links: { matchColumns: ['recipientId', 'caregiverId'] },
+  chat_quotas: { matchColumns: ['ownerId'] },
+  dose_watches: { matchColumns: ['caregiverId'] },
+  entitlements: { matchColumns: ['personId'] },
+  family_seats: { matchColumns: ['memberId'] },
+  link_views: { matchColumns: ['recipientId', 'caregiverId'] },
+  notes: { matchColumns: ['recipientId', 'authorId'] },
+  people: { matchColumns: ['id'], omitColumns: ['version', 'checkpoint'] },
+  permission_grants: { matchColumns: ['recipientId'] },
+  sessions: { matchColumns: ['accountId'], omitColumns: ['id'] },
+
+  chat_reservations: 'Exists only while a message is being answered.',
+  deleted_accounts: 'Identifies nobody.',
+  email_codes: 'Holds only secrets.',
+  image_contents: 'The device exports its own copy.',
+  images: 'The device exports its own copy.',
+  inbox_messages: "A delivery queue about other people's activity.",
+  invite_codes: 'Holds only secrets.',
+  push_tokens: 'Holds only secrets.',
+  rate_limits: 'Identifies nobody.',
+  records: 'The device exports its own copy, which includes unsent edits.',
+  sync_checkpoints: 'Holds only random ids.',
+};
