@@ -95,6 +95,17 @@ export function appendStep(
   return [...steps, { ...EMPTY_STEP_DRAFT, time, ...fields }];
 }
 
+/** Completes each step, starting one that has no time when the step before it ends. */
+export function fillStepTimes(
+  steps: readonly (Partial<StepDraft> & { id: string })[],
+): StepDraft[] {
+  return steps.reduce<StepDraft[]>(
+    (earlierSteps, { time, ...fields }) =>
+      appendStep(earlierSteps, time ? { ...fields, time } : fields),
+    [],
+  );
+}
+
 function countMinutesUntil(fromTime: string, toTime: string): number {
   return (getMinuteOfDay(toTime) - getMinuteOfDay(fromTime) + MINUTES_PER_DAY) % MINUTES_PER_DAY;
 }

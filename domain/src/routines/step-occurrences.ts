@@ -40,6 +40,13 @@ function buildPlannedStep(
   return { ...identity, ...slot.version, ...timing, zone, delayMin: 0, isResting: false };
 }
 
+function omitRemoval(
+  [initial, ...changes]: Timeline<RoutineVersion>,
+  stepId: string,
+): Timeline<RoutineVersion> {
+  return [initial, ...changes.filter(({ value }) => value.has(stepId))];
+}
+
 function resolveRoutineSteps(
   [routineId, schedule]: [string, Timeline<RoutineVersion>],
   date: string,
@@ -49,16 +56,19 @@ function resolveRoutineSteps(
   const stepIds = new Set(schedule.flatMap(({ value }) => [...value.keys()]));
   return [...stepIds].flatMap((stepId) => {
     const identity = identifyStep({ routineId, stepId, date }, context);
+    const planSlot = (routineVersion: RoutineVersion) => {
+      const version = routineVersion.get(stepId);
+      const isPlanned = version?.routine.active && version.routine.days.includes(weekday);
+      return isPlanned ? toPlannedSlot(version) : null;
+    };
+    const { mark } = identity;
     const resolved = resolveOccurrence({
       date,
-      schedule,
+      // An offline device can mark a step that another device has removed. The mark still counts.
+      schedule: mark ? omitRemoval(schedule, stepId) : schedule,
       zones: context.zones,
-      markedAt: identity.mark?.at,
-      planSlot(routineVersion) {
-        const version = routineVersion.get(stepId);
-        const isPlanned = version?.routine.active && version.routine.days.includes(weekday);
-        return isPlanned ? toPlannedSlot(version) : null;
-      },
+      markedAt: mark?.at,
+      planSlot,
     });
     return resolved ? [buildPlannedStep(identity, resolved)] : [];
   });

@@ -10,6 +10,7 @@ import { Column, Row } from '../../ui/layout';
 import { ProgressRing } from '../../ui/progress-ring';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
+import { useTheme } from '../../ui/theme/theme';
 import { useAnnouncement } from '../../ui/use-announcement';
 import { useWakeLock } from '../../ui/use-wake-lock';
 import { EditTaskButton } from '../routines/edit-task-button';
@@ -19,7 +20,7 @@ import { StepFooter } from './step-footer';
 import { useStepTimer } from './use-step-timer';
 
 /** The height that the text and controls around the ring need at the standard text size. */
-const RESERVED_HEIGHT = 560;
+const RESERVED_HEIGHT = 510;
 const RING_SIZE = { min: 160, max: 400 };
 
 function useRingSize(): number {
@@ -47,6 +48,7 @@ export function StepView({ steps, current, undoButton }: StepViewProps) {
   const { t } = useTranslation();
   const { formatDuration } = useFormatter();
   const { sound } = useViewer().preferences;
+  const { isLargeText } = useTheme();
   const isFocused = useIsFocused();
   const ringSize = useRingSize();
   const timer = useStepTimer(current);
@@ -64,6 +66,8 @@ export function StepView({ steps, current, undoButton }: StepViewProps) {
 
   return (
     <Screen
+      // With large text the buttons are below the fold, so each step must start scrolled to the top.
+      key={isLargeText ? current.id : undefined}
       kind="focus"
       title={
         routine

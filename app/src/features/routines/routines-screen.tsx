@@ -12,6 +12,7 @@ import { Section } from '../../ui/layout';
 import { List, ListRow } from '../../ui/list';
 import { ReadView } from '../../ui/read-view';
 import { Screen } from '../../ui/screen';
+import { useLinkedPerson } from '../circle/linked-person-context';
 import { useCanWrite } from '../health/use-can-write';
 import { Picture } from '../pictures/picture';
 import { ChangeNotice } from './changes/change-notice';
@@ -91,12 +92,14 @@ function StarterSection() {
 export function RoutinesScreen() {
   const { t } = useTranslation();
   const { basePath, kind } = useSubject();
+  const linkedPerson = useLinkedPerson();
   const canEdit = useCanWrite('routine');
   const read = useRecordQuery(['savedRoutines'], loadSavedRoutines);
 
   return (
     <Screen
       title={t('routines.title')}
+      subtitle={linkedPerson?.name}
       footer={
         canEdit && (
           <Button

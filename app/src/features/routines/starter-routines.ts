@@ -1,8 +1,7 @@
 import {
-  appendStep,
   EMPTY_ROUTINE_DRAFT,
+  fillStepTimes,
   type RoutineDraft,
-  type StepDraft,
 } from '@steady/domain/routines/routine-draft';
 import type { TFunction } from 'i18next';
 import type { routines as strings } from '../../i18n/en/routines';
@@ -122,17 +121,16 @@ export function buildStarterDraft(
   t: TFunction,
   createId: () => string,
 ): RoutineDraft {
-  let stepDrafts: StepDraft[] = [];
-  for (const step of steps) {
-    stepDrafts = appendStep(stepDrafts, {
+  const stepDrafts = fillStepTimes(
+    steps.map((step, index) => ({
       id: createId(),
       title: t(`routines.starterSteps.${step.name}`),
       picture: { kind: 'bundled', name: step.picture },
       durationMin: step.durationMin,
       essential: step.essential ?? false,
-      ...(schedule && stepDrafts.length === 0 && { time: schedule.startTime }),
-    });
-  }
+      time: index === 0 ? schedule?.startTime : undefined,
+    })),
+  );
   return {
     ...EMPTY_ROUTINE_DRAFT,
     ...(schedule ? { days: schedule.days } : { scheduleKind: 'onDemand' }),

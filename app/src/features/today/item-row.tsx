@@ -2,7 +2,6 @@ import { getStepStatus, type PlannedStep } from '@steady/domain/routines/planned
 import type { TodayItem } from '@steady/domain/routines/today';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { useFormatter } from '../../i18n/use-formatter';
 import { Button } from '../../ui/button';
 import { ListRow } from '../../ui/list';
 import { AppointmentRow } from '../health/appointment-row';
@@ -15,7 +14,6 @@ import { useStepTimeText } from './use-step-time-text';
 
 function StepRow({ plannedStep, now }: { plannedStep: PlannedStep; now: number }) {
   const { t } = useTranslation();
-  const { formatDuration } = useFormatter();
   const timeText = useStepTimeText(plannedStep);
   const buttons = useStepButtons(plannedStep);
   const { step, stepIndex, routine, mark } = plannedStep;
@@ -27,7 +25,9 @@ function StepRow({ plannedStep, now }: { plannedStep: PlannedStep; now: number }
       title={step.title}
       detail={joinDetails(
         timeText ?? routine?.name,
-        isSettled ? t(`today.status.${status}`) : formatDuration(step.durationMin),
+        isSettled
+          ? t(`today.status.${status}`)
+          : t('today.shortDuration', { count: step.durationMin }),
       )}
       leading={<StepPicture picture={step.picture} stepIndex={routine && stepIndex} />}
       onPress={() => router.push(getFollowPath(plannedStep))}

@@ -1,3 +1,4 @@
+import type { DayPlan } from '@steady/domain/routines/day-plan';
 import { router } from 'expo-router';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ListChecks from 'lucide-react-native/icons/list-checks';
@@ -9,18 +10,20 @@ import { Section } from '../../ui/layout';
 import { List, ListRow } from '../../ui/list';
 import { AdjustDaySheet } from './adjust/adjust-day-sheet';
 
-export function PlanSection({ today }: { today: string }) {
+export function PlanSection({ plan }: { plan: DayPlan }) {
   const { t } = useTranslation();
   const [isAdjusting, setIsAdjusting] = useState(false);
   return (
     <Section title={t('today.plan')}>
       <List>
-        <ListRow
-          icon={SlidersHorizontal}
-          title={t('today.adjust.title')}
-          detail={t('today.adjust.summary')}
-          onPress={() => setIsAdjusting(true)}
-        />
+        {plan.steps.length > 0 && (
+          <ListRow
+            icon={SlidersHorizontal}
+            title={t('today.adjust.title')}
+            detail={t('today.adjust.summary')}
+            onPress={() => setIsAdjusting(true)}
+          />
+        )}
         <ListRow
           icon={Plus}
           title={t('today.task.add')}
@@ -38,7 +41,7 @@ export function PlanSection({ today }: { today: string }) {
           onPress={() => router.push('/routines')}
         />
       </List>
-      {isAdjusting && <AdjustDaySheet date={today} onClose={() => setIsAdjusting(false)} />}
+      {isAdjusting && <AdjustDaySheet date={plan.date} onClose={() => setIsAdjusting(false)} />}
     </Section>
   );
 }

@@ -84,6 +84,7 @@ export function TodayScreen({ kind = 'tab' }: { kind?: 'tab' | 'page' }) {
                 <ContinueRows />
                 <ReminderNotice />
                 <HealthNotices />
+                <ChangeNotice />
                 <NextSections agenda={agenda} structure={structure} now={now} />
                 {dayStructure !== 'wholeDay' && (
                   <Button
@@ -98,7 +99,6 @@ export function TodayScreen({ kind = 'tab' }: { kind?: 'tab' | 'page' }) {
             }
             second={
               <>
-                <ChangeNotice />
                 <RestNotices plan={plan} now={now} />
                 {!hiddenFeatures.includes('emotions') && (
                   <Button
@@ -108,7 +108,7 @@ export function TodayScreen({ kind = 'tab' }: { kind?: 'tab' | 'page' }) {
                   />
                 )}
                 {structure === 'wholeDay' && <PastSections agenda={agenda} now={now} />}
-                <PlanSection today={today} />
+                <PlanSection plan={plan} />
               </>
             }
           />

@@ -20,7 +20,7 @@ export const routines = {
     editTitle: 'Edit routine',
     name: 'Routine name',
     scheduleKind: 'When',
-    scheduleKinds: { timed: 'At set times', anyTime: 'Any time of day', onDemand: 'No set day' },
+    scheduleKinds: { timed: 'Set times', anyTime: 'Any time', onDemand: 'No set day' },
     scheduleHints: {
       timed: 'Each step has a time and can have a reminder.',
       anyTime: 'It is on Today on the chosen days. It is never missed.',

@@ -24,8 +24,8 @@ export const routines: Translation<typeof en.routines> = {
     name: 'Nombre de la rutina',
     scheduleKind: 'Cuándo',
     scheduleKinds: {
-      timed: 'A horas fijas',
-      anyTime: 'A cualquier hora',
+      timed: 'Con hora',
+      anyTime: 'Sin hora',
       onDemand: 'Sin día fijo',
     },
     scheduleHints: {

@@ -16,6 +16,7 @@ export const today: Translation<typeof en.today> = {
     skipped: 'Saltado: {{title}}',
   },
   position: '{{name}}, paso {{number}} de {{total}}',
+  shortDuration: '{{count}} min',
   stepByStep: 'Paso a paso',
   continue: 'Continuar: {{name}}',
   emptyText: 'Aquí estarán los pasos de tu día.',

@@ -1,4 +1,4 @@
-import { SCHEDULE_KINDS } from '@steady/domain/routines/routine-draft';
+import { fillStepTimes, SCHEDULE_KINDS } from '@steady/domain/routines/routine-draft';
 import { buildSaveEdits } from '@steady/domain/routines/save-routine';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,6 +15,7 @@ import { useShowMessage } from '../../../ui/messages';
 import { navigateBack } from '../../../ui/navigation';
 import { Screen } from '../../../ui/screen';
 import { Text } from '../../../ui/text';
+import { useLinkedPerson } from '../../circle/linked-person-context';
 import { DraftNotice } from '../../forms/draft-notice';
 import { RoutineActions } from './routine-actions';
 import { StepList } from './step-list';
@@ -23,7 +24,13 @@ import { useRoutineForm, type RoutineForm, type RoutineSource } from './use-rout
 function ScheduleFields({ form }: { form: RoutineForm }) {
   const { t } = useTranslation();
   const { orderedWeekdays, formatWeekday } = useFormatter();
-  const { scheduleKind } = form.values;
+  const { scheduleKind, steps } = form.values;
+
+  function changeScheduleKind(kind: typeof scheduleKind): void {
+    form.bindField('scheduleKind').onChange(kind);
+    if (kind === 'timed') form.bindField('steps').onChange(fillStepTimes(steps));
+  }
+
   return (
     <>
       <ChoiceField
@@ -34,6 +41,7 @@ function ScheduleFields({ form }: { form: RoutineForm }) {
           label: t(`routines.editor.scheduleKinds.${value}`),
         }))}
         {...form.bindField('scheduleKind')}
+        onChange={changeScheduleKind}
       />
       {scheduleKind !== 'onDemand' && (
         <MultiChoiceField
@@ -55,6 +63,7 @@ export function RoutineEditor(source: RoutineSource) {
   const { writeEdits } = useSubject();
   const { system } = useDevice();
   const showMessage = useShowMessage();
+  const linkedPerson = useLinkedPerson();
   const form = useRoutineForm(source);
   // Fixed for the editor's life, so a retry after a timeout cannot create a second routine.
   const [routineId] = useState(() => source.routineId ?? system.createId());
@@ -70,6 +79,7 @@ export function RoutineEditor(source: RoutineSource) {
   return (
     <Screen
       title={t(source.routineId ? 'routines.editor.editTitle' : 'routines.editor.newTitle')}
+      subtitle={linkedPerson?.name}
       footer={<Button variant="primary" label={t('routines.editor.save')} onPress={saveRoutine} />}
     >
       <DraftNotice form={form} />

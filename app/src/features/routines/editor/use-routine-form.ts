@@ -1,10 +1,10 @@
 import {
   appendStep,
   EMPTY_ROUTINE_DRAFT,
+  fillStepTimes,
   routineDraftSchema,
   toRoutineDraft,
   type RoutineDraft,
-  type StepDraft,
 } from '@steady/domain/routines/routine-draft';
 import type { SavedRoutine } from '@steady/domain/routines/saved-routine';
 import { useLocalSearchParams } from 'expo-router';
@@ -49,9 +49,8 @@ export function useRoutineForm({ routineId, saved, copySource }: RoutineSource) 
       return { ...draft, name: t('routines.actions.copyName', { name: draft.name }), steps };
     }
     if (suggestion) {
-      const steps = suggestion.stepTitles.reduce<StepDraft[]>(
-        (earlierSteps, title) => appendStep(earlierSteps, { id: createId(), title }),
-        [],
+      const steps = fillStepTimes(
+        suggestion.stepTitles.map((title) => ({ id: createId(), title })),
       );
       const name = suggestion.name ?? '';
       return { ...EMPTY_ROUTINE_DRAFT, name, scheduleKind: 'onDemand', steps };

@@ -1,0 +1,125 @@
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { buildRoutineEdits, LAUNDRY, MORNING, VITAMIN_EDIT } from '../testing/routine-edits';
+import { createTestAccount } from '../testing/test-account';
+import { createPhone, renderApp, setUpServer } from './phone-app';
+
+const server = setUpServer();
+
+const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
+const fillField = async (label, text) => userEvent.paste(await screen.findByLabelText(label), text);
+
+async function openApp({ preferences, edits = [], path } = {}) {
+  const account = await createTestAccount(server, preferences);
+  await account.writeEdits(edits);
+  const phone = createPhone(server);
+  await renderApp(phone, { account, path });
+  return phone;
+}
+
+async function resumeAt(phone, isoTime) {
+  await server.setTime(isoTime);
+  await act(async () => phone.system.resumeApp());
+}
+
+test('a new routine is on Today, and its reminders fire with the app closed', async () => {
+  const { notifications } = await openApp();
+  await pressButton('Create routine');
+  await fillField('Routine name', 'Morning');
+  await fillField('What to do', 'Brush teeth');
+  await fillField('Time', '8:30');
+  await pressButton('Add step');
+  await fillField('What to do', 'Breakfast');
+  await pressButton('Save routine');
+
+  expect(await screen.findAllByRole('button', { name: /^Done: / })).toHaveLength(2);
+  await waitFor(async () =>
+    expect((await notifications.listScheduledIds()).length).toBeGreaterThanOrEqual(2),
+  );
+  screen.unmount();
+  await server.setTime('2027-06-10T07:00:00Z');
+
+  expect(notifications.listHistory()).toMatchObject([
+    { title: 'Brush teeth', deliveredAt: Date.parse('2027-06-10T06:30:00Z') },
+    { title: 'Breakfast', deliveredAt: Date.parse('2027-06-10T06:40:00Z') },
+  ]);
+});
+
+test("backgrounded on Monday night and resumed on Tuesday, Today has Tuesday's steps", async () => {
+  const routine = { name: 'Tuesdays', days: [2], steps: [{ title: 'Swim', time: '09:00' }] };
+  const phone = await openApp({ edits: buildRoutineEdits(routine) });
+  await screen.findByText('Nothing is planned today');
+  await resumeAt(phone, '2027-06-14T20:00:00Z');
+  await screen.findByText(/^Monday/);
+
+  await resumeAt(phone, '2027-06-15T05:00:00Z');
+
+  expect(await screen.findByRole('button', { name: 'Done: Swim' })).toBeOnTheScreen();
+});
+
+test.each([
+  ['wholeDay', 3],
+  ['nowAndNext', 2],
+  ['oneAtATime', 1],
+])('the daily structure %s shows %i of 3 steps', async (dayStructure, expectedCount) => {
+  await openApp({ preferences: { dayStructure }, edits: buildRoutineEdits(MORNING) });
+  expect(await screen.findAllByRole('button', { name: /^Done: / })).toHaveLength(expectedCount);
+});
+
+test('one thing at a time still shows a dose that is due', async () => {
+  const edits = [...buildRoutineEdits(MORNING), VITAMIN_EDIT];
+  const phone = await openApp({ preferences: { dayStructure: 'oneAtATime' }, edits });
+  await screen.findByText('Get dressed');
+  await resumeAt(phone, '2027-06-10T06:21:00Z');
+  expect(await screen.findByRole('button', { name: /^Taken: Vitamin D/ })).toBeOnTheScreen();
+});
+
+test('hiding Feelings removes the check-in from Today', async () => {
+  await openApp({ preferences: { hiddenFeatures: ['emotions'] } });
+  await screen.findByText('No routine yet');
+  expect(screen.queryByText('How do I feel?')).toBeNull();
+});
+
+test('a low-energy day leaves the essential step', async () => {
+  await openApp({ edits: buildRoutineEdits(MORNING) });
+  await pressButton(/^Change today/);
+  await userEvent.press(await screen.findByRole('switch', { name: 'Low-energy day' }));
+  await pressButton('Close');
+  expect(await screen.findByText('Morning, step 1 of 1')).toBeOnTheScreen();
+});
+
+test('a duplicate is a second routine with steps of its own', async () => {
+  await openApp({ edits: buildRoutineEdits(LAUNDRY), path: '/routines' });
+  await pressButton('Laundry, 3 steps');
+  await pressButton(/^Duplicate/);
+  await screen.findByText('New routine');
+  await pressButton('Save routine');
+
+  expect(await screen.findByRole('button', { name: 'Laundry (copy), 3 steps' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Laundry, 3 steps' })).toBeOnTheScreen();
+});
+
+describe('step by step', () => {
+  const edits = buildRoutineEdits({ ...LAUNDRY, readAloud: true, changeNotice: true });
+  const listSpokenTexts = ({ speech }) => speech.audibleUtterances.map(({ text }) => text);
+
+  async function followUntilNotice(preferences) {
+    const phone = await openApp({ preferences, edits, path: '/routines' });
+    await pressButton('Start: Laundry');
+    await screen.findByText('Then: Start the machine');
+    await resumeAt(phone, '2027-06-10T05:09:00Z');
+    await screen.findByText('Soon: Start the machine');
+    return phone;
+  }
+
+  test('the notice before a change is spoken and vibrates once', async () => {
+    const phone = await followUntilNotice();
+    await waitFor(() => expect(listSpokenTexts(phone).at(-1)).toContain('Soon: Start the machine'));
+    expect(phone.haptics.tapCount).toBe(1);
+  });
+
+  test('with sound and vibration off, the notice is only shown', async () => {
+    const phone = await followUntilNotice({ sound: false, haptics: false });
+    expect(listSpokenTexts(phone)).toEqual([]);
+    expect(phone.haptics.tapCount).toBe(0);
+  });
+});
