@@ -13,6 +13,8 @@ export function buildHelmetOptions(externalOrigins: {
         scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
         // react-native-web writes its style sheet at run time.
         styleSrc: ["'self'", "'unsafe-inline'"],
+        // A printed document embeds its font.
+        fontSrc: ["'self'", 'data:'],
         imgSrc: ["'self'", 'data:', 'blob:', ...externalOrigins.images],
         connectSrc: ["'self'", 'data:', 'blob:', ...externalOrigins.connections],
         workerSrc: ["'self'", 'blob:'],

@@ -5,6 +5,7 @@ import IdCard from 'lucide-react-native/icons/id-card';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Pill from 'lucide-react-native/icons/pill';
+import Printer from 'lucide-react-native/icons/printer';
 import Settings from 'lucide-react-native/icons/settings';
 import Sun from 'lucide-react-native/icons/sun';
 import Users from 'lucide-react-native/icons/users';
@@ -26,6 +27,7 @@ const ICONS = {
   profile: IdCard,
   circle: Users,
   location: MapPin,
+  print: Printer,
   settings: Settings,
 };
 
@@ -58,7 +60,7 @@ export function MoreScreen() {
           second={
             <>
               <Section title={t('shell.more.mySupport')}>
-                <List>{renderRows('profile', 'circle', 'location')}</List>
+                <List>{renderRows('profile', 'circle', 'location', 'print')}</List>
               </Section>
               <Section title={t('shell.more.app')}>
                 <List>

@@ -20,6 +20,7 @@ export const shell = {
     profile: 'Profile',
     circle: 'Circle',
     location: 'Location history',
+    print: 'Print or save as PDF',
     settings: 'Settings',
   },
   crashed: {

@@ -23,6 +23,7 @@ export const shell: Translation<typeof en.shell> = {
     profile: 'Perfil',
     circle: 'Círculo',
     location: 'Historial de ubicación',
+    print: 'Imprimir o guardar en PDF',
     settings: 'Ajustes',
   },
   crashed: {
