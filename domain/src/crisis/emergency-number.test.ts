@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { COUNTRIES } from './countries';
-import { getEmergencyNumber, suggestCountry } from './emergency-number';
+import { getEmergencyNumber, hasChangedCountry, suggestCountry } from './emergency-number';
 import { parsePhoneNumber } from './phone-number';
 
 test.each([
@@ -19,6 +19,15 @@ test.each([
   ['Asia/Tokyo', 'JP', null],
 ])('zone %s with region %s suggests %s', (zone, regionCode, expected) => {
   expect(suggestCountry({ zone, regionCode })).toBe(expected);
+});
+
+test.each([
+  ['Europe/London', true],
+  ['Atlantic/Canary', false],
+  ['Europe/Madrid', false],
+])('after confirming Spain, zone %s asks again: %s', (zone, expected) => {
+  const settings = { countryCode: 'ES', customNumber: '', zone: 'Europe/Madrid' };
+  expect(hasChangedCountry(settings, zone)).toBe(expected);
 });
 
 test('every number in the table can be dialed', () => {

@@ -38,16 +38,26 @@ const ZONE_SEGMENTS: Record<CountryCode, string[]> = {
   ZA: ['Johannesburg'],
 };
 
+function findZoneCountry(zone: string): CountryCode | undefined {
+  const segments = zone.split('/');
+  return COUNTRY_CODES.find((code) =>
+    ZONE_SEGMENTS[code].some((segment) => segments.includes(segment)),
+  );
+}
+
 /** The country to ask the user about. `zone` follows travel, so it outranks the region setting. */
-export function suggestCountry(settings: {
+export function suggestCountry(locale: {
   zone: string;
   regionCode: string | null;
 }): CountryCode | null {
-  const segments = settings.zone.split('/');
-  const zoneCountry = COUNTRY_CODES.find((code) =>
-    ZONE_SEGMENTS[code].some((segment) => segments.includes(segment)),
-  );
-  return zoneCountry ?? findCountryCode(settings.regionCode);
+  return findZoneCountry(locale.zone) ?? findCountryCode(locale.regionCode);
+}
+
+/** True if the device has moved to another country's `zone` since `settings` were confirmed. */
+export function hasChangedCountry(settings: EmergencySettings | null, zone: string): boolean {
+  if (!settings?.zone || settings.zone === zone) return false;
+  const zoneCountry = findZoneCountry(zone);
+  return zoneCountry !== undefined && zoneCountry !== settings.countryCode;
 }
 
 /** Null until the user has confirmed a country or typed a number. */

@@ -116,6 +116,8 @@ const emergencySettings = defineEntity({
       .nullable(),
     /** Replaces the country's emergency number, unless it is blank. */
     customNumber: phoneSchema.default(''),
+    /** The device's time zone when the user confirmed. */
+    zone: defineText(64).optional(),
   }),
   // The country is a coarse location, which the support details permission does not cover.
   readableWith: [],

@@ -38,6 +38,7 @@ export function CallControls({ call, state, onUnmute }: CallControlsProps) {
         wrap
         style={{
           minHeight: TARGET_SIZE.medium,
+          alignContent: 'center',
           padding: 4,
           paddingLeft: 16,
           borderRadius: RADIUS.panel,

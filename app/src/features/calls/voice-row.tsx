@@ -20,13 +20,10 @@ import { useSpeech } from '../speech/use-speech';
 function describeSettings({ voice, pitch, rate }: VoiceSettings, t: TFunction): string {
   const region = voice.languageTag.split('-')[1];
   const countryCode = findCountryCode(region?.toUpperCase());
-  return [
-    countryCode && t(`crisis.countries.${countryCode}`),
-    pitch !== 1 && t(pitch < 1 ? 'calls.voices.lower' : 'calls.voices.higher'),
-    rate !== 1 && t(rate < 1 ? 'calls.voices.slower' : 'calls.voices.faster'),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  const accent = countryCode && t(`crisis.countries.${countryCode}`);
+  const pitchText = t(pitch < 1 ? 'calls.voices.lower' : 'calls.voices.higher');
+  const rateText = t(rate < 1 ? 'calls.voices.slower' : 'calls.voices.faster');
+  return [accent, pitch !== 1 && `${pitchText} · ${rateText}`].filter(Boolean).join('\n');
 }
 
 interface VoiceRowProps {

@@ -43,13 +43,6 @@ export function ActivityStage({ figure, instruction, hint, children }: ActivityS
   );
 }
 
-export function StartButton({ onPress }: { onPress: () => void }) {
-  const { t } = useTranslation();
-  return (
-    <Button size="large" variant="calm" icon={Play} label={t('calm.start')} onPress={onPress} />
-  );
-}
-
 export function SessionControls({ session }: { session: TimedSession }) {
   const { t } = useTranslation();
   const buttonProps = { size: 'large', grow: 1, style: { minWidth: '48%' } } as const;

@@ -7,7 +7,7 @@ import { RADIUS, useTheme } from '../../ui/theme/theme';
 import { Touchable } from '../../ui/touchable';
 import { Picture } from '../pictures/picture';
 
-const PICTURES = {
+export const ACTIVITY_PICTURES = {
   breathing: 'leaf-fluttering-in-wind',
   grounding: 'raised-hand',
   timer: 'hourglass-not-done',
@@ -29,7 +29,7 @@ export function ActivityTile({ activity }: { activity: CalmActivity }) {
         isWide && { flex: 1 },
       ]}
     >
-      <Picture picture={PICTURES[activity]} size={56} />
+      <Picture picture={ACTIVITY_PICTURES[activity]} size={56} />
       <Column gap={0} style={!isStacked && { flex: 1 }}>
         <Text variant={isLargeText ? 'strong' : 'heading'}>{title}</Text>
         <Text variant="secondary">{summary}</Text>

@@ -11,10 +11,10 @@ import type { LocalValue } from '../../data/local-values/local-values';
 import { useLocalValue } from '../../data/local-values/use-local-value';
 import { ChoiceField } from '../../ui/fields/choice-field';
 import { Screen } from '../../ui/screen';
-import { Text } from '../../ui/text';
-import { ActivityStage, SessionControls, StartButton } from './activity-parts';
+import { ActivityStage, SessionControls } from './activity-parts';
 import { BreathingCircle } from './breathing-circle';
 import { RatingScreen } from './rating-screen';
+import { SetupScreen } from './setup-screen';
 import { useHapticCue } from './use-haptic-cue';
 import { useTimedSession, type StoredSession, type TimedSession } from './use-timed-session';
 
@@ -66,11 +66,7 @@ export function BreathingScreen() {
   const phaseSeconds = BREATHING_PACES[options.pace];
   const durationMs = getBreathDurationMs(options.pace) * options.breathCount;
   return (
-    <Screen
-      title={t('calm.breathing.title')}
-      footer={<StartButton onPress={() => startSession(durationMs)} />}
-    >
-      <Text>{t('calm.breathing.introduction')}</Text>
+    <SetupScreen activity="breathing" onStart={() => startSession(durationMs)}>
       <ChoiceField
         label={t('calm.breathing.pace')}
         hint={t(
@@ -90,6 +86,6 @@ export function BreathingScreen() {
         value={options.breathCount}
         onChange={(breathCount) => setOptions({ ...options, breathCount })}
       />
-    </Screen>
+    </SetupScreen>
   );
 }

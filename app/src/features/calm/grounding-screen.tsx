@@ -1,31 +1,36 @@
 import Check from 'lucide-react-native/icons/check';
+import CupSoda from 'lucide-react-native/icons/cup-soda';
+import Ear from 'lucide-react-native/icons/ear';
+import Eye from 'lucide-react-native/icons/eye';
+import Flower2 from 'lucide-react-native/icons/flower-2';
+import Hand from 'lucide-react-native/icons/hand';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../device/device-context';
 import { Button } from '../../ui/button';
+import { Icon } from '../../ui/icon';
 import { Row } from '../../ui/layout';
 import { ProgressRing } from '../../ui/progress-ring';
 import { Screen } from '../../ui/screen';
 import { useWakeLock } from '../../ui/use-wake-lock';
-import { Picture } from '../pictures/picture';
 import { ReadAloudButton } from '../speech/read-aloud-button';
 import { ActivityStage, useFigureSize } from './activity-parts';
 import { RatingScreen, type FinishedSession } from './rating-screen';
 import { useHapticCue } from './use-haptic-cue';
 
 const STEPS = [
-  { sense: 'see', picture: 'eye' },
-  { sense: 'touch', picture: 'raised-hand' },
-  { sense: 'hear', picture: 'ear' },
-  { sense: 'smell', picture: 'nose' },
-  { sense: 'taste', picture: 'mouth' },
+  { sense: 'see', icon: Eye },
+  { sense: 'touch', icon: Hand },
+  { sense: 'hear', icon: Ear },
+  { sense: 'smell', icon: Flower2 },
+  { sense: 'taste', icon: CupSoda },
 ] as const;
 
 function SensesScreen({ onFinish }: { onFinish: () => void }) {
   const { t } = useTranslation();
   const size = useFigureSize() * 0.8;
   const [stepIndex, setStepIndex] = useState(0);
-  const { sense, picture } = STEPS[stepIndex] ?? STEPS[0];
+  const { sense, icon } = STEPS[stepIndex] ?? STEPS[0];
   const stepNumber = stepIndex + 1;
   const instruction = t(`calm.grounding.${sense}`);
   const hint = t(`calm.grounding.${sense}Hint`);
@@ -56,7 +61,7 @@ function SensesScreen({ onFinish }: { onFinish: () => void }) {
       <ActivityStage
         figure={
           <ProgressRing color="calm" size={size} fraction={stepNumber / STEPS.length}>
-            <Picture picture={picture} size={size * 0.42} />
+            <Icon glyph={icon} color="calm" size={size * 0.36} />
           </ProgressRing>
         }
         instruction={instruction}

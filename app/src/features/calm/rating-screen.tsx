@@ -11,17 +11,53 @@ import { Column } from '../../ui/layout';
 import { useShowMessage } from '../../ui/messages';
 import { navigateBack } from '../../ui/navigation';
 import { Screen } from '../../ui/screen';
+import { Text } from '../../ui/text';
+import { RADIUS, useTheme } from '../../ui/theme/theme';
+import { Touchable } from '../../ui/touchable';
 import { useAnnouncement } from '../../ui/use-announcement';
+import { Picture } from '../pictures/picture';
 import { useHapticCue } from './use-haptic-cue';
 
-/** The words of the ratings 1 to 5. */
-const RATING_WORDS = ['veryBad', 'bad', 'inBetween', 'good', 'veryGood'] as const;
+const RATINGS = [
+  { rating: 1, word: 'veryBad', picture: 'confounded-face' },
+  { rating: 2, word: 'bad', picture: 'slightly-frowning-face' },
+  { rating: 3, word: 'inBetween', picture: 'neutral-face' },
+  { rating: 4, word: 'good', picture: 'slightly-smiling-face' },
+  { rating: 5, word: 'veryGood', picture: 'smiling-face-with-smiling-eyes' },
+] as const;
 const MAX_LOW_RATING = 2;
 
 export interface FinishedSession {
   id: string;
   startedAt: number;
   elapsedMs: number;
+}
+
+type RatingButtonProps = (typeof RATINGS)[number] & { onPress: () => Promise<void> };
+
+function RatingButton({ rating, word, picture, onPress }: RatingButtonProps) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const label = `${rating} · ${t(`calm.rating.words.${word}`)}`;
+  return (
+    <Touchable
+      label={label}
+      onPress={onPress}
+      style={{
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: 12,
+        padding: 12,
+        borderRadius: RADIUS.control,
+        borderWidth: 1,
+        borderColor: colors.line,
+        backgroundColor: colors.surface,
+      }}
+    >
+      <Picture picture={picture} size={44} />
+      <Text variant="heading">{label}</Text>
+    </Touchable>
+  );
 }
 
 interface RatingScreenProps {
@@ -64,14 +100,8 @@ export function RatingScreen({ activity, session }: RatingScreenProps) {
       footer={<Button label={t('calm.rating.skip')} onPress={navigateBack} />}
     >
       <Column gap={8}>
-        {RATING_WORDS.map((word, index) => (
-          <Button
-            key={word}
-            size="large"
-            label={`${index + 1} · ${t(`calm.rating.words.${word}`)}`}
-            onPress={() => saveRating(index + 1)}
-            style={{ justifyContent: 'flex-start' }}
-          />
+        {RATINGS.map((option) => (
+          <RatingButton key={option.rating} {...option} onPress={() => saveRating(option.rating)} />
         ))}
       </Column>
     </Screen>

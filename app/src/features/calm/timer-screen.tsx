@@ -10,8 +10,9 @@ import { ProgressRing } from '../../ui/progress-ring';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme/theme';
-import { ActivityStage, SessionControls, StartButton, useFigureSize } from './activity-parts';
+import { ActivityStage, SessionControls, useFigureSize } from './activity-parts';
 import { RatingScreen } from './rating-screen';
+import { SetupScreen } from './setup-screen';
 import { useTimedSession, type StoredSession, type TimedSession } from './use-timed-session';
 
 const MINUTE_COUNTS = [1, 2, 5, 10, 15, 20, 30, 60];
@@ -68,11 +69,7 @@ export function TimerScreen() {
   if (session?.isFinished) return <RatingScreen activity="timer" session={session} />;
   if (session) return <RunningScreen session={session} />;
   return (
-    <Screen
-      title={t('calm.timer.title')}
-      footer={<StartButton onPress={() => startSession(minuteCount * MINUTE_MS)} />}
-    >
-      <Text>{t('calm.timer.introduction')}</Text>
+    <SetupScreen activity="timer" onStart={() => startSession(minuteCount * MINUTE_MS)}>
       <ChoiceField
         label={t('calm.timer.length')}
         options={MINUTE_COUNTS.map((count) => ({
@@ -82,6 +79,6 @@ export function TimerScreen() {
         value={minuteCount}
         onChange={setMinuteCount}
       />
-    </Screen>
+    </SetupScreen>
   );
 }

@@ -11,6 +11,7 @@ import { EmptyState } from '../../ui/empty-state';
 import { List, ListRow } from '../../ui/list';
 import { ReadView } from '../../ui/read-view';
 import { Screen } from '../../ui/screen';
+import { Text } from '../../ui/text';
 import { Picture } from '../pictures/picture';
 import { useSupportDetails } from '../profile/use-support-details';
 
@@ -29,29 +30,23 @@ function EditableContacts({ details: { profile, contacts } }: { details: Support
   }
   return (
     <>
+      <Text variant="secondary">{t('crisis.contacts.editHint')}</Text>
       <List>
         {contacts.map(({ id, name, phone }, index) => (
           <ListRow
             key={id}
             title={name}
             detail={phone}
+            onPress={() => router.push({ pathname: '/profile/contact', params: { id } })}
             actions={
-              <>
-                {index > 0 && (
-                  <Button
-                    size="small"
-                    label={t('common.moveUp')}
-                    spokenLabel={`${t('common.moveUp')}: ${name}`}
-                    onPress={() => writeEdits(buildMoveContactUpEdits(contacts, index))}
-                  />
-                )}
+              index > 0 && (
                 <Button
                   size="small"
-                  label={t('common.edit')}
-                  spokenLabel={`${t('common.edit')}: ${name}`}
-                  onPress={() => router.push({ pathname: '/profile/contact', params: { id } })}
+                  label={t('common.moveUp')}
+                  spokenLabel={`${t('common.moveUp')}: ${name}`}
+                  onPress={() => writeEdits(buildMoveContactUpEdits(contacts, index))}
                 />
-              </>
+              )
             }
           />
         ))}

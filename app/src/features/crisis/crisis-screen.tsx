@@ -12,6 +12,7 @@ import { Row, Section } from '../../ui/layout';
 import { ReadView } from '../../ui/read-view';
 import { Screen } from '../../ui/screen';
 import { useTheme } from '../../ui/theme/theme';
+import { AlertCaregivers } from '../alerts/alert-caregivers';
 import { useSupportDetails } from '../profile/use-support-details';
 import { ContactList } from './contact-list';
 import { CrisisPlan, hasCrisisPlan } from './crisis-plan';
@@ -43,28 +44,23 @@ function PlanAndContacts({ details }: { details: SupportDetails }) {
   );
 }
 
-function PersonalSupport() {
+function ProfileButtons() {
   const { t } = useTranslation();
   return (
-    <>
-      <ReadView read={useSupportDetails()}>
-        {(details) => <PlanAndContacts details={details} />}
-      </ReadView>
-      <Row wrap>
-        <Button
-          grow={1}
-          icon={IdCard}
-          label={t('profile.aboutMe.title')}
-          onPress={() => router.push('/about-me')}
-        />
-        <Button
-          grow={1}
-          icon={User}
-          label={t('profile.title')}
-          onPress={() => router.push('/profile')}
-        />
-      </Row>
-    </>
+    <Row wrap>
+      <Button
+        grow={1}
+        icon={IdCard}
+        label={t('profile.aboutMe.title')}
+        onPress={() => router.push('/about-me')}
+      />
+      <Button
+        grow={1}
+        icon={User}
+        label={t('profile.title')}
+        onPress={() => router.push('/profile')}
+      />
+    </Row>
   );
 }
 
@@ -72,6 +68,7 @@ export function CrisisScreen() {
   const { t } = useTranslation();
   const { account } = useWorkspace();
   const { isLargeText } = useTheme();
+  const read = useSupportDetails();
   const prefersCards = useViewer().preferences.commStyle === 'cards';
   const cardButton = (
     <Button
@@ -90,9 +87,13 @@ export function CrisisScreen() {
     <Screen hidesGetHelp title={t('common.getHelp')} footer={!isLargeText && <EmergencyButton />}>
       {isLargeText && <EmergencyButton />}
       {prefersCards && cardButton}
-      {account && <PersonalSupport />}
-      {!prefersCards && cardButton}
+      <AlertCaregivers />
+      {account && (
+        <ReadView read={read}>{(details) => <PlanAndContacts details={details} />}</ReadView>
+      )}
       <Helplines />
+      {!prefersCards && cardButton}
+      {account && <ProfileButtons />}
     </Screen>
   );
 }

@@ -9,17 +9,17 @@ import { Notice } from '../../ui/notice';
 import { useEmergencySettings } from './use-emergency-settings';
 import { usePhone } from './use-phone';
 
-/** Calls the emergency number. Until the user has confirmed a country, it asks for that first. */
+/** Calls the emergency number. At first use and after travel, it asks for the country first. */
 export function EmergencyButton() {
   const { t } = useTranslation();
   const { system } = useDevice();
   const { startCall } = usePhone();
-  const { isLoading, emergencyNumber, saveSettings } = useEmergencySettings();
+  const { isLoading, emergencyNumber, hasTraveled, saveSettings } = useEmergencySettings();
   const buttonProps = { size: 'large', variant: 'help', icon: Phone } as const;
   const openCountryList = () => router.push('/crisis/country');
 
   if (isLoading) return null;
-  if (emergencyNumber) {
+  if (emergencyNumber && !hasTraveled) {
     return (
       <Button
         {...buttonProps}

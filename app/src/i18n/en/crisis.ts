@@ -27,6 +27,7 @@ export const crisis = {
     empty: 'No contacts yet',
     add: 'Add a contact',
     edit: 'Edit contact',
+    editHint: 'Tap a contact to edit or delete it.',
     name: 'Name',
     phone: 'Phone number',
     save: 'Save contact',

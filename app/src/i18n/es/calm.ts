@@ -39,7 +39,7 @@ export const calm: Translation<typeof en.calm> = {
     finished: 'La respiración ha terminado.',
   },
   grounding: {
-    title: 'Sentidos 5-4-3-2-1',
+    title: '5-4-3-2-1 con los sentidos',
     summary: 'Fíjate en lo que te rodea.',
     progress: 'Sentidos · paso {{number}} de {{total}}',
     see: 'Busca 5 cosas que puedas ver',

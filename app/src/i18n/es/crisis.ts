@@ -31,6 +31,7 @@ export const crisis: Translation<typeof en.crisis> = {
     empty: 'Todavía no hay contactos',
     add: 'Añadir un contacto',
     edit: 'Editar contacto',
+    editHint: 'Toca un contacto para editarlo o eliminarlo.',
     name: 'Nombre',
     phone: 'Número de teléfono',
     save: 'Guardar contacto',
