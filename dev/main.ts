@@ -1,3 +1,4 @@
+import './load-env-file';
 import { spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdirSync } from 'node:fs';
@@ -10,7 +11,7 @@ import {
   type Backend,
 } from '@steady/server/startup';
 import { EXPO_CLI_PATH, EXPO_ENVIRONMENT } from '../app/scripts/export-web';
-import { copyPublicFiles } from './copy-public-files';
+import { copyPublicFiles, copySqliteWasm } from './copy-public-files';
 import { createDevServer, MAILBOX_PATH } from './create-dev-server';
 import { seedDemo } from './demo/seed-demo';
 import { startMailbox } from './mail/mailbox';
@@ -39,6 +40,7 @@ async function openBackend(): Promise<Backend> {
 
 function startExpo(): ChildProcess {
   copyPublicFiles();
+  copySqliteWasm();
   const hostMode = HOST === '127.0.0.1' ? 'localhost' : 'lan';
   return spawn(process.execPath, [EXPO_CLI_PATH, 'start', '--port', APP_PORT, '--host', hostMode], {
     cwd: import.meta.dirname,

@@ -8,9 +8,11 @@ import { generateSW } from 'workbox-build';
 const require = createRequire(import.meta.url);
 
 export const EXPO_CLI_PATH = require.resolve('expo/bin/cli');
-/** With these, Expo's command line needs no network. */
+export const SQLITE_WASM_PATH = require.resolve('@sqlite.org/sqlite-wasm/sqlite3.wasm');
+/** With these, Expo's command line needs no network and writes no configuration of its own. */
 export const EXPO_ENVIRONMENT = {
   EXPO_OFFLINE: '1',
+  EXPO_NO_TYPESCRIPT_SETUP: '1',
   EXPO_NO_TELEMETRY: '1',
   EXPO_UNSTABLE_HEADLESS: '1',
 };
@@ -23,10 +25,7 @@ export async function exportWebApp(projectDirectory: string): Promise<string> {
   });
   const outputDirectory = join(projectDirectory, 'dist');
   // SQLite's worker looks for its WebAssembly beside its own script.
-  await copyFile(
-    require.resolve('@sqlite.org/sqlite-wasm/sqlite3.wasm'),
-    join(outputDirectory, '_expo/static/js/web/sqlite3.wasm'),
-  );
+  await copyFile(SQLITE_WASM_PATH, join(outputDirectory, '_expo/static/js/web/sqlite3.wasm'));
   const { warnings } = await generateSW({
     swDest: join(outputDirectory, 'service-worker.js'),
     globDirectory: outputDirectory,

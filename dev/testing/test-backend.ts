@@ -1,3 +1,4 @@
+import '../load-env-file';
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { openPostgresBackend, type Backend } from '@steady/server/startup';

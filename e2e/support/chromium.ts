@@ -1,3 +1,4 @@
+import '@steady/dev/load-env-file';
 import { existsSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
 

@@ -43,7 +43,7 @@ interface ListRowProps {
 
 export function ListRow({ title, detail, icon, leading, actions, onPress }: ListRowProps) {
   const { textScale, isLargeText } = useTheme();
-  const mainStyle = { flexGrow: 1, flexShrink: 1, flexBasis: 170 * textScale };
+  const mainStyle = { flexGrow: 1, flexShrink: 1, flexBasis: 150 * textScale };
   const Layout = isLargeText ? Column : Row;
   const content = (
     <Layout gap={isLargeText ? 4 : 12} style={{ minHeight: TARGET_SIZE.small }}>
