@@ -11,6 +11,7 @@ import { useTranslation } from 'react-i18next';
 import { useSubject } from '../../data/subject/subject';
 import { ListRow } from '../../ui/list';
 import { usePersonName } from '../circle/use-person-name';
+import { describeIntensity } from '../emotions/describe-entry';
 import { useFormatMoment } from './use-format-moment';
 
 const ICONS = {
@@ -41,12 +42,7 @@ function wordUpdate(
       return [update.name, t(`alerts.updates.doses.${update.status}`)];
     case 'emotion': {
       const { emotion, intensity } = update;
-      const detail = intensity
-        ? t('emotions.intensityValue', {
-            word: t('emotions.intensities', { returnObjects: true })[intensity],
-            value: intensity,
-          })
-        : t('alerts.updates.checkIn');
+      const detail = intensity ? describeIntensity(intensity, t) : t('alerts.updates.checkIn');
       return [t(`emotions.names.${emotion}`), detail];
     }
     case 'crisis':

@@ -43,18 +43,23 @@ async function loadOwner(
     ownerId,
     schedule: await loadReminders(reader, { ownerId, preferences, window }),
     channel: preferences.sound ? ('reminders' as const) : ('quietReminders' as const),
+    zone: window.zone,
     t: i18n.t,
     formatter: createFormatter(i18n, system.getLocaleSettings()),
     ownerName: workspace.listOwnerIds().length > 1 ? preferences.displayName : null,
   };
 }
 
-/** The id derives from all the rest, so the system's list of ids shows which requests are current. */
+/**
+ * The id derives from all the rest, so the system's list of ids shows which requests are current.
+ * That includes `zone`, because Android fixes a repeating trigger's next instant when it is set.
+ */
 function toScheduleRequest(
   content: Omit<NotificationRequest, 'id'>,
   { trigger, isDue }: Omit<ScheduleRequest, 'request'>,
+  zone: string,
 ): ScheduleRequest {
-  const digest = bytesToHex(sha256(utf8ToBytes(JSON.stringify([content, trigger]))));
+  const digest = bytesToHex(sha256(utf8ToBytes(JSON.stringify([content, trigger, zone]))));
   return { request: { ...content, id: REMINDER_ID_PREFIX + digest }, trigger, isDue };
 }
 
@@ -65,10 +70,10 @@ function buildReminderRequest(notification: PlannedNotification, owner: Owner): 
     isTimeSensitive: notification.reminders[0].kind === 'dose',
     payload: buildReminderPayload(notification),
   };
-  return toScheduleRequest(content, notification);
+  return toScheduleRequest(content, notification, owner.zone);
 }
 
-function buildRenewalRequest(at: number, { t, channel }: Owner): ScheduleRequest {
+function buildRenewalRequest(at: number, { t, channel, zone }: Owner): ScheduleRequest {
   const content = {
     title: t('reminders.text.renewalTitle'),
     body: t('reminders.text.renewalBody'),
@@ -76,7 +81,7 @@ function buildRenewalRequest(at: number, { t, channel }: Owner): ScheduleRequest
     isTimeSensitive: true,
     payload: {},
   };
-  return toScheduleRequest(content, { trigger: { type: 'date', at }, isDue: false });
+  return toScheduleRequest(content, { trigger: { type: 'date', at }, isDue: false }, zone);
 }
 
 /** What the system should hold for everyone on the device. */

@@ -7,8 +7,12 @@ import { buildRequests, REMINDER_ID_PREFIX, type ScheduleRequest } from './build
 import { configureChannels } from './configure-channels';
 import { reminderStatusValue } from './reminder-status';
 
-/** `all` also schedules the requests that the system lists, because their alarms can be gone. */
-export type UpdateScope = 'changes' | 'all';
+/**
+ * Each includes the one before. `all` also schedules the requests that the system lists, because
+ * their alarms can be gone. `launch` follows any force-stop, so it includes the due ones too.
+ */
+const UPDATE_SCOPES = ['changes', 'all', 'launch'] as const;
+type UpdateScope = (typeof UPDATE_SCOPES)[number];
 
 async function scheduleRequest(
   { notifications, clock }: Device,
@@ -27,10 +31,10 @@ function needsRescheduling(
   { request, trigger, isDue }: ScheduleRequest,
   scope: UpdateScope,
 ): boolean {
-  if (isDue) return false;
+  const isRepeating = trigger.type !== 'date';
+  if (isDue) return isRepeating && scope === 'launch';
   // A late Android alarm can outlive its dose's mark. Scheduling it again moves it to the next dose.
-  const isRepeatingDose = trigger.type !== 'date' && request.isTimeSensitive;
-  return scope === 'all' || isRepeatingDose;
+  return scope !== 'changes' || (isRepeating && request.isTimeSensitive);
 }
 
 /** One request that the system refuses blocks no other. Resolves to the count of those refused. */
@@ -74,7 +78,7 @@ async function dismissSettled({ notifications, clock, system }: Device, reminder
 async function runUpdate(workspace: Workspace, device: Device, scope: UpdateScope): Promise<void> {
   const { localValues } = workspace;
   try {
-    if (scope === 'all') await configureChannels(workspace, device);
+    if (scope !== 'changes') await configureChannels(workspace, device);
     const { requests, reminders, renewAt } = await buildRequests(workspace, device);
     const failureCount = await applyRequests(device, requests, scope);
     await dismissSettled(device, reminders);
@@ -113,7 +117,7 @@ export function createReminderUpdater(workspace: Workspace, device: Device) {
   let waitingScope: UpdateScope = 'all';
 
   return function updateReminders(scope: UpdateScope): Promise<void> {
-    if (scope === 'all') waitingScope = scope;
+    if (UPDATE_SCOPES.indexOf(scope) > UPDATE_SCOPES.indexOf(waitingScope)) waitingScope = scope;
     waitingRun ??= enqueueOperation(device, () => {
       const runScope = waitingScope;
       waitingRun = null;

@@ -40,7 +40,7 @@ export function watchReminders(workspace: Workspace, device: Device): () => void
     }),
     device.system.onResume(() => void updateReminders('all')),
   ];
-  void updateReminders('all');
+  void updateReminders('launch');
 
   return () => {
     clearInterval(timer);

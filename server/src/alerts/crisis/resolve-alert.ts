@@ -13,13 +13,15 @@ export const resolveAlert: Handler<'resolveAlert'> = async ({ id, ownerId }, con
         { id, ownerId, need: null, pressedAt: now, receivedAt: now, resolvedAt: now },
       ]);
     }
-    if (stored.resolvedAt !== null) return;
+    const open = { ownerId, resolvedAt: null };
+    // One that waited offline must not say that all is well after another device has alerted.
+    const [newer] = await transaction.find(alertsTable, {
+      ...open,
+      receivedAt: { gt: stored.receivedAt },
+    });
+    if (stored.resolvedAt !== null || newer) return;
 
-    await transaction.update(
-      alertsTable,
-      { ownerId, resolvedAt: null, receivedAt: { lte: stored.receivedAt } },
-      { resolvedAt: now },
-    );
+    await transaction.update(alertsTable, open, { resolvedAt: now });
     for (const link of await findAlertedLinks(transaction, [id])) {
       await queueForCaregiver(transaction, link, {
         ...buildAlertMessage(id, now),
