@@ -1,4 +1,8 @@
-import { createSpellingCorrector, splitWords } from '@steady/domain/assistant/spelling';
+import {
+  createSpellingCorrector,
+  splitWords,
+  toPhoneticKey,
+} from '@steady/domain/assistant/spelling';
 import type { Language } from '@steady/domain/fields';
 import { distance } from 'fastest-levenshtein';
 import { loadResponseEntries, type ResponseEntry } from './response-files';
@@ -13,7 +17,7 @@ const SCORE_PER_WORD = 100;
 /** A trigger that starts with this must be the whole message, apart from filler words. */
 const WHOLE_MESSAGE_PREFIX = '=';
 
-export interface EntryMatch {
+interface EntryMatch {
   entry: ResponseEntry;
   score: number;
 }
@@ -29,13 +33,19 @@ function isNearMiss(word: string, expected: string): boolean {
 export function loadCatalog(language: Language) {
   const phrases = PHRASES[language];
   const entries = loadResponseEntries(language);
-  const knownWords = new Set(splitWords(JSON.stringify(entries).replaceAll('\\n', ' ')));
   const allTriggers = [...entries.map(({ triggers }) => triggers), Object.values(phrases.commands)];
+  const allTexts = entries.map(({ title, text, steps }) => [
+    title,
+    text,
+    steps.map((step) => [step.title, step.substeps]),
+  ]);
+  const knownWords = new Set(splitWords([allTriggers, allTexts].join()));
   const correctWord = createSpellingCorrector(splitWords(allTriggers.join()), [...knownWords]);
 
   function toStem(word: string): string {
-    const stem = word.replace(phrases.inflection, '').replace(/(.)\1$/, '$1');
-    return stem.length >= MIN_STEM_LENGTH ? stem : word;
+    const stem = word.replace(phrases.inflection, '');
+    const isInflected = stem.length >= MIN_STEM_LENGTH && !phrases.uninflectedWords.includes(word);
+    return toPhoneticKey(isInflected ? stem : word);
   }
 
   /** Returns a function that gives the best score among triggers, or 0 if none matches `text`. */
@@ -64,10 +74,15 @@ export function loadCatalog(language: Language) {
       .map((entry) => ({ entry, score: scoreTriggers(entry.triggers) }))
       .filter(({ score }) => score > 0)
       .sort((first, second) => second.score - first.score);
-    return matches.find(({ entry }) => entry.category === 'safety') ?? matches[0];
+    // A safety entry outranks every other entry and every command.
+    const safetyMatch = matches.find(({ entry }) => entry.category === 'safety');
+    return safetyMatch ? { ...safetyMatch, score: Infinity } : matches[0];
   }
 
   const findEntry = (title: string | undefined) => entries.find((entry) => entry.title === title);
 
-  return { language, phrases, createScorer, findBestMatch, findEntry };
+  const countKnownWords = (text: string) =>
+    splitWords(text).filter((word) => knownWords.has(word)).length;
+
+  return { language, phrases, countKnownWords, createScorer, findBestMatch, findEntry };
 }

@@ -11,25 +11,35 @@ import { buildEntryReply, buildListReply, buildPhotoReply, continueThread } from
 
 type Catalogs = Record<Language, Catalog>;
 
-function answerText(catalogs: Catalogs, request: AssistantRequest): AssistantReply {
-  const { text, language, channel, history } = request;
-  const ownCatalog = catalogs[language];
-  const otherCatalog = catalogs[language === 'en' ? 'es' : 'en'];
+/** The interface language, unless the message has more known words of the other one. */
+function selectCatalog(catalogs: Catalogs, { text, language, channel }: AssistantRequest): Catalog {
+  const own = catalogs[language];
+  const other = catalogs[language === 'en' ? 'es' : 'en'];
   // A call has one voice, which cannot speak the other language.
-  const candidates = channel === 'call' ? [ownCatalog] : [ownCatalog, otherCatalog];
-  const { phrases } = ownCatalog;
+  if (channel === 'call') return own;
+  return other.countKnownWords(text) > own.countKnownWords(text) ? other : own;
+}
+
+async function answerRequest(
+  catalogs: Catalogs,
+  catalog: Catalog,
+  request: AssistantRequest,
+): Promise<AssistantReply> {
+  const { text, channel, photo, history, signal } = request;
+  const { phrases } = catalog;
+  if (matchesCrisisWording(text)) return { text: phrases.crisis, actions: [{ kind: 'crisis' }] };
+  if (photo) return buildPhotoReply(catalog, photo.bytes, signal);
 
   const list = parseTypedList(text);
-  if (list.steps.length > 0) return buildListReply(ownCatalog, phrases.listSteps, list);
+  if (list.steps.length > 0) return buildListReply(catalog, phrases.listSteps, list);
 
-  const threadCatalog = candidates.find((catalog) => catalog.language === history.at(-1)?.language);
-  const followUp = threadCatalog && continueThread(threadCatalog, request);
-  if (followUp) return { ...followUp, language: threadCatalog.language };
+  // A follow-up such as "2" or "no" belongs to the language of the answer before it.
+  const language = (channel === 'chat' && history.at(-1)?.language) || catalog.language;
+  const followUp = continueThread(catalogs[language], request);
+  if (followUp) return { ...followUp, language };
 
-  const [best] = candidates
-    .map((catalog) => ({ catalog, score: 0, ...catalog.findBestMatch(text) }))
-    .sort((first, second) => second.score - first.score);
-  if (best?.entry) return buildEntryReply(best.catalog, best.entry);
+  const entry = catalog.findBestMatch(text)?.entry;
+  if (entry) return buildEntryReply(catalog, entry);
   return { text: phrases.notUnderstood, suggestions: phrases.starterSuggestions };
 }
 
@@ -39,12 +49,8 @@ export function createLocalAssistant(): AssistantService {
   return {
     async createReply(request) {
       catalogs ??= { en: loadCatalog('en'), es: loadCatalog('es') };
-      const { text, language, photo, signal } = request;
-      if (matchesCrisisWording(text)) {
-        return { text: catalogs[language].phrases.crisis, actions: [{ kind: 'crisis' }] };
-      }
-      if (photo) return buildPhotoReply(catalogs[language], photo.bytes, signal);
-      return answerText(catalogs, request);
+      const catalog = selectCatalog(catalogs, request);
+      return { language: catalog.language, ...(await answerRequest(catalogs, catalog, request)) };
     },
   };
 }

@@ -7,6 +7,8 @@ const INLINE_NUMBER = / (?=\d{1,2}[.)] \p{L})/gu;
 const ITEM_SEPARATOR =
   /\s*[,;]\s+(?:(?:and|y) )?(?:(?:then|luego|después) )?| (?:(?:and|y) )?(?:then|luego|después(?! de)) /i;
 const CONJUNCTION = / (?:and|y) /gi;
+/** Lines that hold one of these are remarks or questions, not the items of a list. */
+const CONVERSATION = /\?|\b(i|im|is|am|are|you|hi|hello|feel|too|estoy|es|hay|me|no|tengo|hola)\b/i;
 const MIN_PLAIN_LINE_COUNT = 3;
 
 /** Splits at "and" only before a verb, so "salt and pepper" stays whole. */
@@ -36,7 +38,8 @@ export function parseTypedList(message: string): Instructions {
   const title = firstLine.endsWith(':') ? firstLine.slice(0, -1) : '';
   const items = lines.length === 1 ? splitClauses(firstLine) : lines.slice(title ? 1 : 0);
   const isMostlyImperative = items.filter(isImperative).length > items.length / 2;
+  const isPlainList = isMostlyImperative || (lines.length > 1 && !CONVERSATION.test(text));
   const isList =
-    isRequested || title !== '' || (items.length >= MIN_PLAIN_LINE_COUNT && isMostlyImperative);
+    isRequested || title !== '' || (items.length >= MIN_PLAIN_LINE_COUNT && isPlainList);
   return { title, steps: isList && items.length >= 2 ? items : [] };
 }

@@ -1,12 +1,16 @@
 import sharp from 'sharp';
 
 const PAGE_SIDE = 1600;
-const BACKGROUND_SIDE = 200;
-const BACKGROUND_BLUR_SIGMA = 3;
+const PAGE_DPI = 200;
 const WHITE = 255;
-const INK_THRESHOLD = 170;
-const INK_SAMPLE_STRIDE = 7;
-const PROFILE_BIN_SIZE = 8;
+const THUMBNAIL_SIDE = 400;
+const BACKGROUND_BLUR_SIGMA = 6;
+/** In thumbnail pixels: about one line of text. */
+const CELL_SIDE = 10;
+const MASK_BLUR_SIGMA = 1.5;
+const MIN_FLAT_SHARE = 0.4;
+/** After division by the background, anything lighter than this is paper. */
+const PAPER_LEVEL = 235;
 
 /** One byte a pixel, in gray. */
 export interface Page {
@@ -19,68 +23,80 @@ function openPage({ pixels, width, height }: Page) {
   return sharp(pixels, { raw: { width, height, channels: 1 } }).toColorspace('b-w');
 }
 
-/** Applies the EXIF rotation, scales, and divides the page by its own blur to remove shadows. */
-export async function preparePage(bytes: Uint8Array): Promise<Page> {
-  const { data, info } = await sharp(bytes, { autoOrient: true })
-    .resize(PAGE_SIDE, PAGE_SIDE, { fit: 'inside' })
-    .flatten({ background: 'white' })
-    .grayscale()
-    .raw()
-    .toBuffer({ resolveWithObject: true });
-  const { width, height } = info;
-  const blurred = await openPage({ pixels: data, width, height })
-    .resize(BACKGROUND_SIDE, BACKGROUND_SIDE, { fit: 'inside' })
-    .blur(BACKGROUND_BLUR_SIGMA)
-    .png()
-    .toBuffer();
-  const background = await sharp(blurred)
-    .resize(width, height, { fit: 'fill' })
-    .grayscale()
-    .raw()
-    .toBuffer();
-
-  // Text is the minority of pixels, so it decides the sign of the deviations' third moment.
-  const skew = data.reduce((sum, value, index) => sum + (value - (background[index] ?? 0)) ** 3, 0);
-  const toDarkOnLight = (value = 0) => (skew > 0 ? WHITE - value : value);
-  const pixels = data.map((value, index) =>
-    Math.min(WHITE, (WHITE * (toDarkOnLight(value) + 1)) / (toDarkOnLight(background[index]) + 1)),
-  );
-  return { pixels, width, height };
+async function toPage(image: ReturnType<typeof sharp>): Promise<Page> {
+  const { data, info } = await image.grayscale().raw().toBuffer({ resolveWithObject: true });
+  return { pixels: data, width: info.width, height: info.height };
 }
 
-/**
- * The clockwise angle of the text lines in degrees, from -89 to 90. Projected along that angle,
- * ink alternates most sharply between lines and the gaps between them.
- */
-export function estimateTextAngle({ pixels, width, height }: Page): number {
-  const inkPoints: { x: number; y: number }[] = [];
-  for (let index = 0; index < pixels.length; index += INK_SAMPLE_STRIDE) {
-    const isInk = (pixels[index] ?? WHITE) < INK_THRESHOLD;
-    if (isInk) inkPoints.push({ x: index % width, y: Math.floor(index / width) });
-  }
+async function scalePixels(page: Page, { width, height }: Page): Promise<Uint8Array> {
+  return (await toPage(openPage(page).resize(width, height, { fit: 'fill' }))).pixels;
+}
 
-  function measureContrast(angle: number): number {
-    const sine = Math.sin((angle * Math.PI) / 180);
-    const cosine = Math.cos((angle * Math.PI) / 180);
-    const profile = new Int32Array(Math.ceil((2 * width + height) / PROFILE_BIN_SIZE));
-    for (const { x, y } of inkPoints) {
-      const bin = Math.floor((y * cosine - x * sine + width) / PROFILE_BIN_SIZE);
-      profile[bin] = (profile[bin] ?? 0) + 1;
-    }
-    return profile.reduce((sum, count, bin) => sum + (count - (profile[bin - 1] ?? 0)) ** 2, 0);
-  }
+/** On paper, with or without print, many pixels share one shade. On carpet or wood they do not. */
+function isPaperCell({ pixels, width }: Page, column: number, row: number): boolean {
+  const values = Uint8Array.from({ length: CELL_SIDE ** 2 }, (_, index) => {
+    const y = row * CELL_SIDE + Math.floor(index / CELL_SIDE);
+    return pixels[y * width + column * CELL_SIDE + (index % CELL_SIDE)] ?? 0;
+  }).sort();
+  const span = values.length * MIN_FLAT_SHARE;
+  return values.some((value, index) => (values[index + span] ?? Infinity) <= value * 1.03 + 2);
+}
 
-  let best = { angle: 0, contrast: measureContrast(0) };
-  for (let angle = -89; angle <= 90; angle += 1) {
-    const contrast = measureContrast(angle);
-    if (contrast > best.contrast) best = { angle, contrast };
-  }
-  return best.angle;
+/** Keeps the cells whose neighborhood is at least `minShare` white. */
+async function smoothMask(mask: Page, minShare: number): Promise<Page> {
+  const { pixels } = await toPage(openPage(mask).blur(MASK_BLUR_SIGMA));
+  return { ...mask, pixels: pixels.map((value) => (value >= WHITE * minShare ? WHITE : 0)) };
+}
+
+/** White where `thumbnail` shows paper. Text recognition takes minutes on the texture around it. */
+async function findPaper(thumbnail: Page): Promise<Page> {
+  const width = Math.max(1, Math.floor(thumbnail.width / CELL_SIDE));
+  const height = Math.max(1, Math.floor(thumbnail.height / CELL_SIDE));
+  const pixels = Uint8Array.from({ length: width * height }, (_, index) =>
+    isPaperCell(thumbnail, index % width, Math.floor(index / width)) ? WHITE : 0,
+  );
+  // The first pass fills the holes that dense print leaves. The second one cuts the page's rim.
+  const filled = await smoothMask({ pixels, width, height }, 0.4);
+  return smoothMask(filled, 0.8);
+}
+
+/** Applies the EXIF rotation and scales, then removes shadows and whatever surrounds the page. */
+export async function preparePage(bytes: Uint8Array): Promise<Page> {
+  const photo = await toPage(
+    sharp(bytes, { autoOrient: true })
+      .resize(PAGE_SIDE, PAGE_SIDE, { fit: 'inside' })
+      .flatten({ background: 'white' }),
+  );
+  const thumbnail = await toPage(
+    openPage(photo).resize(THUMBNAIL_SIDE, THUMBNAIL_SIDE, { fit: 'inside', kernel: 'linear' }),
+  );
+  const blurred = await toPage(openPage(thumbnail).blur(BACKGROUND_BLUR_SIGMA));
+  const background = await scalePixels(blurred, photo);
+  const paper = await scalePixels(await findPaper(thumbnail), photo);
+  const masked = photo.pixels.map((value, index) =>
+    (paper[index] ?? 0) > WHITE / 2 ? value : (background[index] ?? 0),
+  );
+
+  // Text is the minority of pixels, so it decides the sign of the deviations' third moment.
+  const skew = masked.reduce((sum, value, index) => {
+    const deviation = value - (background[index] ?? 0);
+    return sum + deviation * deviation * deviation;
+  }, 0);
+  const toDarkOnLight = (value = 0) => (skew > 0 ? WHITE - value : value);
+  // Dividing the photo by its own blur removes shadows.
+  const pixels = masked.map((value, index) =>
+    Math.min(
+      PAPER_LEVEL,
+      (WHITE * (toDarkOnLight(value) + 1)) / (toDarkOnLight(background[index]) + 1),
+    ),
+  );
+  return toPage(openPage({ ...photo, pixels }).normalize({ lower: 0, upper: 100 }));
 }
 
 export function renderRotatedPage(page: Page, clockwiseDegrees: number): Promise<Buffer> {
   return openPage(page)
     .rotate(clockwiseDegrees, { background: 'white' })
+    .withDensity(PAGE_DPI)
     .png({ compressionLevel: 1 })
     .toBuffer();
 }

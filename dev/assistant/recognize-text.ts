@@ -2,17 +2,16 @@ import { copyFile, mkdtemp, rm } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { setTimeout } from 'node:timers/promises';
 import pLimit from 'p-limit';
-import type { Line, Worker } from 'tesseract.js';
-import { estimateTextAngle, preparePage, renderRotatedPage, type Page } from './prepare-page';
+import type { Worker } from 'tesseract.js';
+import { assembleText } from './assemble-text';
+import { preparePage, renderRotatedPage, type Page } from './prepare-page';
+import { findTextAngles } from './text-angles';
 
 const LANGUAGE_CODES = ['eng', 'spa'];
-/** The angle of the lines does not say which way is up, and a page's edge can pass for a line. */
-const ORIENTATIONS = [0, 180, 90, 270];
-/** On Tesseract's scale of 0 to 100. Handwriting and upside-down print score below this. */
-const MIN_PAGE_CONFIDENCE = 78;
-const MIN_LINE_CONFIDENCE = 55;
-const PARAGRAPH_GAP_RATIO = 1.5;
+/** Shorter than the server's timeout: a photo that takes this long is unreadable, and a retry is no use. */
+const RECOGNITION_TIMEOUT_MS = 15_000;
 
 /** Each worker thread takes a core and over 100 MB. */
 const limitConcurrency = pLimit(2);
@@ -39,44 +38,23 @@ async function startWorker(): Promise<Worker> {
   }
 }
 
-/** Weighted by length, so specks that are read as short words count for little. */
-function getMeanConfidence(lines: Line[]): number {
-  const words = lines.flatMap((line) => line.words);
-  const characterCount = words.reduce((sum, { text }) => sum + text.length, 0);
-  const total = words.reduce((sum, { text, confidence }) => sum + text.length * confidence, 0);
-  return total / Math.max(characterCount, 1);
-}
-
-/** Puts a blank line wherever the gap between two lines is wider than the smallest one. */
-function joinLines(lines: Line[]): string {
-  const gaps = lines.map(
-    ({ baseline }, index) => baseline.y0 - (lines[index - 1]?.baseline.y0 ?? -Infinity),
-  );
-  const paragraphGap = Math.min(...gaps) * PARAGRAPH_GAP_RATIO;
-  return lines
-    .map(({ text }, index) => ((gaps[index] ?? 0) > paragraphGap ? '\n' : '') + trimEdges(text))
-    .join('\n')
-    .trim();
-}
-
-/** A page's edge is read as bars or slashes at the ends of a line. */
-function trimEdges(text: string): string {
-  return text.replace(/^[\s|\\/]+|[\s|\\/]+$/g, '');
-}
-
-async function recognizePage(worker: Worker, page: Page, signal?: AbortSignal): Promise<string> {
-  const textAngle = estimateTextAngle(page);
-  for (const orientation of ORIENTATIONS) {
-    signal?.throwIfAborted();
-    const image = await renderRotatedPage(page, orientation - textAngle);
-    const { data } = await worker.recognize(image, {}, { blocks: true });
-    const lines = (data.blocks ?? [])
+async function recognizePage(worker: Worker, page: Page): Promise<string> {
+  // `preparePage` has made the text dark, so the slow retry of each line inverted is not needed.
+  await worker.setParameters({ tessedit_do_invert: '0' });
+  const timeout = setTimeout(RECOGNITION_TIMEOUT_MS, null, { ref: false });
+  // An angle does not say which way is up. Most photos are upright, so small rotations go first.
+  const rotations = findTextAngles(page)
+    .flatMap((angle) => [-angle, 180 - angle])
+    .sort((first, second) => Math.abs(first) - Math.abs(second));
+  for (const rotation of rotations) {
+    const image = await renderRotatedPage(page, rotation);
+    const result = await Promise.race([worker.recognize(image, {}, { blocks: true }), timeout]);
+    if (!result) break;
+    const lines = (result.data.blocks ?? [])
       .flatMap(({ paragraphs }) => paragraphs)
-      .flatMap((paragraph) => paragraph.lines)
-      .filter(({ text }) => /[\p{L}\d]{2}/u.test(text));
-    if (getMeanConfidence(lines) >= MIN_PAGE_CONFIDENCE) {
-      return joinLines(lines.filter((line) => getMeanConfidence([line]) >= MIN_LINE_CONFIDENCE));
-    }
+      .flatMap((paragraph) => paragraph.lines);
+    const text = assembleText(lines);
+    if (text) return text;
   }
   return '';
 }
@@ -91,7 +69,7 @@ export function recognizeText(bytes: Uint8Array, signal?: AbortSignal): Promise<
     const page = await preparePage(bytes);
     const worker = await startWorker();
     try {
-      return await recognizePage(worker, page, signal);
+      return await recognizePage(worker, page);
     } finally {
       await worker.terminate();
     }

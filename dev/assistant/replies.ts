@@ -25,7 +25,6 @@ export function buildEntryReply(catalog: Catalog, entry: ResponseEntry): Assista
     actions,
     suggestions: category === 'tasks' ? catalog.phrases.listSuggestions : suggestions,
     topic: title,
-    language: catalog.language,
   };
 }
 
@@ -65,7 +64,7 @@ export async function buildPhotoReply(
 /** Answers a message that has a meaning only after the previous reply. Null for any other. */
 export function continueThread(catalog: Catalog, request: AssistantRequest): AssistantReply | null {
   const previous = request.history.at(-1);
-  if (previous?.role !== 'assistant') return null;
+  if (previous?.role !== 'assistant' || previous.language !== catalog.language) return null;
   const scoreTriggers = catalog.createScorer(request.text);
   if (scoreTriggers(catalog.phrases.commands.repeat) > 0) return previous;
 

@@ -23,7 +23,7 @@ export function splitWords(text: string): string[] {
 }
 
 /** Equal for spellings that sound alike or differ in repeated letters: "kiero" and "quierooo". */
-function toPhoneticKey(word: string): string {
+export function toPhoneticKey(word: string): string {
   return word
     .replace(/c(?=[ei])|z/g, 's')
     .replace(/qu|q|c(?!h)/g, 'k')

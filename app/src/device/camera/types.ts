@@ -1,13 +1,8 @@
-export interface CapturedPhoto {
-  /** A cache file or data URL, which may not outlive the session. */
-  uri: string;
-  width: number;
-  height: number;
-}
+/** Resolves to a JPEG data URI at the camera's full size. No file is left behind. */
+export type TakePhoto = (options: { hasSound: boolean }) => Promise<string>;
 
 export type CameraState =
-  | { status: 'starting' | 'denied' | 'unavailable' }
-  | { status: 'ready'; takePhoto: (options: { hasSound: boolean }) => Promise<CapturedPhoto> };
+  { status: 'starting' | 'denied' | 'unavailable' } | { status: 'ready'; takePhoto: TakePhoto };
 
 /** A viewfinder that fills its parent. It asks for permission when it mounts, and may suspend. */
 export interface CameraProps {

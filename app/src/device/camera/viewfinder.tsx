@@ -1,6 +1,9 @@
 import { Camera, CameraView } from 'expo-camera';
+import { File } from 'expo-file-system';
 import { useEffect, useRef, useState } from 'react';
-import type { CameraProps, CapturedPhoto } from './types';
+import type { CameraProps, TakePhoto } from './types';
+
+const JPEG_QUALITY = 0.85;
 
 export function Viewfinder({ onStateChange }: CameraProps) {
   const view = useRef<CameraView>(null);
@@ -13,10 +16,22 @@ export function Viewfinder({ onStateChange }: CameraProps) {
     );
   }, [onStateChange]);
 
-  async function takePhoto({ hasSound }: { hasSound: boolean }): Promise<CapturedPhoto> {
+  const takePhoto: TakePhoto = async ({ hasSound }) => {
     if (!view.current) throw new Error('CameraView is not mounted');
-    return view.current.takePictureAsync({ shutterSound: hasSound });
-  }
+    const { uri } = await view.current.takePictureAsync({
+      imageType: 'jpg',
+      quality: JPEG_QUALITY,
+      shutterSound: hasSound,
+    });
+    // A browser returns a data URI. A phone writes an unencrypted file to its cache directory.
+    if (uri.startsWith('data:')) return uri;
+    const file = new File(uri);
+    try {
+      return `data:image/jpeg;base64,${await file.base64()}`;
+    } finally {
+      file.delete();
+    }
+  };
 
   if (!isGranted) return null;
   return (

@@ -4,9 +4,9 @@ import type { Translation } from '../translation';
 export const assistant: Translation<typeof en.assistant> = {
   name: 'Alba',
   disclaimer: 'Un programa, no un servicio médico',
-  introduction: 'Soy Alba. Soy un programa, no una persona ni un servicio médico.',
+  introduction: 'Soy un programa, no una persona.',
   abilities:
-    'Puedo dividir una tarea en pasos, leer una foto de instrucciones, explicar una expresión y darte frases para una conversación difícil.',
+    'Puedo convertir una tarea o una foto en pasos, explicar una expresión o darte frases para hablar.',
   starters: {
     task: 'Ayúdame a lavar la ropa',
     idiom: '¿Qué significa «meter la pata»?',
@@ -24,9 +24,6 @@ export const assistant: Translation<typeof en.assistant> = {
   you: 'Tú',
   said: '{{name}}: {{text}}',
   remaining: 'Hoy te quedan {{remainingCount}} de {{limit}} mensajes',
-  limitReached: 'Has usado tus {{limit}} mensajes gratis de hoy.',
-  limitResets: 'Mensajes nuevos: {{dateTime}}.',
-  notSent: 'Tu mensaje no se ha enviado. Sigue aquí.',
   historyOffline: 'Puedes leer este chat. Alba necesita conexión para responder.',
   crisisTitle: 'Puedes pedir ayuda a una persona',
   crisisText:
@@ -41,7 +38,6 @@ export const assistant: Translation<typeof en.assistant> = {
     timer: 'Abrir el temporizador',
   },
   options: 'Opciones',
-  chatOptions: 'Opciones del chat',
   messageOptions: 'Opciones del mensaje',
   optionsNamed: 'Opciones: {{text}}',
   copy: 'Copiar',
@@ -49,19 +45,22 @@ export const assistant: Translation<typeof en.assistant> = {
   deleteMessage: 'Borrar mensaje',
   messageDeleted: 'Mensaje borrado.',
   showEarlier: 'Ver mensajes anteriores',
-  fromCall: 'En una llamada, {{time}}',
-  privacy: 'Ningún permiso deja que una persona de apoyo lea este chat.',
+  caption: { chat: '{{name}} · {{time}}', call: '{{name}} · llamada · {{time}}' },
+  notAnswered: 'Tu mensaje aún no tiene respuesta. No se ha perdido.',
+  notSentOverQuota:
+    'Este mensaje no se ha enviado porque hoy no te quedan mensajes. La ayuda siempre es gratis.',
+  menu: 'Menú',
+  chatMenu: 'Menú del chat',
+  history: 'Historial',
+  historyHint:
+    'Ningún permiso deja que una persona de apoyo lea este chat. Al borrarlo se borran también sus fotos y el texto de las llamadas, en todos tus dispositivos.',
   deleteChat: 'Borrar todos los mensajes',
-  deleteChatHint:
-    'Se borran los mensajes, las fotos y el texto de las llamadas en todos tus dispositivos.',
   chatDeleted: 'Se han borrado todos los mensajes.',
   photo: {
     label: 'Foto',
     attach: 'Adjuntar una foto',
     hint: 'Alba lee texto impreso. Pon la hoja plana y con buena luz.',
     camera: 'Usar la cámara',
-    library: 'Elegir de mis fotos',
-    take: 'Hacer foto',
     attached: 'Foto adjunta',
     remove: 'Quitar foto',
     denied: 'Steady no tiene permiso para usar la cámara',
@@ -69,7 +68,6 @@ export const assistant: Translation<typeof en.assistant> = {
       'Permite la cámara en los ajustes del dispositivo o del navegador, o elige una foto.',
     unavailable: 'La cámara no se ha encendido',
     unavailableHint: 'Cierra otras aplicaciones que la usen, o elige una foto.',
-    openSettings: 'Abrir ajustes',
   },
 };
 

@@ -1,6 +1,8 @@
 /** The wording and the grammar that the assistant's own logic needs. */
 export const englishPhrases = {
   inflection: /(ing|ed|es|e|s)$/,
+  /** Words whose stems would equal those of unrelated words. */
+  uninflectedWords: ['note', 'notes', 'news', 'plane', 'bus', 'dress'],
   fillerWords: ['please', 'alba', 'um', 'oh'],
   numberWords: [
     'one first',

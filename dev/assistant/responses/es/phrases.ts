@@ -1,7 +1,9 @@
 import type { englishPhrases } from '../en/phrases';
 
 export const spanishPhrases: typeof englishPhrases = {
-  inflection: /([aei]r(me|te|se|l[aoe])?|ando|iendo|[ai]d[ao]s?|[ae](te|me|n)|[aeo]s?)$/,
+  inflection:
+    /([aei]r(me|te|se|l[aoe])?|ando|iendo|[ai]d[ao]s?|[ae](te|me|n)|aste|iste|io|i|[aeo]s?)$/,
+  uninflectedWords: ['como', 'para', 'sobre', 'plata', 'media', 'caso', 'plano', 'dio'],
   fillerWords: ['porfa', 'por', 'favor', 'alba', 'pues'],
   numberWords: [
     'uno primer primero',
