@@ -46,7 +46,7 @@ test("plans: freeing a Family seat ends the member's Premium at once", async ({
 
   await getButton(alexPage, 'Add 10 seats').click();
   await getButton(alexPage, 'Confirm purchase').click();
-  await getButton(alexPage, 'Free seat: Sam').click();
+  await getButton(alexPage, 'Remove seat: Sam').click();
 
   await expect(alexPage.getByText('1 of 15 seats used')).toBeVisible();
   await expect(getCurrentPlan(samPage)).toContainText('Free');

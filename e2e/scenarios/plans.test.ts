@@ -100,6 +100,15 @@ test('buying Family seats recipients before their other caregivers', async () =>
   ]);
 });
 
+test("linking with a Family owner also seats the recipient's earlier caregiver", async () => {
+  await linkAccounts(sam, jo);
+  await grantPlan(server, alex.id, 'family');
+
+  await linkAccounts(sam, alex);
+
+  expect(await listTiers([sam, jo])).toEqual(['premium', 'premium']);
+});
+
 describe('a Family owner linked to a recipient who has another caregiver', () => {
   let ownerLinkId;
   const setSeat = (member, hasSeat) =>

@@ -30,18 +30,9 @@ export function countFreeSeats({ capacity, seatedIds }: FamilySeats): number {
   return Math.max(0, capacity - seatedIds.length);
 }
 
-/** Seats all of `personIds` in the Family that needs the fewest new seats. Null if none has room. */
-export function findSeatsForAll(
-  families: FamilySeats[],
-  personIds: string[],
-): SeatAssignment | null {
-  const assignments = families.flatMap((family) => {
-    const memberIds = personIds.filter((id) => !family.seatedIds.includes(id));
-    const hasRoom = memberIds.length <= countFreeSeats(family);
-    const wasFreed = memberIds.some((id) => family.freedIds.includes(id));
-    return hasRoom && !wasFreed ? [{ ownerId: family.ownerId, memberIds }] : [];
-  });
-  return assignments.sort((a, b) => a.memberIds.length - b.memberIds.length)[0] ?? null;
+export function canSeatAll(family: FamilySeats, personIds: string[]): boolean {
+  const seatedIds = [...family.seatedIds, ...fillFreeSeats(family, personIds).memberIds];
+  return personIds.every((id) => seatedIds.includes(id));
 }
 
 /** Seats `candidateIds` in order while there is room. */

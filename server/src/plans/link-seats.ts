@@ -1,5 +1,10 @@
 import { ApiError } from '@steady/domain/api/errors';
-import { findSeatsForAll, getCaregiverLimit, type FamilySeats } from '@steady/domain/plans/seats';
+import {
+  canSeatAll,
+  fillFreeSeats,
+  getCaregiverLimit,
+  type FamilySeats,
+} from '@steady/domain/plans/seats';
 import type { CareLinkRow } from '../access/care-links-table';
 import { notifyWithGuardians } from '../access/guardians';
 import type { Transaction } from '../store/store';
@@ -29,12 +34,15 @@ export async function claimLinkSeats(
     const family = await loadFamilySeats(transaction, ownerId, now);
     if (family) families.push(family);
   }
-  const assignment = findSeatsForAll(families, [recipientId, caregiverId]);
-  if (assignment) return assignSeats(transaction, assignment);
-
+  const partyIds = [recipientId, caregiverId];
+  const fitsFamily = families.some((family) => canSeatAll(family, partyIds));
   const limit = getCaregiverLimit(await loadEntitlement(transaction, recipientId, now));
-  if (currentCaregiverIds.length >= limit) {
+  if (!fitsFamily && currentCaregiverIds.length >= limit) {
     throw new ApiError('circleFull', `No Family has room, and the caregiver limit is ${limit}`);
+  }
+
+  for (const family of families) {
+    await assignSeats(transaction, fillFreeSeats(family, [...partyIds, ...currentCaregiverIds]));
   }
 }
 

@@ -1,14 +1,15 @@
 import type { CaregiverLink } from '@steady/domain/api/circle';
 import { router } from 'expo-router';
 import UserPlus from 'lucide-react-native/icons/user-plus';
+import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '../../ui/avatar';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
+import { Icon } from '../../ui/icon';
 import { Section } from '../../ui/layout';
 import { List, ListRow } from '../../ui/list';
 import { ReadView } from '../../ui/read-view';
-import { Picture } from '../pictures/picture';
 import { RequestNotice } from './request-notice';
 import { useCaregiverLinks } from './use-caregiver-links';
 
@@ -46,7 +47,7 @@ function CaregiverList({ links, isPrimary }: { links: CaregiverLink[]; isPrimary
   if (showsEmptyState) {
     return (
       <EmptyState
-        picture={<Picture picture="people-hugging" size={72} />}
+        picture={<Icon glyph={Users} color="primary" size={48} />}
         title={t('circle.caregivers.emptyTitle')}
         text={t('circle.caregivers.emptyText')}
       >

@@ -7,6 +7,7 @@ import { Avatar } from '../../ui/avatar';
 import { TextBox } from '../../ui/fields/text-field';
 import { List, ListRow } from '../../ui/list';
 import { Text } from '../../ui/text';
+import { useOpenAlerts } from '../alerts/use-open-alerts';
 import { formatPersonPath } from './person-path';
 import { useFormatAge } from './use-format-age';
 
@@ -17,9 +18,17 @@ export function PeopleList({ people }: { people: LinkedPerson[] }) {
   const { t, i18n } = useTranslation();
   const formatAge = useFormatAge();
   const [query, setQuery] = useState('');
+  const alertingIds = new Set(useOpenAlerts().map(({ ownerId }) => ownerId));
+  const getRank = ({ id }: LinkedPerson) => (alertingIds.has(id) ? 0 : 1);
   const matches = people
     .filter(({ name }) => foldText(name).includes(foldText(query)))
-    .sort((a, b) => a.name.localeCompare(b.name, i18n.language));
+    .sort((a, b) => getRank(a) - getRank(b) || a.name.localeCompare(b.name, i18n.language));
+
+  function describeStatus({ id, lastSyncAt }: LinkedPerson): string {
+    if (alertingIds.has(id)) return t('circle.people.openAlert');
+    if (lastSyncAt === null) return t('circle.caregivers.linked');
+    return t('circle.people.lastNews', { age: formatAge(lastSyncAt) });
+  }
 
   return (
     <>
@@ -37,17 +46,13 @@ export function PeopleList({ people }: { people: LinkedPerson[] }) {
         <Text role="status">{t('circle.people.noMatch')}</Text>
       ) : (
         <List>
-          {matches.map(({ id, name, lastSyncAt }) => (
+          {matches.map((person) => (
             <ListRow
-              key={id}
-              leading={<Avatar name={name} />}
-              title={name}
-              detail={
-                lastSyncAt === null
-                  ? t('circle.caregivers.linked')
-                  : t('circle.people.lastNews', { age: formatAge(lastSyncAt) })
-              }
-              onPress={() => router.push(formatPersonPath({ ownerId: id }))}
+              key={person.id}
+              leading={<Avatar name={person.name} />}
+              title={person.name}
+              detail={describeStatus(person)}
+              onPress={() => router.push(formatPersonPath({ ownerId: person.id }))}
             />
           ))}
         </List>

@@ -2,15 +2,16 @@ import type { EndpointOutput } from '@steady/domain/api/contract';
 import { router } from 'expo-router';
 import Clock from 'lucide-react-native/icons/clock';
 import KeyRound from 'lucide-react-native/icons/key-round';
+import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 import { useRemoteQuery } from '../../data/queries/use-remote-query';
 import { useWorkspace } from '../../data/session/session-context';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
+import { Icon } from '../../ui/icon';
 import { Section } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
 import { ReadView } from '../../ui/read-view';
-import { Picture } from '../pictures/picture';
 import { PeopleList } from './people-list';
 import { useFormatAge } from './use-format-age';
 
@@ -55,7 +56,7 @@ function PeopleAndRequests({
   if (showsEmptyState) {
     return (
       <EmptyState
-        picture={<Picture picture="people-hugging" size={72} />}
+        picture={<Icon glyph={Users} color="primary" size={48} />}
         title={t('circle.people.emptyTitle')}
         text={t('circle.people.emptyText')}
       >

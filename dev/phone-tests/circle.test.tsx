@@ -1,0 +1,55 @@
+import { screen, userEvent } from '@testing-library/react-native';
+import { createTestAccount } from '../testing/test-account';
+import { createPhone, renderApp, setUpServer } from './phone-app';
+
+const server = setUpServer();
+
+const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
+
+async function createLinkedRecipient(caregiver, displayName, permissions) {
+  const recipient = await createTestAccount(server, { displayName });
+  const { code } = await recipient.callApi('createInvite', { ownerId: recipient.id });
+  const { linkId } = await caregiver.callApi('requestLink', { code });
+  await recipient.callApi('acceptLink', { linkId, permissions });
+  return { ...recipient, linkId };
+}
+
+describe('a support worker', () => {
+  const listRowLabels = () =>
+    screen
+      .getAllByRole('button', { name: /, (Last news|Open alert)/ })
+      .map(({ props }) => props.accessibilityLabel);
+
+  beforeEach(async () => {
+    const worker = await createTestAccount(server, { role: 'caregiver' });
+    for (const name of ['Eva', 'Álvaro', 'Bea', 'Carlos', 'Dani', 'Fer', 'Gema']) {
+      await createLinkedRecipient(worker, name, ['health']);
+    }
+    const zoe = await createLinkedRecipient(worker, 'Zoe', ['crisisAlerts']);
+    const pressedAt = server.clock.now();
+    await zoe.callApi('sendAlert', { id: zoe.id, ownerId: zoe.id, need: null, pressedAt });
+    await renderApp(createPhone(server), { account: worker });
+    await screen.findByRole('button', { name: 'Zoe, Open alert' });
+  });
+
+  test('sees a person with an open alert first, then the others by name', () => {
+    const names = listRowLabels().map((label) => label.split(',')[0]);
+    expect(names.slice(0, 3)).toEqual(['Zoe', 'Álvaro', 'Bea']);
+  });
+
+  test('finds a person without typing the accent', async () => {
+    await userEvent.type(screen.getByLabelText('Search'), 'alv');
+    expect(listRowLabels()).toEqual([expect.stringMatching(/^Álvaro/)]);
+  });
+});
+
+test('leaving with an unticked permission says that it is not saved yet', async () => {
+  const alex = await createTestAccount(server, { displayName: 'Alex' });
+  const sam = await createLinkedRecipient(alex, 'Sam', ['emotions']);
+  await renderApp(createPhone(server), { account: sam, path: `/circle/${sam.linkId}/permissions` });
+
+  await userEvent.press(await screen.findByRole('checkbox', { name: 'See my emotions' }));
+  await pressButton('Back');
+
+  expect(await screen.findByText('Nothing changes for Alex until you save.')).toBeOnTheScreen();
+});
