@@ -6,7 +6,7 @@ export const OPEN_BOARD_LIMITS = {
   cardCount: 10_000,
 };
 
-export type OpenBoardErrorCode = 'unreadable' | 'tooLarge' | 'tooManyCards';
+export type OpenBoardErrorCode = 'unreadable' | 'invalidJson' | 'tooLarge' | 'tooManyCards';
 
 export class OpenBoardError extends Error {
   override name = 'OpenBoardError';

@@ -15,6 +15,9 @@ export interface BoardPackage {
 }
 
 const MANIFEST_NAME = 'manifest.json';
+const HEADER_LENGTH = 1024;
+/** An opening brace, after any byte-order mark and white space in UTF-8 or UTF-16. */
+const JSON_OBJECT_START = /^[^!-~]*{/;
 /** Sounds, and the metadata that macOS adds to a zip. */
 const IGNORED_PATH = /(^|\/)(__MACOSX|sounds)\/|\.(mp3|wav|ogg|m4a|aac|webm)$/i;
 
@@ -92,14 +95,27 @@ function openArchive(bytes: Uint8Array): BoardPackage {
   };
 }
 
-/** Tells the two formats apart by content, since sharing a file often changes its name. */
-export function openBoardPackage(bytes: Uint8Array): BoardPackage {
-  if (isZip(bytes)) return openArchive(bytes);
-  const board = parseJsonFile(boardSchema, bytes);
+function openSingleBoard(bytes: Uint8Array): BoardPackage {
+  // A video picked by mistake is refused without being decoded as text.
+  if (!JSON_OBJECT_START.test(String.fromCharCode(...bytes.subarray(0, HEADER_LENGTH)))) {
+    throw new OpenBoardError('unreadable', 'File is neither a zip nor a JSON object');
+  }
+  let json: unknown;
+  try {
+    json = JSON.parse(decodeText(bytes));
+  } catch (cause) {
+    throw new OpenBoardError('invalidJson', 'File has a JSON syntax error', { cause });
+  }
+  const { data: board } = boardSchema.safeParse(json);
   return {
     boards: board ? [board] : [],
     unreadableBoardCount: 0,
     findBoard: () => undefined,
     findImage: () => undefined,
   };
+}
+
+/** Tells the two formats apart by content, since sharing a file often changes its name. */
+export function openBoardPackage(bytes: Uint8Array): BoardPackage {
+  return isZip(bytes) ? openArchive(bytes) : openSingleBoard(bytes);
 }

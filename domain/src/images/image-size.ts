@@ -1,5 +1,8 @@
 import type { ImageFile } from './image-data';
 
+/** A small file can declare a size whose pixels would exhaust memory. */
+export const MAX_DECODED_PIXELS = 50_000_000;
+
 const PNG_SIZE_OFFSET = 16;
 /** The baseline, extended and progressive start-of-frame markers. */
 const JPEG_FRAME_MARKERS = [0xffc0, 0xffc1, 0xffc2];

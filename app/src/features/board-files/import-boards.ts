@@ -7,6 +7,7 @@ import {
   MAX_IMAGE_BYTES,
   type ImageFile,
 } from '@steady/domain/images/image-data';
+import { MAX_DECODED_PIXELS, readImageSize } from '@steady/domain/images/image-size';
 import type { ImageStore } from '../../data/images/image-store';
 import type { Subject } from '../../data/subject/subject';
 import type { Photos } from '../../device/photos/types';
@@ -26,10 +27,12 @@ function findBundledPicture({ pictureName }: BoardCard): PictureRef | undefined 
 }
 
 /**
- * Null for a damaged image. Android cannot rasterize an SVG, so it is stored as it is: an image
- * element runs none of its scripts and loads none of its links, and the server turns it into a PNG.
+ * Null for a damaged or oversized image. Android cannot rasterize an SVG, so it is stored as it is:
+ * an image element runs no script and loads no link, and the server turns it into a PNG.
  */
 async function encodeImage(photos: Photos, image: ImageFile): Promise<string | null> {
+  const size = readImageSize(image);
+  if (size && size.width * size.height > MAX_DECODED_PIXELS) return null;
   const dataUri = formatDataUri(image);
   if (image.mimeType === 'image/svg+xml')
     return image.bytes.length <= MAX_IMAGE_BYTES ? dataUri : null;

@@ -15,7 +15,7 @@ import { Text } from '../../ui/text';
 import { Touchable } from '../../ui/touchable';
 import { CardGridScreen } from './card-grid-screen';
 import { CardOverlay, type CardOverlayHandle } from './card-overlay';
-import { GroupTabs } from './group-tabs';
+import { GroupSelector } from './group-selector';
 import { useCardLibrary } from './use-card-library';
 import { useSelectedGroup } from './use-selected-group';
 import { useSpeaksOnTap } from './use-speaks-on-tap';
@@ -25,7 +25,7 @@ function TypeButton() {
   return (
     <Touchable
       label={t('cards.type.open')}
-      onPress={() => router.push('/cards/type')}
+      onPress={() => router.navigate('/cards/type')}
       style={[useInputBoxStyle(undefined), { flexDirection: 'row', alignItems: 'center', gap: 12 }]}
     >
       <Icon glyph={KeyboardIcon} color="softInk" />
@@ -37,12 +37,12 @@ function TypeButton() {
 export function CardsScreen() {
   const { t } = useTranslation();
   const { library, read } = useCardLibrary();
-  const { group, selectGroup } = useSelectedGroup(library);
+  const { group, followLink } = useSelectedGroup(library);
   const autoPlay = useSpeaksOnTap(library);
   const overlay = useRef<CardOverlayHandle>(null);
 
   function handlePressCard(card: Card): void {
-    if (card.linkedGroupId) selectGroup(card.linkedGroupId);
+    if (card.linkedGroupId) followLink(card.linkedGroupId);
     else if (card.id === QUIET_CARD_ID) router.navigate('/cards/quiet');
     else overlay.current?.showCard({ ...card, autoPlay });
   }
@@ -57,18 +57,18 @@ export function CardsScreen() {
         cards={read.status === 'loading' ? [] : group.cards.filter(({ isHidden }) => !isHidden)}
         onPressCard={handlePressCard}
         actions={[
-          { icon: IdCard, label: t('cards.aboutMe'), onPress: () => router.push('/about-me') },
-          { icon: User, label: t('cards.profile'), onPress: () => router.push('/profile') },
+          { icon: IdCard, label: t('cards.aboutMe'), onPress: () => router.navigate('/about-me') },
+          { icon: User, label: t('cards.profile'), onPress: () => router.navigate('/profile') },
           {
             icon: Pencil,
             label: t('common.edit'),
             spokenLabel: t('cards.edit.title'),
-            onPress: () => router.push('/cards/edit'),
+            onPress: () => router.navigate('/cards/edit'),
           },
         ]}
       >
         <TypeButton />
-        <GroupTabs library={library} />
+        <GroupSelector library={library} />
         {read.status === 'loading' && <Loading />}
         {read.status === 'failed' && (
           <Notice title={t('cards.loadFailed.title')} text={t('cards.loadFailed.text')}>
@@ -80,7 +80,7 @@ export function CardsScreen() {
             <Button
               size="small"
               label={t('cards.edit.add')}
-              onPress={() => router.push('/cards/new')}
+              onPress={() => router.navigate('/cards/new')}
             />
           </Notice>
         )}

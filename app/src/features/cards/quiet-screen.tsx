@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import KeyboardIcon from 'lucide-react-native/icons/keyboard';
 import { useEffectEvent, useLayoutEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useWorkspace } from '../../data/session/session-context';
 import { useSubjectTime } from '../../data/subject/use-now';
 import { useFormatter } from '../../i18n/use-formatter';
@@ -11,11 +12,12 @@ import { Button } from '../../ui/button';
 import { Column, Row } from '../../ui/layout';
 import { navigateBack } from '../../ui/navigation';
 import { Loading } from '../../ui/read-view';
-import { Screen } from '../../ui/screen';
+import { ScreenFrame } from '../../ui/screen';
 import { Text } from '../../ui/text';
-import { FONT_FAMILY, RADIUS, useTheme } from '../../ui/theme/theme';
+import { FONT_FAMILY, RADIUS, TARGET_SIZE, useTheme } from '../../ui/theme/theme';
 import { Touchable } from '../../ui/touchable';
 import { useWakeLock } from '../../ui/use-wake-lock';
+import { ReadAloudButton } from '../speech/read-aloud-button';
 import { CardOverlay, type CardOverlayHandle } from './card-overlay';
 import { getCardSurfaceStyle } from './card-surface';
 import { useQuietMode } from './quiet-mode';
@@ -27,9 +29,12 @@ const ANSWERS = [
   { name: 'wait', color: 'yellow' },
 ] as const;
 
-function Answers() {
+/** Below this height the explanation would push the answers out of view, so they stop scrolling. */
+const MIN_HEIGHT_FOR_INLINE_ANSWERS = 700;
+
+function Answers({ height }: { height: number }) {
   const { t } = useTranslation();
-  const { colors, textScale } = useTheme();
+  const { colors } = useTheme();
   const overlay = useRef<CardOverlayHandle>(null);
   return (
     <Row wrap>
@@ -45,8 +50,8 @@ function Answers() {
                 flexGrow: 1,
                 alignItems: 'center',
                 justifyContent: 'center',
-                minWidth: 88 * textScale,
-                minHeight: 112,
+                minWidth: TARGET_SIZE.large,
+                minHeight: height,
                 padding: 8,
                 borderRadius: RADIUS.panel,
                 borderWidth: 1,
@@ -55,7 +60,9 @@ function Answers() {
               getCardSurfaceStyle(color, colors),
             ]}
           >
-            <Text variant="title">{text}</Text>
+            <Text variant="title" maxScale={1.2}>
+              {text}
+            </Text>
           </Touchable>
         );
       })}
@@ -89,7 +96,11 @@ function QuietContent({ library }: { library: CardLibrary }) {
   const { t } = useTranslation();
   const { account } = useWorkspace();
   const { startQuietMode, endQuietMode } = useQuietMode();
-  const { explanation, quietMinutes } = library.settings;
+  const { textScale } = useTheme();
+  const isCompact = useWindowDimensions().height / textScale < MIN_HEIGHT_FOR_INLINE_ANSWERS;
+  const { quietMinutes } = library.settings;
+  const title = findCard(library, QUIET_CARD_ID)?.text ?? t('cards.starters.cannotSpeak');
+  const explanation = library.settings.explanation || t('cards.quiet.defaultExplanation');
   const handleOpen = useEffectEvent(() => startQuietMode(quietMinutes));
   // A layout effect dims the screen before its first paint.
   useLayoutEffect(() => handleOpen(), []);
@@ -101,27 +112,37 @@ function QuietContent({ library }: { library: CardLibrary }) {
   }
 
   return (
-    <Screen
-      title={findCard(library, QUIET_CARD_ID)?.text ?? t('cards.starters.cannotSpeak')}
-      footer={<Button variant="plain" label={t('cards.quiet.end')} onPress={handleEnd} />}
-    >
-      <Text
-        variant="heading"
-        style={{ flexGrow: 1, flexShrink: 0, fontFamily: FONT_FAMILY.regular }}
-      >
-        {explanation || t('cards.quiet.defaultExplanation')}
-      </Text>
-      <Column gap={8}>
-        <Answers />
-        <Button
-          size="large"
-          icon={KeyboardIcon}
-          label={t('cards.conversation.title')}
-          onPress={() => router.push('/cards/conversation')}
-        />
-      </Column>
-      {account && <ReminderHold minuteCount={quietMinutes} />}
-    </Screen>
+    <ScreenFrame title={title}>
+      {(heading) => (
+        <>
+          <ScrollView contentContainerStyle={{ flexGrow: 1, gap: 16, padding: 16, paddingTop: 4 }}>
+            {heading}
+            <Column gap={16} style={{ flexGrow: 1, alignItems: 'flex-start' }}>
+              <Text variant="heading" style={{ fontFamily: FONT_FAMILY.regular }}>
+                {explanation}
+              </Text>
+              <ReadAloudButton size="small" text={`${title}. ${explanation}`} />
+            </Column>
+            <Column gap={8}>
+              {!isCompact && <Answers height={112} />}
+              <Button
+                size="large"
+                icon={KeyboardIcon}
+                label={t('cards.conversation.title')}
+                onPress={() => router.navigate('/cards/conversation')}
+              />
+            </Column>
+            {account && <ReminderHold minuteCount={quietMinutes} />}
+            <Button size="small" label={t('cards.quiet.end')} onPress={handleEnd} />
+          </ScrollView>
+          {isCompact && (
+            <View style={{ paddingHorizontal: 16, paddingVertical: 8 }}>
+              <Answers height={TARGET_SIZE.large} />
+            </View>
+          )}
+        </>
+      )}
+    </ScreenFrame>
   );
 }
 

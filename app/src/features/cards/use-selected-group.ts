@@ -2,23 +2,28 @@ import { getGroup, type CardLibrary } from '@steady/domain/cards/card-library';
 import type { LocalValue } from '../../data/local-values/local-values';
 import { useLocalValue } from '../../data/local-values/use-local-value';
 
-/** In memory only, so the app always starts on the main group and its urgent cards. */
-const groupSelectionValue: LocalValue<{ groupId: string | null; previousGroupId: string | null }> =
-  {
-    key: 'cardGroupSelection',
-    defaultValue: { groupId: null, previousGroupId: null },
-    isMemoryOnly: true,
-  };
+/**
+ * The ids of the groups opened since the main group, the current one last. It is in memory only,
+ * so the app always starts on the main group and its urgent cards.
+ */
+const groupStackValue: LocalValue<string[]> = {
+  key: 'cardGroupStack',
+  defaultValue: [],
+  isMemoryOnly: true,
+};
 
 /** The group that Cards and its edit mode show. */
 export function useSelectedGroup(library: CardLibrary) {
-  const [selection, setSelection] = useLocalValue(groupSelectionValue);
+  const [stack, setStack] = useLocalValue(groupStackValue);
   return {
-    group: getGroup(library, selection.groupId),
-    previousGroup: getGroup(library, selection.previousGroupId),
-    selectGroup: (groupId: string | null): void => {
-      if (groupId !== selection.groupId)
-        setSelection({ groupId, previousGroupId: selection.groupId });
+    group: getGroup(library, stack.at(-1) ?? null),
+    previousGroup: getGroup(library, stack.at(-2) ?? null),
+    selectGroup: (groupId: string | null) => setStack(groupId === null ? [] : [groupId]),
+    selectPreviousGroup: () => setStack(stack.slice(0, -1)),
+    followLink: (groupId: string): void => {
+      // Links can loop, as a "Home" card does.
+      const index = stack.indexOf(groupId);
+      setStack(index === -1 ? [...stack, groupId] : stack.slice(0, index + 1));
     },
   };
 }

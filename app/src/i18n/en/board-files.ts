@@ -19,6 +19,8 @@ export const boardFiles = {
   errors: {
     unreadable:
       'This is not an Open Board file, or it is damaged. In the other app, export as .obf or .obz.',
+    invalidJson:
+      'This file is cut short, or its JSON has a mistake. Export it again from the other app.',
     noCards: 'This file has no buttons with words.',
     tooLarge:
       'This file is too large. The limit is {{fileMegabytes}} MB, or {{unpackedMegabytes}} MB and {{entryCount}} files when unpacked. Export fewer boards at a time.',

@@ -89,6 +89,8 @@ export const cards = {
     group: 'Group',
     opensGroupHint: 'A tap opens the group instead of showing the card.',
     linkedGroup: 'Group to open',
+    startsQuietMode: 'This card starts quiet mode',
+    editExplanation: 'Change what it explains',
     hide: 'Hide this card',
     hideHint: 'You will see it only in Edit cards.',
     save: 'Save card',
@@ -99,7 +101,8 @@ export const cards = {
   reorder: { title: 'Reorder', putFirst: 'Put first' },
   groups: {
     title: 'Groups',
-    all: 'All groups',
+    current: 'Group: {{name}}',
+    backTo: 'Back to {{name}}',
     choose: 'Choose a group',
     emptyTitle: 'No groups yet',
     emptyText:
@@ -116,7 +119,7 @@ export const cards = {
   },
   options: {
     title: 'Options',
-    speaksOnTap: 'Read a card aloud when I tap it',
+    speaksOnTap: 'Read cards aloud when I tap them',
     soundIsOff: 'Sound is off in the app.',
     files: 'Import or export',
     filesDetail: 'Cboard, CoughDrop, AsTeRICS and others',

@@ -162,6 +162,7 @@ export const pictureKeywords = {
     thermometer: 'Thermometer, temperature',
     'adhesive-bandage': 'Plaster, cut, hurt',
     'health-worker': 'Doctor, nurse, therapist',
+    'person-in-manual-wheelchair': 'Wheelchair',
     'drop-of-blood': 'Blood, period',
     lungs: 'Lungs, breathe, inhaler',
     brain: 'Brain, think, therapy',
@@ -208,7 +209,7 @@ export const pictureKeywords = {
     'hot-face': 'Hot',
     'cold-face': 'Cold',
   },
-  signs: {
+  other: {
     'thumbs-up': 'Yes, good, like',
     'thumbs-down': 'No, bad, dislike',
     'raised-hand': 'Hand, stop, touch, wait',
@@ -232,8 +233,6 @@ export const pictureKeywords = {
     'identification-card': 'ID card, name, about me',
     'round-pushpin': 'Place, here, where',
     star: 'Star, favourite',
-  },
-  nature: {
     'dog-face': 'Dog, pet, animal',
     'cat-face': 'Cat, pet, animal',
     'horse-face': 'Horse, riding, animal',

@@ -23,6 +23,8 @@ export const boardFiles: Translation<typeof en.boardFiles> = {
   errors: {
     unreadable:
       'No es un archivo Open Board, o está dañado. En la otra app, exporta como .obf u .obz.',
+    invalidJson:
+      'Este archivo está incompleto o su JSON tiene un error. Vuelve a exportarlo desde la otra app.',
     noCards: 'Este archivo no tiene botones con texto.',
     tooLarge:
       'Este archivo es demasiado grande. El límite es de {{fileMegabytes}} MB, o {{unpackedMegabytes}} MB y {{entryCount}} archivos al descomprimirlo. Exporta menos tableros cada vez.',

@@ -92,6 +92,8 @@ export const cards: Translation<typeof en.cards> = {
     group: 'Grupo',
     opensGroupHint: 'Al tocarla se abre el grupo y no se muestra la tarjeta.',
     linkedGroup: 'Grupo que se abre',
+    startsQuietMode: 'Esta tarjeta activa el modo silencio',
+    editExplanation: 'Cambiar lo que explica',
     hide: 'Ocultar esta tarjeta',
     hideHint: 'Solo la verás en Editar tarjetas.',
     save: 'Guardar tarjeta',
@@ -102,7 +104,8 @@ export const cards: Translation<typeof en.cards> = {
   reorder: { title: 'Ordenar', putFirst: 'Al principio' },
   groups: {
     title: 'Grupos',
-    all: 'Ver grupos',
+    current: 'Grupo: {{name}}',
+    backTo: 'Atrás, a {{name}}',
     choose: 'Elige un grupo',
     emptyTitle: 'Aún no hay grupos',
     emptyText:

@@ -164,6 +164,7 @@ export const pictureKeywords: Translation<typeof en.pictureKeywords> = {
     thermometer: 'Termómetro, temperatura',
     'adhesive-bandage': 'Tirita, curita, herida',
     'health-worker': 'Personal médico, doctora, enfermería, terapeuta',
+    'person-in-manual-wheelchair': 'Silla de ruedas',
     'drop-of-blood': 'Sangre, regla, menstruación, análisis',
     lungs: 'Pulmones, respirar, inhalador',
     brain: 'Cerebro, pensar, terapia',
@@ -210,7 +211,7 @@ export const pictureKeywords: Translation<typeof en.pictureKeywords> = {
     'hot-face': 'Calor',
     'cold-face': 'Frío',
   },
-  signs: {
+  other: {
     'thumbs-up': 'Sí, bien, me gusta',
     'thumbs-down': 'No, mal',
     'raised-hand': 'Mano, parar, tocar, esperar',
@@ -234,8 +235,6 @@ export const pictureKeywords: Translation<typeof en.pictureKeywords> = {
     'identification-card': 'Carné, identificación, nombre',
     'round-pushpin': 'Lugar, aquí, dónde',
     star: 'Estrella, favorito',
-  },
-  nature: {
     'dog-face': 'Perro, mascota, animal',
     'cat-face': 'Gato, mascota, animal',
     'horse-face': 'Caballo, montar, animal',

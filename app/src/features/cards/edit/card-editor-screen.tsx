@@ -1,8 +1,8 @@
 import { buildCardDeletion, buildCardEdit, getNextOrder } from '@steady/domain/cards/card-edits';
 import { findCard, getGroup, type CardLibrary } from '@steady/domain/cards/card-library';
-import type { Card } from '@steady/domain/cards/starter-cards';
+import { QUIET_CARD_ID, type Card } from '@steady/domain/cards/starter-cards';
 import { cardEntities } from '@steady/domain/entities/cards';
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -88,6 +88,15 @@ function CardForm({ library, card, initialText }: CardFormProps) {
       <View aria-hidden style={{ alignSelf: 'center', width: 180 * textScale, maxWidth: '100%' }}>
         <CardTile card={{ ...form.values, text: form.values.text || t('cards.editor.newTitle') }} />
       </View>
+      {card?.id === QUIET_CARD_ID && (
+        <Notice tone="calmTint" title={t('cards.editor.startsQuietMode')}>
+          <Button
+            size="small"
+            label={t('cards.editor.editExplanation')}
+            onPress={() => router.navigate('/cards/options')}
+          />
+        </Notice>
+      )}
       <TextField label={t('cards.editor.text')} {...form.bindField('text')} />
       <PictureField label={t('cards.editor.picture')} {...form.bindField('picture')} />
       <ColorField label={t('cards.editor.color')} {...form.bindField('color')} />

@@ -7,7 +7,7 @@ import { Button } from '../../../ui/button';
 import { Row } from '../../../ui/layout';
 import { Notice } from '../../../ui/notice';
 import { CardGridScreen } from '../card-grid-screen';
-import { GroupTabs } from '../group-tabs';
+import { GroupSelector } from '../group-selector';
 import { LibraryGate } from '../library-gate';
 import { useSelectedGroup } from '../use-selected-group';
 
@@ -47,7 +47,7 @@ function EditGrid({ library }: { library: CardLibrary }) {
           />
         ))}
       </Row>
-      <GroupTabs library={library} />
+      <GroupSelector library={library} />
       {group.cards.length === 0 && <Notice tone="surface" title={t('cards.emptyGroup')} />}
     </CardGridScreen>
   );

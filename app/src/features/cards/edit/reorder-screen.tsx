@@ -8,7 +8,7 @@ import { Notice } from '../../../ui/notice';
 import { ListScreen } from '../../../ui/screen';
 import { Text } from '../../../ui/text';
 import { Picture } from '../../pictures/picture';
-import { GroupTabs } from '../group-tabs';
+import { GroupSelector } from '../group-selector';
 import { LibraryGate } from '../library-gate';
 import { useSelectedGroup } from '../use-selected-group';
 import { MoveButtons } from './move-buttons';
@@ -35,7 +35,7 @@ function ReorderList({ library }: { library: CardLibrary }) {
 
   return (
     <ListScreen title={t('cards.reorder.title')} list={{ data: cards, renderItem }}>
-      <GroupTabs library={library} />
+      <GroupSelector library={library} />
       {cards.length === 0 && <Notice tone="surface" title={t('cards.emptyGroup')} />}
     </ListScreen>
   );

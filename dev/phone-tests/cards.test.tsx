@@ -1,0 +1,94 @@
+import { PALETTES } from '@steady/app/ui/theme/palettes';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { createTestAccount } from '../testing/test-account';
+import { createPhone, renderApp, setUpServer } from './phone-app';
+
+const server = setUpServer();
+const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
+
+test('a starter card is spoken when storage will not open', async () => {
+  const phone = createPhone(server);
+  phone.databases.open = () => Promise.reject(new Error('Disk is full'));
+  await renderApp(phone, { path: '/cards' });
+
+  await pressButton('I need a break');
+
+  await waitFor(() =>
+    expect(phone.speech.audibleUtterances).toMatchObject([{ text: 'I need a break' }]),
+  );
+});
+
+test('with sound off, a card is spoken only on request', async () => {
+  const phone = createPhone(server);
+  await renderApp(phone, {
+    account: await createTestAccount(server, { sound: false }),
+    path: '/cards',
+  });
+
+  await pressButton('Yes');
+  await screen.findByRole('heading', { name: 'Yes' });
+  expect(phone.speech.audibleUtterances).toEqual([]);
+
+  await pressButton('Read aloud');
+  await waitFor(() => expect(phone.speech.audibleUtterances).toMatchObject([{ text: 'Yes' }]));
+});
+
+test('quiet mode keeps other cards dim and silent', async () => {
+  const phone = createPhone(server);
+  await renderApp(phone, { path: '/cards' });
+  await pressButton("I can't speak right now");
+  await pressButton('Back');
+
+  await pressButton('It is too loud');
+
+  expect(await screen.findByRole('heading', { name: 'It is too loud' })).toHaveStyle({
+    color: PALETTES.dark.ink,
+  });
+  expect(phone.speech.audibleUtterances).toEqual([]);
+});
+
+test('a card is moved into a new group', async () => {
+  await renderApp(createPhone(server), { path: '/cards/edit' });
+  await pressButton('Groups');
+  await pressButton('Add group');
+  await userEvent.paste(await screen.findByLabelText('Group name'), 'School');
+  await pressButton('Save group');
+  await screen.findByRole('button', { name: 'School, 0 cards' });
+  await pressButton('Back');
+
+  await pressButton('It is too loud');
+  await pressButton('Group: My cards');
+  await pressButton('School, 0 cards');
+  await pressButton('Save card');
+  await userEvent.press(await screen.findByRole('tab', { name: 'School' }));
+
+  expect(await screen.findByRole('button', { name: 'It is too loud' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Yes' })).toBeNull();
+});
+
+test('a denied camera is explained, with a way to the settings', async () => {
+  const phone = createPhone(server);
+  phone.photos.state.isCameraAllowed = false;
+  await renderApp(phone, { path: '/cards/new' });
+
+  await pressButton('Choose a picture');
+  await pressButton('Take photo');
+
+  expect(await screen.findByText(/not allowed to use the camera/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Open settings' })).toBeOnTheScreen();
+});
+
+test('a photo taken while the system had closed the app is recovered', async () => {
+  const phone = createPhone(server);
+  phone.photos.pickPhoto = () => new Promise(() => undefined);
+  const { unmount } = await renderApp(phone, { path: '/cards/new' });
+  await pressButton('Choose a picture');
+  await pressButton('Take photo');
+  unmount();
+  phone.photos.state.pendingPhoto = 'data:image/jpeg;base64,/9j/';
+
+  await renderApp(phone, { path: '/cards/new' });
+  await pressButton('Choose a picture');
+
+  expect(await screen.findByRole('button', { name: 'Change picture' })).toBeOnTheScreen();
+});
