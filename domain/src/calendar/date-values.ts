@@ -16,7 +16,7 @@ export function toWallDate(wallMs: number): string {
 
 /** Reads a DATE, a DATE-TIME or the start of a PERIOD. Throws a RangeError for anything else. */
 export function parseDateValue(text: string, tzid?: string): DateValue {
-  const [start = ''] = text.trim().split('/');
+  const [start = ''] = text.replace(/\s/g, '').split('/');
   const [, year, month, day, hour, minute = '00', second = '00', utcSuffix] =
     DATE_VALUE.exec(start) ?? [];
   const date = `${year}-${month}-${day}`;

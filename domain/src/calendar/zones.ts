@@ -1,6 +1,6 @@
 import { findIana, WINDOWS_TO_IANA_MAP } from 'windows-iana';
 import { foldText } from '../fold-text';
-import { MINUTE_MS } from '../time/clock';
+import { DAY_MS, MINUTE_MS } from '../time/clock';
 import { isTimeZone, resolveWallTime } from '../time/zone';
 import { getText, listChildren, type Component } from './components';
 import { listDateValues, toWallDate } from './date-values';
@@ -9,12 +9,28 @@ import { expandRule, type ResolveInstant } from './recurrence';
 /** Null for a TZID that neither the file nor the zone database defines. */
 export type FindZone = (tzid: string) => ResolveInstant | null;
 
+const OFFSET_INTERVAL_MS = 14 * DAY_MS;
 const PRIMARY_TERRITORY = '001';
 const MIDWINTER_AND_MIDSUMMER = [Date.UTC(2025, 0, 1), Date.UTC(2025, 6, 1)];
 
+/** Resolving is slow, so it is skipped where the offset is the same at both ends of a fortnight. */
 export function createIanaResolver(zone: string): ResolveInstant {
-  return (wallMs) =>
+  const resolveExactly: ResolveInstant = (wallMs) =>
     resolveWallTime(toWallDate(wallMs), new Date(wallMs).toISOString().slice(11, 19), zone);
+  const offsets = new Map<number, number>();
+
+  function getOffsetMs(wallMs: number): number {
+    const offsetMs = offsets.get(wallMs) ?? wallMs - resolveExactly(wallMs);
+    offsets.set(wallMs, offsetMs);
+    return offsetMs;
+  }
+
+  return (wallMs) => {
+    const intervalStart = Math.floor(wallMs / OFFSET_INTERVAL_MS) * OFFSET_INTERVAL_MS;
+    const offsetMs = getOffsetMs(intervalStart);
+    const isConstant = offsetMs === getOffsetMs(intervalStart + OFFSET_INTERVAL_MS);
+    return isConstant ? wallMs - offsetMs : resolveExactly(wallMs);
+  };
 }
 
 /** Reads `+0100` or `-05:00` anywhere in `text`. NaN if there is none. */

@@ -169,6 +169,7 @@ describe('encodings', () => {
     ['decomposed accents', text.normalize('NFD')],
     ['a fold before a space', text.replace(' niño', '\r\n  niño')],
     ['an unrelated malformed line', text.replace('UID:one', 'ORGANIZER;CN=Clinic')],
+    ['a space before a fold in a date', text.replace('20270705', '2027 \r\n 0705')],
     ['UTF-16', Buffer.from(`\uFEFF${text}`, 'utf16le')],
     ['Windows-1252', Buffer.from(text, 'latin1')],
     [

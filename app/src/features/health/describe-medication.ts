@@ -8,7 +8,8 @@ export function joinDetails(...details: (string | false | null | undefined)[]): 
 }
 
 export function formatMedicationTitle({ name, dose }: Medication): string {
-  return dose ? `${name}, ${dose}` : name;
+  // A no-break space keeps an amount on the same line as its unit.
+  return dose ? `${name}, ${dose.replace(/(\d) /g, '$1\u00A0')}` : name;
 }
 
 export function formatWeekdays(days: number[], formatter: Formatter): string {

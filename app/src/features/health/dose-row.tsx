@@ -3,11 +3,14 @@ import {
   isScheduledDose,
   type DoseOccurrence,
 } from '@steady/domain/health/dose-occurrences';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleMinus from 'lucide-react-native/icons/circle-minus';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useNow } from '../../data/subject/use-now';
 import { useFormatter } from '../../i18n/use-formatter';
 import { Button } from '../../ui/button';
+import { Icon } from '../../ui/icon';
 import { Row } from '../../ui/layout';
 import { ListRow } from '../../ui/list';
 import { Picture } from '../pictures/picture';
@@ -16,6 +19,18 @@ import { getDosePath, useOpenHealthRoute } from './health-routes';
 import { TakenButton } from './taken-button';
 import { useDoseActions } from './use-dose-actions';
 import { useDoseStatusText } from './use-dose-status-text';
+
+const PICTURE_SIZE = 40;
+const MARK_ICONS = { taken: CircleCheck, skipped: CircleMinus };
+
+function DosePicture({ dose: { mark, medication } }: { dose: DoseOccurrence }) {
+  if (!mark) return <Picture picture={medication.picture ?? 'pill'} size={PICTURE_SIZE} />;
+  return (
+    <View style={{ width: PICTURE_SIZE, alignItems: 'center' }}>
+      <Icon glyph={MARK_ICONS[mark.status]} color="primary" size={30} />
+    </View>
+  );
+}
 
 interface DoseRowProps {
   dose: DoseOccurrence;
@@ -58,7 +73,7 @@ export function DoseRow({ dose, hidesActions }: DoseRowProps) {
           statusText,
           status === 'due' && dose.medication.instructions,
         )}
-        leading={<Picture picture={dose.medication.picture ?? 'pill'} size={40} />}
+        leading={<DosePicture dose={dose} />}
         onPress={() => openRoute(getDosePath(dose))}
         actions={hasActions && status !== 'due' && singleAction}
       />

@@ -35,7 +35,7 @@ export function useDoseActions() {
     lockTaps();
     showMessage({
       text: t(`health.dose.saved.${mark?.status ?? 'cleared'}`, { name: dose.medication.name }),
-      onUndo: () => writeEdits([buildDoseMarkEdit(dose, dose.mark)]),
+      onUndo: () => writeEdits([buildDoseMarkEdit(dose.mark ?? dose, dose.mark)]),
     });
   }
 

@@ -16,9 +16,10 @@ import { layOutPassport } from './documents/passport-layout';
 import { SectionsField } from './sections-field';
 
 const HEADER_FIELDS = ['preferredName', 'pronouns'];
+const DEFAULT_FIELDS = ['picture', 'allergies', 'contacts'];
 const PASSPORT_FIELDS = [...ABOUT_ME_FIELDS, 'warningSigns'] as const;
 
-/** Starts with the sections that the user chose for their About me card. */
+/** Starts with `DEFAULT_FIELDS` and the sections that the user chose for their About me card. */
 export function PassportScreen() {
   const { t } = useTranslation();
   const { displayName, picture } = useViewer().preferences;
@@ -27,7 +28,7 @@ export function PassportScreen() {
   const details = getReadValue(read);
 
   const availableSections = details ? listSections(details, PASSPORT_FIELDS) : [];
-  const fields = chosenFields ?? ['picture', ...(details?.profile.aboutMeFields ?? [])];
+  const fields = chosenFields ?? [...DEFAULT_FIELDS, ...(details?.profile.aboutMeFields ?? [])];
   const chosenSections = availableSections.filter(({ field }) => fields.includes(field));
   const getHeaderText = (name: string) =>
     chosenSections.find(({ field }) => field === name)?.lines[0] ?? '';

@@ -11,6 +11,7 @@ import { Column, Panel, Row } from '../../../ui/layout';
 import { ReadView } from '../../../ui/read-view';
 import { ListScreen } from '../../../ui/screen';
 import { Text } from '../../../ui/text';
+import { useLinkedPerson } from '../../circle/linked-person-context';
 import { Picture } from '../../pictures/picture';
 import { AddButton } from '../add-button';
 import { AppointmentRow } from '../appointment-row';
@@ -35,6 +36,7 @@ function NoAppointments({ showsPast }: { showsPast: boolean }) {
 
 export function AppointmentsTab({ tabs }: { tabs: ReactNode }) {
   const { t } = useTranslation();
+  const linkedPerson = useLinkedPerson();
   const { now, today } = useSubjectTime();
   const openRoute = useOpenHealthRoute();
   const canEdit = useCanWrite('appointment');
@@ -46,6 +48,7 @@ export function AppointmentsTab({ tabs }: { tabs: ReactNode }) {
   return (
     <ListScreen
       title={t('health.title')}
+      subtitle={linkedPerson?.name}
       footer={canEdit && <AddButton label={t('health.appointment.add')} path="edit-appointment" />}
       list={{
         data: appointments,
@@ -57,29 +60,29 @@ export function AppointmentsTab({ tabs }: { tabs: ReactNode }) {
       }}
     >
       {tabs}
-      {canEdit && (
+      <Row wrap>
         <Button
           size="small"
-          icon={CalendarSync}
-          label={t('health.appointment.calendarFiles')}
-          onPress={() => openRoute('calendar-files')}
+          grow={1}
+          label={t(showsPast ? 'health.appointment.showUpcoming' : 'health.appointment.showPast')}
+          onPress={() => setShowsPast(!showsPast)}
         />
-      )}
+        {canEdit && (
+          <Button
+            size="small"
+            grow={1}
+            icon={CalendarSync}
+            label={t('health.appointment.calendarFiles')}
+            onPress={() => openRoute('calendar-files')}
+          />
+        )}
+      </Row>
       <ReadView read={read}>
         {() => (
           <Column gap={8}>
-            <Row wrap style={{ justifyContent: 'space-between' }}>
-              <Text variant="heading" headingLevel={2}>
-                {t(showsPast ? 'health.appointment.past' : 'health.appointment.upcoming')}
-              </Text>
-              <Button
-                size="small"
-                label={t(
-                  showsPast ? 'health.appointment.showUpcoming' : 'health.appointment.showPast',
-                )}
-                onPress={() => setShowsPast(!showsPast)}
-              />
-            </Row>
+            <Text variant="label" headingLevel={2}>
+              {t(showsPast ? 'health.appointment.past' : 'health.appointment.upcoming')}
+            </Text>
             {appointments.length === 0 && <NoAppointments showsPast={showsPast} />}
           </Column>
         )}

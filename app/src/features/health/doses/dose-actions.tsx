@@ -4,6 +4,7 @@ import {
   isScheduledDose,
   type DoseOccurrence,
 } from '@steady/domain/health/dose-occurrences';
+import { getLocalDate } from '@steady/domain/time/zone';
 import Check from 'lucide-react-native/icons/check';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,6 +12,7 @@ import { useSubjectTime } from '../../../data/subject/use-now';
 import { useFormatter } from '../../../i18n/use-formatter';
 import { Button } from '../../../ui/button';
 import { Column } from '../../../ui/layout';
+import { navigateBack } from '../../../ui/navigation';
 import { Sheet } from '../../../ui/sheet';
 import { TakenButton } from '../taken-button';
 import { useDoseActions } from '../use-dose-actions';
@@ -31,8 +33,11 @@ export function DoseActions({ dose }: { dose: DoseOccurrence }) {
   const canTakeOnTime = status !== 'taken' && status !== 'due' && dose.dueAt < now;
 
   async function markTakenAt(at: number): Promise<void> {
-    await setMark(dose, { status: 'taken', at });
+    // An as-needed dose has no scheduled date, so it moves to the day on which it was taken.
+    const date = isScheduledDose(dose) ? dose.date : getLocalDate(at, dose.zone);
+    await setMark({ ...dose, date }, { status: 'taken', at });
     setIsAskingTime(false);
+    if (date !== dose.date) navigateBack();
   }
 
   return (

@@ -18,6 +18,7 @@ import { Column, Row, Section } from '../../../ui/layout';
 import { List } from '../../../ui/list';
 import { ReadView } from '../../../ui/read-view';
 import { Screen } from '../../../ui/screen';
+import { useLinkedPerson } from '../../circle/linked-person-context';
 import { DoseRow } from '../dose-row';
 import { useCanWrite } from '../use-can-write';
 import { useDayFormatter } from '../use-day-formatter';
@@ -52,6 +53,7 @@ export function DoseHistoryScreen() {
   const params = useLocalSearchParams<{ medicationId?: string }>();
   const [medicationId, setMedicationId] = useState(params.medicationId);
   const [pastDate, setPastDate] = useState<string | null>(null);
+  const linkedPerson = useLinkedPerson();
   const canErase = useCanWrite('doseHistoryCutoff');
 
   const lastDate = pastDate ?? today;
@@ -62,7 +64,7 @@ export function DoseHistoryScreen() {
   const hasHistory = medicationId ? selectedMedication !== null : medications.length > 0;
 
   return (
-    <Screen title={t('health.history.title')}>
+    <Screen title={t('health.history.title')} subtitle={linkedPerson?.name}>
       {medications.length > 1 && (
         <ChoiceField
           label={t('health.medication.title')}

@@ -7,7 +7,9 @@ import { useFormatter } from '../../../i18n/use-formatter';
 import { Panel } from '../../../ui/layout';
 import { Screen } from '../../../ui/screen';
 import { Text } from '../../../ui/text';
+import { useLinkedPerson } from '../../circle/linked-person-context';
 import { Picture } from '../../pictures/picture';
+import { joinDetails } from '../describe-medication';
 import { RecordGate } from '../record-gate';
 import { useDayFormatter } from '../use-day-formatter';
 import { useDoseStatusText } from '../use-dose-status-text';
@@ -20,13 +22,12 @@ function DoseDetails({ dose }: { dose: DoseOccurrence }) {
   const { formatDay } = useDayFormatter();
   const { formatInstantTime } = useFormatter();
   const statusText = useDoseStatusText(dose, useNow());
+  const linkedPerson = useLinkedPerson();
   const { medication } = dose;
+  const dueText = `${formatDay(dose.date)}, ${formatInstantTime(dose.dueAt, dose.zone)}`;
 
   return (
-    <Screen
-      title={medication.name}
-      subtitle={`${formatDay(dose.date)}, ${formatInstantTime(dose.dueAt, dose.zone)}`}
-    >
+    <Screen title={medication.name} subtitle={joinDetails(linkedPerson?.name, dueText)}>
       <Panel gap={8} tone={dose.mark ? 'tint' : 'surface'} style={{ alignItems: 'center' }}>
         <Picture picture={medication.picture ?? 'pill'} size={96} />
         {!!medication.dose && (

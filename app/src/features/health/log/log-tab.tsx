@@ -10,6 +10,7 @@ import { Panel, Row } from '../../../ui/layout';
 import { ReadView } from '../../../ui/read-view';
 import { ListScreen } from '../../../ui/screen';
 import { Text } from '../../../ui/text';
+import { useLinkedPerson } from '../../circle/linked-person-context';
 import { Picture } from '../../pictures/picture';
 import { AddButton } from '../add-button';
 import { joinDetails } from '../describe-medication';
@@ -71,6 +72,7 @@ function ResultSummary({ entryCount, isSearching }: { entryCount: number; isSear
 
 export function LogTab({ tabs }: { tabs: ReactNode }) {
   const { t } = useTranslation();
+  const linkedPerson = useLinkedPerson();
   const canEdit = useCanWrite('dailyLog');
   const [searchText, setSearchText] = useState('');
   const query = useDeferredValue(searchText.trim());
@@ -84,6 +86,7 @@ export function LogTab({ tabs }: { tabs: ReactNode }) {
   return (
     <ListScreen
       title={t('health.title')}
+      subtitle={linkedPerson?.name}
       footer={canEdit && <AddButton label={t('health.log.add')} path="edit-log-entry" />}
       list={{
         data: getReadValue(read),

@@ -63,17 +63,16 @@ export function AsNeededRow({ medication }: { medication: RecordOf<'medication'>
         title={title}
         detail={lastTakenText}
         leading={<Picture picture={medication.picture ?? 'pill'} size={40} />}
-        actions={
-          canMark && (
-            <Button
-              size="small"
-              label={t('health.dose.record')}
-              spokenLabel={`${t('health.dose.record')}: ${medication.name}`}
-              onPress={() => setSheet('now')}
-            />
-          )
-        }
       />
+      {canMark && (
+        <Button
+          size="small"
+          label={t('health.dose.record')}
+          spokenLabel={`${t('health.dose.record')}: ${medication.name}`}
+          onPress={() => setSheet('now')}
+          style={{ marginBottom: 12 }}
+        />
+      )}
       {sheet && (
         <Sheet title={title} closeLabel={t('common.cancel')} onClose={() => setSheet(null)}>
           <Text variant="strong">{lastTakenText}</Text>

@@ -19,8 +19,9 @@ import { navigateBack } from '../../../ui/navigation';
 import { Notice } from '../../../ui/notice';
 import { ReadView } from '../../../ui/read-view';
 import { Screen } from '../../../ui/screen';
+import { useLinkedPerson } from '../../circle/linked-person-context';
 import { Picture } from '../../pictures/picture';
-import { describeSchedule } from '../describe-medication';
+import { describeSchedule, joinDetails } from '../describe-medication';
 import { ADHERENCE_DAY_COUNT } from '../doses/adherence-tiles';
 import { HistorySummary, TodayDoses } from '../doses/dose-sections';
 import { NoNewsNotice } from '../doses/no-news-notice';
@@ -76,6 +77,7 @@ function MedicationDetails({ medication, supply }: MedicationWithSupply) {
   const { t } = useTranslation();
   const { today } = useSubjectTime();
   const formatter = useFormatter();
+  const linkedPerson = useLinkedPerson();
   const openRoute = useOpenHealthRoute();
   const canEdit = useCanWrite('medication');
   const dosesRead = useDoseHistory(getPeriodEndingOn(today, ADHERENCE_DAY_COUNT), medication.id);
@@ -84,7 +86,7 @@ function MedicationDetails({ medication, supply }: MedicationWithSupply) {
   return (
     <Screen
       title={medication.name}
-      subtitle={medication.dose}
+      subtitle={joinDetails(linkedPerson?.name, medication.dose)}
       footer={
         canEdit && (
           <Button

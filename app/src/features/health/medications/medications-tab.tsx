@@ -10,6 +10,7 @@ import { Section } from '../../../ui/layout';
 import { List, ListRow } from '../../../ui/list';
 import { ReadView } from '../../../ui/read-view';
 import { Screen } from '../../../ui/screen';
+import { useLinkedPerson } from '../../circle/linked-person-context';
 import { Picture } from '../../pictures/picture';
 import { AddButton } from '../add-button';
 import { describeSchedule, formatMedicationTitle, joinDetails } from '../describe-medication';
@@ -81,6 +82,7 @@ function MedicationLists({ medications }: { medications: MedicationWithSupply[] 
 
 export function MedicationsTab({ tabs }: { tabs: ReactNode }) {
   const { t } = useTranslation();
+  const linkedPerson = useLinkedPerson();
   const { today } = useSubjectTime();
   const canEdit = useCanWrite('medication');
   const medicationsRead = useMedications();
@@ -89,6 +91,7 @@ export function MedicationsTab({ tabs }: { tabs: ReactNode }) {
   return (
     <Screen
       title={t('health.title')}
+      subtitle={linkedPerson?.name}
       footer={canEdit && <AddButton label={t('health.medication.add')} path="edit-medication" />}
     >
       {tabs}

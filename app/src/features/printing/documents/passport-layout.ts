@@ -2,7 +2,7 @@ import type { DetailSection } from '@steady/domain/profile/support-details';
 
 // A document runs no script, so it cannot measure itself. These estimates err towards too tall.
 
-const FONT_SIZES_PT = [15, 14, 13, 12, 11, 10];
+const FONT_SIZES_PT = [16, 15, 14, 13, 12, 11, 10];
 const MIN_FONT_SIZE_PT = 9;
 /** What is left below the header on both A4 and Letter. */
 const COLUMN_SIZE_PT = { width: 250, height: 600 };

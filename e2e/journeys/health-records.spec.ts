@@ -1,0 +1,81 @@
+import { readFile } from 'node:fs/promises';
+import { createTestAccount } from '@steady/dev/testing/test-account';
+import { addDays } from '@steady/domain/time/local-date';
+import { expect, test } from '../support/fixtures';
+import { buildLogEdit } from '../support/health-edits';
+
+test('an over-long log entry gets a message, and its draft survives a restart', async ({
+  server,
+  openApp,
+}) => {
+  const page = await openApp({
+    account: await createTestAccount(server),
+    path: '/health/edit-log-entry',
+  });
+  const textBox = page.getByRole('textbox', { name: 'What do you want to note?' });
+  await textBox.fill('x'.repeat(2001));
+
+  await page.getByRole('button', { name: 'Save entry' }).click();
+
+  await expect(page.getByText('This is too long. Use 2000 characters or fewer.')).toBeVisible();
+  await page.reload();
+  await expect(textBox).toHaveValue('x'.repeat(2001));
+});
+
+test('search finds the oldest of ten years of entries, ignoring case and accents', async ({
+  server,
+  openApp,
+}) => {
+  const account = await createTestAccount(server);
+  const edits = Array.from({ length: 3653 }, (_, age) =>
+    buildLogEdit(`entry${age}`, {
+      date: addDays('2027-06-10', -age),
+      text: age === 3652 ? 'Migraña' : `Ordinary day ${age}`,
+    }),
+  );
+  while (edits.length > 0) await account.writeEdits(edits.splice(0, 1000));
+  const page = await openApp({ account, path: '/health?tab=log' });
+
+  await page.getByRole('textbox', { name: 'Search the log' }).fill('MIGRANA');
+
+  await expect(page.getByText('Migraña')).toBeVisible();
+  await page.getByRole('textbox', { name: 'Search the log' }).fill('ordinary');
+  await expect(page.getByText('3,652 entries found')).toBeVisible();
+  expect(await page.getByText(/^Ordinary day/).count()).toBeLessThan(200);
+});
+
+test('a calendar file is previewed, imported and exported', async ({ server, openApp }) => {
+  const lines = [
+    'BEGIN:VCALENDAR',
+    'BEGIN:VEVENT',
+    'SUMMARY:<b>Logopedia</b>',
+    'DTSTART;TZID=GMT Standard Time:20270611T100000',
+    'RRULE:FREQ=WEEKLY;COUNT=3',
+    'END:VEVENT',
+    'END:VCALENDAR',
+  ];
+  const file = {
+    name: 'clinic.ics',
+    mimeType: 'text/calendar',
+    buffer: Buffer.from(lines.join('\r\n')),
+  };
+  const page = await openApp({
+    account: await createTestAccount(server),
+    path: '/health?tab=appointments',
+  });
+  page.on('filechooser', (chooser) => chooser.setFiles(file));
+
+  await page.getByRole('button', { name: 'Import or export' }).click();
+  await page.getByRole('button', { name: 'Choose a calendar file' }).click();
+  await page.getByRole('button', { name: 'Import 3 appointments' }).click();
+
+  await expect(
+    page.getByRole('button', { name: '<b>Logopedia</b>, Tomorrow, 11:00' }),
+  ).toBeVisible();
+  await page.getByRole('button', { name: 'Import or export' }).click();
+  const download = page.waitForEvent('download');
+  await page.getByRole('button', { name: 'Export 3 appointments' }).click();
+  expect(await readFile(await (await download).path(), 'utf8')).toContain(
+    'DTSTART:20270625T090000Z',
+  );
+});
