@@ -12,7 +12,6 @@ export class NotSharedError extends Error {
 }
 
 export function toRead<Value>({ data, error, refetch }: UseQueryResult<Value>): Read<Value> {
-  if (error instanceof NotSharedError) return { status: 'notShared' };
   if (error) return { status: 'failed', error, retry: () => void refetch() };
   return data === undefined ? { status: 'loading' } : { status: 'ready', value: data };
 }

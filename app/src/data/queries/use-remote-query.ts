@@ -4,7 +4,7 @@ import { MINUTE_MS, SECOND_MS } from '@steady/domain/time/clock';
 import { hashKey, useQuery, useQueryClient, type QueryFunction } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useWorkspace } from '../session/session-context';
-import { toRead, type Read } from './read';
+import { NotSharedError, toRead, type Read } from './read';
 
 /** Without the server a revocation cannot arrive, so what it sent may be shown only this long. */
 const MAX_REMOTE_AGE_MS = MINUTE_MS;
@@ -22,7 +22,19 @@ export function useScopedQuery<Value>(
 ): Read<Value> {
   const client = useQueryClient();
   const isRemote = queryKey[0] === 'remote';
-  const query = useQuery({ queryKey, queryFn, ...(isRemote && REMOTE_OPTIONS) });
+  const query = useQuery({
+    queryKey,
+    // As data rather than an error, "not shared" stays on screen during a refetch.
+    queryFn: async (context): Promise<Read<Value>> => {
+      try {
+        return { status: 'ready', value: await queryFn(context) };
+      } catch (error) {
+        if (error instanceof NotSharedError) return { status: 'notShared' };
+        throw error;
+      }
+    },
+    ...(isRemote && REMOTE_OPTIONS),
+  });
   const receivedAt = isRemote ? query.dataUpdatedAt : 0;
   const keyHash = hashKey(queryKey);
 
@@ -34,10 +46,9 @@ export function useScopedQuery<Value>(
     return () => clearTimeout(timer);
   }, [client, keyHash, receivedAt]);
 
-  if (query.data !== undefined && isRetryableError(query.error)) {
-    return { status: 'ready', value: query.data };
-  }
-  return toRead(query);
+  if (query.data && isRetryableError(query.error)) return query.data;
+  const read = toRead(query);
+  return read.status === 'ready' ? read.value : read;
 }
 
 /**

@@ -34,7 +34,7 @@ export function useUnsentCount(): Read<number> {
   const workspace = useWorkspace();
   const queryFn = async () =>
     (await listUnsentChanges(workspace)).length +
-    (await workspace.commands.listCommands()).length +
+    (await workspace.commands.listCommands()).filter(({ errorCode }) => !errorCode).length +
     (await workspace.images.countUnsentImages());
   return toRead(useQuery({ queryKey: ['outbox', 'count'], queryFn }));
 }

@@ -1,12 +1,20 @@
 import { Stack } from 'expo-router';
+import { Fragment, type ComponentType, type ReactNode } from 'react';
 import { useTheme } from '../../ui/theme/theme';
 import { renderInCrashBoundary } from './crash-boundary';
 
-export function StackLayout() {
+/** `ScreenWrapper` goes around each screen, inside the navigator, so it can hide one and keep the history. */
+export function StackLayout({
+  ScreenWrapper = Fragment,
+}: {
+  ScreenWrapper?: ComponentType<{ children: ReactNode }>;
+}) {
   const { colors, reduceMotion } = useTheme();
   return (
     <Stack
-      screenLayout={renderInCrashBoundary}
+      screenLayout={({ children }) =>
+        renderInCrashBoundary({ children: <ScreenWrapper>{children}</ScreenWrapper> })
+      }
       screenOptions={{
         headerShown: false,
         animation: reduceMotion ? 'none' : 'default',
