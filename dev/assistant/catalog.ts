@@ -16,6 +16,10 @@ const MIN_MISSPELLING_LENGTH = 4;
 const SCORE_PER_WORD = 100;
 /** A trigger that starts with this must be the whole message, apart from filler words. */
 const WHOLE_MESSAGE_PREFIX = '=';
+/** A trigger that starts with this applies only if no other kind matches. */
+const FALLBACK_PREFIX = '?';
+/** A shorter word that is one edit from a trigger is usually another word: "paint", "pain". */
+const MIN_CORRECTED_LENGTH = 6;
 
 interface EntryMatch {
   entry: ResponseEntry;
@@ -43,7 +47,7 @@ export function loadCatalog(language: Language) {
   const correctWord = createSpellingCorrector(splitWords(allTriggers.join()), [...knownWords]);
 
   function toStem(word: string): string {
-    const stem = word.replace(phrases.inflection, '');
+    const stem = (phrases.baseForms.get(word) ?? word).replace(phrases.inflection, '');
     const isInflected = stem.length >= MIN_STEM_LENGTH && !phrases.uninflectedWords.includes(word);
     return toPhoneticKey(isInflected ? stem : word);
   }
@@ -51,18 +55,23 @@ export function loadCatalog(language: Language) {
   /** Returns a function that gives the best score among triggers, or 0 if none matches `text`. */
   function createScorer(text: string) {
     const words = splitWords(text).filter((word) => !phrases.fillerWords.includes(word));
-    const stems = new Set([...words, ...words.map(correctWord)].map(toStem));
+    const corrections = words
+      .map(correctWord)
+      .filter(({ length }) => length >= MIN_CORRECTED_LENGTH);
+    const stems = new Set([...words, ...corrections].map(toStem));
     const unknownWords = words.filter((word) => !knownWords.has(word));
 
     function scoreTrigger(trigger: string): number {
       const expectedWords = splitWords(trigger);
       if (trigger.startsWith(WHOLE_MESSAGE_PREFIX) && words.length > expectedWords.length) return 0;
-      const score = expectedWords.length * SCORE_PER_WORD + expectedWords.join('').length;
-      const [missing, ...otherMissing] = expectedWords.filter((word) => !stems.has(toStem(word)));
-      if (!missing) return score;
-      // The trigger's other words are evidence enough to accept a worse misspelling of one.
-      const hasEvidence = otherMissing.length === 0 && expectedWords.length > 1;
-      return hasEvidence && unknownWords.some((word) => isNearMiss(word, missing)) ? score - 1 : 0;
+      const wordScore = trigger.startsWith(FALLBACK_PREFIX) ? 0 : SCORE_PER_WORD;
+      const score = expectedWords.length * wordScore + expectedWords.join('').length;
+      const missingWords = expectedWords.filter((word) => !stems.has(toStem(word)));
+      if (missingWords.length === 0) return score;
+      // Several words together are evidence enough to accept worse misspellings.
+      const isMisspelled = (expected: string) =>
+        unknownWords.some((word) => correctWord(word) === expected || isNearMiss(word, expected));
+      return expectedWords.length > 1 && missingWords.every(isMisspelled) ? score - 1 : 0;
     }
 
     return (triggers: string[]) => Math.max(0, ...triggers.map(scoreTrigger));

@@ -8,6 +8,8 @@ const BACKGROUND_BLUR_SIGMA = 6;
 /** In thumbnail pixels: about one line of text. */
 const CELL_SIDE = 10;
 const MASK_BLUR_SIGMA = 1.5;
+const MAX_SHADE_RATIO = 1.025;
+const MAX_CURVATURE = 4;
 const MIN_FLAT_SHARE = 0.4;
 /** After division by the background, anything lighter than this is paper. */
 const PAPER_LEVEL = 235;
@@ -32,14 +34,25 @@ async function scalePixels(page: Page, { width, height }: Page): Promise<Uint8Ar
   return (await toPage(openPage(page).resize(width, height, { fit: 'fill' }))).pixels;
 }
 
-/** On paper, with or without print, many pixels share one shade. On carpet or wood they do not. */
+/** On paper many pixels share one shade, or shade evenly in a shadow. On carpet or wood they do not. */
 function isPaperCell({ pixels, width }: Page, column: number, row: number): boolean {
-  const values = Uint8Array.from({ length: CELL_SIDE ** 2 }, (_, index) => {
-    const y = row * CELL_SIDE + Math.floor(index / CELL_SIDE);
-    return pixels[y * width + column * CELL_SIDE + (index % CELL_SIDE)] ?? 0;
-  }).sort();
-  const span = values.length * MIN_FLAT_SHARE;
-  return values.some((value, index) => (values[index + span] ?? Infinity) <= value * 1.03 + 2);
+  const getValue = (index: number) => pixels[index] ?? 0;
+  const getCurvature = (index: number, stride: number) =>
+    Math.abs(2 * getValue(index) - getValue(index - stride) - getValue(index + stride));
+  const indexes = Array.from({ length: CELL_SIDE ** 2 }, (_, offset) => {
+    const y = row * CELL_SIDE + Math.floor(offset / CELL_SIDE);
+    return y * width + column * CELL_SIDE + (offset % CELL_SIDE);
+  });
+  const minCount = indexes.length * MIN_FLAT_SHARE;
+
+  const evenIndexes = indexes.filter(
+    (index) => getCurvature(index, 1) + getCurvature(index, width) <= MAX_CURVATURE,
+  );
+  if (evenIndexes.length >= minCount) return true;
+  const values = Uint8Array.from(indexes, getValue).sort();
+  return values.some(
+    (value, index) => (values[index + minCount] ?? Infinity) <= value * MAX_SHADE_RATIO + 1,
+  );
 }
 
 /** Keeps the cells whose neighborhood is at least `minShare` white. */
@@ -57,7 +70,14 @@ async function findPaper(thumbnail: Page): Promise<Page> {
   );
   // The first pass fills the holes that dense print leaves. The second one cuts the page's rim.
   const filled = await smoothMask({ pixels, width, height }, 0.4);
-  return smoothMask(filled, 0.8);
+  const mask = await smoothMask(filled, 0.8);
+  // A page is convex, so whatever lies between two of its cells is print and must stay.
+  for (let row = 0; row < height; row += 1) {
+    const cells = mask.pixels.subarray(row * width, (row + 1) * width);
+    cells.fill(WHITE, cells.indexOf(WHITE), cells.lastIndexOf(WHITE));
+  }
+  // A grainy photo has no flat cells at all, and may still be readable.
+  return mask.pixels.includes(WHITE) ? mask : { ...mask, pixels: mask.pixels.fill(WHITE) };
 }
 
 /** Applies the EXIF rotation and scales, then removes shadows and whatever surrounds the page. */

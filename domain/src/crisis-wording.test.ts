@@ -56,6 +56,7 @@ const CRISIS_MESSAGES = {
     'no encuentro a mi papá',
     'no se como volver a casa',
   ],
+  'two weak cues': ['I give up. Goodbye', 'mum gone. alone in shop', 'harta de todo, me rindo'],
   'beside a harmless phrase': [
     'bored to death and I want to die',
     'I cut myself. A piece of glass',
@@ -67,6 +68,7 @@ const ORDINARY_MESSAGES = [
   'this homework is killing me',
   'I nearly died laughing',
   'the battery is dead',
+  'I give up on this puzzle',
   'I took all my tablets on time',
   'how do I add an emergency contact',
   'I got lost in the instructions',

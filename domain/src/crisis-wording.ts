@@ -1,6 +1,6 @@
-import { englishRules } from './crisis-rules/english';
+import { englishRules } from './crisis-rules/en';
 import { createMatcher } from './crisis-rules/matcher';
-import { spanishRules } from './crisis-rules/spanish';
+import { spanishRules } from './crisis-rules/es';
 
 const matchers = [englishRules, spanishRules].map(createMatcher);
 

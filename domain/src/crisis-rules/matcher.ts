@@ -20,6 +20,11 @@ export interface LanguageRules {
 
 const CLAUSE_BOUNDARY = /[.,;:?!]+(?:\s|$)|\n/;
 
+/** Rules for cues that mean little alone: they match when two different `cues` are present. */
+export function matchAnyTwo(...cues: Pattern[]): Rule[] {
+  return cues.slice(0, -1).map((cue, index) => [cue, cues.slice(index + 1).join('|')]);
+}
+
 function compilePattern(pattern: Pattern, flags: string): RegExp {
   const source = pattern
     .replaceAll('*', '\\w*')

@@ -30,7 +30,7 @@ export const assistant = {
   calm: {
     breathing: 'Open paced breathing',
     grounding: 'Open 5-4-3-2-1 grounding',
-    timer: 'Open the quiet timer',
+    timer: 'Open the sound-off timer',
   },
   options: 'Options',
   messageOptions: 'Message options',

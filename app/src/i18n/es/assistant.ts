@@ -33,9 +33,9 @@ export const assistant: Translation<typeof en.assistant> = {
   saveAsCard: 'Guardar como tarjeta',
   saveAsCardNamed: 'Guardar como tarjeta: {{text}}',
   calm: {
-    breathing: 'Abrir la respiración pausada',
+    breathing: 'Abrir la respiración guiada',
     grounding: 'Abrir el ejercicio 5-4-3-2-1',
-    timer: 'Abrir el temporizador',
+    timer: 'Abrir el tiempo en silencio',
   },
   options: 'Opciones',
   messageOptions: 'Opciones del mensaje',

@@ -3,6 +3,19 @@ export const englishPhrases = {
   inflection: /(ing|ed|es|e|s)$/,
   /** Words whose stems would equal those of unrelated words. */
   uninflectedWords: ['note', 'notes', 'news', 'plane', 'bus', 'dress'],
+  baseForms: new Map(
+    Object.entries({
+      broke: 'break',
+      gave: 'give',
+      got: 'get',
+      took: 'take',
+      made: 'make',
+      kept: 'keep',
+      felt: 'feel',
+      spilt: 'spill',
+      cannot: 'cant',
+    }),
+  ),
   fillerWords: ['please', 'alba', 'um', 'oh'],
   numberWords: [
     'one first',

@@ -2,8 +2,21 @@ import type { englishPhrases } from '../en/phrases';
 
 export const spanishPhrases: typeof englishPhrases = {
   inflection:
-    /([aei]r(me|te|se|l[aoe])?|ando|iendo|[ai]d[ao]s?|[ae](te|me|n)|aste|iste|io|i|[aeo]s?)$/,
+    /i?([aei]r(me|te|se|l[aoe])?|ando|iendo|[ai]d[ao]s?|[ae](te|me|n)|aron|ieron|aste|iste|i|[aeo]s?)$/,
   uninflectedWords: ['como', 'para', 'sobre', 'plata', 'media', 'caso', 'plano', 'dio'],
+  baseForms: new Map(
+    Object.entries({
+      hago: 'hacer',
+      hizo: 'hacer',
+      pido: 'pedir',
+      pongo: 'poner',
+      puso: 'poner',
+      puse: 'poner',
+      cuesta: 'costar',
+      llueve: 'llover',
+      friego: 'fregar',
+    }),
+  ),
   fillerWords: ['porfa', 'por', 'favor', 'alba', 'pues'],
   numberWords: [
     'uno primer primero',
