@@ -77,6 +77,7 @@ export function createFakeNotifications({ clock, platform }: FakeDeviceOptions) 
 
   const notifications: Notifications = {
     platform,
+    deliverySettings: platform === 'android' ? ['exactAlarms', 'battery'] : [],
     configureChannels: () => callSystem(() => void (state.hasChannels = true)),
     getPermission: () => callSystem(() => state.permission),
     requestPermission: () =>

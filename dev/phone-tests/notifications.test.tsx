@@ -36,7 +36,7 @@ async function linkCaregiver() {
   const { code } = await account.callApi('createInvite', { ownerId: account.id });
   const { linkId } = await caregiver.callApi('requestLink', { code });
   await account.callApi('acceptLink', { linkId, permissions: ['crisisAlerts'] });
-  return caregiver;
+  return { ...caregiver, linkId };
 }
 
 test('with the permission denied, the banner opens the system settings', async () => {
@@ -124,4 +124,13 @@ test('a caregiver whom nothing would reach is told so, with the fix', async () =
     await screen.findByText('Alerts cannot reach you when Steady is closed'),
   ).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Confirm my email' })).toBeOnTheScreen();
+});
+
+test('with the permission denied, a note opens from a banner', async () => {
+  const { callApi, linkId } = await linkCaregiver();
+  await callApi('sendNote', { linkId, id: 'note', text: 'Home at 6' });
+  phone.notifications.state.permission = 'denied';
+  await renderApp(phone, { account });
+  await pressButton('Open');
+  expect(await screen.findByText('Home at 6')).toBeOnTheScreen();
 });

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { receiveMessages } from '@steady/app/features/alerts/watch-inbox';
+import { receiveMessages, watchInbox } from '@steady/app/features/alerts/watch-inbox';
 import { startPushService } from '@steady/dev/push/push-service';
 import { createTestAccount } from '@steady/dev/testing/test-account';
 import { signInTestClient } from '@steady/dev/testing/test-client';
@@ -7,7 +7,7 @@ import { repeatAlertPush } from '@steady/server/alerts/crisis/alert-messages';
 import { createExpoPushSender } from '@steady/server/alerts/push/expo-push-sender';
 import { checkPushReceipt } from '@steady/server/alerts/push/push-jobs';
 import { pushTokensTable } from '@steady/server/alerts/tables';
-import { afterAll, beforeEach, expect, test } from 'vitest';
+import { afterAll, beforeEach, expect, onTestFinished, test } from 'vitest';
 import { addCaregiver, sendTestAlert } from '../support/alerts';
 import { buildPreferencesEdit } from '../support/reminder-edits';
 import { startFileServer } from '../support/scenario-server';
@@ -137,4 +137,15 @@ test('the app shows no second notification while the remote push is showing', as
   await device.notifications.show({ id: 'remote', title, body, payload: data });
   await receiveMessages(workspace, device);
   expect(device.notifications.listHistory()).toMatchObject([{ id: 'remote' }]);
+});
+
+test('the server has the token of an open app only while notifications are allowed', async () => {
+  const { workspace, device } = await signInTestClient(server, ana);
+  token = await device.push.getToken();
+  onTestFinished(watchInbox(workspace, device));
+  await expect.poll(findTokenRows, { timeout: 10_000 }).toHaveLength(1);
+
+  device.notifications.state.permission = 'denied';
+  workspace.signals.emit({ topic: 'account' });
+  await expect.poll(findTokenRows, { timeout: 10_000 }).toEqual([]);
 });

@@ -8,4 +8,3 @@ export const messagePayloadSchema = z.object({
   /** The route that a tap opens. It can only name a screen of the app. */
   path: z.string().regex(/^\/\w[\w/.:-]*$/),
 });
-export type MessagePayload = z.infer<typeof messagePayloadSchema>;

@@ -14,7 +14,7 @@ export const alertsTable: Table<AlertRow> = {
   personColumns: ['ownerId'],
 };
 
-export interface DeliveryRow extends Omit<AlertDelivery, 'name' | 'isReachable'> {
+interface DeliveryRow extends Omit<AlertDelivery, 'name' | 'isReachable'> {
   alertId: string;
   linkId: string;
   ownerId: string;

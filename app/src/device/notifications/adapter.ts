@@ -9,6 +9,7 @@ import type { DeliveredNotification, Notifications, PermissionStatus } from './t
 
 const TASK_NAME = 'renew-reminders';
 const TASK_INTERVAL_MINUTES = 30;
+const EXACT_ALARM_API_LEVEL = 31;
 const ANDROID_SETTINGS_ACTIONS = {
   exactAlarms: 'android.settings.REQUEST_SCHEDULE_EXACT_ALARM',
   battery: 'android.settings.IGNORE_BATTERY_OPTIMIZATION_SETTINGS',
@@ -45,6 +46,11 @@ function toPermissionStatus(response: Expo.NotificationPermissionsStatus): Permi
   return response.canAskAgain && !response.granted ? 'undetermined' : 'denied';
 }
 
+function listDeliverySettings(): Notifications['deliverySettings'] {
+  if (Platform.OS !== 'android') return [];
+  return Platform.Version >= EXACT_ALARM_API_LEVEL ? ['exactAlarms', 'battery'] : ['battery'];
+}
+
 function toDelivered({ request, date }: Expo.Notification): DeliveredNotification {
   return {
     id: request.identifier,
@@ -56,6 +62,7 @@ function toDelivered({ request, date }: Expo.Notification): DeliveredNotificatio
 
 export const notifications: Notifications = {
   platform: isAndroid ? 'android' : 'ios',
+  deliverySettings: listDeliverySettings(),
 
   async configureChannels(names) {
     if (!isAndroid) return;

@@ -56,6 +56,7 @@ async function listShownNotifications(tag?: string): Promise<Notification[]> {
 
 export const notifications: Notifications = {
   platform: 'web',
+  deliverySettings: [],
 
   configureChannels: () => Promise.resolve(),
   getPermission: () => Promise.resolve(readPermission()),

@@ -27,6 +27,8 @@ export interface DeliveredNotification {
 
 export interface Notifications {
   platform: ReminderPlatform;
+  /** The system settings that decide whether a notification arrives on time. */
+  deliverySettings: Exclude<SettingsPage, 'notifications'>[];
   /** Creates or renames Android's channels. Android shows no permission prompt before that. */
   configureChannels: (names: Record<Channel, string>) => Promise<void>;
   getPermission: () => Promise<PermissionStatus>;

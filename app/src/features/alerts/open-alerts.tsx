@@ -6,6 +6,7 @@ import { useRemoteQuery } from '../../data/queries/use-remote-query';
 import { Button } from '../../ui/button';
 import { Column, Panel } from '../../ui/layout';
 import { Text } from '../../ui/text';
+import { useAnnouncement } from '../../ui/use-announcement';
 import { PermissionNotice } from '../reminders/permission-notice';
 import { ReachNotice } from './reach-notice';
 import { useFormatMoment } from './use-format-moment';
@@ -15,11 +16,13 @@ function OpenAlertPanel({ id, ownerName: name, need, pressedAt, response }: Rece
   const { t } = useTranslation();
   const time = useFormatMoment()(pressedAt);
   const label = t(response ? 'alerts.received.open' : 'alerts.received.answer');
+  const title = t('alerts.received.title', { name });
+  useAnnouncement(response ? undefined : title);
   return (
     <Panel tone="helpTint">
-      <Column gap={0}>
+      <Column gap={0} role="status">
         <Text variant="heading" headingLevel={2}>
-          {t('alerts.received.title', { name })}
+          {title}
         </Text>
         <Text variant="secondary">{need ? `${t(`alerts.needs.${need}`)} · ${time}` : time}</Text>
         {response && (

@@ -64,12 +64,15 @@ export function UpdateRow({ update }: { update: Update }) {
   const formatMoment = useFormatMoment();
   const { viewAs } = useSubject();
   const [title, detail] = wordUpdate(update, t, usePersonName());
+  const time = formatMoment(update.at);
+  // After a note's own words, the time would read as part of them.
+  const isNote = update.kind === 'note';
   const canOpen = update.kind === 'crisis' && !viewAs;
   return (
     <ListRow
       icon={ICONS[update.kind]}
-      title={title}
-      detail={`${detail} · ${formatMoment(update.at)}`}
+      title={isNote ? `${title} · ${time}` : title}
+      detail={isNote ? detail : `${detail} · ${time}`}
       onPress={canOpen ? () => router.push(`/alerts/${update.id}`) : undefined}
     />
   );

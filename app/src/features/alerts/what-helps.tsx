@@ -7,6 +7,7 @@ import { createLinkedSubject } from '../../data/subject/subject';
 import { Column, Panel, Section } from '../../ui/layout';
 import { ReadView } from '../../ui/read-view';
 import { Text } from '../../ui/text';
+import { TextList } from '../../ui/text-list';
 
 const FIELDS = ['whatHelps', 'whatMakesItWorse', 'calmingStrategies', 'commNotes'] as const;
 
@@ -21,9 +22,7 @@ function ProfileAdvice({ profile }: { profile: RecordOf<'profile'> | null }) {
           <Text variant="strong" headingLevel={3}>
             {t(`alerts.advice.${field}`)}
           </Text>
-          {[profile?.[field]].flat().map((line, index) => (
-            <Text key={index}>{line}</Text>
-          ))}
+          <TextList items={[profile?.[field] ?? []].flat()} />
         </Column>
       ))}
     </Panel>

@@ -18,9 +18,9 @@ const hasSeenExactAlarmsValue: LocalValue<boolean> = {
 /** No call reports whether exact alarms are allowed, so Android users are asked once. */
 function ExactAlarmsNotice() {
   const { t } = useTranslation();
-  const { platform, openSettings } = useDevice().notifications;
+  const { deliverySettings, openSettings } = useDevice().notifications;
   const [hasSeen, setHasSeen] = useLocalValue(hasSeenExactAlarmsValue);
-  if (platform !== 'android' || hasSeen) return null;
+  if (!deliverySettings.includes('exactAlarms') || hasSeen) return null;
 
   async function openAlarmSettings(): Promise<void> {
     await openSettings?.('exactAlarms');

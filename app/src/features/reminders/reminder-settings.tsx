@@ -54,12 +54,12 @@ export function ReminderSettings() {
 
 export function AndroidDeliveryHelp() {
   const { t } = useTranslation();
-  const { platform, openSettings } = useDevice().notifications;
-  if (platform !== 'android') return null;
+  const { deliverySettings, openSettings } = useDevice().notifications;
+  if (deliverySettings.length === 0) return null;
   return (
     <Section title={t('reminders.android.title')}>
       <List>
-        {(['exactAlarms', 'battery'] as const).map((page) => (
+        {deliverySettings.map((page) => (
           <ListRow
             key={page}
             title={t(`reminders.android.${page}`)}

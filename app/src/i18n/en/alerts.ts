@@ -99,8 +99,9 @@ export const alerts = {
     empty: 'No notes yet',
     emptyHint: 'Notes appear here and are kept for 90 days.',
   },
+  openMessage: 'Open',
   doseWatch: 'Tell me if a dose is not marked',
-  doseWatchHint: 'About an hour after its time.',
+  doseWatchHint: 'About an hour after its time. It follows your push and email settings.',
 };
 
 export const alertsErrors = {};

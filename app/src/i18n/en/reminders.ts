@@ -56,8 +56,9 @@ export const reminders = {
     alertsOnHint:
       'When someone you support asks for help. They arrive even with push notifications off.',
     pushOn: 'Push notifications',
-    pushOnHint: 'Notes, changes to your routines and other updates.',
+    pushOnHint: 'Notes, changes to your routines, unmarked doses and other updates.',
     emailOn: 'Email',
-    emailOnHint: 'Alerts, and at most one email a day about updates you have not seen.',
+    emailOnHint:
+      'Alerts, unmarked doses, and at most one email a day about updates you have not seen.',
   },
 };

@@ -103,8 +103,9 @@ export const alerts: Translation<typeof en.alerts> = {
     empty: 'Aún no hay notas',
     emptyHint: 'Las notas aparecen aquí y se guardan 90 días.',
   },
+  openMessage: 'Abrir',
   doseWatch: 'Avisarme si una dosis queda sin marcar',
-  doseWatchHint: 'Alrededor de una hora después.',
+  doseWatchHint: 'Alrededor de una hora después. Sigue tus ajustes de avisos push y correo.',
 };
 
 export const alertsErrors: Translation<typeof en.alertsErrors> = {};

@@ -61,8 +61,9 @@ export const reminders: Translation<typeof en.reminders> = {
     alertsOnHint:
       'Cuando una persona a la que apoyas pide ayuda. Llegan aunque desactives los avisos push.',
     pushOn: 'Avisos push',
-    pushOnHint: 'Notas, cambios en tus rutinas y otras novedades.',
+    pushOnHint: 'Notas, cambios en tus rutinas, dosis sin marcar y otras novedades.',
     emailOn: 'Correo',
-    emailOnHint: 'Alertas y, como máximo, un correo al día con novedades que no has visto.',
+    emailOnHint:
+      'Alertas, dosis sin marcar y, como máximo, un correo al día con novedades que no has visto.',
   },
 };
