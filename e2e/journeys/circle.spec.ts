@@ -131,22 +131,32 @@ test("circle: unlinking clears the caregiver's open dashboard", async ({ server,
   await getButton(samPage, 'Unlink Alex').click();
   await getButton(samPage, 'Unlink').click();
 
+  await expect(samPage.getByText('No caregivers yet')).toBeVisible();
   await expect(alexPage.getByText('You are not linked with this person')).toBeVisible();
   await expect(alexPage.getByText(/Sam|Anxious/)).toHaveCount(0);
 });
 
-test('circle: after a minute offline the dashboard says so, not "Not shared"', async ({
+test('circle: shared data leaves the screen after a minute offline, until reconnecting', async ({
   server,
   openApp,
 }) => {
   const { sam, alex } = await createPeople(server);
   await linkAccounts(sam, alex, ['emotions']);
   const page = await openApp({ account: alex, path: `/people/${sam.id}` });
-  await expect(page.getByText(/Anxious/).first()).toBeVisible();
+  await getButton(page, /^Last check-in/).click();
+  const checkIn = page
+    .getByText(/Anxious/)
+    .filter({ visible: true })
+    .first();
+  await expect(page).toHaveURL(/emotions$/);
+  await expect(checkIn).toBeVisible();
 
   await goOffline(page);
   await page.clock.fastForward('01:01');
-
-  await expect(page.getByText("You're offline", { exact: true })).toBeVisible();
+  await expect(page.getByRole('status').filter({ hasText: "You're offline" })).toBeVisible();
   await expect(page.getByText(/Anxious|Not shared/)).toHaveCount(0);
+  await page.context().setOffline(false);
+
+  await expect(checkIn).toBeVisible();
+  await expect(page).toHaveURL(/emotions$/);
 });

@@ -1,6 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import Eye from 'lucide-react-native/icons/eye';
-import { useMemo } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getReadValue } from '../../data/queries/read';
 import { useRemoteQuery } from '../../data/queries/use-remote-query';
@@ -14,8 +14,8 @@ import { MissingLinkScreen } from './missing-link-screen';
 import { formatPersonPath, parsePersonSegment } from './person-path';
 import { usePersonName } from './use-person-name';
 
-/** Makes a linked person the subject of every route under `/people/[personId]`. */
-export function PersonLayout() {
+/** Renders `children` only while the server confirms the link. */
+function LinkedPersonProvider({ children }: { children: ReactNode }) {
   const { t } = useTranslation();
   const workspace = useWorkspace();
   const getPersonName = usePersonName();
@@ -46,8 +46,16 @@ export function PersonLayout() {
         />
       )}
       <SubjectProvider key={personId} subject={subject}>
-        <StackLayout />
+        {children}
       </SubjectProvider>
     </LinkedPersonContext>
   );
+}
+
+/**
+ * Makes a linked person the subject of every route under `/people/[personId]`. The provider wraps
+ * each screen and not the navigator, so the history survives a minute without the server.
+ */
+export function PersonLayout() {
+  return <StackLayout ScreenWrapper={LinkedPersonProvider} />;
 }

@@ -1,9 +1,10 @@
+import { router } from 'expo-router';
 import Unlink from 'lucide-react-native/icons/unlink';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWorkspace } from '../../data/session/session-context';
+import { useViewer } from '../../data/subject/viewer';
 import { Button } from '../../ui/button';
-import { navigateBack } from '../../ui/navigation';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
 import { queueLinkRevocation } from './reduce-access';
@@ -19,12 +20,14 @@ interface UnlinkButtonProps {
 export function UnlinkButton({ linkId, name, side }: UnlinkButtonProps) {
   const { t } = useTranslation();
   const workspace = useWorkspace();
+  const { role } = useViewer().preferences;
   const [isConfirming, setIsConfirming] = useState(false);
 
   async function revokeLink(): Promise<void> {
     await queueLinkRevocation(workspace, linkId);
     setIsConfirming(false);
-    navigateBack();
+    // Circle says whether the change is in effect yet. It is a caregiver's home screen.
+    router.dismissTo(role === 'caregiver' ? '/' : '/circle');
   }
 
   return (
