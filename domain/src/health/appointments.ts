@@ -7,7 +7,7 @@ import { getLocalDate } from '../time/zone';
 export type Appointment = RecordOf<'appointment'>;
 export type AppointmentTiming = Pick<Appointment, 'date' | 'start' | 'durationMin'>;
 
-export const DEFAULT_DURATION_MIN = 60;
+const DEFAULT_DURATION_MIN = 60;
 export const DEFAULT_REMINDER_MIN = 60;
 /** The stored date is from the zone in which it was saved, which can be 26 hours from another. */
 const ZONE_MARGIN_DAYS = 2;

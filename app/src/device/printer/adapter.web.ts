@@ -2,8 +2,14 @@ import { base64 } from '@scure/base';
 import { Asset } from 'expo-asset';
 import type { Printer } from './types';
 
+const FRAME_ID = 'print-frame';
+
 function loadFrame(html: string): Promise<HTMLIFrameElement> {
+  // Not every browser fires `afterprint`, so the previous frame can still be there.
+  document.getElementById(FRAME_ID)?.remove();
   const frame = document.createElement('iframe');
+  frame.id = FRAME_ID;
+  frame.tabIndex = -1;
   // Without allow-scripts, nothing in the document can run.
   frame.sandbox.add('allow-same-origin', 'allow-modals');
   frame.style.cssText = 'position: fixed; width: 0; height: 0; border: 0';
