@@ -15,13 +15,14 @@ interface Mood {
 const CHECK_IN_TIMES = ['09:00', '13:30', '18:30'];
 /** Noise goes with feeling overwhelmed, so that Insights has a pattern to find. */
 const MOODS: Mood[] = [
-  { emotion: 'calm', weight: 5, intensities: [2, 3], triggers: [''] },
-  { emotion: 'happy', weight: 4, intensities: [2, 3, 4], triggers: ['My interest', '', ''] },
+  { emotion: 'calm', weight: 7, intensities: [2, 3], triggers: [''] },
+  { emotion: 'happy', weight: 6, intensities: [2, 3, 4], triggers: ['My interest', '', ''] },
   { emotion: 'excited', weight: 1, intensities: [3, 4, 5], triggers: ['My interest', ''] },
   { emotion: 'tired', weight: 3, intensities: [1, 2, 3], triggers: ['Poor sleep', 'Noise', ''] },
   { emotion: 'sad', weight: 1, intensities: [1, 2], triggers: [''] },
   { emotion: 'anxious', weight: 2, intensities: [2, 3, 4], triggers: ['Change of plan', 'Crowds'] },
   { emotion: 'overwhelmed', weight: 4, intensities: [3, 4, 5], triggers: ['Noise'] },
+  { emotion: 'overwhelmed', weight: 1, intensities: [3, 4], triggers: ['Crowds', ''] },
 ];
 const WEIGHTED_MOODS = MOODS.flatMap((mood) => Array.from({ length: mood.weight }, () => mood));
 
@@ -55,9 +56,4 @@ export function generateCheckIns(day: DemoDay): TimedEdit[] {
       ? [checkIn, generateCalmSession(day, id, at + 2 * MINUTE_MS)]
       : [checkIn];
   });
-}
-
-export function generateAppUse({ date, random, drawInstant }: DemoDay): TimedEdit {
-  const data = { date, visitCount: random.drawInteger(3, 9) };
-  return { at: drawInstant('12:00', 0), edit: { entity: 'appUse', id: date, data } };
 }

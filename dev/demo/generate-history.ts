@@ -4,8 +4,9 @@ import { getPeriodEndingOn, getWeekday, listDates } from '@steady/domain/time/lo
 import { getLocalDate, resolveWallTime } from '@steady/domain/time/zone';
 import { getRetentionStart } from '@steady/domain/location/recording-rules';
 import { getMinuteOfDay } from '@steady/domain/time/wall-time';
+import { generateAppUse, generateChat } from './demo-activity';
 import type { DemoDay, TimedEdit } from './demo-day';
-import { generateAppUse, generateCheckIns } from './demo-emotions';
+import { generateCheckIns } from './demo-emotions';
 import {
   buildAppointmentEdit,
   buildMedicationEdits,
@@ -48,6 +49,7 @@ function generateDay(day: DemoDay, now: number): TimedEdit[] {
     ...generateDoseMarks(day),
     ...generateDailyLog(day),
     ...generateCheckIns(day),
+    ...generateChat(day),
     generateAppUse(day),
     ...generateLocationPoints(day).filter(({ at }) => at >= getRetentionStart([], now)),
   ].filter(({ at }) => at < now);

@@ -24,7 +24,7 @@ export async function writeHistory(
   }
 }
 
-/** Gives an existing person a generated history. Link caregivers afterwards, or they get updates. */
+/** Gives an existing person a generated history. */
 export async function seedHistory(
   { store, clock }: Pick<ServerContext, 'store' | 'clock'>,
   ownerId: string,

@@ -26,10 +26,12 @@ export function BarPlot({ days, maxValue, width, showsLabels }: BarPlotProps) {
     frontColor: value === null ? 'transparent' : colors.primary,
     topLabelComponent: () => showsLabels && <ChartLabel text={label} />,
   }));
+  // The library applies `initialSpacing` twice in a browser, so an unseen bar makes the margin.
+  const margin = { value: 0, frontColor: 'transparent', barWidth: spacing / 2, spacing: 0 };
 
   return (
     <BarChart
-      data={bars}
+      data={[margin, ...bars]}
       maxValue={maxValue}
       width={width}
       height={BAR_HEIGHT}
@@ -37,7 +39,7 @@ export function BarPlot({ days, maxValue, width, showsLabels }: BarPlotProps) {
       barWidth={barWidth}
       barBorderRadius={barWidth / 4}
       spacing={spacing}
-      initialSpacing={spacing / 2}
+      initialSpacing={0}
       endSpacing={0}
       topLabelContainerStyle={{ width: 2 * slotWidth, left: barWidth / 2 - slotWidth }}
       yAxisLabelWidth={0}

@@ -2,7 +2,7 @@ import type { StyleProp, TextStyle } from 'react-native';
 import { Text } from '../../ui/text';
 
 /** Fixed, because a label must fit its bar. The sentence and the table grow with the text size. */
-export const CHART_LABEL_SIZE = { fontSize: 14, lineHeight: 20 };
+const CHART_LABEL_SIZE = { fontSize: 13, lineHeight: 20 };
 
 export function ChartLabel({ text, style }: { text: string; style?: StyleProp<TextStyle> }) {
   return (

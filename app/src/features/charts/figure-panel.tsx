@@ -34,3 +34,13 @@ export function FigurePanel<Value>({ title, read, style, children }: FigurePanel
     </Panel>
   );
 }
+
+/** A chart's headline figure, and the counts behind it. */
+export function FigureSummary({ figure, text }: { figure: string; text: string }) {
+  return (
+    <Row wrap style={{ alignItems: 'baseline', rowGap: 0 }}>
+      <Text variant="heading">{figure}</Text>
+      <Text variant="secondary">{text}</Text>
+    </Row>
+  );
+}

@@ -76,8 +76,8 @@ export function CheckInEditor({ entry }: { entry: RecordOf<'emotionEntry'> | nul
   }
 
   async function deleteEntry(): Promise<void> {
-    await writeEntry(null);
     await form.clearDraft();
+    await writeEntry(null);
     showMessage({ text: t('emotions.checkIn.deleted'), onUndo: () => writeEntry(entry) });
     router.dismissTo(`${basePath}/emotions`);
   }

@@ -5,6 +5,7 @@ import {
   type MeanIntensity,
 } from '@steady/domain/insights/emotion-statistics';
 import type { Period } from '@steady/domain/time/local-date';
+import type { TFunction } from 'i18next';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,14 +13,12 @@ import type { Read } from '../../data/queries/read';
 import { Button } from '../../ui/button';
 import { List, ListRow } from '../../ui/list';
 import { Sheet } from '../../ui/sheet';
-import { Text } from '../../ui/text';
 import { NO_VALUE_LABEL } from '../charts/chart-day';
 import { DayChart } from '../charts/day-chart';
-import { FigurePanel } from '../charts/figure-panel';
+import { FigurePanel, FigureSummary } from '../charts/figure-panel';
 import { Picture } from '../pictures/picture';
 import { describeIntensity } from './describe-entry';
 import { EMOTION_PICTURES } from './emotion-pictures';
-import type { TFunction } from 'i18next';
 
 const MAX_INTENSITY = 5;
 
@@ -32,7 +31,7 @@ function filterEntries(entries: EmotionEntry[], filter: EmotionFilter): EmotionE
 
 function describeMean({ mean, entryCount }: MeanIntensity, t: TFunction): string {
   if (mean === null) return t('insights.intensity.empty');
-  return t('insights.intensity.mean', { count: entryCount, mean: describeIntensity(mean, t) });
+  return `${describeIntensity(mean, t)} · ${t('insights.intensity.basis', { count: entryCount })}`;
 }
 
 interface EmotionPickerProps {
@@ -97,10 +96,17 @@ export function IntensityChart({ period, read }: { period: Period; read: Read<Em
     }));
     return (
       <>
+        {total.mean === null ? (
+          <FigureSummary figure={NO_VALUE_LABEL} text={t('insights.intensity.empty')} />
+        ) : (
+          <FigureSummary
+            figure={describeIntensity(total.mean, t)}
+            text={t('insights.intensity.basis', { count: total.entryCount })}
+          />
+        )}
         {allEntries.length > 0 && (
           <EmotionPicker entries={allEntries} value={filter} onChange={setFilter} />
         )}
-        <Text>{describeMean(total, t)}.</Text>
         {total.mean !== null && (
           <DayChart
             title={title}

@@ -8,7 +8,9 @@ import { Touchable } from '../../ui/touchable';
 import { getIntensityWord } from './describe-entry';
 
 /** Below this width at the normal text size, five words do not fit side by side. */
-const MIN_WIDTH_FOR_ROW = 340;
+const MIN_WIDTH_FOR_ROW = 355;
+/** Wraps "Very mild" before it touches the outline. */
+const MAX_WORD_WIDTH = 62;
 
 export function IntensityField({ value, onChange, ...frame }: FieldProps<Intensity | null>) {
   const { t } = useTranslation();
@@ -42,7 +44,12 @@ export function IntensityField({ value, onChange, ...frame }: FieldProps<Intensi
         <Text variant="heading" color={color}>
           {intensity}
         </Text>
-        <Text centered variant="secondary" color={color}>
+        <Text
+          centered
+          variant="secondary"
+          color={color}
+          style={isRow && { maxWidth: MAX_WORD_WIDTH * textScale }}
+        >
           {word}
         </Text>
       </Touchable>

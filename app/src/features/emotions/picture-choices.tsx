@@ -9,7 +9,7 @@ import { Picture } from '../pictures/picture';
 import type { PictureName } from '../pictures/picture-names';
 
 /** Fits "Overwhelmed", the longest word, at the normal text size. */
-const MIN_TILE_WIDTH = 112;
+const MIN_TILE_WIDTH = 104;
 
 interface PictureChoicesProps<Value> {
   label: string;
@@ -55,7 +55,7 @@ export function PictureChoices<Value extends string>({
           }}
         >
           <Picture picture={picture} size={44} />
-          <Text centered variant="label" color={isSelected ? 'onAccent' : 'ink'}>
+          <Text centered variant="secondary" color={isSelected ? 'onAccent' : 'ink'}>
             {label}
           </Text>
           {isSelected && (

@@ -43,7 +43,7 @@ export function ActivityChart({ dayCount }: { dayCount: number }) {
     if (maxValue === 0) return <Text>{t('insights.nothingToCount')}</Text>;
     return (
       <>
-        <Text>{describeDays(activityDays)}.</Text>
+        <Text variant="secondary">{describeDays(activityDays)}.</Text>
         <DayChart title={title} days={days} maxValue={maxValue} maxLabel={String(maxValue)} />
       </>
     );

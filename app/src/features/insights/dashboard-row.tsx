@@ -2,7 +2,6 @@ import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Read } from '../../data/queries/read';
-import { Icon } from '../../ui/icon';
 import { Column } from '../../ui/layout';
 import { ListRow } from '../../ui/list';
 import { ReadView } from '../../ui/read-view';
@@ -20,7 +19,7 @@ export function DashboardRow<Value>({ title, read, children }: DashboardRowProps
   const { t } = useTranslation();
   if (read.status === 'ready') return children(read.value);
   if (read.status === 'notShared') {
-    return <ListRow title={title} detail={t('common.notShared')} leading={<Icon glyph={Lock} />} />;
+    return <ListRow title={title} detail={t('common.notShared')} icon={Lock} />;
   }
   return (
     <Column gap={8} style={{ paddingVertical: 16 }}>

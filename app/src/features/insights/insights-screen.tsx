@@ -24,20 +24,6 @@ function ScheduleInsights({ kind, period }: { kind: OccurrenceKind; period: Peri
   return <ScoreChart title={t(`insights.${kind}.title`)} kind={kind} period={period} read={read} />;
 }
 
-function EmotionInsights({ period }: { period: Period }) {
-  const { t } = useTranslation();
-  const read = useRecords('emotionEntry', toRecordRange(period));
-  return (
-    <>
-      <IntensityChart period={period} read={read} />
-      <PatternsPanel />
-      <FigurePanel title={t('insights.triggers.title')} read={read}>
-        {(entries) => <TriggerChart entries={entries} />}
-      </FigurePanel>
-    </>
-  );
-}
-
 export function InsightsScreen() {
   const { t } = useTranslation();
   const [dayCount, setDayCount] = useState(DEFAULT_DAY_COUNT);
@@ -46,6 +32,8 @@ export function InsightsScreen() {
   const { preferences } = useViewer();
   // Hiding a feature simplifies one's own screens, not the view of a person whom one supports.
   const hiddenFeatures = useSubject().kind === 'linked' ? [] : preferences.hiddenFeatures;
+  const showsEmotions = !hiddenFeatures.includes('emotions');
+  const entriesRead = useRecords('emotionEntry', toRecordRange(period));
 
   return (
     <Screen width="full" title={t('insights.title')} subtitle={person?.name}>
@@ -54,13 +42,21 @@ export function InsightsScreen() {
         first={
           <>
             <ScheduleInsights kind="steps" period={period} />
-            {!hiddenFeatures.includes('emotions') && <EmotionInsights period={period} />}
+            {!hiddenFeatures.includes('health') && (
+              <ScheduleInsights kind="doses" period={period} />
+            )}
+            {showsEmotions && <IntensityChart period={period} read={entriesRead} />}
           </>
         }
         second={
           <>
-            {!hiddenFeatures.includes('health') && (
-              <ScheduleInsights kind="doses" period={period} />
+            {showsEmotions && (
+              <>
+                <FigurePanel title={t('insights.triggers.title')} read={entriesRead}>
+                  {(entries) => <TriggerChart entries={entries} />}
+                </FigurePanel>
+                <PatternsPanel />
+              </>
             )}
             <ActivityChart dayCount={dayCount} />
           </>

@@ -6,13 +6,11 @@ import {
 import type { Period } from '@steady/domain/time/local-date';
 import type { Read } from '../../data/queries/read';
 import { useNow } from '../../data/subject/use-now';
-import { Text } from '../../ui/text';
 import { DayChart } from '../charts/day-chart';
-import { FigurePanel } from '../charts/figure-panel';
+import { FigurePanel, FigureSummary } from '../charts/figure-panel';
 import { NoNewsNote } from './no-news-note';
 import type { OccurrenceKind } from './use-occurrences';
 import { useScoreFormat } from './use-score-format';
-import { Row } from '../../ui/layout';
 
 interface ScoreChartProps {
   title: string;
@@ -36,10 +34,7 @@ export function ScoreChart({ title, kind, period, read }: ScoreChartProps) {
     }));
     return (
       <>
-        <Row wrap style={{ alignItems: 'baseline' }}>
-          <Text variant="title">{formatFigure(total)}</Text>
-          <Text variant="secondary">{describeCounts(total)}</Text>
-        </Row>
+        <FigureSummary figure={formatFigure(total)} text={describeCounts(total)} />
         <NoNewsNote occurrences={occurrences} />
         {total.percent !== null && (
           <DayChart title={title} days={days} maxValue={100} maxLabel={maxLabel} />

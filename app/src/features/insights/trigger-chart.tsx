@@ -18,7 +18,7 @@ export function TriggerChart({ entries }: { entries: EmotionEntry[] }) {
 
   return (
     <Column>
-      <Text>
+      <Text variant="secondary">
         {t('insights.triggers.summary', {
           name: mostFrequent.tag,
           numerator: mostFrequent.count,

@@ -52,7 +52,7 @@ export const emotions = {
     emotionRequired: 'Choose a feeling, or choose Not sure.',
     intensity: 'How strong is it?',
     intensityRequired: 'Choose how strong it is.',
-    bodyCheck: 'Do you notice any of these?',
+    bodyCheck: 'Do you notice any of these? (optional)',
     bodyCheckHint: 'It is OK not to know. You can save without choosing.',
     addDetails: 'Add details',
     trigger: 'Trigger: what happened before?',

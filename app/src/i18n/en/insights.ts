@@ -30,8 +30,8 @@ export const insights = {
     title: 'Strength of feelings',
     chooseEmotion: 'Feeling to show',
     allEmotions: 'All feelings together',
-    mean_one: '{{count}} check-in: {{mean}}',
-    mean_other: 'Average of {{count}} check-ins: {{mean}}',
+    basis_one: '{{count}} check-in',
+    basis_other: 'Average of {{count}} check-ins',
     empty: 'No strength recorded',
   },
   triggers: {

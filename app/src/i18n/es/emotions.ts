@@ -56,7 +56,7 @@ export const emotions: Translation<typeof en.emotions> = {
     emotionRequired: 'Elige una emoción o elige No lo sé.',
     intensity: '¿Con qué intensidad?',
     intensityRequired: 'Elige la intensidad.',
-    bodyCheck: '¿Notas algo de esto?',
+    bodyCheck: '¿Notas algo de esto? (opcional)',
     bodyCheckHint: 'Está bien no saberlo. Puedes guardar sin elegir.',
     addDetails: 'Añadir detalles',
     trigger: 'Detonante: ¿qué pasó antes?',

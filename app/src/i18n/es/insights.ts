@@ -33,8 +33,8 @@ export const insights: Translation<typeof en.insights> = {
     title: 'Intensidad de las emociones',
     chooseEmotion: 'Emoción que se muestra',
     allEmotions: 'Todas las emociones juntas',
-    mean_one: '{{count}} registro: {{mean}}',
-    mean_other: 'Promedio de {{count}} registros: {{mean}}',
+    basis_one: '{{count}} registro',
+    basis_other: 'Promedio de {{count}} registros',
     empty: 'Sin intensidad registrada',
   },
   triggers: {

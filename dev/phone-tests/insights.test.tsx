@@ -1,0 +1,72 @@
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { createTestAccount } from '../testing/test-account';
+import { createPhone, renderApp, setUpServer } from './phone-app';
+
+const server = setUpServer();
+const INCLUDE_HIDDEN = { includeHiddenElements: true };
+
+const pressControl = async (role, name) => userEvent.press(await screen.findByRole(role, { name }));
+/** The test renderer lays nothing out, and charts and maps wait for their width. */
+const reportLayout = (element) =>
+  fireEvent(element, 'layout', { nativeEvent: { layout: { width: 320, height: 200 } } });
+
+async function renderRecordingPhone() {
+  const phone = createPhone(server);
+  const account = await createTestAccount(server);
+  await renderApp(phone, { account, path: '/location' });
+  await pressControl('switch', 'Record my location');
+  await pressControl('button', 'Turn on location history');
+  await waitFor(() => expect(phone.location.state.isUpdating).toBe(true));
+  return phone;
+}
+
+test('a saved check-in is drawn by the chart library', async () => {
+  const account = await createTestAccount(server);
+  await renderApp(createPhone(server), { account, path: '/emotions/check-in' });
+
+  await pressControl('radio', 'Calm');
+  await pressControl('radio', '2 Mild');
+  await pressControl('button', 'Save check-in');
+  reportLayout(await screen.findByText('Thu', INCLUDE_HIDDEN));
+
+  expect(await screen.findByText('2', INCLUDE_HIDDEN)).toBeOnTheScreen();
+});
+
+test('the location indicator stays on other screens', async () => {
+  await renderRecordingPhone();
+
+  await pressControl('button', 'Get help');
+
+  await screen.findByRole('heading', { name: 'Get help' });
+  expect(screen.getByText('Location history is on')).toBeOnTheScreen();
+});
+
+test('a permission withdrawn in the system settings is reported on resume', async () => {
+  const phone = await renderRecordingPhone();
+
+  phone.location.state.access = 'notGranted';
+  act(() => phone.system.resumeApp());
+
+  expect(await screen.findByText('Location history is on, but cannot record')).toBeOnTheScreen();
+});
+
+test('"delete history" on another device empties this one', async () => {
+  const phone = createPhone(server);
+  const account = await createTestAccount(server);
+  const at = server.clock.now();
+  const buildEventEdit = (kind) => ({
+    entity: 'locationEvent',
+    id: kind,
+    data: { kind, at, sourceDeviceId: 'tablet' },
+  });
+  await account.writeEdits([
+    buildEventEdit('enabled'),
+    { entity: 'locationPoint', id: 'point', data: { at, lat: 40, lng: -3, accuracyM: 20 } },
+  ]);
+  await renderApp(phone, { account, path: '/location' });
+  reportLayout(await screen.findByRole('img', { name: 'Map of 1 point' }));
+
+  await account.writeEdits([buildEventEdit('cleared')]);
+
+  expect(await screen.findByText('No points to show')).toBeOnTheScreen();
+});
