@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { readSteps } from './photo-steps';
@@ -26,11 +27,20 @@ test('reads Spanish bullets with their accents', async () => {
   expect(await readSteps(photo)).toEqual(['Lávate las manos', 'Añade el azúcar', 'Sirve el café']);
 });
 
-test('finds no steps in a photo with no text', async () => {
-  const noise = { type: 'gaussian', mean: 128, sigma: 30 };
-  const photo = sharp({
-    create: { width: 80, height: 60, channels: 3, background: 'gray', noise },
-  });
+/** Repeatable noise that looks like a coarse carpet. */
+function drawCarpet() {
+  const pixels = createHash('shake128', { outputLength: 320 * 240 }).digest();
+  return sharp(pixels, { raw: { width: 320, height: 240, channels: 1 } }).resize(1600, 1200);
+}
 
-  expect(await readSteps(await photo.jpeg().toBuffer())).toEqual([]);
+test('reads a note that lies on a carpet', async () => {
+  const input = await renderNote(NOTE, { width: 1000, height: 700 });
+
+  expect(await readSteps(await drawCarpet().composite([{ input }]).jpeg().toBuffer())).toEqual(
+    STEPS,
+  );
+});
+
+test('finds no steps in a photo with no text', async () => {
+  expect(await readSteps(await drawCarpet().jpeg().toBuffer())).toEqual([]);
 });

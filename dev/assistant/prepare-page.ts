@@ -74,7 +74,7 @@ async function findPaper(thumbnail: Page): Promise<Page> {
   // A page is convex, so whatever lies between two of its cells is print and must stay.
   for (let row = 0; row < height; row += 1) {
     const cells = mask.pixels.subarray(row * width, (row + 1) * width);
-    cells.fill(WHITE, cells.indexOf(WHITE), cells.lastIndexOf(WHITE));
+    if (cells.includes(WHITE)) cells.fill(WHITE, cells.indexOf(WHITE), cells.lastIndexOf(WHITE));
   }
   // A grainy photo has no flat cells at all, and may still be readable.
   return mask.pixels.includes(WHITE) ? mask : { ...mask, pixels: mask.pixels.fill(WHITE) };
