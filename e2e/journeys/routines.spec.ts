@@ -136,9 +136,13 @@ test('a plan followed step by step resumes after the app closes', async ({
   await findButton(page, 'More time').click();
   await advanceTimeTo(new Date(server.clock.now() + 245_000).toISOString());
   await expect(page.getByRole('timer')).toHaveText('About 11 minutes left');
+  await findButton(page, 'Back').click();
+  await findButton(page, 'Back').click();
+  const continueButton = findButton(page, 'Continue: Laundry, Start the machine');
+  await expect(continueButton).toBeVisible();
 
-  await page.goto('/');
-  await findButton(page, 'Continue: Laundry, Start the machine').click();
+  await page.reload();
+  await continueButton.click();
 
   await expect(findHeading(page, 'Laundry · step 2 of 3')).toBeVisible();
   await expect(page.getByRole('timer')).toHaveText('About 11 minutes left');

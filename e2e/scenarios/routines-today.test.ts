@@ -184,6 +184,12 @@ describe('one-off tasks', () => {
     expect(days).toEqual([[], ['10:00 Post a letter upcoming'], []]);
   });
 
+  test('a task added on a low-energy day is on Today', async () => {
+    await client.updateRecord('lowEnergyDay', THURSDAY, { date: THURSDAY });
+    await createTask(THURSDAY, '');
+    expect((await client.describeToday()).current).toBe('Post a letter');
+  });
+
   test('a task made after its time is never missed', async () => {
     client.setLocalTime(THURSDAY, '14:00');
     await createTask(THURSDAY, '10:00');

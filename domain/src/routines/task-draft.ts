@@ -23,8 +23,15 @@ export function defineTaskDraftSchema(earliestDate: string) {
 type TaskDraft = z.output<ReturnType<typeof defineTaskDraftSchema>>;
 type SavedTask = RecordOf<'oneOffTask'> | null;
 
+/** A new task is essential, so that one added on a low-energy day does not vanish when saved. */
 export function toTaskDraft(saved: SavedTask, defaultDate: string): TaskDraft {
-  return { ...EMPTY_STEP_DRAFT, date: defaultDate, ...saved, time: saved?.time ?? '' };
+  return {
+    ...EMPTY_STEP_DRAFT,
+    essential: true,
+    date: defaultDate,
+    ...saved,
+    time: saved?.time ?? '',
+  };
 }
 
 export function buildTaskEdit(

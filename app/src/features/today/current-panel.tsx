@@ -27,13 +27,14 @@ interface CurrentStepProps {
   plannedStep: PlannedStep;
   plan: DayPlan;
   heading: string;
+  now: number;
 }
 
-function CurrentStep({ plannedStep, plan, heading }: CurrentStepProps) {
+function CurrentStep({ plannedStep, plan, heading, now }: CurrentStepProps) {
   const { t } = useTranslation();
   const { formatDuration } = useFormatter();
   const { isLargeText } = useTheme();
-  const timeText = useStepTimeText(plannedStep);
+  const timeText = useStepTimeText(plannedStep, now);
   const buttons = useStepButtons(plannedStep);
   const [isDelaying, setIsDelaying] = useState(false);
   const { step, stepIndex, routine } = plannedStep;
@@ -101,7 +102,7 @@ export function CurrentPanel({ item, plan, now }: { item: TodayItem; plan: DayPl
   return (
     <Panel tone="tint" style={[{ paddingBottom: 4 }, tapLockStyle]}>
       {item.kind === 'step' ? (
-        <CurrentStep plannedStep={item.step} plan={plan} heading={heading} />
+        <CurrentStep plannedStep={item.step} plan={plan} heading={heading} now={now} />
       ) : (
         <Column gap={0}>
           <Text variant="label" headingLevel={2}>

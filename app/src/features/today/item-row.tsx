@@ -14,7 +14,7 @@ import { useStepTimeText } from './use-step-time-text';
 
 function StepRow({ plannedStep, now }: { plannedStep: PlannedStep; now: number }) {
   const { t } = useTranslation();
-  const timeText = useStepTimeText(plannedStep);
+  const timeText = useStepTimeText(plannedStep, now);
   const buttons = useStepButtons(plannedStep);
   const { step, stepIndex, routine, mark } = plannedStep;
   const status = getStepStatus(plannedStep, now);

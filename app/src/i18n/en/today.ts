@@ -13,7 +13,7 @@ export const today = {
     skipped: 'Skipped: {{title}}',
   },
   position: '{{name}}, step {{number}} of {{total}}',
-  shortDuration: '{{count}} min',
+  shortDuration: '{{count}}\u00A0min',
   stepByStep: 'Step by step',
   continue: 'Continue: {{name}}',
   emptyText: 'Your steps for the day will be here.',

@@ -16,7 +16,7 @@ export const today: Translation<typeof en.today> = {
     skipped: 'Saltado: {{title}}',
   },
   position: '{{name}}, paso {{number}} de {{total}}',
-  shortDuration: '{{count}} min',
+  shortDuration: '{{count}}\u00A0min',
   stepByStep: 'Paso a paso',
   continue: 'Continuar: {{name}}',
   emptyText: 'Aquí estarán los pasos de tu día.',
