@@ -3,6 +3,7 @@ import { assistantEntities } from './assistant';
 import { cardEntities } from './cards';
 import type { EntityDefinition } from './define-entity';
 import { emotionEntities } from './emotions';
+import { familyEntities } from './family';
 import { healthEntities } from './health';
 import { locationEntities } from './location';
 import { preferences, zoneChange } from './person';
@@ -19,6 +20,7 @@ export const entities = {
   ...cardEntities,
   ...locationEntities,
   ...assistantEntities,
+  ...familyEntities,
 };
 
 export type EntityName = keyof typeof entities;

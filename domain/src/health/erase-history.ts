@@ -16,11 +16,12 @@ export async function buildEraseHistoryEdits(
   reader: RecordReader,
   { medicationId, now, today, zone }: EraseOptions,
 ): Promise<RecordEdit[]> {
-  const [medications, revisions, marks, snoozes, supplies] = await Promise.all([
+  const [medications, revisions, marks, snoozes, conflicts, supplies] = await Promise.all([
     reader.list('medication'),
     reader.list('medicationRevision'),
     reader.list('doseRecord', { before: today }),
     reader.list('doseSnooze', { before: today }),
+    reader.list('doseConflict', { before: today }),
     loadSupplies(reader),
   ]);
   const allIds = [...medications.map(({ id }) => id), ...revisions.map(({ recordId }) => recordId)];
@@ -43,5 +44,8 @@ export async function buildEraseHistoryEdits(
     ...snoozes
       .filter((snooze) => isSelected(snooze.medicationId))
       .map(({ id }): RecordEdit => ({ entity: 'doseSnooze', id, data: null })),
+    ...conflicts
+      .filter((conflict) => isSelected(conflict.medicationId))
+      .map(({ id }): RecordEdit => ({ entity: 'doseConflict', id, data: null })),
   ];
 }

@@ -15,6 +15,7 @@ export const EXPORT_POLICY: Record<string, ExportRule | string> = {
   dose_watches: { matchColumns: ['caregiverId'] },
   entitlements: { matchColumns: ['personId'] },
   family_seats: { matchColumns: ['memberId'] },
+  handovers: { matchColumns: ['ownerId'] },
   link_views: { matchColumns: ['recipientId', 'caregiverId'] },
   notes: { matchColumns: ['recipientId', 'authorId'] },
   people: { matchColumns: ['id'], omitColumns: ['version', 'checkpoint'] },

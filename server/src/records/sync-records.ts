@@ -3,6 +3,7 @@ import type { SyncRecord } from '@steady/domain/records/record';
 import { MINUTE_MS } from '@steady/domain/time/clock';
 import { requireFullAccess } from '../access/resolve-access';
 import type { Handler } from '../api/handler';
+import { findDoseConflicts, recordDoseConflicts } from '../family/record-dose-conflicts';
 import type { Store } from '../store/store';
 import { classifyChanges } from './classify-changes';
 import { findRecordsByKey } from './find-records';
@@ -21,6 +22,7 @@ async function pushChanges(
   store: Store,
   origin: WriteOrigin,
   changes: SyncRecord[],
+  cursor: SyncCursor | null,
 ): Promise<PushResult> {
   const { ownerId, actorId, now } = origin;
   if (changes.length === 0) {
@@ -33,13 +35,16 @@ async function pushChanges(
     const ownerBefore = await requirePerson(transaction, ownerId);
     const stored = await findRecordsByKey(transaction, ownerId, changes);
     const { writes, ...answers } = classifyChanges(changes, stored, now);
+    const conflicts = await findDoseConflicts(transaction, ownerId, changes, cursor?.version ?? 0);
     const owner = await saveRecords(
       transaction,
       origin,
       { ...ownerBefore, lastSyncAt: now },
       writes,
     );
-    return { ownerBefore, owner, ...answers };
+    if (conflicts.length === 0) return { ownerBefore, owner, ...answers };
+    await recordDoseConflicts(transaction, origin, conflicts);
+    return { ownerBefore, owner: await requirePerson(transaction, ownerId), ...answers };
   });
 }
 
@@ -55,7 +60,7 @@ export const syncRecords: Handler<'syncRecords'> = async (
 ) => {
   const now = clock.now();
   const origin = { ownerId, actorId: accountId, now };
-  const { ownerBefore, owner, ...answers } = await pushChanges(store, origin, changes);
+  const { ownerBefore, owner, ...answers } = await pushChanges(store, origin, changes, cursor);
   if (now - owner.lastSyncAt >= MINUTE_MS) {
     await store.update(peopleTable, { id: ownerId }, { lastSyncAt: now });
   }

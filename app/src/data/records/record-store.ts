@@ -55,5 +55,19 @@ export function createRecordStore(database: Database, getAuthor: (ownerId: strin
     announceChange(ownerId, written, 'edit');
   }
 
-  return { subscribe, announceChange, createReader, writeEdits };
+  /** Removes an owner's records from this device only. It leaves no tombstones. */
+  async function eraseOwner(ownerId: string): Promise<void> {
+    const rows = await database.transaction(async (execute) => {
+      const entityRows = await execute<{ entity: string }>(
+        'SELECT DISTINCT entity FROM records WHERE owner_id = ?',
+        [ownerId],
+      );
+      await execute('DELETE FROM records WHERE owner_id = ?', [ownerId]);
+      await execute('DELETE FROM sync_cursors WHERE owner_id = ?', [ownerId]);
+      return entityRows;
+    });
+    emit({ ownerId, entities: new Set(rows.map(({ entity }) => entity)), source: 'sync' });
+  }
+
+  return { subscribe, announceChange, createReader, writeEdits, eraseOwner };
 }

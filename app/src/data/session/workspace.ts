@@ -20,11 +20,6 @@ export const managedOwnerIdsValue: LocalValue<string[]> = {
   key: 'managedOwnerIds',
   defaultValue: [],
 };
-/** The managed profile that is using the device; null for the account itself. */
-export const activeProfileIdValue: LocalValue<string | null> = {
-  key: 'activeProfileId',
-  defaultValue: null,
-};
 
 export type Workspace = ReturnType<typeof createWorkspace>;
 
@@ -32,7 +27,7 @@ export type Workspace = ReturnType<typeof createWorkspace>;
 export function createWorkspace(device: Device, database: Database, session: Session | null) {
   const personId = session?.account.id ?? GUEST_ID;
   const callApi = createApiClient(device.network, session?.token ?? null);
-  const localValues = createLocalValues(database);
+  const localValues = createLocalValues(database, personId);
   const serverClock = createServerClock(device.clock, localValues);
   const commands = createCommandQueue(database);
   const records = createRecordStore(database, () => ({

@@ -8,6 +8,8 @@ export interface Viewer {
   /** What applies now. Quiet mode overrides some of `savedPreferences`. */
   preferences: Preferences;
   savedPreferences: Preferences;
+  /** The device is locked to this person. Screens hide every control that edits. */
+  isSimpleMode: boolean;
   updatePreferences: (patch: Partial<Preferences>) => Promise<void>;
 }
 

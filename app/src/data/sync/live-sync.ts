@@ -1,5 +1,6 @@
 import { MINUTE_MS, SECOND_MS } from '@steady/domain/time/clock';
 import type { Device } from '../../device/device';
+import { watchProfiles } from '../profiles/sync-profiles';
 import type { Workspace } from '../session/workspace';
 import { computeRetryDelay } from './backoff';
 import { openSignalSocket } from './signal-socket';
@@ -60,6 +61,7 @@ export function startLiveSync(
     workspace.commands.subscribe((event) => {
       if (event === 'queued') requestSync();
     }),
+    watchProfiles(workspace),
     network.onReconnect(reconnect),
     system.onResume(reconnect),
   ];

@@ -5,6 +5,7 @@ import {
   type RejectionReason,
   type SyncOutput,
 } from '@steady/domain/api/records';
+import { isRevisionEntity } from '@steady/domain/entities/registry';
 import { groupBy } from '@steady/domain/group-by';
 import { restampRecord } from '@steady/domain/records/edits';
 import { formatRecordKey, type RecordKey, type SyncRecord } from '@steady/domain/records/record';
@@ -109,6 +110,12 @@ export function listUnsentRecords(database: Database): Promise<UnsentRecord[]> {
        END AS caption
      FROM records WHERE sync_state <> 'synced'`,
   );
+}
+
+/** Revisions and visit counts are written automatically, so they are not the user's changes. */
+export async function listUnsentChanges(database: Database): Promise<UnsentRecord[]> {
+  const unsent = await listUnsentRecords(database);
+  return unsent.filter(({ entity }) => !isRevisionEntity(entity) && entity !== 'appUse');
 }
 
 /** A newer server may accept what an older one rejected. */

@@ -1,11 +1,9 @@
-import { isRevisionEntity } from '@steady/domain/entities/registry';
 import { useQuery } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 import { toRead, type Read } from '../queries/read';
 import { useWorkspace } from '../session/session-context';
-import type { Workspace } from '../session/workspace';
 import type { QueuedCommand } from './command-queue';
-import { listUnsentRecords, type UnsentRecord } from './outbox';
+import { listUnsentChanges, type UnsentRecord } from './outbox';
 import type { SyncStatus } from './sync-engine';
 
 export function useSyncStatus(): SyncStatus {
@@ -18,22 +16,18 @@ export function usePullProgress(): number | null {
   return useSyncExternalStore(pullProgress.subscribe, pullProgress.get);
 }
 
-/** Revisions and visit counts are written automatically, so they are not the user's changes. */
-async function listUnsentChanges({ database }: Workspace): Promise<UnsentRecord[]> {
-  const unsent = await listUnsentRecords(database);
-  return unsent.filter(({ entity }) => !isRevisionEntity(entity) && entity !== 'appUse');
-}
-
 export function useUnsentRecords(): Read<UnsentRecord[]> {
   const workspace = useWorkspace();
-  return toRead(useQuery({ queryKey: ['outbox'], queryFn: () => listUnsentChanges(workspace) }));
+  return toRead(
+    useQuery({ queryKey: ['outbox'], queryFn: () => listUnsentChanges(workspace.database) }),
+  );
 }
 
 /** Everything that signing out would lose: changes, queued commands and photos. */
 export function useUnsentCount(): Read<number> {
   const workspace = useWorkspace();
   const queryFn = async () =>
-    (await listUnsentChanges(workspace)).length +
+    (await listUnsentChanges(workspace.database)).length +
     (await workspace.commands.listCommands()).filter(({ errorCode }) => !errorCode).length +
     (await workspace.images.countUnsentImages());
   return toRead(useQuery({ queryKey: ['outbox', 'count'], queryFn }));

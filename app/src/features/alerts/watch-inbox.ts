@@ -1,6 +1,8 @@
 import { messagePayloadSchema } from '@steady/domain/alerts/message-payload';
 import type { WordedMessage } from '@steady/domain/api/alerts';
 import { groupBy } from '@steady/domain/group-by';
+import { isSimpleModeValue } from '../../data/profiles/switch-profile';
+import { createSerialTask } from '../../data/serial-task';
 import type { Workspace } from '../../data/session/workspace';
 import type { Device } from '../../device/device';
 import { configureChannels } from '../reminders/configure-channels';
@@ -30,9 +32,14 @@ async function showMessage(
   });
 }
 
+/** In simple mode the guardian is not the one holding the device, and may be whom it is alerting. */
+async function canShowMessages({ localValues }: Workspace, { notifications }: Device) {
+  return !localValues.get(isSimpleModeValue) && (await notifications.getPermission()) === 'granted';
+}
+
 /** A device that cannot show the messages leaves them for the account's other devices and for email. */
 export async function receiveMessages(workspace: Workspace, device: Device): Promise<void> {
-  if ((await device.notifications.getPermission()) !== 'granted') return;
+  if (!(await canShowMessages(workspace, device))) return;
   const { messages } = await workspace.callApi('listInbox', {});
   if (messages.length === 0) return;
 
@@ -45,35 +52,22 @@ export async function receiveMessages(workspace: Workspace, device: Device): Pro
   });
 }
 
-/** Returns the function that requests a run. Runs never overlap, and waiting requests share one. */
-function createSerialTask(task: () => Promise<unknown>): () => void {
-  let lastRun: Promise<unknown> = Promise.resolve();
-  let isWaiting = false;
-  return () => {
-    if (isWaiting) return;
-    isWaiting = true;
-    lastRun = lastRun.then(() => {
-      isWaiting = false;
-      // Polling and reconnection both emit a signal, which runs it again.
-      return task().catch(() => undefined);
-    });
-  };
-}
-
 /** Keeps the inbox, the push token and this device's own alerts current. Returns the stop function. */
 export function watchInbox(workspace: Workspace, device: Device): () => void {
   const { signals, commands, localValues, callApi, listOwnerIds } = workspace;
-  let registeredPermission = permissionValue.defaultValue;
-  let lastPermission = localValues.get(permissionValue);
+  const serializeLocalInputs = () =>
+    JSON.stringify([localValues.get(permissionValue), localValues.get(isSimpleModeValue)]);
+  let localInputs = serializeLocalInputs();
+  let hasRegisteredToken: boolean | null = null;
 
   // The server takes a token to mean that pushes show, so it has one only while they may.
   const updatePushToken = createSerialTask(async () => {
-    const permission = await device.notifications.getPermission();
-    if (permission === registeredPermission) return;
+    const canShow = await canShowMessages(workspace, device);
+    if (canShow === hasRegisteredToken) return;
     await callApi('setPushToken', {
-      token: permission === 'granted' ? await device.push.getToken() : null,
+      token: canShow ? await device.push.getToken() : null,
     });
-    registeredPermission = permission;
+    hasRegisteredToken = canShow;
   });
   const updateInbox = createSerialTask(() => receiveMessages(workspace, device));
   const updateOwnAlerts = createSerialTask(() =>
@@ -94,8 +88,8 @@ export function watchInbox(workspace: Workspace, device: Device): () => void {
       if (event === 'settled') updateOwnAlerts();
     }),
     localValues.subscribe(() => {
-      if (localValues.get(permissionValue) === lastPermission) return;
-      lastPermission = localValues.get(permissionValue);
+      if (serializeLocalInputs() === localInputs) return;
+      localInputs = serializeLocalInputs();
       updateAll();
     }),
   ];

@@ -90,9 +90,8 @@ export async function buildRequests(workspace: Workspace, device: Device) {
   const owners = await Promise.all(
     workspace.listOwnerIds().map((ownerId) => loadOwner(workspace, device, ownerId, window)),
   );
-  const reminders = applyHold(
-    owners.flatMap(({ schedule }) => schedule.reminders),
-    workspace.localValues.get(reminderHoldValue),
+  const reminders = owners.flatMap(({ ownerId, schedule }) =>
+    applyHold(schedule.reminders, workspace.localValues.get(reminderHoldValue, ownerId)),
   );
   const changesAfterWindow = owners.some(({ schedule }) => schedule.changesAfterWindow);
   const { notifications, renewAt } = planReminders(

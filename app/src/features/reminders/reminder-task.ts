@@ -1,5 +1,6 @@
+import { syncProfiles } from '../../data/profiles/sync-profiles';
 import type { SessionManager } from '../../data/session/session-manager';
-import { recordZoneChange } from '../../data/session/record-zone-change';
+import { recordZoneChanges } from '../../data/session/record-zone-change';
 import type { Device } from '../../device/device';
 
 /** Loaded on demand, which keeps the planner out of the first screen's script. */
@@ -9,10 +10,12 @@ async function renewReminders(device: Device, sessionManager: SessionManager): P
   const { workspace, session, hasStorage } = await sessionManager.openWorkspace();
   if (!session || !hasStorage) return;
   const updateReminders = (await importUpdater()).createReminderUpdater(workspace, device);
-  await recordZoneChange(workspace, workspace.personId, device);
+  await recordZoneChanges(workspace, device);
   // The system can end the task at any moment, so the plan does not wait for the network.
   await updateReminders('all');
   await workspace.sync.syncNow();
+  // Offline, the list of profiles stays as it is.
+  await syncProfiles(workspace).catch(() => undefined);
   await updateReminders('changes');
 }
 

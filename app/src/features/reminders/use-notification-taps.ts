@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 import { useEffect } from 'react';
 import type { LocalValue } from '../../data/local-values/local-values';
 import { useLocalValue } from '../../data/local-values/use-local-value';
+import { switchProfile } from '../../data/profiles/switch-profile';
 import { useWorkspace } from '../../data/session/session-context';
-import { activeProfileIdValue } from '../../data/session/workspace';
 import { useViewer } from '../../data/subject/viewer';
 import { useDevice } from '../../device/device-context';
 import { findDestination, type Destination } from './find-destination';
@@ -18,8 +18,10 @@ const destinationValue: LocalValue<Destination | null> = {
 /** Opens what a tapped notification is about, in the profile that it belongs to. */
 export function useNotificationTaps(): void {
   const { notifications, clock, system } = useDevice();
-  const { localValues, personId, listOwnerIds } = useWorkspace();
-  const viewerId = useViewer().subject.ownerId;
+  const workspace = useWorkspace();
+  const { localValues, listOwnerIds } = workspace;
+  const { subject, isSimpleMode } = useViewer();
+  const viewerId = subject.ownerId;
   const [destination] = useLocalValue(destinationValue);
 
   useEffect(
@@ -34,13 +36,18 @@ export function useNotificationTaps(): void {
 
   useEffect(() => {
     if (!destination) return;
-    if (destination.viewerId === viewerId) {
+    const isForViewer = destination.viewerId === viewerId;
+    if (isSimpleMode) {
+      void localValues.set(destinationValue, null);
+      // Anything else is behind the PIN, and someone else's reminder must not interrupt a routine.
+      if (isForViewer)
+        router.navigate(destination.path.startsWith('/follow/') ? destination.path : '/');
+    } else if (isForViewer) {
       void localValues.set(destinationValue, null);
       router.navigate(destination.path);
     } else {
-      const profileId = destination.viewerId === personId ? null : destination.viewerId;
       // If storing it fails, the profile still changes until the app closes.
-      localValues.set(activeProfileIdValue, profileId).catch(() => undefined);
+      switchProfile(workspace, destination.viewerId).catch(() => undefined);
     }
-  }, [destination, viewerId, localValues, personId]);
+  }, [destination, viewerId, isSimpleMode, localValues, workspace]);
 }

@@ -22,7 +22,7 @@ export function watchReminders(workspace: Workspace, device: Device): () => void
   const updateReminders = createReminderUpdater(workspace, device);
   const serializeLocalInputs = () =>
     JSON.stringify([
-      localValues.get(reminderHoldValue),
+      listOwnerIds().map((ownerId) => localValues.get(reminderHoldValue, ownerId)),
       localValues.get(permissionValue),
       listOwnerIds(),
     ]);

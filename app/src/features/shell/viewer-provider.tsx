@@ -1,10 +1,11 @@
 import { SINGLETON_ID } from '@steady/domain/entities/define-entity';
 import { useMemo, type ReactNode } from 'react';
+import { activeProfileIdValue } from '../../data/local-values/local-values';
 import { useLocalValue } from '../../data/local-values/use-local-value';
+import { isSimpleModeValue } from '../../data/profiles/switch-profile';
 import { getReadValue } from '../../data/queries/read';
 import { useSubjectQuery } from '../../data/queries/use-records';
 import { useWorkspace } from '../../data/session/session-context';
-import { activeProfileIdValue } from '../../data/session/workspace';
 import { getDefaultPreferences } from '../../data/subject/default-preferences';
 import { createLocalSubject } from '../../data/subject/subject';
 import { SubjectProvider } from '../../data/subject/subject-provider';
@@ -31,6 +32,7 @@ export function ViewerProvider({ children }: { children: ReactNode }) {
   );
   const storedPreferences = getReadValue(read);
   const isQuiet = useIsQuiet();
+  const [isSimpleMode] = useLocalValue(isSimpleModeValue);
 
   const viewer = useMemo((): Viewer => {
     const savedPreferences = storedPreferences ?? getDefaultPreferences(system);
@@ -39,6 +41,7 @@ export function ViewerProvider({ children }: { children: ReactNode }) {
       subject,
       preferences,
       savedPreferences,
+      isSimpleMode,
       updatePreferences: (patch) =>
         subject.writeEdits([
           {
@@ -48,7 +51,7 @@ export function ViewerProvider({ children }: { children: ReactNode }) {
           },
         ]),
     };
-  }, [subject, storedPreferences, system, isQuiet]);
+  }, [subject, storedPreferences, system, isQuiet, isSimpleMode]);
 
   if (read.status === 'loading') return null;
   return (

@@ -32,6 +32,7 @@ export const MESSAGE_RULES = {
   // Silent, because its receiver is the person in crisis.
   alertAnswer: { ...ALERT, isUrgent: false, email: 'never' },
   doseUnmarked: { ...UPDATE, isUrgent: true, email: 'immediately' },
+  doseConflict: { ...UPDATE, isUrgent: true },
   doseRecorded: { ...UPDATE, minIntervalMs: MINUTE_MS },
   note: { ...UPDATE, minIntervalMs: MINUTE_MS },
   routineChange: { ...UPDATE, minIntervalMs: 5 * MINUTE_MS },

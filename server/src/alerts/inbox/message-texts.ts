@@ -14,6 +14,10 @@ const en: Record<MessageKind, WordText> = {
     `${name} has a reminder that is not marked`,
     `Time of the reminder: ${time}. Their device may be offline. Open Steady to check.`,
   ],
+  doseConflict: (name) => [
+    `${name}: one reminder was marked twice`,
+    'Open Steady to see who marked it and when.',
+  ],
   doseRecorded: (name) => [
     `${name} updated one of your reminders`,
     'Open Steady and check it before you act on it.',
@@ -37,6 +41,10 @@ const es: Record<MessageKind, WordText> = {
   doseUnmarked: (name, time) => [
     `${name} tiene un recordatorio sin marcar`,
     `Hora del recordatorio: ${time}. Puede que su dispositivo no tenga conexión. Abre Steady para comprobarlo.`,
+  ],
+  doseConflict: (name) => [
+    `${name}: un recordatorio se marcó dos veces`,
+    'Abre Steady para ver quién lo marcó y cuándo.',
   ],
   doseRecorded: (name) => [
     `${name} actualizó uno de tus recordatorios`,

@@ -1,0 +1,43 @@
+import { attemptPin, createStoredPin, type StoredPin } from '@steady/domain/family/pin';
+import type { Device } from '../../device/device';
+import type { LocalValue } from '../local-values/local-values';
+import type { Workspace } from '../session/workspace';
+import { eraseEndedProfiles } from './ended-profiles';
+import { isSimpleModeValue, leaveEndedProfile } from './switch-profile';
+
+/** Null until the guardian has chosen a PIN on this device. */
+export const storedPinValue: LocalValue<StoredPin | null> = {
+  key: 'guardianPin',
+  defaultValue: null,
+};
+
+export function savePin(
+  { localValues }: Workspace,
+  { system }: Device,
+  pin: string,
+): Promise<void> {
+  return localValues.set(storedPinValue, createStoredPin(pin, system.createId()));
+}
+
+/** Failures are stored, so closing the app does not reset the count. */
+export async function checkPin({ localValues }: Workspace, { clock }: Device, pin: string) {
+  const stored = localValues.get(storedPinValue);
+  if (!stored) return { isCorrect: false, waitMs: 0 };
+  const { nextStored, ...result } = attemptPin(stored, pin, clock.now());
+  // A full disk must not keep the guardian out.
+  await localValues.set(storedPinValue, nextStored).catch(() => undefined);
+  return result;
+}
+
+/** Locks the device to the current viewer. */
+export async function startSimpleMode({ localValues }: Workspace): Promise<void> {
+  if (!localValues.get(storedPinValue)) throw new Error('Simple mode requires a stored PIN');
+  await localValues.set(isSimpleModeValue, true);
+}
+
+/** The caller has checked the PIN or the account password. */
+export async function endSimpleMode(workspace: Workspace): Promise<void> {
+  await workspace.localValues.set(isSimpleModeValue, null);
+  await leaveEndedProfile(workspace);
+  await eraseEndedProfiles(workspace);
+}
