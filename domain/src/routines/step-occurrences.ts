@@ -119,7 +119,7 @@ export async function loadPlannedSteps(
 }
 
 /** The steps that are reminded and scored: timed and not resting, in order of `dueAt`. */
-export function selectStepOccurrences(steps: readonly PlannedStep[]): StepOccurrence[] {
+function selectStepOccurrences(steps: readonly PlannedStep[]): StepOccurrence[] {
   return steps
     .filter(isTimedStep)
     .filter(({ isResting }) => !isResting)

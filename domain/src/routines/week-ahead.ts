@@ -33,7 +33,7 @@ export interface UpcomingDay {
 }
 
 /** Tomorrow and the six days after it. */
-export function getWeekAhead(today: string): Period {
+function getWeekAhead(today: string): Period {
   return { firstDate: addDays(today, 1), lastDate: addDays(today, DAYS_PER_WEEK) };
 }
 
