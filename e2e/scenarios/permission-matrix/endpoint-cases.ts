@@ -12,6 +12,7 @@ export const OWN_ACCOUNT_ENDPOINTS = [
   'requestEmailVerification',
   'verifyEmail',
   'changePassword',
+  'exportServerData',
   'deleteAccount',
   'setPushToken',
   'getMapSettings',
