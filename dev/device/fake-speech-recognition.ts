@@ -7,7 +7,7 @@ import type {
 /** Like the real engines, it allows one session at a time and ends it asynchronously. */
 export function createFakeSpeechRecognition() {
   let listeners: RecognitionListeners | null = null;
-  const state = { isAvailable: true, isOnDevice: true, isPermitted: true };
+  const state = { isOnDevice: true, isPermitted: true };
 
   function endSession(problem: MicrophoneProblem | null = null): void {
     const endedListeners = listeners;
@@ -18,9 +18,9 @@ export function createFakeSpeechRecognition() {
 
   const recognizer: SpeechRecognizer = {
     getSupport(language) {
-      const { isAvailable, isOnDevice } = state;
+      const { isOnDevice } = state;
       const support = { languageTag: `${language}-US`, isOnDevice, downloadModel: null };
-      return Promise.resolve(isAvailable ? support : null);
+      return Promise.resolve(support);
     },
     requestPermission: () => Promise.resolve(state.isPermitted),
     startSession(_support, sessionListeners) {

@@ -1,4 +1,5 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { createLocalBilling } from '../app/local-billing';
 import { createTestAccount } from '../testing/test-account';
 import { createPhone, renderApp, setUpServer } from './phone-app';
 
@@ -15,6 +16,13 @@ async function openSignedIn(path, preferences) {
   await account.writeEdits([{ entity: 'crisisContact', id: 'mum', data: CONTACT }]);
   await renderApp(phone, { account, path });
   return phone;
+}
+
+async function startPremiumCall(phone) {
+  const account = await createTestAccount(server);
+  await createLocalBilling(phone.network)(account).purchase('premium');
+  await renderApp(phone, { account, path: '/assistant/call' });
+  await pressButton('Start call');
 }
 
 test.each([
@@ -83,4 +91,36 @@ test('starting a call on the free plan shows the upgrade sheet', async () => {
   await openSignedIn('/assistant/call');
   await pressButton('Start call');
   expect(await screen.findByRole('button', { name: 'See plans' })).toBeOnTheScreen();
+});
+
+test('on-device recognition listens without asking for consent', async () => {
+  const phone = createPhone(server);
+  await startPremiumCall(phone);
+  await waitFor(() => expect(phone.speechRecognition.isListening()).toBe(true));
+});
+
+test('refusing online recognition keeps the microphone closed', async () => {
+  const phone = createPhone(server);
+  phone.speechRecognition.isOnDevice = false;
+  await startPremiumCall(phone);
+
+  await pressButton('Type instead');
+
+  await screen.findByText('Your turn. The microphone is off.');
+  expect(phone.speechRecognition.isListening()).toBe(false);
+});
+
+test('a denied microphone links to the system settings', async () => {
+  const phone = createPhone(server);
+  phone.speechRecognition.isPermitted = false;
+  await startPremiumCall(phone);
+
+  await pressButton('Open settings');
+
+  expect(phone.links.openedUrls).toEqual(['app-settings:']);
+});
+
+test('with sound off, the call screen warns that a call makes sound', async () => {
+  await openSignedIn('/assistant/call', { sound: false });
+  expect(await screen.findByText('A call makes sound')).toBeOnTheScreen();
 });

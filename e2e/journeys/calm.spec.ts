@@ -59,3 +59,18 @@ test('offline: the timer counts through a locked screen and a restart, and finis
   await page.getByRole('button', { name: /^Sound-off timer/ }).click();
   await expect(page.getByRole('button', { name: 'Start' })).toBeVisible();
 });
+
+test('with reduced motion, the breathing circle moves in steps', async ({ openApp }) => {
+  const page = await openApp({ path: '/calm/breathing', reducedMotion: 'reduce' });
+  await page.getByRole('button', { name: 'Start' }).waitFor();
+  await page.clock.setFixedTime('2027-06-10T08:00:00Z');
+  await page.getByRole('button', { name: 'Start' }).click();
+  const readCircleStyle = () => page.locator('[style*="scale("]').getAttribute('style');
+  const firstStyle = await readCircleStyle();
+
+  await page.clock.runFor(500);
+  expect(await readCircleStyle()).toBe(firstStyle);
+
+  await page.clock.setFixedTime('2027-06-10T08:00:01Z');
+  await expect.poll(readCircleStyle).not.toBe(firstStyle);
+});

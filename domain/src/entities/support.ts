@@ -9,8 +9,8 @@ import {
 } from '../fields';
 import { defineEntity, toDateTimeSortKey } from './define-entity';
 
-/** The profile's support details, in the order in which they are shown. */
-export const DETAIL_FIELDS = [
+/** What the About me card can show, in the order in which it is shown. */
+export const ABOUT_ME_FIELDS = [
   'preferredName',
   'pronouns',
   'commNotes',
@@ -20,8 +20,9 @@ export const DETAIL_FIELDS = [
   'calmingStrategies',
   'diagnoses',
   'allergies',
+  'contacts',
 ] as const;
-export type DetailField = (typeof DETAIL_FIELDS)[number];
+export type AboutMeField = (typeof ABOUT_ME_FIELDS)[number];
 
 /** The six parts of a safety plan, in the order in which a person works through them. */
 export const SAFETY_PLAN_FIELDS = [
@@ -33,9 +34,6 @@ export const SAFETY_PLAN_FIELDS = [
   'safeSurroundings',
 ] as const;
 export type SafetyPlanField = (typeof SAFETY_PLAN_FIELDS)[number];
-
-export const ABOUT_ME_FIELDS = [...DETAIL_FIELDS, 'contacts'] as const;
-export type AboutMeField = (typeof ABOUT_ME_FIELDS)[number];
 
 export const CALM_ACTIVITIES = ['breathing', 'grounding', 'timer'] as const;
 export type CalmActivity = (typeof CALM_ACTIVITIES)[number];

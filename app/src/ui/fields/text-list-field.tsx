@@ -31,6 +31,7 @@ export function TextListField({
   const { textScale } = useTheme();
   const [addedIndex, setAddedIndex] = useState<number | null>(null);
   const addText = addLabel ?? t('common.add');
+  const itemErrors = items.map((_, index) => getItemError?.(index));
 
   const replaceItems = (start: number, count: number, ...replacements: string[]) =>
     onChange([...items.slice(0, start), ...replacements, ...items.slice(start + count)]);
@@ -42,12 +43,12 @@ export function TextListField({
   }
 
   return (
-    <FieldFrame {...frame}>
+    <FieldFrame {...frame} error={itemErrors.some(Boolean) ? undefined : frame.error}>
       <Column gap={8}>
         {!!hint && <Text variant="secondary">{hint}</Text>}
         {items.map((item, index) => {
           const itemLabel = `${frame.label} ${index + 1}`;
-          const error = getItemError?.(index);
+          const error = itemErrors[index];
           return (
             <Row key={index} wrap gap={4} style={{ justifyContent: 'flex-end' }}>
               <Column gap={4} style={{ flexGrow: 1, flexShrink: 1, flexBasis: 220 * textScale }}>
