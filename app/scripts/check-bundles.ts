@@ -29,6 +29,7 @@ try {
     outputDirectory,
   ];
   execFileSync(process.execPath, [EXPO_CLI_PATH, 'export', ...options], {
+    stdio: ['ignore', 'ignore', 'inherit'],
     env: { ...process.env, ...EXPO_ENVIRONMENT },
   });
 
