@@ -12,7 +12,7 @@ import {
 } from '../fields';
 import { defineEntity, defineRevisionEntity } from './define-entity';
 
-export const MAX_STEP_TITLE_LENGTH = 80;
+const MAX_STEP_TITLE_LENGTH = 80;
 export const MAX_DELAY_MIN = 24 * 60;
 
 const routine = defineEntity({
