@@ -1,4 +1,4 @@
-import type * as z from 'zod';
+import * as z from 'zod';
 import { identifyImage, MEGABYTE, type ImageFile } from '../images/image-data';
 import { decodeText } from './decode-text';
 import { OPEN_BOARD_LIMITS, OpenBoardError } from './open-board-limits';
@@ -21,15 +21,28 @@ const JSON_OBJECT_START = /^[^!-~]*{/;
 /** Sounds, and the metadata that macOS adds to a zip. */
 const IGNORED_PATH = /(^|\/)(__MACOSX|sounds)\/|\.(mp3|wav|ogg|m4a|aac|webm)$/i;
 
-function parseJsonFile<Value>(
-  schema: z.ZodType<Value>,
-  bytes: Uint8Array | undefined,
-): Value | undefined {
+const uncheckedBoardSchema = z.object({ buttons: z.instanceof(Array) });
+
+function parseJsonFile(bytes: Uint8Array | undefined): unknown {
   try {
-    return bytes && schema.parse(JSON.parse(decodeText(bytes)));
+    return bytes && JSON.parse(decodeText(bytes));
   } catch {
     return undefined;
   }
+}
+
+/** Undefined for each value that is no board. Buttons are counted first, as parsing them is slow. */
+function parseBoards(jsonValues: unknown[]): (ObfBoard | undefined)[] {
+  const buttonCount = jsonValues
+    .map((json) => uncheckedBoardSchema.safeParse(json).data?.buttons.length ?? 0)
+    .reduce((sum, count) => sum + count, 0);
+  if (buttonCount > OPEN_BOARD_LIMITS.cardCount) {
+    throw new OpenBoardError(
+      'tooManyCards',
+      `Button count ${buttonCount} exceeds ${OPEN_BOARD_LIMITS.cardCount}`,
+    );
+  }
+  return jsonValues.map((json) => boardSchema.safeParse(json).data);
 }
 
 /** Zip tools differ in separators, leading slashes and how they write accents. */
@@ -62,7 +75,7 @@ function openArchive(bytes: Uint8Array): BoardPackage {
     filePaths.find((path) => path.split('/').at(-1) === MANIFEST_NAME) ?? MANIFEST_NAME;
   const baseDirectory = manifestPath.slice(0, -MANIFEST_NAME.length);
   const resolvePath = (path = '') => normalizePath(baseDirectory + path);
-  const manifest = parseJsonFile(manifestSchema, files.get(manifestPath));
+  const manifest = manifestSchema.safeParse(parseJsonFile(files.get(manifestPath))).data;
 
   const listedPaths = [manifest?.root, ...(manifest?.paths?.boards.values() ?? [])].map((path) =>
     resolvePath(path),
@@ -78,13 +91,12 @@ function openArchive(bytes: Uint8Array): BoardPackage {
     );
   }
 
-  const boardsByPath = new Map(
-    [...boardPaths].map((path) => [path, parseJsonFile(boardSchema, files.get(path))]),
-  );
+  const parsedBoards = parseBoards([...boardPaths].map((path) => parseJsonFile(files.get(path))));
+  const boardsByPath = new Map([...boardPaths].map((path, index) => [path, parsedBoards[index]]));
   const imagesByPath = new Map(
     [...files].map(([path, content]) => [path, identifyImage(content) ?? undefined]),
   );
-  const boards = [...boardsByPath.values()].filter((board) => board !== undefined);
+  const boards = parsedBoards.filter((board) => board !== undefined);
   return {
     boards,
     unreadableBoardCount: boardPaths.size - boards.length,
@@ -106,9 +118,8 @@ function openSingleBoard(bytes: Uint8Array): BoardPackage {
   } catch (cause) {
     throw new OpenBoardError('invalidJson', 'File has a JSON syntax error', { cause });
   }
-  const { data: board } = boardSchema.safeParse(json);
   return {
-    boards: board ? [board] : [],
+    boards: parseBoards([json]).filter((board) => board !== undefined),
     unreadableBoardCount: 0,
     findBoard: () => undefined,
     findImage: () => undefined,

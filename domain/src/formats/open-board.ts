@@ -104,7 +104,7 @@ function readBoard(board: ObfBoard, boardPackage: BoardPackage, omissions: Omiss
 
 /** Reads an .obf or .obz file, root board first. It fetches nothing. Throws `OpenBoardError`. */
 export function readOpenBoard(bytes: Uint8Array): { boards: Board[]; omissions: Omissions } {
-  const { fileMegabytes, cardCount } = OPEN_BOARD_LIMITS;
+  const { fileMegabytes } = OPEN_BOARD_LIMITS;
   if (bytes.length > fileMegabytes * MEGABYTE) {
     throw new OpenBoardError(
       'tooLarge',
@@ -114,10 +114,6 @@ export function readOpenBoard(bytes: Uint8Array): { boards: Board[]; omissions: 
   const boardPackage = openBoardPackage(bytes);
   if (boardPackage.boards.length === 0) {
     throw new OpenBoardError('unreadable', 'File holds no JSON board with a buttons array');
-  }
-  const buttonCount = boardPackage.boards.reduce((sum, { buttons }) => sum + buttons.length, 0);
-  if (buttonCount > cardCount) {
-    throw new OpenBoardError('tooManyCards', `Button count ${buttonCount} exceeds ${cardCount}`);
   }
 
   const omissions = { ...NO_OMISSIONS, unreadableBoards: boardPackage.unreadableBoardCount };

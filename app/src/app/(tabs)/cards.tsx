@@ -1,5 +1,2 @@
-import { createLazyScreen } from '../../ui/lazy-screen';
-
-export default createLazyScreen(
-  async () => (await import('../../features/cards/cards-screen')).CardsScreen,
-);
+// Not lazy: Cards must open at once, and without a request for its script.
+export { CardsScreen as default } from '../../features/cards/cards-screen';
