@@ -2,10 +2,12 @@ import { createTestAccount } from '@steady/dev/testing/test-account';
 import { expect, goOffline, test } from '../support/fixtures';
 
 test('offline: a cached session opens with no server', async ({ server, openApp }) => {
-  const page = await openApp({ account: await createTestAccount(server), path: '/more' });
+  const account = await createTestAccount(server);
+  const page = await openApp({ account, path: '/more', precacheOnLoad: true });
   await expect(page.getByText('Everything is up to date.')).toBeVisible();
 
-  await goOffline(page);
+  await page.evaluate(() => navigator.serviceWorker.ready);
+  await page.context().setOffline(true);
   await page.reload();
 
   await expect(page.getByRole('button', { name: "Sync, You're offline." })).toBeVisible();

@@ -1,6 +1,7 @@
 import { fileURLToPath } from 'node:url';
 import { test as base, expect } from '@playwright/test';
 import { startTestServer } from '@steady/dev/testing/test-server';
+import { activatePrecachingWorker, deferPrecaching } from './deferred-precaching';
 
 export { expect };
 
@@ -14,9 +15,9 @@ export async function signIn(page, { credentials }) {
   await page.waitForURL(({ pathname }) => pathname !== '/sign-in');
 }
 
-/** Waits until the app is cached, then turns the network off. Reload afterwards for a cold start. */
+/** Caches the app, then turns the network off. Reload afterwards for a cold start. */
 export async function goOffline(page) {
-  await page.evaluate(() => navigator.serviceWorker.ready);
+  await page.evaluate(activatePrecachingWorker);
   await page.context().setOffline(true);
 }
 
@@ -38,11 +39,14 @@ export const test = base.extend({
     await server.close();
   },
 
-  /** Opens the app in a separate browser profile. Other options go to `newContext`. */
+  /**
+   * Opens the app in a separate browser profile. Unless `precacheOnLoad` is set, the offline cache
+   * is filled only by `goOffline`. Other options go to `newContext`.
+   */
   openApp: async ({ browser, server }, provide) => {
     const contexts = [];
     const pageErrors = [];
-    await provide(async ({ account, path = '/', ...contextOptions } = {}) => {
+    await provide(async ({ account, path = '/', precacheOnLoad, ...contextOptions } = {}) => {
       const context = await browser.newContext({
         baseURL: server.url,
         permissions: ['notifications'],
@@ -50,6 +54,7 @@ export const test = base.extend({
       });
       contexts.push(context);
       context.on('weberror', (webError) => pageErrors.push(webError.error()));
+      if (!precacheOnLoad) await context.addInitScript(deferPrecaching);
       await context.clock.install({ time: server.clock.now() });
       const page = await context.newPage();
       await context.clock.setSystemTime(server.clock.now());
