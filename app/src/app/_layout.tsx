@@ -1,1 +1,3 @@
-export { RootLayout as default } from '../features/shell/root-layout';
+import { RootLayout } from '../features/shell/root-layout';
+
+export default RootLayout;

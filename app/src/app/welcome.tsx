@@ -1,1 +1,3 @@
-export { WelcomeScreen as default } from '../features/accounts/welcome-screen';
+import { WelcomeScreen } from '../features/accounts/welcome-screen';
+
+export default WelcomeScreen;

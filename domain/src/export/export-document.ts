@@ -5,8 +5,6 @@ import { syncRecordSchema } from '../records/record';
 
 export const EXPORT_FORMAT = 'steady-export';
 export const EXPORT_VERSION = 1;
-export const DOCUMENT_PATH = 'steady.json';
-export const IMAGE_DIRECTORY = 'images/';
 export const MAX_EXPORT_FILE_BYTES = 512 * 2 ** 20;
 
 const exportedPersonSchema = z.object({

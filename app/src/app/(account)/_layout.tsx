@@ -1,1 +1,3 @@
-export { AccountLayout as default } from '../../features/shell/account-layout';
+import { AccountLayout } from '../../features/shell/account-layout';
+
+export default AccountLayout;

@@ -1,1 +1,3 @@
-export { TabsLayout as default } from '../../features/shell/tabs-layout';
+import { TabsLayout } from '../../features/shell/tabs-layout';
+
+export default TabsLayout;

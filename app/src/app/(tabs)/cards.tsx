@@ -1,2 +1,4 @@
 // Not lazy: Cards must open at once, and without a request for its script.
-export { CardsScreen as default } from '../../features/cards/cards-screen';
+import { CardsScreen } from '../../features/cards/cards-screen';
+
+export default CardsScreen;

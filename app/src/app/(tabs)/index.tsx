@@ -1,1 +1,3 @@
-export { HomeScreen as default } from '../../features/shell/home-screen';
+import { HomeScreen } from '../../features/shell/home-screen';
+
+export default HomeScreen;

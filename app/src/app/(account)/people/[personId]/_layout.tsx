@@ -1,1 +1,3 @@
-export { PersonLayout as default } from '../../../../features/circle/person-layout';
+import { PersonLayout } from '../../../../features/circle/person-layout';
+
+export default PersonLayout;
