@@ -75,8 +75,7 @@ export const cards = {
     instruction: 'Tap a card to change it.',
     add: 'Add card',
     guestTitle: 'You are not signed in',
-    guestText:
-      'These cards stay on this device. To use them in an account, export them from Options.',
+    guestText: 'These cards stay on this device. If you create an account here, they move into it.',
   },
   editor: {
     newTitle: 'New card',

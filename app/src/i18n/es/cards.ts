@@ -79,7 +79,7 @@ export const cards: Translation<typeof en.cards> = {
     add: 'Añadir tarjeta',
     guestTitle: 'No has iniciado sesión',
     guestText:
-      'Estas tarjetas se quedan en este dispositivo. Para usarlas en una cuenta, expórtalas desde Opciones.',
+      'Estas tarjetas se quedan en este dispositivo. Si creas una cuenta aquí, pasan a esa cuenta.',
   },
   editor: {
     newTitle: 'Nueva tarjeta',
