@@ -1,3 +1,4 @@
+import { compareKeys } from '../compare-keys';
 import { groupBy } from '../group-by';
 import { DAY_MS } from '../time/clock';
 import { toWallDate } from './date-values';
@@ -22,7 +23,7 @@ export interface SeriesInstance {
 }
 
 function compareVersions(a: CalendarEvent, b: CalendarEvent): number {
-  return a.sequence - b.sequence || a.lastModified.localeCompare(b.lastModified);
+  return a.sequence - b.sequence || compareKeys(a.lastModified, b.lastModified);
 }
 
 export function groupEvents(events: CalendarEvent[]): EventSeries[] {

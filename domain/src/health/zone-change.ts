@@ -1,3 +1,4 @@
+import { compareKeys } from '../compare-keys';
 import { groupBy } from '../group-by';
 import type { RecordReader } from '../records/reader';
 import type { Timeline } from '../schedule/timeline';
@@ -72,7 +73,7 @@ export async function loadDoseGaps(
   });
   // After travel east, a later dose of the schedule can have an earlier instant.
   doses.sort(
-    (a, b) => a.date.localeCompare(b.date) || getScheduledMinutes(a) - getScheduledMinutes(b),
+    (a, b) => compareKeys(a.date, b.date) || getScheduledMinutes(a) - getScheduledMinutes(b),
   );
   return [...groupBy(doses, ({ medicationId }) => medicationId).values()].flatMap(
     (medicationDoses) => findDoseGap(medicationDoses, change.zone) ?? [],

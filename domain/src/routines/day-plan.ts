@@ -1,3 +1,4 @@
+import { compareKeys } from '../compare-keys';
 import type { EntityData } from '../entities/registry';
 import { groupBy } from '../group-by';
 import { toRecordRange } from '../records/range';
@@ -35,7 +36,7 @@ export async function loadDayPlan(
     reader.list('routineAdjustment', toRecordRange(period)),
     reader.get('lowEnergyDay', date),
   ]);
-  steps.sort((a, b) => buildRunId(a).localeCompare(buildRunId(b)) || a.stepIndex - b.stepIndex);
+  steps.sort((a, b) => compareKeys(buildRunId(a), buildRunId(b)) || a.stepIndex - b.stepIndex);
 
   const runs = [...groupBy(steps, buildRunId)].flatMap(([id, runSteps]): DayRun[] => {
     const lastStep = runSteps.at(-1);
@@ -46,7 +47,7 @@ export async function loadDayPlan(
   });
   // By the usual time, so that delaying a routine does not reorder the controls.
   const getSortKey = (run: DayRun) => `${run.date} ${run.steps[0]?.step.time ?? '24:00'}`;
-  runs.sort((a, b) => getSortKey(a).localeCompare(getSortKey(b)));
+  runs.sort((a, b) => compareKeys(getSortKey(a), getSortKey(b)));
   return { date, isLowEnergy: lowEnergyDay !== null, steps, runs };
 }
 

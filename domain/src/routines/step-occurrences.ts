@@ -1,3 +1,4 @@
+import { compareKeys } from '../compare-keys';
 import { SINGLETON_ID } from '../entities/define-entity';
 import { toRecordRange } from '../records/range';
 import type { RecordReader } from '../records/reader';
@@ -123,7 +124,7 @@ function selectStepOccurrences(steps: readonly PlannedStep[]): StepOccurrence[] 
   return steps
     .filter(isTimedStep)
     .filter(({ isResting }) => !isResting)
-    .sort((a, b) => a.dueAt - b.dueAt || a.stepIndex - b.stepIndex || a.id.localeCompare(b.id));
+    .sort((a, b) => a.dueAt - b.dueAt || a.stepIndex - b.stepIndex || compareKeys(a.id, b.id));
 }
 
 /** A night shift belongs to the date on which it starts: begin `period` a day early to see its end. */

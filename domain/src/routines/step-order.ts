@@ -1,10 +1,11 @@
+import { compareKeys } from '../compare-keys';
 /** The id breaks ties, because two people can each add a step with the same `order`. */
 export function sortSteps<Step extends { id: string; order: number; time: string | null }>(
   steps: readonly Step[],
 ): Step[] {
   return [...steps].sort(
     (a, b) =>
-      a.order - b.order || (a.time ?? '').localeCompare(b.time ?? '') || a.id.localeCompare(b.id),
+      a.order - b.order || compareKeys(a.time ?? '', b.time ?? '') || compareKeys(a.id, b.id),
   );
 }
 

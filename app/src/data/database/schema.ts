@@ -56,4 +56,6 @@ export async function eraseDatabase(database: Database): Promise<void> {
     for (const { name } of tables) await execute(`DROP TABLE "${name}"`);
   });
   await database.execute('VACUUM');
+  // In WAL mode the old pages stay in both files until a checkpoint.
+  await database.execute('PRAGMA wal_checkpoint(TRUNCATE)');
 }

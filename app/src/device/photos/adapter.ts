@@ -1,4 +1,3 @@
-import { Asset } from 'expo-asset';
 import { Camera } from 'expo-camera';
 import { File } from 'expo-file-system';
 import { Image, type ImageRef as DecodedImage } from 'expo-image';
@@ -9,6 +8,7 @@ import {
   launchImageLibraryAsync,
   type ImagePickerResult,
 } from 'expo-image-picker';
+import { loadAssetFile } from '../asset-file';
 import {
   computeBoundedSize,
   getMimeType,
@@ -82,8 +82,5 @@ export const photos: Photos = {
       throw new PhotoError('notAnImage');
     }),
 
-  async readBundledImage(assetModule) {
-    const { localUri, uri } = await Asset.fromModule(assetModule).downloadAsync();
-    return new File(localUri ?? uri).bytes();
-  },
+  readBundledImage: async (assetModule) => (await loadAssetFile(assetModule)).bytes(),
 };

@@ -1,6 +1,6 @@
-import { Asset } from 'expo-asset';
 import { File } from 'expo-file-system';
 import { printAsync, printToFileAsync } from 'expo-print';
+import { loadAssetFile } from '../asset-file';
 import { PAGE_MARGIN_PT, type Printer, type PrintJob } from './types';
 
 /** Only iOS reads these. Android reads the document's `@page` rule. */
@@ -38,13 +38,5 @@ export const printer: Printer = {
     }
   },
 
-  async readAssetBase64(assetId) {
-    const asset = Asset.fromModule(assetId);
-    // In an Android release an image is a resource name that counts as downloaded. An asset made
-    // from that name is copied to a file.
-    const source = asset.uri.includes(':') ? asset : Asset.fromURI(asset.uri);
-    const { localUri } = await source.downloadAsync();
-    if (!localUri) throw new Error(`Asset ${asset.name} has no localUri`);
-    return new File(localUri).base64();
-  },
+  readAssetBase64: async (assetId) => (await loadAssetFile(assetId)).base64(),
 };

@@ -1,3 +1,4 @@
+import { compareKeys } from '@steady/domain/compare-keys';
 import type { PictureRef } from '@steady/domain/fields';
 import type { Difference, UpcomingDay } from '@steady/domain/routines/week-ahead';
 import { getWallTime } from '@steady/domain/time/zone';
@@ -70,7 +71,7 @@ export function listDayEntries(
     path: `/health/appointments/${id}`,
   }));
   return [...steps, ...doses, ...appointments].sort(
-    (a, b) => a.sortKey.localeCompare(b.sortKey) || (a.stepIndex ?? 0) - (b.stepIndex ?? 0),
+    (a, b) => compareKeys(a.sortKey, b.sortKey) || (a.stepIndex ?? 0) - (b.stepIndex ?? 0),
   );
 }
 
