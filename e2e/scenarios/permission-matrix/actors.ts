@@ -35,6 +35,19 @@ export function listHolders(...permissionNames) {
   return [...FULL_ACCESS, 'allPermissions', ...permissionNames];
 }
 
+/** The sorted names of the actors for whom `attempt` resolves to a truthy value. */
+export async function listAllowedActors(actors, attempt) {
+  const allowedNames = [];
+  for (const actor of Object.values(actors)) {
+    const isAllowed = await attempt(actor).catch((error) => {
+      if (error.code !== 'forbidden' && error.code !== 'notFound') throw error;
+      return false;
+    });
+    if (isAllowed) allowedNames.push(actor.name);
+  }
+  return allowedNames.sort();
+}
+
 export async function createActors(server) {
   const actors = {};
   for (const name of ['owner', 'stranger', 'supportedByOwner', ...Object.keys(LINKS)]) {
@@ -52,18 +65,6 @@ export async function createActors(server) {
     links.push(link);
   }
 
-  /** The sorted names of the actors for whom `attempt` resolves to a truthy value. */
-  async function listAllowed(attempt) {
-    const allowedNames = [];
-    for (const actor of Object.values(actors)) {
-      const isAllowed = await attempt(actor).catch((error) => {
-        if (error.code !== 'forbidden' && error.code !== 'notFound') throw error;
-        return false;
-      });
-      if (isAllowed) allowedNames.push(actor.name);
-    }
-    return allowedNames.sort();
-  }
-
+  const listAllowed = (attempt) => listAllowedActors(actors, attempt);
   return { actors, listAllowed, resetLinks: () => server.store.put(careLinksTable, links) };
 }

@@ -3,7 +3,14 @@ import { SAMPLE_IMAGE, SAMPLE_TIME, SAMPLES } from './entity-cases';
 
 // A new endpoint fails the matrix until it is in one of the lists below.
 
-export const PUBLIC_ENDPOINTS = ['signUp', 'signIn', 'requestPasswordReset', 'resetPassword'];
+export const PUBLIC_ENDPOINTS = [
+  'signUp',
+  'signIn',
+  'requestPasswordReset',
+  'resetPassword',
+  'requestHandoverCode',
+  'acceptHandover',
+];
 
 /** They act on the caller's own account, and their input can name no other. */
 export const OWN_ACCOUNT_ENDPOINTS = [
@@ -14,6 +21,7 @@ export const OWN_ACCOUNT_ENDPOINTS = [
   'changePassword',
   'exportServerData',
   'deleteAccount',
+  'checkPassword',
   'setPushToken',
   'getMapSettings',
   'getEntitlement',
@@ -25,6 +33,18 @@ export const SEPARATELY_TESTED_ENDPOINTS = [
   'acknowledgeMessages',
   'requestLink',
   'setFamilySeat',
+];
+
+/** They apply only to a managed profile. `guardians.test.ts` has a case for each. */
+export const GUARDIAN_ENDPOINTS = [
+  'createProfile',
+  'listProfiles',
+  'deleteProfile',
+  'addGuardian',
+  'removeGuardian',
+  'startHandover',
+  'getHandover',
+  'cancelHandover',
 ];
 
 export const ALERT = { id: 'alert', need: null, pressedAt: SAMPLE_TIME };

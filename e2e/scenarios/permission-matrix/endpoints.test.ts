@@ -11,6 +11,7 @@ import { startFileServer } from '../../support/scenario-server';
 import { createActors, FULL_ACCESS, PERMISSION_NAMES } from './actors';
 import {
   ALERT,
+  GUARDIAN_ENDPOINTS,
   LINK_ENDPOINTS,
   OWN_ACCOUNT_ENDPOINTS,
   OWNER_ENDPOINTS,
@@ -38,6 +39,7 @@ test('the matrix lists every endpoint', () => {
     ...PUBLIC_ENDPOINTS,
     ...OWN_ACCOUNT_ENDPOINTS,
     ...SEPARATELY_TESTED_ENDPOINTS,
+    ...GUARDIAN_ENDPOINTS,
     ...Object.keys(OWNER_ENDPOINTS),
     ...Object.keys(LINK_ENDPOINTS),
   ];

@@ -27,6 +27,7 @@ export const ENTITY_ACCESS = {
   medicationSupply: { readers: HEALTH, writers: FULL_ACCESS },
   doseHistoryCutoff: { readers: HEALTH, writers: FULL_ACCESS },
   doseRecord: { readers: HEALTH, writers: listHolders('recordDoses') },
+  doseConflict: { readers: HEALTH, writers: FULL_ACCESS },
   doseSnooze: { readers: HEALTH, writers: FULL_ACCESS },
   appointment: { readers: HEALTH, writers: FULL_ACCESS },
   dailyLog: { readers: HEALTH, writers: FULL_ACCESS },
@@ -69,6 +70,7 @@ const medication = {
   endDate: null,
   active: true,
 };
+const doseMark = { authorId: 'self', status: 'taken', at };
 const buildRevision = (after) => ({ recordId: 'self', at, before: null, after });
 
 /** Valid data for each entity. */
@@ -90,6 +92,7 @@ export const SAMPLES = {
   medicationSupply: { unitCount: 9, countedAt: at, unitsPerDose: 1, refillThreshold: 2 },
   doseHistoryCutoff: { firstDate: date },
   doseRecord: { medicationId: 'self', slotId: null, date, status: 'taken', at },
+  doseConflict: { medicationId: 'self', date, marks: [doseMark, doseMark] },
   doseSnooze: { medicationId: 'self', date, until: at },
   appointment: { title: 'Dentist', date, start: at, place: '', notes: '', reminderMin: null },
   dailyLog: { date, at, text: 'Slept well', tags: [], onlyMe: false },

@@ -1,9 +1,10 @@
 import type { CaregiverLink, LinkState } from '@steady/domain/api/circle';
 import { expandPermissions } from '@steady/domain/circle/permission-sets';
 import { careLinksTable, type CareLinkRow } from '../access/care-links-table';
-import { listManagedIds } from '../access/guardians';
+import { listManagedProfileIds } from '../access/managed-profiles';
 import { accountsTable } from '../accounts/tables';
 import type { Handler, RequestContext } from '../api/handler';
+import { reapplyGuardianRemoval } from '../family/guardian-links';
 import { loadDisplayNames } from '../records/display-names';
 import type { Queries } from '../store/store';
 import { endLink, reduceLinkAccess } from './link-changes';
@@ -14,7 +15,7 @@ function toLinkState({ id, status, permissions, updatedAt }: CareLinkRow): LinkS
 }
 
 async function findAccountLinks(queries: Queries, accountId: string) {
-  const ownerIds = [accountId, ...(await listManagedIds(queries, accountId))];
+  const ownerIds = [accountId, ...(await listManagedProfileIds(queries, accountId))];
   const options = { orderBy: 'createdAt' } as const;
   return {
     asRecipient: await queries.find(careLinksTable, { recipientId: { in: ownerIds } }, options),
@@ -31,7 +32,9 @@ async function reapplyRevocations(
   link: CareLinkRow,
   known: LinkState,
 ): Promise<boolean> {
-  if (link.status === 'revoked' || link.isGuardian) return false;
+  if (link.status === 'revoked') return false;
+  if (link.isGuardian)
+    return known.status === 'revoked' && reapplyGuardianRemoval(context, link.id);
   if (known.status === 'revoked') {
     await changeLink(context, link.id, 'either', endLink);
     return true;

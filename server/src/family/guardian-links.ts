@@ -1,4 +1,4 @@
-import { ApiError } from '@steady/domain/api/errors';
+import { ApiError, getErrorCode } from '@steady/domain/api/errors';
 import { MAX_PROFILES_PER_GUARDIAN } from '@steady/domain/api/family';
 import { careLinksTable, type CareLinkRow } from '../access/care-links-table';
 import { GUARDIAN_LINK, listManagedProfileIds } from '../access/managed-profiles';
@@ -62,4 +62,18 @@ export async function endGuardianLink(locked: LockedLink): Promise<void> {
   await endLink(locked);
   await transaction.remove(handoversTable, { ownerId, guardianId });
   await transaction.remove(messagesTable, { ownerId, receiverId: guardianId });
+}
+
+/** Ends a guardian's link that a restored backup brought back. Resolves to whether it could. */
+export async function reapplyGuardianRemoval(
+  context: RequestContext,
+  linkId: string,
+): Promise<boolean> {
+  try {
+    await changeProfileLink(context, linkId, endGuardianLink);
+    return true;
+  } catch (error) {
+    if (getErrorCode(error) !== 'lastGuardian') throw error;
+    return false;
+  }
 }

@@ -33,13 +33,12 @@ export async function collectPerson(
   };
 }
 
-export async function collectImages({
-  records,
-  images,
-  listOwnerIds,
-}: Workspace): Promise<Map<string, ImageFile>> {
+export async function collectImages(
+  { records, images, listOwnerIds }: Workspace,
+  ownerIds = listOwnerIds(),
+): Promise<Map<string, ImageFile>> {
   const files = new Map<string, ImageFile>();
-  for (const ownerId of listOwnerIds()) {
+  for (const ownerId of ownerIds) {
     for (const imageId of await loadReferencedImageIds(records.createReader(ownerId))) {
       const file = await images.readImageFile(imageId);
       if (file) files.set(imageId, file);

@@ -1,6 +1,8 @@
+import { getErrorCode } from '@steady/domain/api/errors';
 import { attemptPin, createStoredPin, type StoredPin } from '@steady/domain/family/pin';
 import type { Device } from '../../device/device';
 import type { LocalValue } from '../local-values/local-values';
+import type { SessionManager } from '../session/session-manager';
 import type { Workspace } from '../session/workspace';
 import { eraseEndedProfiles } from './ended-profiles';
 import { isSimpleModeValue, leaveEndedProfile } from './switch-profile';
@@ -40,4 +42,28 @@ export async function endSimpleMode(workspace: Workspace): Promise<void> {
   await workspace.localValues.set(isSimpleModeValue, null);
   await leaveEndedProfile(workspace);
   await eraseEndedProfiles(workspace);
+}
+
+/** An expired session cannot check a password, and Sign in is behind the PIN, so it signs in here. */
+async function requirePassword(manager: SessionManager, { system }: Device, password: string) {
+  const { callApi, account } = (await manager.openWorkspace()).workspace;
+  try {
+    await callApi('checkPassword', { password });
+  } catch (error) {
+    if (getErrorCode(error) !== 'unauthorized' || !account) throw error;
+    const credentials = { email: account.email, password, deviceName: system.deviceName };
+    await manager.startSession(await callApi('signIn', credentials));
+  }
+}
+
+/** Ends simple mode and removes the PIN, if the server accepts the account's `password`. */
+export async function resetPin(
+  manager: SessionManager,
+  device: Device,
+  password: string,
+): Promise<void> {
+  await requirePassword(manager, device, password);
+  const { workspace } = await manager.openWorkspace();
+  await endSimpleMode(workspace);
+  await workspace.localValues.set(storedPinValue, null);
 }

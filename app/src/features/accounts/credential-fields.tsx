@@ -11,7 +11,7 @@ import { useAction } from '../../ui/use-action';
 
 type BoundField = Omit<FieldProps<string>, 'label'>;
 
-export function EmailField(props: BoundField) {
+export function EmailField(props: BoundField & { label?: string; autoComplete?: 'off' }) {
   const { t } = useTranslation();
   return (
     <TextField

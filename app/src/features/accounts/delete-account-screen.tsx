@@ -5,6 +5,7 @@ import { useSession } from '../../data/session/session-context';
 import { Button } from '../../ui/button';
 import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
+import { SoleGuardianNotices } from '../family/sole-guardian-notices';
 import { useAppForm } from '../forms/use-app-form';
 import { PasswordField } from './credential-fields';
 
@@ -36,6 +37,7 @@ export function DeleteAccountScreen() {
           onPress={() => router.push('/settings/data')}
         />
       </Notice>
+      <SoleGuardianNotices />
       <PasswordField {...form.bindField('password')} />
     </Screen>
   );

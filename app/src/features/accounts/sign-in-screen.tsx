@@ -34,6 +34,11 @@ export function SignInScreen() {
           label={t('accounts.forgotPassword')}
           onPress={() => router.push('/reset-password')}
         />
+        <Button
+          variant="plain"
+          label={t('family.takeover.title')}
+          onPress={() => router.push('/take-over')}
+        />
       </Screen>
     </SignedOutOnly>
   );

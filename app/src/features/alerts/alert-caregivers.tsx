@@ -15,6 +15,7 @@ import { useShowMessage } from '../../ui/messages';
 import { Notice } from '../../ui/notice';
 import { Text } from '../../ui/text';
 import { useCaregiverLinks } from '../circle/use-caregiver-links';
+import { HiddenInSimpleMode } from '../simple-mode/hidden-in-simple-mode';
 import { AlertStatus, DeliveryList, QueuedChangeNotice } from './alert-status';
 import { endAlert, getOwnAlertValue, sendAlert, type OwnAlert } from './own-alert';
 
@@ -27,11 +28,13 @@ function NoReceiverNotice() {
       title={t('alerts.send.noReceiver')}
       text={t('alerts.send.noReceiverHint')}
     >
-      <Button
-        size="small"
-        label={t('alerts.send.openCircle')}
-        onPress={() => router.push('/circle')}
-      />
+      <HiddenInSimpleMode>
+        <Button
+          size="small"
+          label={t('alerts.send.openCircle')}
+          onPress={() => router.push('/circle')}
+        />
+      </HiddenInSimpleMode>
     </Notice>
   );
 }
@@ -50,7 +53,7 @@ function AlertControls() {
   const workspace = useWorkspace();
   const { system } = useDevice();
   const showMessage = useShowMessage();
-  const { ownerId } = useSubject();
+  const { ownerId, kind } = useSubject();
   const alert = useOwnAlert(ownerId);
   // Undefined while the links are unknown. The button shows then too.
   const receivers = getReadValue(useCaregiverLinks())?.filter(
@@ -73,7 +76,8 @@ function AlertControls() {
   }
 
   if (!alert) {
-    if (receivers?.length === 0) return <NoReceiverNotice />;
+    // A profile always has a guardian, even before this device has heard of the link.
+    if (receivers?.length === 0 && kind !== 'managed') return <NoReceiverNotice />;
     return (
       <Column gap={4}>
         <Button
@@ -83,7 +87,7 @@ function AlertControls() {
           label={t('alerts.send.button')}
           onPress={sendNewAlert}
         />
-        {receivers && (
+        {!!receivers?.length && (
           <Text centered variant="secondary">
             {t('alerts.send.receivers', {
               names: receivers

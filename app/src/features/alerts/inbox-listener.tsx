@@ -38,11 +38,11 @@ export function InboxListener() {
   const workspace = useWorkspace();
   const device = useDevice();
   const isOnHome = usePathname() === '/';
-  const isAccountHolder = useViewer().subject.kind === 'own';
+  const { subject, isSimpleMode } = useViewer();
   const [permission] = useLocalValue(permissionValue);
   useEffect(() => watchInbox(workspace, device), [workspace, device]);
 
-  if (!isAccountHolder) return null;
+  if (subject.kind !== 'own' || isSimpleMode) return null;
   return (
     <>
       <AlertBanner />

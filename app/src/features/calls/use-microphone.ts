@@ -8,6 +8,7 @@ import type { Call } from './call';
 /** True once the user has agreed that their audio may leave this device to become text. */
 export const onlineRecognitionConsentValue: LocalValue<boolean> = {
   key: 'calls.onlineRecognitionConsent',
+  isPerPerson: true,
   defaultValue: false,
 };
 

@@ -28,6 +28,7 @@ interface BreathingOptions {
 
 const optionsValue: LocalValue<BreathingOptions> = {
   key: 'calm.breathingOptions',
+  isPerPerson: true,
   defaultValue: { pace: 'slow', breathCount: 8 },
 };
 

@@ -15,6 +15,7 @@ import { Text } from '../../ui/text';
 import { TextList } from '../../ui/text-list';
 import { useTheme } from '../../ui/theme/theme';
 import { useSupportDetails } from '../profile/use-support-details';
+import { HiddenInSimpleMode } from '../simple-mode/hidden-in-simple-mode';
 import { ActivityTile } from './activity-tile';
 
 const RECENT_SESSIONS = { order: 'desc', limit: 100 } as const;
@@ -31,12 +32,16 @@ function Strategies() {
             ) : (
               <Text color="softInk">{t('calm.noStrategies')}</Text>
             )}
-            <Button
-              size="small"
-              label={t(calmingStrategies.length > 0 ? 'calm.editStrategies' : 'calm.addStrategies')}
-              onPress={() => router.push('/profile/strategies')}
-              style={{ alignSelf: 'flex-start' }}
-            />
+            <HiddenInSimpleMode>
+              <Button
+                size="small"
+                label={t(
+                  calmingStrategies.length > 0 ? 'calm.editStrategies' : 'calm.addStrategies',
+                )}
+                onPress={() => router.push('/profile/strategies')}
+                style={{ alignSelf: 'flex-start' }}
+              />
+            </HiddenInSimpleMode>
           </Panel>
         )}
       </ReadView>

@@ -16,7 +16,11 @@ import { SetupScreen } from './setup-screen';
 import { useTimedSession, type StoredSession, type TimedSession } from './use-timed-session';
 
 const MINUTE_COUNTS = [1, 2, 5, 10, 15, 20, 30, 60];
-const minuteCountValue: LocalValue<number> = { key: 'calm.timerMinutes', defaultValue: 5 };
+const minuteCountValue: LocalValue<number> = {
+  key: 'calm.timerMinutes',
+  isPerPerson: true,
+  defaultValue: 5,
+};
 
 function RunningScreen({ session }: { session: TimedSession }) {
   const { t } = useTranslation();

@@ -6,6 +6,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import User from 'lucide-react-native/icons/user';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useViewer } from '../../data/subject/viewer';
 import { Button } from '../../ui/button';
 import { useInputBoxStyle } from '../../ui/fields/field';
 import { Icon } from '../../ui/icon';
@@ -36,10 +37,21 @@ function TypeButton() {
 
 export function CardsScreen() {
   const { t } = useTranslation();
+  const { isSimpleMode } = useViewer();
   const { library, read } = useCardLibrary();
   const { group, followLink } = useSelectedGroup(library);
   const autoPlay = useSpeaksOnTap(library);
   const overlay = useRef<CardOverlayHandle>(null);
+
+  const editActions = [
+    { icon: User, label: t('cards.profile'), onPress: () => router.navigate('/profile') },
+    {
+      icon: Pencil,
+      label: t('common.edit'),
+      spokenLabel: t('cards.edit.title'),
+      onPress: () => router.navigate('/cards/edit'),
+    },
+  ];
 
   function handlePressCard(card: Card): void {
     if (card.linkedGroupId) followLink(card.linkedGroupId);
@@ -58,13 +70,7 @@ export function CardsScreen() {
         onPressCard={handlePressCard}
         actions={[
           { icon: IdCard, label: t('cards.aboutMe'), onPress: () => router.navigate('/about-me') },
-          { icon: User, label: t('cards.profile'), onPress: () => router.navigate('/profile') },
-          {
-            icon: Pencil,
-            label: t('common.edit'),
-            spokenLabel: t('cards.edit.title'),
-            onPress: () => router.navigate('/cards/edit'),
-          },
+          ...(isSimpleMode ? [] : editActions),
         ]}
       >
         <TypeButton />
@@ -77,11 +83,13 @@ export function CardsScreen() {
         )}
         {group.cards.every(({ isHidden }) => isHidden) && (
           <Notice tone="surface" title={t('cards.emptyGroup')}>
-            <Button
-              size="small"
-              label={t('cards.edit.add')}
-              onPress={() => router.navigate('/cards/new')}
-            />
+            {!isSimpleMode && (
+              <Button
+                size="small"
+                label={t('cards.edit.add')}
+                onPress={() => router.navigate('/cards/new')}
+              />
+            )}
           </Notice>
         )}
       </CardGridScreen>

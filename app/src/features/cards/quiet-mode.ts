@@ -13,11 +13,16 @@ interface Conversation {
   draft: string;
 }
 
-const isQuietValue: LocalValue<boolean> = { key: 'isQuiet', defaultValue: false };
+const isQuietValue: LocalValue<boolean> = {
+  key: 'isQuiet',
+  isPerPerson: true,
+  defaultValue: false,
+};
 
 /** It holds a bystander's words, so it is never stored. */
 export const conversationValue: LocalValue<Conversation> = {
   key: 'typedConversation',
+  isPerPerson: true,
   defaultValue: { messages: [], writer: 'me', draft: '' },
   isMemoryOnly: true,
 };

@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useLocalValue } from '../../data/local-values/use-local-value';
 import { useSubject } from '../../data/subject/subject';
+import { useViewer } from '../../data/subject/viewer';
 import { Button } from '../../ui/button';
 import { TextField } from '../../ui/fields/text-field';
 import { Row, Section } from '../../ui/layout';
@@ -21,6 +22,7 @@ const NO_PHRASES: string[] = [];
 export function TypeScreen() {
   const { t } = useTranslation();
   const { ownerId } = useSubject();
+  const { isSimpleMode } = useViewer();
   const showMessage = useShowMessage();
   const [draft, setDraft] = useLocalValue({ key: `draft.${ownerId}.phrase`, defaultValue: '' });
   const [phrases, setPhrases] = useLocalValue({
@@ -88,12 +90,14 @@ export function TypeScreen() {
                 title={text}
                 onPress={() => showPhrase(text, false)}
                 actions={
-                  <Button
-                    size="small"
-                    label={t('cards.type.makeCard')}
-                    spokenLabel={`${t('cards.type.makeCard')}: ${text}`}
-                    onPress={() => router.push({ pathname: '/cards/new', params: { text } })}
-                  />
+                  !isSimpleMode && (
+                    <Button
+                      size="small"
+                      label={t('cards.type.makeCard')}
+                      spokenLabel={`${t('cards.type.makeCard')}: ${text}`}
+                      onPress={() => router.push({ pathname: '/cards/new', params: { text } })}
+                    />
+                  )
                 }
               />
             ))}

@@ -8,6 +8,7 @@ import { useLocalValue } from '../../data/local-values/use-local-value';
  */
 const groupStackValue: LocalValue<string[]> = {
   key: 'cardGroupStack',
+  isPerPerson: true,
   defaultValue: [],
   isMemoryOnly: true,
 };

@@ -3,7 +3,7 @@ import { useViewer } from '../../data/subject/viewer';
 import { useIsQuiet } from './quiet-mode';
 
 export function useSpeaksOnTap({ settings }: CardLibrary): boolean {
-  const { sound } = useViewer().preferences;
+  const { preferences, isSimpleMode } = useViewer();
   const isQuiet = useIsQuiet();
-  return sound && settings.speaksOnTap && !isQuiet;
+  return preferences.sound && (settings.speaksOnTap || isSimpleMode) && !isQuiet;
 }

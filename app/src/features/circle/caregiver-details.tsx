@@ -10,6 +10,7 @@ import { List, ListRow } from '../../ui/list';
 import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
+import { GuardianButton } from '../family/guardian-button';
 import { LinkViews } from './link-views';
 import { formatPersonPath } from './person-path';
 import { UnlinkButton } from './unlink-button';
@@ -27,6 +28,7 @@ export function CaregiverDetails({ link }: { link: CaregiverLink }) {
           title={t('circle.caregivers.guardian')}
           text={t('circle.link.guardian', { name })}
         />
+        <GuardianButton link={link} />
       </Screen>
     );
   }
@@ -62,6 +64,7 @@ export function CaregiverDetails({ link }: { link: CaregiverLink }) {
         />
       </List>
       <LinkViews linkId={id} name={name} />
+      <GuardianButton link={link} />
       <UnlinkButton linkId={id} name={name} side="asRecipient" />
     </Screen>
   );

@@ -14,15 +14,15 @@ const postponedLinkIdsValue: LocalValue<string[]> = { key: 'postponedLinkIds', d
 /** Keeps the cached links and entitlement current, and shows a new request above Today. */
 export function CircleService() {
   const { t } = useTranslation();
-  const { role } = useViewer().preferences;
+  const { preferences, isSimpleMode } = useViewer();
   const [postponedIds, setPostponedIds] = useLocalValue(postponedLinkIdsValue);
   const links = getReadValue(useCaregiverLinks()) ?? [];
-  const isOnToday = usePathname() === (role === 'recipient' ? '/' : '/today');
+  const isOnToday = usePathname() === (preferences.role === 'recipient' ? '/' : '/today');
   useEntitlement();
 
   const requests = links.filter(({ status }) => status === 'pending');
   const request = requests.find(({ id }) => !postponedIds.includes(id));
-  if (!request || !isOnToday) return null;
+  if (!request || !isOnToday || isSimpleMode) return null;
   return (
     <Banner
       icon={UserPlus}

@@ -3,6 +3,7 @@ import { supportEntities, type EmergencySettings } from '@steady/domain/entities
 import { foldText } from '@steady/domain/fold-text';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useViewer } from '../../data/subject/viewer';
 import { useFormatter } from '../../i18n/use-formatter';
 import { Button } from '../../ui/button';
 import { TextField } from '../../ui/fields/text-field';
@@ -13,6 +14,7 @@ import { Screen } from '../../ui/screen';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
 import { useAppForm } from '../forms/use-app-form';
+import { LockedScreen } from '../simple-mode/simple-mode-gate';
 import { useEmergencySettings } from './use-emergency-settings';
 
 interface CustomNumberSheetProps {
@@ -44,7 +46,7 @@ function CustomNumberSheet({ settings, onSave, onClose }: CustomNumberSheetProps
   );
 }
 
-export function CountryScreen() {
+function CountryList() {
   const { t } = useTranslation();
   const { locale, formatDate } = useFormatter();
   const { countryCode, customNumber, emergencyNumber, saveSettings } = useEmergencySettings();
@@ -101,4 +103,12 @@ export function CountryScreen() {
       )}
     </Screen>
   );
+}
+
+/** In simple mode it is open only while there is no emergency number for this place. */
+export function CountryScreen() {
+  const { isSimpleMode } = useViewer();
+  const { isLoading, emergencyNumber, hasTraveled } = useEmergencySettings();
+  if (isSimpleMode && isLoading) return null;
+  return isSimpleMode && emergencyNumber && !hasTraveled ? <LockedScreen /> : <CountryList />;
 }

@@ -14,6 +14,7 @@ import { Screen } from '../../ui/screen';
 import { useTheme } from '../../ui/theme/theme';
 import { AlertCaregivers } from '../alerts/alert-caregivers';
 import { useSupportDetails } from '../profile/use-support-details';
+import { HiddenInSimpleMode } from '../simple-mode/hidden-in-simple-mode';
 import { ContactList } from './contact-list';
 import { CrisisPlan, hasCrisisPlan } from './crisis-plan';
 import { EmergencyButton } from './emergency-button';
@@ -21,25 +22,30 @@ import { Helplines } from './helplines';
 
 function PlanAndContacts({ details }: { details: SupportDetails }) {
   const { t } = useTranslation();
+  const { isSimpleMode } = useViewer();
   const renderAddButton = (label: string, route: string) => (
     <Button icon={Plus} label={label} onPress={() => router.push(route)} />
   );
   return (
     <>
-      <Section title={t('crisis.plan.title')}>
-        {hasCrisisPlan(details) ? (
-          <CrisisPlan isCollapsible details={details} />
-        ) : (
-          renderAddButton(t('crisis.plan.write'), '/profile/plan')
-        )}
-      </Section>
-      <Section title={t('crisis.contacts.title')}>
-        {details.contacts.length > 0 ? (
-          <ContactList details={details} />
-        ) : (
-          renderAddButton(t('crisis.contacts.add'), '/profile/contact')
-        )}
-      </Section>
+      {(hasCrisisPlan(details) || !isSimpleMode) && (
+        <Section title={t('crisis.plan.title')}>
+          {hasCrisisPlan(details) ? (
+            <CrisisPlan isCollapsible details={details} />
+          ) : (
+            renderAddButton(t('crisis.plan.write'), '/profile/plan')
+          )}
+        </Section>
+      )}
+      {(details.contacts.length > 0 || !isSimpleMode) && (
+        <Section title={t('crisis.contacts.title')}>
+          {details.contacts.length > 0 ? (
+            <ContactList details={details} />
+          ) : (
+            renderAddButton(t('crisis.contacts.add'), '/profile/contact')
+          )}
+        </Section>
+      )}
     </>
   );
 }
@@ -54,12 +60,14 @@ function ProfileButtons() {
         label={t('profile.aboutMe.title')}
         onPress={() => router.push('/about-me')}
       />
-      <Button
-        grow={1}
-        icon={User}
-        label={t('profile.title')}
-        onPress={() => router.push('/profile')}
-      />
+      <HiddenInSimpleMode>
+        <Button
+          grow={1}
+          icon={User}
+          label={t('profile.title')}
+          onPress={() => router.push('/profile')}
+        />
+      </HiddenInSimpleMode>
     </Row>
   );
 }

@@ -23,8 +23,8 @@ export function Helplines() {
   const { t } = useTranslation();
   const { links } = useDevice();
   const { countryCode } = useEmergencySettings();
-  const preferredChannel =
-    useViewer().preferences.commStyle === 'speak' ? 'callNumber' : 'textNumber';
+  const { preferences, isSimpleMode } = useViewer();
+  const preferredChannel = preferences.commStyle === 'speak' ? 'callNumber' : 'textNumber';
   const country = countryCode && COUNTRIES[countryCode];
   const lines = [...(country?.crisisLines ?? [])].sort(
     (a, b) => Number(preferredChannel in b) - Number(preferredChannel in a),
@@ -54,11 +54,13 @@ export function Helplines() {
           detail={t('crisis.lines.directoryHint')}
           onPress={() => links.openUrl(DIRECTORY_URL)}
         />
-        <ListRow
-          title={t('crisis.country.title')}
-          detail={t(countryCode ? `crisis.countries.${countryCode}` : 'crisis.country.notChosen')}
-          onPress={() => router.push('/crisis/country')}
-        />
+        {!isSimpleMode && (
+          <ListRow
+            title={t('crisis.country.title')}
+            detail={t(countryCode ? `crisis.countries.${countryCode}` : 'crisis.country.notChosen')}
+            onPress={() => router.push('/crisis/country')}
+          />
+        )}
       </List>
     </Section>
   );

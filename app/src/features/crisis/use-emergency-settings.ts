@@ -11,6 +11,7 @@ import { useDevice } from '../../device/device-context';
 
 const unsavedSettingsValue: LocalValue<EmergencySettings | null> = {
   key: 'crisis.unsavedEmergencySettings',
+  isPerPerson: true,
   defaultValue: null,
   isMemoryOnly: true,
 };

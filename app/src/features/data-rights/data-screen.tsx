@@ -1,5 +1,6 @@
 import { ExportFileError, MAX_EXPORT_FILE_BYTES } from '@steady/domain/export/export-document';
 import { readExportFile, type ExportFile } from '@steady/domain/export/export-file';
+import { useLocalSearchParams } from 'expo-router';
 import Download from 'lucide-react-native/icons/download';
 import Upload from 'lucide-react-native/icons/upload';
 import { useState } from 'react';
@@ -13,6 +14,7 @@ import { Panel } from '../../ui/layout';
 import { useShowMessage } from '../../ui/messages';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
+import { usePerson } from '../family/use-person';
 import { buildExportFile } from './export-data';
 import { RestoreSheet } from './restore-sheet';
 
@@ -23,11 +25,13 @@ export function DataScreen() {
   const { locale } = useFormatter();
   const { today } = useSubjectTime();
   const showMessage = useShowMessage();
+  const { profileId } = useLocalSearchParams<{ profileId?: string }>();
+  const person = usePerson(profileId ?? workspace.personId);
   const [pickedFile, setPickedFile] = useState<ExportFile | null>(null);
 
   async function exportData(): Promise<void> {
     showMessage({ text: t('dataRights.export.working') });
-    const bytes = await buildExportFile(workspace, locale);
+    const bytes = await buildExportFile(workspace, locale, profileId);
     showMessage(null);
     await files.shareFile({ name: `steady-${today}.zip`, mimeType: 'application/zip', bytes });
   }
@@ -58,7 +62,7 @@ export function DataScreen() {
   }
 
   return (
-    <Screen title={t('settings.sections.data')}>
+    <Screen title={t('settings.sections.data')} subtitle={profileId && person.name}>
       <Panel>
         <Text variant="heading" headingLevel={2}>
           {t('dataRights.export.title')}
@@ -72,13 +76,15 @@ export function DataScreen() {
           onPress={exportData}
         />
       </Panel>
-      <Panel>
-        <Text variant="heading" headingLevel={2}>
-          {t('dataRights.restore.title')}
-        </Text>
-        <Text>{t('dataRights.restore.effect')}</Text>
-        <Button icon={Upload} label={t('dataRights.restore.pick')} onPress={pickExportFile} />
-      </Panel>
+      {!profileId && (
+        <Panel>
+          <Text variant="heading" headingLevel={2}>
+            {t('dataRights.restore.title')}
+          </Text>
+          <Text>{t('dataRights.restore.effect')}</Text>
+          <Button icon={Upload} label={t('dataRights.restore.pick')} onPress={pickExportFile} />
+        </Panel>
+      )}
       {pickedFile && (
         <RestoreSheet
           file={pickedFile}

@@ -34,7 +34,7 @@ export function FinishedView({
   onRestart,
 }: FinishedViewProps) {
   const { t } = useTranslation();
-  const { sound } = useViewer().preferences;
+  const { preferences, isSimpleMode } = useViewer();
   const { tapLockStyle } = useTapLock();
   const { removeTimer } = useStepTimers();
   const isFocused = useIsFocused();
@@ -79,8 +79,8 @@ export function FinishedView({
           {t('today.follow.finishedText')}
         </Text>
         <Row wrap style={{ justifyContent: 'center' }}>
-          {routine?.readAloud && (
-            <ReadAloudButton size="small" text={title} autoPlay={isFocused && sound} />
+          {(isSimpleMode || routine?.readAloud) && (
+            <ReadAloudButton size="small" text={title} autoPlay={isFocused && preferences.sound} />
           )}
           {undoButton}
           {!routine && <EditTaskButton replacesScreen taskId={routineId} />}

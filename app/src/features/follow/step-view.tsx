@@ -47,7 +47,7 @@ interface StepViewProps {
 export function StepView({ steps, current, undoButton }: StepViewProps) {
   const { t } = useTranslation();
   const { formatDuration } = useFormatter();
-  const { sound } = useViewer().preferences;
+  const { preferences, isSimpleMode } = useViewer();
   const { isLargeText } = useTheme();
   const isFocused = useIsFocused();
   const ringSize = useRingSize();
@@ -105,7 +105,7 @@ export function StepView({ steps, current, undoButton }: StepViewProps) {
           key={current.id}
           size="small"
           text={spokenText}
-          autoPlay={isFocused && sound && routine?.readAloud}
+          autoPlay={isFocused && preferences.sound && (isSimpleMode || routine?.readAloud)}
         />
         {undoButton}
         {!routine && <EditTaskButton replacesScreen taskId={current.stepId} />}

@@ -16,6 +16,7 @@ import { Screen } from '../../ui/screen';
 import { Sheet } from '../../ui/sheet';
 import { useWakeLock } from '../../ui/use-wake-lock';
 import { Picture } from '../pictures/picture';
+import { HiddenInSimpleMode } from '../simple-mode/hidden-in-simple-mode';
 import { ReadAloudButton } from '../speech/read-aloud-button';
 import { DetailSections } from './detail-sections';
 import { useSaveProfile } from './use-support-details';
@@ -57,11 +58,13 @@ function EmptyCard() {
       title={t('profile.aboutMe.empty')}
       text={t(account ? 'profile.aboutMe.emptyHint' : 'profile.aboutMe.needsAccount')}
     >
-      <Button
-        variant="primary"
-        label={t(account ? 'profile.sections.details.edit' : 'profile.aboutMe.signIn')}
-        onPress={() => router.push(account ? '/profile/edit' : '/welcome')}
-      />
+      <HiddenInSimpleMode>
+        <Button
+          variant="primary"
+          label={t(account ? 'profile.sections.details.edit' : 'profile.aboutMe.signIn')}
+          onPress={() => router.push(account ? '/profile/edit' : '/welcome')}
+        />
+      </HiddenInSimpleMode>
     </EmptyState>
   );
 }
@@ -91,14 +94,20 @@ function AboutMeCard({ details }: { details: SupportDetails }) {
         <EmptyCard />
       )}
       {hasDetails && (
-        <Row wrap>
-          <Button
-            grow={1}
-            label={t('profile.aboutMe.choose')}
-            onPress={() => setIsChoosing(true)}
-          />
-          <Button grow={1} label={t('profile.title')} onPress={() => router.navigate('/profile')} />
-        </Row>
+        <HiddenInSimpleMode>
+          <Row wrap>
+            <Button
+              grow={1}
+              label={t('profile.aboutMe.choose')}
+              onPress={() => setIsChoosing(true)}
+            />
+            <Button
+              grow={1}
+              label={t('profile.title')}
+              onPress={() => router.navigate('/profile')}
+            />
+          </Row>
+        </HiddenInSimpleMode>
       )}
       {isChoosing && <FieldsSheet details={details} onClose={() => setIsChoosing(false)} />}
     </Screen>

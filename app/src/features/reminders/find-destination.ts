@@ -7,12 +7,7 @@ import {
 import { buildOccurrenceId } from '@steady/domain/schedule/occurrence';
 import { getLocalDate } from '@steady/domain/time/zone';
 import type { DeliveredNotification } from '../../device/notifications/types';
-
-export interface Destination {
-  /** The person whose profile shows `path`. */
-  viewerId: string;
-  path: string;
-}
+import type { Destination } from '../family/destination';
 
 function getTargetPath({ kind, recordId, slotId, date }: DatedTarget): string {
   switch (kind) {

@@ -31,7 +31,9 @@ const ICONS = {
 
 export function SettingsScreen() {
   const { t } = useTranslation();
-  const { displayName, hiddenFeatures } = useViewer().preferences;
+  const { subject, preferences } = useViewer();
+  const { displayName, hiddenFeatures } = preferences;
+  const hasAccount = subject.kind === 'own';
   const [openSheet, setOpenSheet] = useState<'name' | 'signOut' | null>(null);
   const closeSheet = () => setOpenSheet(null);
 
@@ -61,16 +63,25 @@ export function SettingsScreen() {
       </Section>
       <Section title={t('settings.accountAndData')}>
         <List>
-          {renderRow('account')}
-          {renderRow('subscription')}
+          {hasAccount && renderRow('account')}
+          {hasAccount && renderRow('subscription')}
+          {!hasAccount && (
+            <ListRow
+              icon={KeyRound}
+              title={t('family.list.manage')}
+              onPress={() => router.push(`/family/${subject.ownerId}`)}
+            />
+          )}
           {renderRow('data')}
         </List>
       </Section>
-      <Button
-        icon={LogOut}
-        label={t('accounts.signOut.action')}
-        onPress={() => setOpenSheet('signOut')}
-      />
+      {hasAccount && (
+        <Button
+          icon={LogOut}
+          label={t('accounts.signOut.action')}
+          onPress={() => setOpenSheet('signOut')}
+        />
+      )}
       {openSheet === 'name' && <NameSheet onClose={closeSheet} />}
       {openSheet === 'signOut' && <SignOutSheet onClose={closeSheet} />}
     </Screen>

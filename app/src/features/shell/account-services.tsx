@@ -1,5 +1,6 @@
 import { InboxListener } from '../alerts/inbox-listener';
 import { CircleService } from '../circle/circle-service';
+import { FamilyService } from '../family/family-service';
 import { ActivityCounter } from '../insights/activity-counter';
 import { LocationRecorder } from '../location/location-recorder';
 import { ReminderScheduler } from '../reminders/reminder-scheduler';
@@ -13,6 +14,7 @@ export function AccountServices() {
       <ReminderScheduler />
       <ActivityCounter />
       <CircleService />
+      <FamilyService />
     </>
   );
 }

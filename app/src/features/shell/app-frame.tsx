@@ -8,6 +8,7 @@ import { useWorkspace } from '../../data/session/session-context';
 import { Banner } from '../../ui/banner';
 import { useTheme } from '../../ui/theme/theme';
 import { QuietBanner } from '../cards/quiet-banner';
+import { ProfileBar } from '../family/profile-bar';
 import { CrashBoundary } from './crash-boundary';
 import { MessageReset } from './message-reset';
 import { NavigationBar } from './navigation-bar';
@@ -31,6 +32,7 @@ export function AppFrame() {
       <SafeAreaView edges={['top', 'left', 'right']} style={{ flex: 1, flexDirection: 'row' }}>
         {isWide && <NavigationBar />}
         <View role="main" style={{ flex: 1 }}>
+          <ProfileBar />
           <StorageBanner />
           <QuietBanner />
           <CrashBoundary

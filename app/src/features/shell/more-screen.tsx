@@ -1,8 +1,10 @@
 import { router } from 'expo-router';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Heart from 'lucide-react-native/icons/heart';
+import HouseHeart from 'lucide-react-native/icons/house-heart';
 import IdCard from 'lucide-react-native/icons/id-card';
 import ListChecks from 'lucide-react-native/icons/list-checks';
+import Lock from 'lucide-react-native/icons/lock';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Pill from 'lucide-react-native/icons/pill';
 import Printer from 'lucide-react-native/icons/printer';
@@ -26,6 +28,8 @@ const ICONS = {
   insights: ChartColumn,
   profile: IdCard,
   circle: Users,
+  family: HouseHeart,
+  'simple-mode': Lock,
   location: MapPin,
   print: Printer,
   settings: Settings,
@@ -36,13 +40,18 @@ export function MoreScreen() {
   const { role, hiddenFeatures, displayName } = useViewer().preferences;
   const hiddenNames: string[] = [...hiddenFeatures, role === 'caregiver' ? 'circle' : 'today'];
 
+  function getTitle(name: keyof typeof ICONS): string {
+    if (name === 'simple-mode') return t('family.simpleMode.title');
+    return t(name === 'family' ? 'family.title' : `shell.more.${name}`);
+  }
+
   const renderRows = (...names: (keyof typeof ICONS)[]) =>
     names
       .filter((name) => !hiddenNames.includes(name))
       .map((name) => (
         <ListRow
           key={name}
-          title={t(`shell.more.${name}`)}
+          title={getTitle(name)}
           icon={ICONS[name]}
           onPress={() => router.push(`/${name}`)}
         />
@@ -60,11 +69,11 @@ export function MoreScreen() {
           second={
             <>
               <Section title={t('shell.more.mySupport')}>
-                <List>{renderRows('profile', 'circle', 'location', 'print')}</List>
+                <List>{renderRows('profile', 'circle', 'family', 'location', 'print')}</List>
               </Section>
               <Section title={t('shell.more.app')}>
                 <List>
-                  {renderRows('settings')}
+                  {renderRows('settings', 'simple-mode')}
                   <SyncRow />
                 </List>
               </Section>

@@ -23,11 +23,16 @@ type TabName = keyof typeof TABS;
 /** At most five, always in this order. The role chooses the first and nothing else. */
 export function useTabs() {
   const { account } = useWorkspace();
-  const { role, hiddenFeatures } = useViewer().preferences;
-  const names: TabName[] = account
-    ? [role === 'caregiver' ? 'circle' : 'today', 'calm', 'cards', 'assistant', 'more']
-    : ['start', 'calm', 'cards'];
-  return names
+  const { preferences, isSimpleMode } = useViewer();
+  const { role, hiddenFeatures } = preferences;
+
+  function listNames(): TabName[] {
+    if (!account) return ['start', 'calm', 'cards'];
+    if (isSimpleMode) return ['today', 'calm', 'cards'];
+    return [role === 'caregiver' ? 'circle' : 'today', 'calm', 'cards', 'assistant', 'more'];
+  }
+
+  return listNames()
     .filter((name) => name !== 'assistant' || !hiddenFeatures.includes(name))
     .map((name) => ({ name, ...TABS[name] }));
 }

@@ -1,12 +1,9 @@
-import { buildTodayAgenda, loadTodayRecords } from '@steady/domain/routines/today';
 import { router } from 'expo-router';
 import Heart from 'lucide-react-native/icons/heart';
 import Waves from 'lucide-react-native/icons/waves-horizontal';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getReadValue, mapRead } from '../../data/queries/read';
-import { useRecordQuery } from '../../data/queries/use-records';
-import { useZones } from '../../data/subject/subject-provider';
+import { getReadValue } from '../../data/queries/read';
 import { useSubjectTime } from '../../data/subject/use-now';
 import { useViewer } from '../../data/subject/viewer';
 import { useFormatter } from '../../i18n/use-formatter';
@@ -24,20 +21,7 @@ import { CurrentPanel } from './current-panel';
 import { EmptyDay } from './empty-day';
 import { PlanSection } from './plan-section';
 import { RestNotices } from './rest-notices';
-
-function useToday() {
-  const zones = useZones();
-  const time = useSubjectTime();
-  const { hiddenFeatures } = useViewer().preferences;
-  const read = useRecordQuery(['today', time.today, zones], (reader) =>
-    loadTodayRecords(reader, zones, time.today),
-  );
-  return mapRead(read, (records) => {
-    // Doses stay when Health is hidden, because they are still due and still have reminders.
-    const appointments = hiddenFeatures.includes('health') ? [] : records.appointments;
-    return { ...records, agenda: buildTodayAgenda({ ...records, appointments }, time) };
-  });
-}
+import { useToday } from './use-today';
 
 function CalmButton() {
   const { t } = useTranslation();

@@ -33,7 +33,7 @@ export const family = {
     missingText: 'It was handed over or deleted, or it has a different guardian now.',
   },
   zone: {
-    differs: 'Times for {{name}} are in {{zone}} time.',
+    differs: '{{name}} has another time zone. It is {{time}} there.',
     follow: 'Use the time here',
   },
   password: 'Your account password',
@@ -69,7 +69,7 @@ export const family = {
     email: 'Email of {{name}}',
     emailTaken: 'This email is already in use. Choose another one.',
     send: 'Send handover email',
-    unsent: 'Some changes to this profile are not sent yet. Connect, then try again.',
+    unsent: 'Some changes to this profile are not sent yet. Check Sync in More, then try again.',
     pendingTitle: 'Waiting for {{name}}',
     pendingText:
       'We sent a code to {{email}}. On their own device, they choose "Sign in", then "Take over my profile". They have until {{time}}.',
@@ -96,24 +96,27 @@ export const family = {
     banner: 'One dose for {{name}} was marked twice.',
     open: 'See details',
     title: 'One dose was marked twice',
-    dose: '{{name}} · {{medication}} · {{date}}',
-    counted: 'Steady counts it once.',
     advice:
-      'Ask each other what happened. If the dose was given twice, call a pharmacist or doctor now.',
+      'Steady counts it once. Ask each other what happened. If the dose was given twice, call a pharmacist or doctor now.',
     dismiss: 'I have checked this',
   },
   simpleMode: {
     title: 'Simple mode',
-    explanation:
-      'Locks Steady on this device to one person: Today, Cards, Calm, check-in and Get help, with big pictures and read-aloud. Everything else needs your PIN.',
-    start: 'Start simple mode for {{name}}',
+    openScreens: '{{name}} sees only Today, step by step, Cards, Calm, check-in and Get help.',
+    picturesFirst: 'Pictures are big, and Steady reads aloud.',
+    lockedScreens: 'Everything else needs your PIN. So does marking a dose.',
+    notifications:
+      'Reminders still ring for everyone. Your own alerts and messages go only to your other devices and your email.',
+    systemLock:
+      'To keep the device inside Steady, also turn on Guided Access on an iPhone or iPad, or app pinning on Android.',
+    start: 'Start for {{name}}',
     unlock: 'Unlock',
     lockedTitle: 'This needs the PIN',
     lockedText: 'A guardian can type the PIN to end simple mode.',
-    startStep: 'Start',
-    doseHint: 'A guardian helps with this.',
-    dosePin: 'Type the PIN to mark this dose as taken.',
-    routines: 'My routines',
+    dosePin: 'A guardian types the PIN to mark this dose as taken.',
+    doseLater: 'This dose is for later.',
+    freeTitle: 'No steps now',
+    freeText: 'You can rest or do something you like.',
   },
   pin: {
     choose: 'Choose a PIN',
@@ -121,6 +124,7 @@ export const family = {
     repeatHint: 'Type the same 4 digits again.',
     mismatch: 'The two PINs were different. Start again.',
     change: 'Change PIN',
+    current: 'Type the current PIN',
     saved: 'PIN saved.',
     progress: '{{count}} of {{total}} digits',
     deleteDigit: 'Delete',

@@ -36,7 +36,7 @@ export const family: Translation<typeof en.family> = {
     missingText: 'Se entregó, se eliminó o ahora tiene otra persona responsable.',
   },
   zone: {
-    differs: 'El horario de {{name}} usa la hora de {{zone}}.',
+    differs: '{{name}} tiene otra zona horaria. Hora allí: {{time}}.',
     follow: 'Usar la hora de aquí',
   },
   password: 'La contraseña de tu cuenta',
@@ -72,7 +72,8 @@ export const family: Translation<typeof en.family> = {
     email: 'Correo de {{name}}',
     emailTaken: 'Este correo ya está en uso. Elige otro.',
     send: 'Enviar correo de entrega',
-    unsent: 'Hay cambios de este perfil sin enviar. Conéctate y vuelve a intentarlo.',
+    unsent:
+      'Hay cambios de este perfil sin enviar. Revisa Sincronización en Más y vuelve a intentarlo.',
     pendingTitle: 'Esperando a {{name}}',
     pendingText:
       'Enviamos un código a {{email}}. En su propio dispositivo, tiene que elegir «Iniciar sesión» y después «Recibir mi perfil». Fecha límite: {{time}}.',
@@ -101,24 +102,28 @@ export const family: Translation<typeof en.family> = {
     banner: 'Una dosis de {{name}} se marcó dos veces.',
     open: 'Ver detalles',
     title: 'Una dosis se marcó dos veces',
-    dose: '{{name}} · {{medication}} · {{date}}',
-    counted: 'Steady la cuenta una sola vez.',
     advice:
-      'Pregunta a la otra persona qué pasó. Si la dosis se dio dos veces, llama ahora a una farmacia o a un centro de salud.',
+      'Steady la cuenta una sola vez. Pregunta a la otra persona qué pasó. Si la dosis se dio dos veces, llama ahora a una farmacia o a un centro de salud.',
     dismiss: 'Ya lo comprobé',
   },
   simpleMode: {
     title: 'Modo sencillo',
-    explanation:
-      'Limita Steady en este dispositivo a una persona: Hoy, Tarjetas, Calma, cómo me siento y Pedir ayuda, con imágenes grandes y lectura en voz alta. Todo lo demás pide tu PIN.',
-    start: 'Activar el modo sencillo para {{name}}',
+    openScreens:
+      '{{name}} solo ve Hoy, el paso a paso, Tarjetas, Calma, sus emociones de ahora y Pedir ayuda.',
+    picturesFirst: 'Las imágenes son grandes y Steady lee en voz alta.',
+    lockedScreens: 'Todo lo demás pide tu PIN. Marcar una dosis también.',
+    notifications:
+      'Los recordatorios de toda la familia siguen sonando. Tus alertas y mensajes solo llegan a tus otros dispositivos y a tu correo.',
+    systemLock:
+      'Para que no se pueda salir de Steady, activa también Acceso guiado en un iPhone o iPad, o Fijar aplicación en Android.',
+    start: 'Activar para {{name}}',
     unlock: 'Desbloquear',
     lockedTitle: 'Esto necesita el PIN',
     lockedText: 'Tu responsable puede escribir el PIN para salir del modo sencillo.',
-    startStep: 'Empezar',
-    doseHint: 'Tu responsable te ayuda con esto.',
-    dosePin: 'Escribe el PIN para marcar esta dosis como tomada.',
-    routines: 'Mis rutinas',
+    dosePin: 'Tu responsable escribe el PIN para marcar esta dosis como tomada.',
+    doseLater: 'Esta dosis es para más tarde.',
+    freeTitle: 'Ahora no hay pasos',
+    freeText: 'Puedes descansar o hacer algo que te guste.',
   },
   pin: {
     choose: 'Elige un PIN',
@@ -126,6 +131,7 @@ export const family: Translation<typeof en.family> = {
     repeatHint: 'Escribe otra vez los mismos 4 números.',
     mismatch: 'Los dos PIN eran distintos. Empieza otra vez.',
     change: 'Cambiar el PIN',
+    current: 'Escribe el PIN actual',
     saved: 'PIN guardado.',
     progress: '{{count}} de {{total}} números',
     deleteDigit: 'Borrar',

@@ -1,0 +1,1 @@
+export { UnlockedScreen as default } from '../../features/simple-mode/unlocked-screen';

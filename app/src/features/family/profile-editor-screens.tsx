@@ -1,0 +1,110 @@
+import { SINGLETON_ID } from '@steady/domain/entities/define-entity';
+import { profileDetailsSchema, type ProfileDetails } from '@steady/domain/family/profile-details';
+import { LANGUAGES } from '@steady/domain/fields';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { createProfile } from '../../data/profiles/create-profile';
+import { useWorkspace } from '../../data/session/session-context';
+import { useViewer } from '../../data/subject/viewer';
+import { useDevice } from '../../device/device-context';
+import { Button } from '../../ui/button';
+import { ChoiceField } from '../../ui/fields/choice-field';
+import { TextField } from '../../ui/fields/text-field';
+import { navigateBack } from '../../ui/navigation';
+import { Screen } from '../../ui/screen';
+import { DraftNotice } from '../forms/draft-notice';
+import { useDraftForm } from '../forms/use-draft-form';
+import { PictureField } from '../pictures/picture-field';
+import type { PictureName } from '../pictures/picture-names';
+import { ProfileRoute } from './profile-route';
+import { useProfileIds } from './use-person';
+
+/** Each new profile starts with the next one, so that siblings' pictures differ. */
+const DEFAULT_PICTURES: PictureName[] = ['fox', 'panda', 'turtle', 'penguin', 'sauropod', 'rocket'];
+
+interface ProfileEditorProps {
+  title: string;
+  draftName: string;
+  initialValues: ProfileDetails;
+  onSave: (details: ProfileDetails) => Promise<void>;
+}
+
+function ProfileEditor({ title, draftName, initialValues, onSave }: ProfileEditorProps) {
+  const { t } = useTranslation();
+  const form = useDraftForm(draftName, { schema: profileDetailsSchema, initialValues });
+  return (
+    <Screen
+      title={title}
+      footer={
+        <Button
+          variant="primary"
+          label={t('family.editor.save')}
+          onPress={() => form.submitForm(onSave)}
+        />
+      }
+    >
+      <DraftNotice form={form} />
+      <TextField
+        label={t('family.editor.name')}
+        autoCapitalize="words"
+        {...form.bindField('displayName')}
+      />
+      <PictureField
+        label={t('family.editor.picture')}
+        hint={t('family.editor.pictureHint')}
+        {...form.bindField('picture')}
+      />
+      <ChoiceField
+        label={t('family.editor.language')}
+        options={LANGUAGES.map((value) => ({ value, label: t(`settings.languages.${value}`) }))}
+        {...form.bindField('language')}
+      />
+    </Screen>
+  );
+}
+
+export function NewProfileScreen() {
+  const { t } = useTranslation();
+  const workspace = useWorkspace();
+  const device = useDevice();
+  const { language } = useViewer().preferences;
+  const name = DEFAULT_PICTURES[useProfileIds().length] ?? 'star';
+
+  async function saveProfile(details: ProfileDetails): Promise<void> {
+    router.replace(`/family/${await createProfile(workspace, device, details)}`);
+  }
+
+  return (
+    <ProfileEditor
+      title={t('family.list.add')}
+      draftName="newProfile"
+      initialValues={{ displayName: '', picture: { kind: 'bundled', name }, language }}
+      onSave={saveProfile}
+    />
+  );
+}
+
+export function EditProfileScreen() {
+  const { t } = useTranslation();
+  const { language } = useViewer().preferences;
+  return (
+    <ProfileRoute>
+      {({ subject, name, picture, preferences }) => (
+        <ProfileEditor
+          title={t('family.editor.editTitle')}
+          draftName="profileDetails"
+          initialValues={{
+            displayName: name,
+            picture,
+            language: preferences?.language ?? language,
+          }}
+          onSave={(data) =>
+            subject
+              .writeEdits([{ entity: 'preferences', id: SINGLETON_ID, data }])
+              .then(navigateBack)
+          }
+        />
+      )}
+    </ProfileRoute>
+  );
+}
