@@ -27,6 +27,12 @@ async function listTableNames() {
   return rows.map(({ relname }) => relname).sort();
 }
 
+function listPersonColumns() {
+  return server.context.tables.flatMap(({ name, personColumns }) =>
+    personColumns.map((column) => `${name}.${column}`),
+  );
+}
+
 async function listTablesContaining(text) {
   const queries = (await listTableNames()).map(
     (name) => `select '${name}' as name from ${name} as row where row::text like '%${text}%'`,
@@ -54,10 +60,16 @@ describe.runIf(HAS_POSTGRES)('PostgreSQL catalog', () => {
     const expected = columns
       .filter((row) => tableNames.includes(row.table_name) && PERSON_COLUMN.test(row.column_name))
       .map((row) => `${row.table_name}.${row.column_name.replace('_id', 'Id')}`);
-    const reached = server.context.tables.flatMap(({ name, personColumns }) =>
-      personColumns.map((column) => `${name}.${column}`),
-    );
-    expect(reached).toEqual(expect.arrayContaining(expected));
+    expect(listPersonColumns()).toEqual(expect.arrayContaining(expected));
+  });
+
+  test('an index starts with each column that deletion filters by', async () => {
+    const rows = await queryRows(`
+      select indrelid::regclass::text as table_name, attname as column_name
+      from pg_index join pg_attribute on attrelid = indrelid and attnum = indkey[0]
+      where indpred is null`);
+    const indexed = rows.map((row) => `${row.table_name}.${row.column_name.replace('_id', 'Id')}`);
+    expect(listPersonColumns().filter((column) => !indexed.includes(column))).toEqual([]);
   });
 
   test('each entity has a table of its own', async () => {

@@ -1,4 +1,5 @@
 import { HAS_POSTGRES, openTestBackend } from '@steady/dev/testing/test-backend';
+import { careLinksTable } from '@steady/server/access/care-links-table';
 import { rateLimitsTable as table } from '@steady/server/accounts/tables';
 import { afterAll, beforeAll, beforeEach, describe, expect, test, vi } from 'vitest';
 
@@ -43,6 +44,47 @@ for (const name of ['in-memory', 'PostgreSQL']) {
       await store.put(table, [buildRow('a', 9)]);
       expect(await store.find(table, { key: 'a' })).toEqual([buildRow('a', 9)]);
     });
+
+    test('put keeps every column type, with nulls in some rows or in all', async () => {
+      const buildLink = (id, locationGrantedAt) => ({
+        id,
+        caregiverId: 'NULL',
+        recipientId: `{"${id}", \\}`,
+        status: 'active',
+        permissions: ['health', 'location'],
+        isGuardian: false,
+        locationGrantedAt,
+        createdAt: Number.MAX_SAFE_INTEGER,
+        updatedAt: 0,
+      });
+      const links = [buildLink('a', null), buildLink('b', 7), buildLink('c', null)];
+      await store.put(careLinksTable, links.slice(0, 2));
+      await store.put(careLinksTable, links.slice(2));
+      expect(await store.find(careLinksTable, {}, { orderBy: 'id' })).toEqual(links);
+    });
+
+    test('statements that start together run in order', async () => {
+      const [, rows] = await store.transaction([], ({ put, find }) =>
+        Promise.all([put(table, [buildRow('d', 4)]), find(table, { key: 'd' })]),
+      );
+      expect(rows).toEqual([buildRow('d', 4)]);
+    });
+
+    test('a write that outlives its transaction changes nothing', async () => {
+      const ended = await store.transaction([], async (transaction) => transaction);
+      await ended.remove(table, {}).catch(() => undefined);
+      expect(await findKeys({})).toEqual(['a', 'b', 'c']);
+    });
+
+    test.runIf(name === 'PostgreSQL')(
+      'a caught statement error still fails the transaction',
+      async () => {
+        const failing = store.transaction([], ({ put }) =>
+          put(table, [buildRow('d', null)]).catch(() => undefined),
+        );
+        await expect(failing).rejects.toThrow('not-null');
+      },
+    );
 
     test('update creates no row', async () => {
       await store.update(table, { key: 'z' }, { attemptCount: 9 });

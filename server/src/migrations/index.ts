@@ -11,6 +11,7 @@ import location from './010-location';
 import assistant from './011-assistant';
 import plans from './012-plans';
 import family from './013-family';
+import deletionIndexes from './014-deletion-indexes';
 
 /** Plain SQL, applied in name order. A released migration is never edited; add another. */
 export const migrations = {
@@ -27,4 +28,5 @@ export const migrations = {
   '011-assistant': assistant,
   '012-plans': plans,
   '013-family': family,
+  '014-deletion-indexes': deletionIndexes,
 };

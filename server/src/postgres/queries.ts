@@ -1,67 +1,95 @@
-import { sql, type ExpressionBuilder, type Kysely } from 'kysely';
+import pg from 'pg';
 import { listConditions } from '../store/conditions';
 import type { Queries } from '../store/store';
+import type { RunStatement, Statement } from './statements';
 
-/** Row types come from `Table`, so Kysely's own schema is left open. */
-export type OpenSchema = Record<string, Record<string, unknown>>;
+type Row = Record<string, unknown>;
 
 const SQL_OPERATORS = { eq: '=', gt: '>', gte: '>=', lt: '<', lte: '<=' } as const;
-/** Keeps an insert under PostgreSQL's 65,535 parameters. */
-const MAX_ROWS_PER_INSERT = 2000;
 
-function buildWhere(filter: object) {
-  return (builder: ExpressionBuilder<OpenSchema, string>) =>
-    builder.and(
-      listConditions(filter).map(({ column, operator, value }) => {
-        if (operator === 'in') return sql<boolean>`${sql.ref(column)} = any(${value})`;
-        return builder(column, value === null ? 'is' : SQL_OPERATORS[operator], value);
-      }),
-    );
+function quoteName(name: string): string {
+  return pg.escapeIdentifier(name.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`));
+}
+
+/** Appends `value` to `values`, and returns its placeholder. */
+function bindValue(values: unknown[], value: unknown): string {
+  return `$${values.push(value)}`;
+}
+
+/** A type that PostgreSQL casts to the column's own on assignment. */
+function getSqlType(value: unknown): string {
+  if (typeof value === 'string') return 'text';
+  if (typeof value === 'number') return 'float8';
+  if (typeof value === 'boolean') return 'boolean';
+  return value instanceof Uint8Array ? 'bytea' : 'json';
 }
 
 /** Arrays and objects go to JSON columns; node-postgres would write an array as a SQL array. */
-function encodeRow(row: unknown): Record<string, unknown> {
-  return Object.fromEntries(
-    Object.entries(row as Record<string, unknown>).map(([column, value]) => {
-      const isJson = typeof value === 'object' && value !== null && !(value instanceof Uint8Array);
-      return [column, isJson ? JSON.stringify(value) : value];
-    }),
-  );
+function encodeValue(value: unknown = null): unknown {
+  return value !== null && getSqlType(value) === 'json' ? JSON.stringify(value) : value;
 }
 
-export function createQueries(database: Kysely<OpenSchema>): Queries {
+function addFilter(command: string, filter: object, values: unknown[] = []): Required<Statement> {
+  const conditions = listConditions(filter);
+  const clauses = conditions.map(({ column, operator, value }) => {
+    if (operator === 'in') return `${quoteName(column)} = any(${bindValue(values, value)})`;
+    if (value === null) return `${quoteName(column)} is null`;
+    return `${quoteName(column)} ${SQL_OPERATORS[operator]} ${bindValue(values, value)}`;
+  });
   return {
-    async find(table, filter, { orderBy, order = 'asc', limit } = {}) {
-      let query = database.selectFrom(table.name).selectAll().where(buildWhere(filter));
-      if (orderBy) query = query.orderBy(sql.ref(orderBy), order);
-      if (limit !== undefined) query = query.limit(limit);
-      return (await query.execute()) as NonNullable<typeof table.rowType>[];
+    text: `${command} where ${clauses.join(' and ') || 'true'}`,
+    values,
+    // A generic plan assumes a short list, and compares each row with every item.
+    needsCustomPlan: conditions.some(({ operator }) => operator === 'in'),
+  };
+}
+
+/** Binds one array for each column, so the statement is the same for any number of rows. */
+function buildUpsert(tableName: string, primaryKey: readonly string[], rows: Row[]): Statement {
+  const columns = Object.keys(rows[0] ?? {});
+  const values: unknown[] = [];
+  const sources = columns.map((column) => {
+    const sample = rows.find((row) => (row[column] ?? null) !== null);
+    if (!sample) return 'null';
+    const cells = rows.map((row) => encodeValue(row[column]));
+    return `unnest(${bindValue(values, cells)}::${getSqlType(sample[column])}[])`;
+  });
+  const names = columns.map(quoteName);
+  const text = `
+    insert into ${quoteName(tableName)} (${names.join()}) select ${sources.join()}
+    on conflict (${primaryKey.map(quoteName).join()})
+    do update set ${names.map((name) => `${name} = excluded.${name}`).join()}`;
+  return { text, values };
+}
+
+export function createQueries(run: RunStatement): Queries {
+  return {
+    async find(table, filter, { orderBy, order, limit } = {}) {
+      const statement = addFilter(`select * from ${quoteName(table.name)}`, filter);
+      const direction = order === 'desc' ? 'desc' : 'asc';
+      if (orderBy) statement.text += ` order by ${quoteName(orderBy)} ${direction}`;
+      if (limit !== undefined) statement.text += ` limit ${bindValue(statement.values, limit)}`;
+      return (await run(statement)) as NonNullable<typeof table.rowType>[];
     },
 
     async put(table, rows) {
-      const columns = Object.keys(rows[0] ?? {});
-      const replacement = Object.fromEntries(
-        columns.map((column) => [column, sql.ref(`excluded.${column}`)]),
-      );
-      for (let index = 0; index < rows.length; index += MAX_ROWS_PER_INSERT) {
-        await database
-          .insertInto(table.name)
-          .values(rows.slice(index, index + MAX_ROWS_PER_INSERT).map(encodeRow))
-          .onConflict((conflict) => conflict.columns(table.primaryKey).doUpdateSet(replacement))
-          .execute();
-      }
+      if (rows.length > 0) await run(buildUpsert(table.name, table.primaryKey, rows as Row[]));
     },
 
     async update(table, filter, patch) {
-      await database
-        .updateTable(table.name)
-        .set(encodeRow(patch))
-        .where(buildWhere(filter))
-        .execute();
+      const values: unknown[] = [];
+      const assignments = Object.entries(patch)
+        .filter(([, value]) => value !== undefined)
+        .map(
+          ([column, value]) => `${quoteName(column)} = ${bindValue(values, encodeValue(value))}`,
+        );
+      await run(
+        addFilter(`update ${quoteName(table.name)} set ${assignments.join()}`, filter, values),
+      );
     },
 
     async remove(table, filter) {
-      await database.deleteFrom(table.name).where(buildWhere(filter)).execute();
+      await run(addFilter(`delete from ${quoteName(table.name)}`, filter));
     },
   };
 }

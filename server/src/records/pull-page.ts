@@ -4,8 +4,10 @@ import { DAY_MS } from '@steady/domain/time/clock';
 import type { Queries } from '../store/store';
 import { recordsTable, toSyncRecord, type PersonRow } from './tables';
 
-const PAGE_SIZE = 2000;
+const PAGE_VERSION_SPAN = 2000;
+const MIN_PAGE_RECORD_COUNT = PAGE_VERSION_SPAN / 2;
 const RECENT_WINDOW_MS = 4 * DAY_MS;
+const MAX_RECENT_RECORD_COUNT = 5000;
 
 /** The records after `afterVersion`, up to the owner's version as the caller read it. */
 export async function pullPage(
@@ -14,22 +16,21 @@ export async function pullPage(
   afterVersion: number,
   now: number,
 ): Promise<Pick<SyncOutput, 'records' | 'cursor'>> {
-  if (afterVersion >= latestVersion) {
-    return { records: [], cursor: { version: latestVersion, checkpoint } };
+  const rows = [];
+  let version = Math.min(afterVersion, latestVersion);
+  // A span of versions bounds each query's work under any plan, which ORDER BY with LIMIT does not.
+  // Edits and purges leave gaps, so a page can take several spans.
+  while (version < latestVersion && rows.length < MIN_PAGE_RECORD_COUNT) {
+    const span = { gt: version, lte: Math.min(version + PAGE_VERSION_SPAN, latestVersion) };
+    rows.push(...(await queries.find(recordsTable, { ownerId, version: span })));
+    version = span.lte;
   }
-  const rows = await queries.find(
-    recordsTable,
-    { ownerId, version: { gt: afterVersion, lte: latestVersion } },
-    { orderBy: 'version', limit: PAGE_SIZE },
-  );
-  const version = rows[PAGE_SIZE - 1]?.version ?? latestVersion;
 
   if (afterVersion === 0 && version < latestVersion) {
     // The first page also carries what Today needs, so it is right before the history arrives.
     const sortKey = { gte: toInstantSortKey(now - RECENT_WINDOW_MS) };
-    rows.push(
-      ...(await queries.find(recordsTable, { ownerId, sortKey, version: { gt: version } })),
-    );
+    const filter = { ownerId, sortKey, version: { gt: version } };
+    rows.push(...(await queries.find(recordsTable, filter, { limit: MAX_RECENT_RECORD_COUNT })));
   }
   return { records: rows.map(toSyncRecord), cursor: { version, checkpoint } };
 }

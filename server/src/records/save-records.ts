@@ -41,13 +41,19 @@ export async function saveRecords(
 
   const checkpoint = randomUUID();
   const updatedOwner = { ...owner, checkpoint, version: owner.version + writes.length };
-  await transaction.put(
-    recordsTable,
-    writes.map(({ record }, index) => ({ ...record, ownerId, version: owner.version + index + 1 })),
-  );
-  await transaction.put(peopleTable, [updatedOwner]);
-  await transaction.put(checkpointsTable, [{ ownerId, checkpoint, createdAt: now }]);
-  await signalReaders(transaction, ownerId, writes);
-  await announceWrites(transaction, origin, writes);
+  await Promise.all([
+    transaction.put(
+      recordsTable,
+      writes.map(({ record }, index) => ({
+        ...record,
+        ownerId,
+        version: owner.version + index + 1,
+      })),
+    ),
+    transaction.put(peopleTable, [updatedOwner]),
+    transaction.put(checkpointsTable, [{ ownerId, checkpoint, createdAt: now }]),
+    signalReaders(transaction, ownerId, writes),
+    announceWrites(transaction, origin, writes),
+  ]);
   return updatedOwner;
 }

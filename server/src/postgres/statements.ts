@@ -1,0 +1,48 @@
+import { createHash } from 'node:crypto';
+import type pg from 'pg';
+
+export interface Statement {
+  text: string;
+  values?: unknown[];
+  /** Set it if the best plan depends on `values`. Other statements are prepared once a connection. */
+  needsCustomPlan?: boolean;
+}
+
+/** Resolves to the rows, with their column names in camelCase. */
+export type RunStatement = (statement: Statement) => Promise<Record<string, unknown>[]>;
+
+function toCamelCase(columnName: string): string {
+  return columnName.replace(/_(.)/g, (_match, letter: string) => letter.toUpperCase());
+}
+
+async function runStatement(client: pg.PoolClient, { text, values, needsCustomPlan }: Statement) {
+  const name = needsCustomPlan ? undefined : createHash('sha256').update(text).digest('base64url');
+  const { fields, rows } = await client.query<unknown[]>({ name, text, values, rowMode: 'array' });
+  const keys = fields.map((field) => toCamelCase(field.name));
+  return rows.map((cells) => {
+    const row: Record<string, unknown> = {};
+    keys.forEach((key, index) => (row[key] = cells[index]));
+    return row;
+  });
+}
+
+/** Runs `work` on one connection. Statements that it starts together share one round trip. */
+export async function withConnection<Result>(
+  pool: pg.Pool,
+  work: (run: RunStatement) => Promise<Result>,
+): Promise<Result> {
+  const client = await pool.connect();
+  let hasFailedStatement = false;
+  try {
+    return await work((statement) =>
+      runStatement(client, statement).catch((error: unknown) => {
+        hasFailedStatement = true;
+        throw error;
+      }),
+    );
+  } finally {
+    // A failure can leave an open transaction, or mean that a migration has invalidated the
+    // prepared statements, so it closes the connection.
+    client.release(hasFailedStatement);
+  }
+}
