@@ -1,6 +1,4 @@
-const { join } = require('node:path');
-
-/** These ship only ES modules or untranspiled source, so Babel must transform them. */
+/** These ship only ES modules or untranspiled source, so they must be transformed. */
 const TRANSFORMED_PACKAGES = [
   '(jest-)?react-native',
   '@react-native',
@@ -9,7 +7,6 @@ const TRANSFORMED_PACKAGES = [
   'standard-navigation',
   'lucide-react-native',
   'gifted-charts-core',
-  'temporal-',
   'p-limit',
   'yocto-queue',
   '@scure',
@@ -25,24 +22,35 @@ function defineProject(platform) {
   );
   const babelOptions = {
     presets: ['babel-preset-expo'],
-    // Without it, a lazy route never loads.
-    plugins: ['@babel/plugin-transform-dynamic-import'],
     caller: { name: 'metro', bundler: 'metro', platform },
+  };
+  const esbuildOptions = {
+    format: 'cjs',
+    target: 'node20',
+    jsx: 'automatic',
+    sourcemap: true,
+    // Turns `import()` into `require`. Otherwise a lazy route never loads.
+    supported: { 'dynamic-import': false },
+    define: { 'process.env.EXPO_OS': JSON.stringify(platform) },
   };
   return {
     ...preset,
+    displayName: platform,
     rootDir: __dirname,
-    testMatch: ['<rootDir>/phone-tests/**/*.test.tsx'],
+    testMatch: ['<rootDir>/phone-tests/suite.ts'],
     transform: {
-      '\\.m?[jt]sx?$': ['babel-jest', babelOptions],
+      // React Native is written in Flow, which esbuild cannot parse.
+      '/node_modules/@?react-native/.+\\.js$': ['babel-jest', babelOptions],
+      '\\.m?[jt]sx?$': ['<rootDir>/phone-tests/esbuild-transformer.cjs', esbuildOptions],
       ...Object.fromEntries(assetTransforms),
     },
     transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
-    setupFilesAfterEnv: [join(__dirname, 'phone-tests/setup.ts')],
+    setupFilesAfterEnv: ['<rootDir>/phone-tests/setup.ts'],
   };
 }
 
 module.exports = {
   projects: [defineProject('ios'), defineProject('android')],
+  maxWorkers: 2,
   testTimeout: 120_000,
 };

@@ -18,6 +18,7 @@ export function createFakeSystem() {
     deviceName: 'Test phone',
     createId: (): string => randomUUID(),
     getLocaleSettings: () => ({ ...settings }),
+    isInBackground: (): boolean => false,
     onResume: resumes.subscribe,
     setInterfaceLanguage: () => undefined,
   };

@@ -1,10 +1,8 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import { createTestAccount } from '../testing/test-account';
-import { createPhone, renderApp, setUpServer } from './phone-app';
+import { createPhone, pressButton, renderApp } from './phone-app';
+import { server } from './server';
 
-const server = setUpServer();
-
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 const findMessageBox = () => screen.findByLabelText('Message to Alba');
 
 async function openChat(preferences = {}, phone = createPhone(server)) {

@@ -1,10 +1,8 @@
 import { PALETTES } from '@steady/app/ui/theme/palettes';
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { createTestAccount } from '../testing/test-account';
-import { createPhone, renderApp, setUpServer } from './phone-app';
-
-const server = setUpServer();
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
+import { createPhone, pressButton, renderApp } from './phone-app';
+import { server } from './server';
 
 test('a starter card is spoken when storage will not open', async () => {
   const phone = createPhone(server);

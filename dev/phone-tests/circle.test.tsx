@@ -1,10 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import { createTestAccount } from '../testing/test-account';
-import { createPhone, renderApp, setUpServer } from './phone-app';
-
-const server = setUpServer();
-
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
+import { createPhone, pressButton, renderApp } from './phone-app';
+import { server } from './server';
 
 async function createLinkedRecipient(caregiver, displayName, permissions) {
   const recipient = await createTestAccount(server, { displayName });

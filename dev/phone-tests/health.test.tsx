@@ -1,10 +1,8 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { createTestAccount } from '../testing/test-account';
-import { createPhone, renderApp, setUpServer } from './phone-app';
+import { createPhone, pressButton, renderApp } from './phone-app';
+import { server } from './server';
 
-const server = setUpServer();
-
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 const pasteText = async (label, text) => userEvent.paste(await screen.findByLabelText(label), text);
 
 async function openPhone(path) {

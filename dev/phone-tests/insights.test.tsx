@@ -1,8 +1,8 @@
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { createTestAccount } from '../testing/test-account';
-import { createPhone, renderApp, setUpServer } from './phone-app';
+import { createPhone, renderApp } from './phone-app';
+import { server } from './server';
 
-const server = setUpServer();
 const INCLUDE_HIDDEN = { includeHiddenElements: true };
 
 const pressControl = async (role, name) => userEvent.press(await screen.findByRole(role, { name }));

@@ -1,9 +1,10 @@
 import { managedOwnerIdsValue } from '@steady/app/data/session/workspace';
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { createTestAccount } from '../testing/test-account';
 import { signInTestClient } from '../testing/test-client';
-import { createPhone, renderApp, setUpServer } from './phone-app';
+import { createPhone, pressButton, renderApp } from './phone-app';
+import { server } from './server';
 
 const MEDICATION_EDIT = {
   entity: 'medication',
@@ -19,7 +20,6 @@ const MEDICATION_EDIT = {
   },
 };
 
-const server = setUpServer();
 let phone;
 let account;
 
@@ -28,8 +28,6 @@ beforeEach(async () => {
   account = await createTestAccount(server);
   await account.writeEdits([MEDICATION_EDIT]);
 });
-
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 
 async function linkCaregiver() {
   const caregiver = await createTestAccount(server, { displayName: 'Ana', role: 'caregiver' });

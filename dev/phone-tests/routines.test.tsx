@@ -1,11 +1,9 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { buildRoutineEdits, LAUNDRY, MORNING, VITAMIN_EDIT } from '../testing/routine-edits';
 import { createTestAccount } from '../testing/test-account';
-import { createPhone, renderApp, setUpServer } from './phone-app';
+import { createPhone, pressButton, renderApp } from './phone-app';
+import { server } from './server';
 
-const server = setUpServer();
-
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 const fillField = async (label, text) => userEvent.paste(await screen.findByLabelText(label), text);
 
 async function openApp({ preferences, edits = [], path } = {}) {

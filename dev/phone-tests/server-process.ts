@@ -1,10 +1,16 @@
+import { seedHistory } from '../demo/seed-history';
 import { startTestServer } from '../testing/test-server';
 
 // The server runs in its own process, outside Jest's React Native environment.
 const server = await startTestServer();
-process.on('message', (isoTime) => {
-  server.clock.setTime(isoTime);
-  process.send('set');
+const commands = {
+  setTime: server.clock.setTime,
+  seedHistory: (ownerId) => seedHistory(server.context, ownerId, { dayCount: 7, seed: 1 }),
+};
+
+process.on('message', async ({ name, argument }) => {
+  await commands[name](argument);
+  process.send('done');
 });
 process.on('disconnect', () => server.close().then(() => process.exit()));
 process.send(server.url);

@@ -1,14 +1,21 @@
 import { configure } from '@testing-library/react-native';
 
-// Hermes lacks these, so shared code must run without them.
-for (const name of [
-  'PluralRules',
-  'RelativeTimeFormat',
-  'ListFormat',
-  'Segmenter',
-  'DisplayNames',
-]) {
-  Reflect.deleteProperty(Intl, name);
+/** Node has these, and Hermes lacks them or cannot be relied on for them. The app must run without. */
+const UNSUPPORTED_BUILT_INS = [
+  [globalThis, ['crypto', 'FinalizationRegistry', 'Iterator', 'Temporal']],
+  [Array, ['fromAsync']],
+  [Array.prototype, ['toSorted']],
+  [Map, ['groupBy']],
+  [Object, ['groupBy']],
+  [String.prototype, ['isWellFormed', 'toWellFormed']],
+  [Intl, ['DisplayNames', 'DurationFormat', 'ListFormat', 'Locale', 'PluralRules']],
+  [Intl, ['RelativeTimeFormat', 'Segmenter', 'supportedValuesOf']],
+  [Intl.DateTimeFormat.prototype, ['formatRange', 'formatRangeToParts', 'formatToParts']],
+  [Intl.NumberFormat.prototype, ['formatRange', 'formatRangeToParts', 'formatToParts']],
+];
+
+for (const [target, names] of UNSUPPORTED_BUILT_INS) {
+  for (const name of names) Reflect.deleteProperty(target, name);
 }
 
 configure({ asyncUtilTimeout: 30_000 });

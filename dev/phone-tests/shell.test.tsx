@@ -1,8 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import { createTestAccount } from '../testing/test-account';
-import { createPhone, renderApp, setUpServer } from './phone-app';
-
-const server = setUpServer();
+import { createPhone, renderApp } from './phone-app';
+import { server } from './server';
 
 test('a signed-in phone syncs and says so', async () => {
   await renderApp(createPhone(server), { account: await createTestAccount(server) });

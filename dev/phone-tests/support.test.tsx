@@ -1,14 +1,10 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { createLocalBilling } from '../app/local-billing';
 import { createTestAccount } from '../testing/test-account';
-import { createPhone, renderApp, setUpServer } from './phone-app';
+import { createPhone, pressButton, renderApp } from './phone-app';
+import { server } from './server';
 
-const server = setUpServer();
 const CONTACT = { name: 'Mum', phone: '+44 (0)7700 900123', order: 0 };
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function openSignedIn(path, preferences) {
   const phone = createPhone(server);

@@ -1,29 +1,20 @@
-import { router, useIsFocused } from 'expo-router';
+import { router } from 'expo-router';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Platform } from 'react-native';
 import { Button } from './button';
 import { Column } from './layout';
 import { navigateBack } from './navigation';
 import { Text } from './text';
 import { RADIUS } from './theme/theme';
+import { useSystemBack } from './use-system-back';
 
 /** Back and Get help must fit on one line at 320 dp. */
 const MAX_HEADER_TEXT_SCALE = 1.25;
 
 export function BackButton({ onBack }: { onBack?: () => unknown }) {
   const { t } = useTranslation();
-  const isFocused = useIsFocused();
-  useEffect(() => {
-    if (!onBack || !isFocused || Platform.OS !== 'android') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onBack();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onBack, isFocused]);
+  useSystemBack(onBack);
 
   return (
     <Button

@@ -1,12 +1,14 @@
 import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
-import { FlatList, ScrollView, View, type FlatListProps } from 'react-native';
+import { FlatList, View, type FlatListProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FormScrollView } from './form-scroll-view';
 import { Column, Row } from './layout';
 import { MessageBar } from './message-bar';
 import { BackButton, GetHelpButton, ScreenTitle } from './screen-header';
 import { Text } from './text';
 import { useTheme } from './theme/theme';
+import { useIsKeyboardVisible } from './use-is-keyboard-visible';
 
 const MAX_WIDTHS = { reading: 680, full: 1080 };
 const CONTENT_STYLE = { flexGrow: 1, paddingHorizontal: 16, paddingTop: 4, paddingBottom: 16 };
@@ -20,7 +22,7 @@ interface ScreenProps {
   width?: keyof typeof MAX_WIDTHS;
   /** The main action. It stays in view, unless large text needs the room; then it scrolls. */
   footer?: ReactNode;
-  /** Replaces leaving the screen, for the Back button and Android's back gesture alike. */
+  /** Replaces leaving the screen, for Back and Android's back button. It turns off iOS's swipe. */
   onBack?: () => unknown;
   /** Only the Crisis screen hides Get help. */
   hidesGetHelp?: boolean;
@@ -46,6 +48,7 @@ export function ScreenFrame({
 }) {
   const { colors, isWide, isLargeText } = useTheme();
   const insets = useSafeAreaInsets();
+  const isKeyboardVisible = useIsKeyboardVisible();
   const hasBack = kind === 'page' || kind === 'focus';
   const isTitleInHeader = !hasBack && !isLargeText;
   const hasTabBarBelow = kind === 'tab' && !isWide;
@@ -65,7 +68,7 @@ export function ScreenFrame({
           flex: 1,
           width: '100%',
           maxWidth: MAX_WIDTHS[width],
-          paddingBottom: hasTabBarBelow ? 0 : insets.bottom,
+          paddingBottom: hasTabBarBelow || isKeyboardVisible ? 0 : insets.bottom,
         }}
       >
         <Row style={{ paddingHorizontal: 16, paddingTop: isWide ? 24 : 12, paddingBottom: 8 }}>
@@ -92,14 +95,11 @@ export function Screen({ children, ...frameProps }: ScreenProps) {
   return (
     <ScreenFrame {...frameProps}>
       {(heading, footer) => (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[CONTENT_STYLE, { gap: 16 }]}
-        >
+        <FormScrollView contentContainerStyle={[CONTENT_STYLE, { gap: 16 }]}>
           {heading}
           {children}
           {footer}
-        </ScrollView>
+        </FormScrollView>
       )}
     </ScreenFrame>
   );
@@ -117,6 +117,8 @@ export function ListScreen<Item>({
         <FlatList
           // FlatList cannot change its column count while it is mounted.
           key={list.numColumns}
+          // Android's default detaches a field that the keyboard pushes out of view, which blurs it.
+          removeClippedSubviews={false}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[CONTENT_STYLE, { gap: 12 }]}
           ListHeaderComponent={

@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from './button';
+import { FormScrollView } from './form-scroll-view';
 import { MessageBar } from './message-bar';
 import { MessageProvider } from './messages';
+import { ModalLayer } from './modal-layer';
 import { Text } from './text';
 import { RADIUS, useTheme } from './theme/theme';
 
@@ -22,55 +24,44 @@ export function Sheet({ title, closeLabel, onClose, children }: SheetProps) {
   const { colors, isWide } = useTheme();
   const insets = useSafeAreaInsets();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
-      <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: '#0B1010A6' }}>
+    <ModalLayer label={title} backgroundColor="#0B1010A6" onClose={onClose}>
+      <View
+        style={{
+          flex: 1,
+          alignItems: 'center',
+          justifyContent: isWide ? 'center' : 'flex-end',
+          padding: 8,
+          paddingTop: 16,
+          paddingBottom: insets.bottom + 8,
+        }}
+      >
         <View
           style={{
-            flex: 1,
-            alignItems: 'center',
-            justifyContent: isWide ? 'center' : 'flex-end',
-            padding: 8,
-            paddingTop: insets.top + 16,
-            paddingBottom: insets.bottom + 8,
+            width: '100%',
+            maxWidth: 560,
+            flexShrink: 1,
+            borderRadius: RADIUS.panel,
+            backgroundColor: colors.ground,
           }}
         >
-          <View
-            style={{
-              width: '100%',
-              maxWidth: 560,
-              flexShrink: 1,
-              borderRadius: RADIUS.panel,
-              backgroundColor: colors.ground,
-            }}
-          >
-            {/* Its own provider, so a failure inside the sheet is not hidden behind it. */}
-            <MessageProvider>
-              <ScrollView
-                keyboardShouldPersistTaps="handled"
-                contentContainerStyle={{ padding: 16, paddingBottom: 4, gap: 12 }}
-              >
-                <Text variant="heading" headingLevel={2}>
-                  {title}
-                </Text>
-                {children}
-              </ScrollView>
-              <MessageBar />
-              <Button
-                variant="plain"
-                label={closeLabel ?? t('common.close')}
-                onPress={onClose}
-                style={{ margin: 4 }}
-              />
-            </MessageProvider>
-          </View>
+          {/* Its own provider, so a failure inside the sheet is not hidden behind it. */}
+          <MessageProvider>
+            <FormScrollView contentContainerStyle={{ padding: 16, paddingBottom: 4, gap: 12 }}>
+              <Text variant="heading" headingLevel={2}>
+                {title}
+              </Text>
+              {children}
+            </FormScrollView>
+            <MessageBar />
+            <Button
+              variant="plain"
+              label={closeLabel ?? t('common.close')}
+              onPress={onClose}
+              style={{ margin: 4 }}
+            />
+          </MessageProvider>
         </View>
-      </KeyboardAvoidingView>
-    </Modal>
+      </View>
+    </ModalLayer>
   );
 }

@@ -3,7 +3,10 @@ import { getCalendars, getLocales } from 'expo-localization';
 import { AppState } from 'react-native';
 import type { System } from './types';
 
-export const sharedSystem: Pick<System, 'createId' | 'getLocaleSettings' | 'onResume'> = {
+export const sharedSystem: Pick<
+  System,
+  'createId' | 'getLocaleSettings' | 'isInBackground' | 'onResume'
+> = {
   createId: randomUUID,
 
   getLocaleSettings() {
@@ -18,6 +21,8 @@ export const sharedSystem: Pick<System, 'createId' | 'getLocaleSettings' | 'onRe
       firstWeekday: (calendar.firstWeekday ?? 2) - 1,
     };
   },
+
+  isInBackground: () => AppState.currentState === 'background',
 
   onResume(listener) {
     const subscription = AppState.addEventListener('change', (state) => {

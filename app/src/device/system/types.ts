@@ -14,6 +14,8 @@ export interface System {
   deviceName: string;
   createId: () => string;
   getLocaleSettings: () => LocaleSettings;
+  /** iOS can mount the views when it launches the app for a background task. */
+  isInBackground: () => boolean;
   /** Calls `listener` when the app returns to the foreground. Returns the unsubscribe function. */
   onResume: (listener: () => void) => () => void;
   /** Tells screen readers which language the interface is in. */

@@ -1,8 +1,9 @@
 import { formatMessageText } from '@steady/domain/assistant/message-text';
 import { Fragment, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View, type LayoutChangeEvent } from 'react-native';
+import { View, type ScrollView, type LayoutChangeEvent } from 'react-native';
 import { Button } from '../../ui/button';
+import { FormScrollView } from '../../ui/form-scroll-view';
 import { ReadView } from '../../ui/read-view';
 import { ScreenFrame } from '../../ui/screen';
 import { ScreenReaderStatus } from '../../ui/screen-reader-status';
@@ -52,9 +53,9 @@ function Chat() {
     >
       {(heading, footer) => (
         <>
-          <ScrollView
+          <FormScrollView
             ref={scrollView}
-            keyboardShouldPersistTaps="handled"
+            keyboardDismissMode="on-drag"
             contentContainerStyle={{ paddingHorizontal: 16, paddingVertical: 8, gap: MESSAGE_GAP }}
           >
             {heading}
@@ -80,7 +81,7 @@ function Chat() {
             {hasUnansweredMessage && <ScrollAnchor key={state.status} onMeasure={scrollToOffset} />}
             <SendStatus sender={sender} />
             {footer}
-          </ScrollView>
+          </FormScrollView>
           <ScreenReaderStatus
             text={state.status === 'answered' ? formatMessageText(state.answer) : ''}
           />

@@ -18,7 +18,7 @@ export function ActivityCounter() {
       // A storage failure has its own banner, and a lost count needs no second one.
       countAppVisit(workspace, ownerId, zone).catch(() => undefined);
     }
-    handleVisit();
+    if (!system.isInBackground()) handleVisit();
     return system.onResume(handleVisit);
   }, [system, workspace, ownerId, zone]);
   return null;

@@ -6,6 +6,7 @@ import { Icon } from '../../ui/icon';
 import { Text } from '../../ui/text';
 import { RADIUS, TARGET_SIZE, useTheme } from '../../ui/theme/theme';
 import { Touchable } from '../../ui/touchable';
+import { useIsKeyboardVisible } from '../../ui/use-is-keyboard-visible';
 import { useTabs } from './use-tabs';
 
 /** Five Spanish labels fit side by side while the font is at most this fraction of the width. */
@@ -23,6 +24,10 @@ export function NavigationBar() {
   const insets = useSafeAreaInsets();
   const pathname = usePathname();
   const fontSize = Math.min(14 * textScale, useWindowDimensions().width * MAX_FONT_TO_WIDTH_RATIO);
+  const tabs = useTabs();
+  const isKeyboardVisible = useIsKeyboardVisible();
+  // Above the keyboard, the bar would leave a small phone no room for the chat.
+  if (isKeyboardVisible && !isWide) return null;
 
   return (
     <View
@@ -35,7 +40,7 @@ export function NavigationBar() {
           isWide ? { gap: 12, paddingHorizontal: 16, paddingTop: 24 } : { flexDirection: 'row' }
         }
       >
-        {useTabs().map(({ name, href, icon }) => {
+        {tabs.map(({ name, href, icon }) => {
           const isSelected = pathname === href;
           const color = isSelected ? 'primary' : 'softInk';
           return (

@@ -1,4 +1,3 @@
-import { compareKeys } from '@steady/domain/compare-keys';
 import type { PictureRef } from '@steady/domain/fields';
 import type { Difference, UpcomingDay } from '@steady/domain/routines/week-ahead';
 import { getWallTime } from '@steady/domain/time/zone';
@@ -71,7 +70,7 @@ export function listDayEntries(
     path: `/health/appointments/${id}`,
   }));
   return [...steps, ...doses, ...appointments].sort(
-    (a, b) => compareKeys(a.sortKey, b.sortKey) || (a.stepIndex ?? 0) - (b.stepIndex ?? 0),
+    (a, b) => a.sortKey.localeCompare(b.sortKey) || (a.stepIndex ?? 0) - (b.stepIndex ?? 0),
   );
 }
 

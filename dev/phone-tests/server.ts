@@ -1,0 +1,34 @@
+import { fork } from 'node:child_process';
+import { once } from 'node:events';
+import { join } from 'node:path';
+import { createTestClock, TEST_START_TIME } from '../testing/test-clock';
+
+let serverProcess;
+
+async function sendCommand(name, argument) {
+  serverProcess.send({ name, argument });
+  await once(serverProcess, 'message');
+}
+
+/** The real server that all phone tests share. Each test makes accounts of its own. */
+export const server = {
+  url: '',
+  clock: createTestClock(),
+
+  async start() {
+    serverProcess = fork(join(__dirname, 'server-process.ts'), { execArgv: ['--import', 'tsx'] });
+    [server.url] = await once(serverProcess, 'message');
+  },
+  async stop() {
+    serverProcess.disconnect();
+    await once(serverProcess, 'exit');
+  },
+  /** Moves the server's clock and the phones'. */
+  async setTime(isoTime) {
+    await sendCommand('setTime', isoTime);
+    server.clock.setTime(isoTime);
+  },
+  resetTime: () => server.setTime(new Date(TEST_START_TIME).toISOString()),
+  /** Gives the person the demo's records for the last week. */
+  seedHistory: (ownerId) => sendCommand('seedHistory', ownerId),
+};
