@@ -8,6 +8,13 @@ import { DAY_MS, MINUTE_MS } from '@steady/domain/time/clock';
 import { sessionsTable } from '@steady/server/accounts/tables';
 import { checkpointsTable, peopleTable, recordsTable } from '@steady/server/records/tables';
 import { beforeEach, expect, test } from 'vitest';
+import {
+  buildContactEdit,
+  listNames,
+  saveContact,
+  saveContacts,
+  syncInOrder,
+} from '../support/contact-edits';
 import { startFileServer } from '../support/scenario-server';
 
 const server = await startFileServer();
@@ -25,19 +32,6 @@ beforeEach(async () => {
   );
   tablet = await signInTestClient(server, account);
 });
-
-const buildContactEdit = (id, name) => ({
-  entity: 'crisisContact',
-  id,
-  data: name && { name, phone: '555', order: 0 },
-});
-const saveContact = (client, id, name) => client.writeEdits([buildContactEdit(id, name)]);
-const listNames = async (client) =>
-  (await client.reader.list('crisisContact')).map(({ name }) => name).sort();
-
-async function syncInOrder(...clients) {
-  for (const client of clients) expect(await client.sync.syncNow()).toBe('synced');
-}
 
 test('an edit made offline survives a restart and reaches a second device', async () => {
   phone.device.network.setOffline(true);
@@ -117,9 +111,7 @@ test('a change that can never succeed is listed and blocks nothing', async () =>
 });
 
 test('one unreadable record of 200 is kept aside and the rest are read', async () => {
-  await phone.writeEdits(
-    Array.from({ length: 200 }, (_, index) => buildContactEdit(`c${index}`, 'Name')),
-  );
+  await saveContacts(phone, 200);
   await phone.database.execute("UPDATE records SET data = '{broken' WHERE id = 'c7'");
   await syncInOrder(phone);
   expect(await listNames(phone)).toHaveLength(199);
@@ -129,9 +121,7 @@ test('one unreadable record of 200 is kept aside and the rest are read', async (
 });
 
 test('a backlog of several pages arrives whole', async () => {
-  await phone.writeEdits(
-    Array.from({ length: 4500 }, (_, index) => buildContactEdit(`c${index}`, 'Name')),
-  );
+  await saveContacts(phone, 4500);
   await syncInOrder(phone, tablet);
   expect(await listNames(tablet)).toHaveLength(4500);
 });

@@ -3,6 +3,7 @@ import { PERMISSIONS, permissionSchema } from '../access/permissions';
 import { inviteCodeSchema } from '../circle/invite-code';
 import { VIEW_TOPICS } from '../circle/view-topics';
 import { idSchema, instantSchema } from '../fields';
+import { writeConditionFields, writeOutcomeSchema } from './conditional-write';
 import { defineEndpoints, emptySchema } from './endpoint';
 import { subjectInputSchema } from './records';
 
@@ -88,8 +89,8 @@ export const circleEndpoints = defineEndpoints({
   grantPermissions: {
     path: '/api/circle/grant',
     summary: 'Add permissions to an active link',
-    input: linkInputSchema.extend({ permissions: permissionsSchema }),
-    output: emptySchema,
+    input: linkInputSchema.extend({ permissions: permissionsSchema, ...writeConditionFields }),
+    output: writeOutcomeSchema,
   },
   revokePermission: {
     path: '/api/circle/revoke',

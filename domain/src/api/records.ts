@@ -3,7 +3,8 @@ import { entityNameSchema } from '../entities/registry';
 import { idSchema, instantSchema } from '../fields';
 import { recordRangeSchema } from '../records/range';
 import { recordDataSchema, syncRecordSchema } from '../records/record';
-import { defineEndpoints, emptySchema } from './endpoint';
+import { writeConditionFields, writeOutcomeSchema } from './conditional-write';
+import { defineEndpoints } from './endpoint';
 
 export const MAX_CHANGES_PER_REQUEST = 1000;
 /** Limits on serialized JSON, in UTF-16 code units. One unit is at most three bytes of UTF-8. */
@@ -28,6 +29,8 @@ const syncOutputSchema = z.object({
   rejected: z.array(recordKeySchema.extend({ reason: rejectionReasonSchema })),
   /** Changes stamped in the future, each with the stamp to send it again with. */
   restamped: z.array(recordKeySchema.extend({ updatedAt: instantSchema })),
+  /** Changes to records that the device had yet to pull. It sends them again after the pull. */
+  deferred: z.array(recordKeySchema),
   records: z.array(syncRecordSchema),
   cursor: syncCursorSchema,
   latestVersion: z.int(),
@@ -68,7 +71,8 @@ export const recordEndpoints = defineEndpoints({
       edits: z
         .array(z.object({ entity: entityNameSchema, id: idSchema, data: recordDataSchema }))
         .max(MAX_CHANGES_PER_REQUEST),
+      ...writeConditionFields,
     }),
-    output: emptySchema,
+    output: writeOutcomeSchema,
   },
 });

@@ -78,8 +78,14 @@ export function buildRecords(
   });
 }
 
-/** Replaces a stamp made by a wrong clock. A revision's `at` is a copy of it, so it moves too. */
+/**
+ * Replaces a stamp made by a wrong clock. A revision's `at` and a zone change's `from` were read
+ * from the same clock, so they move too.
+ */
 export function restampRecord(record: SyncRecord, updatedAt: number): SyncRecord {
+  if (record.data && record.entity === 'zoneChange') {
+    return { ...record, updatedAt, data: { ...record.data, from: updatedAt } };
+  }
   if (!record.data || !isRevisionEntity(record.entity)) return { ...record, updatedAt };
   const data = { ...record.data, at: updatedAt };
   return { ...record, updatedAt, data, sortKey: computeSortKey(record.entity, data) };

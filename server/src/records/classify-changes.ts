@@ -8,11 +8,14 @@ import { computeSortKey } from '@steady/domain/records/range';
 import { indexRecords, isNewerStamp, type SyncRecord } from '@steady/domain/records/record';
 import { SECOND_MS } from '@steady/domain/time/clock';
 import type { RecordWrite } from './record-write';
+import type { RecordRow } from './tables';
 
 /** Above the error of a device's clock offset, which one request's timeout bounds. */
 const FUTURE_STAMP_TOLERANCE_MS = 10 * SECOND_MS;
 
-export interface ClassifiedChanges extends Pick<SyncOutput, 'rejected' | 'restamped'> {
+export type ChangeAnswers = Pick<SyncOutput, 'rejected' | 'restamped' | 'deferred'>;
+
+interface ClassifiedChanges extends ChangeAnswers {
   writes: RecordWrite[];
 }
 
@@ -24,27 +27,46 @@ function validateChange(change: SyncRecord): SyncRecord | RejectionReason {
   return success ? { ...change, data, sortKey: computeSortKey(change.entity, data) } : 'invalid';
 }
 
-/** Answers each pushed change on its own. One that lost to a later edit appears in no list. */
+/** Maps each stamp in the future to a new one from `nextStamp` on. Their order is kept. */
+function assignNewStamps(changes: SyncRecord[], nextStamp: number): Map<number, number> {
+  const futureStamps = [...new Set(changes.map(({ updatedAt }) => updatedAt))]
+    .filter((stamp) => stamp > nextStamp + FUTURE_STAMP_TOLERANCE_MS)
+    .sort((first, second) => first - second);
+  return new Map(futureStamps.map((stamp, index) => [stamp, nextStamp + index]));
+}
+
+/**
+ * Answers each pushed change on its own. One that lost to a later edit appears in no list.
+ * `knownVersion` is how far the device had pulled when it sent them.
+ */
 export function classifyChanges(
   changes: SyncRecord[],
-  stored: SyncRecord[],
+  stored: RecordRow[],
+  knownVersion: number,
   now: number,
 ): ClassifiedChanges {
   const storedByKey = indexRecords(stored);
-  const result: ClassifiedChanges = { writes: [], rejected: [], restamped: [] };
+  const nextStamp = Math.max(now, ...stored.map(({ updatedAt }) => updatedAt + 1));
+  const newStamps = assignNewStamps(changes, nextStamp);
+  const result: ClassifiedChanges = { writes: [], rejected: [], restamped: [], deferred: [] };
 
   for (const [key, change] of indexRecords(changes)) {
     const { entity, id } = change;
     const record = validateChange(change);
     const previous = storedByKey.get(key);
-    const nextStamp = Math.max(now, (previous?.updatedAt ?? 0) + 1);
+    const newStamp = newStamps.get(change.updatedAt);
 
     if (typeof record === 'string') {
       result.rejected.push({ entity, id, reason: record });
-    } else if (record.updatedAt > nextStamp + FUTURE_STAMP_TOLERANCE_MS) {
+    } else if (newStamp !== undefined) {
       // Stamping it here instead would let a repeated request overwrite a later edit.
-      result.restamped.push({ entity, id, updatedAt: nextStamp });
-    } else if (isNewerStamp(record, previous)) {
+      result.restamped.push({ entity, id, updatedAt: newStamp });
+    } else if (!isNewerStamp(record, previous)) {
+      continue;
+    } else if (previous && previous.version > knownVersion) {
+      // A delayed request can hold a stamp that was in the future, and has since been replaced.
+      result.deferred.push({ entity, id });
+    } else {
       result.writes.push({ record, previous });
     }
   }

@@ -10,7 +10,7 @@ import {
   type SyncRecord,
 } from '@steady/domain/records/record';
 import type { Queries } from '../store/store';
-import { recordsTable, toSyncRecord } from './tables';
+import { recordsTable, toSyncRecord, type RecordRow } from './tables';
 
 // These functions check no permission. Whatever leaves the server goes through `canReadRecord`.
 
@@ -19,7 +19,7 @@ export function findRecordsByKey(
   queries: Queries,
   ownerId: string,
   keys: readonly RecordKey[],
-): Promise<SyncRecord[]> {
+): Promise<RecordRow[]> {
   return queries.find(recordsTable, {
     ownerId,
     entity: { in: [...new Set(keys.map(({ entity }) => entity))] },

@@ -1,11 +1,11 @@
-import type { SyncCursor, SyncOutput } from '@steady/domain/api/records';
+import type { SyncCursor } from '@steady/domain/api/records';
 import type { SyncRecord } from '@steady/domain/records/record';
 import { MINUTE_MS } from '@steady/domain/time/clock';
 import { requireFullAccess } from '../access/resolve-access';
 import type { Handler } from '../api/handler';
 import { findDoseConflicts, recordDoseConflicts } from '../family/record-dose-conflicts';
 import type { Store } from '../store/store';
-import { classifyChanges } from './classify-changes';
+import { classifyChanges, type ChangeAnswers } from './classify-changes';
 import { findRecordsByKey } from './find-records';
 import { getPersonLockKey, INITIAL_CHECKPOINT, requirePerson } from './people';
 import { pullPage } from './pull-page';
@@ -13,7 +13,7 @@ import type { WriteOrigin } from './record-write';
 import { saveRecords } from './save-records';
 import { checkpointsTable, peopleTable, type PersonRow } from './tables';
 
-interface PushResult extends Pick<SyncOutput, 'rejected' | 'restamped'> {
+interface PushResult extends ChangeAnswers {
   ownerBefore: PersonRow;
   owner: PersonRow;
 }
@@ -28,14 +28,15 @@ async function pushChanges(
   if (changes.length === 0) {
     await requireFullAccess(store, actorId, ownerId);
     const owner = await requirePerson(store, ownerId);
-    return { ownerBefore: owner, owner, rejected: [], restamped: [] };
+    return { ownerBefore: owner, owner, rejected: [], restamped: [], deferred: [] };
   }
   return store.transaction([getPersonLockKey(ownerId)], async (transaction) => {
     await requireFullAccess(transaction, actorId, ownerId);
     const ownerBefore = await requirePerson(transaction, ownerId);
     const stored = await findRecordsByKey(transaction, ownerId, changes);
-    const { writes, ...answers } = classifyChanges(changes, stored, now);
-    const conflicts = await findDoseConflicts(transaction, ownerId, changes, cursor?.version ?? 0);
+    const knownVersion = cursor?.version ?? 0;
+    const { writes, ...answers } = classifyChanges(changes, stored, knownVersion, now);
+    const conflicts = await findDoseConflicts(transaction, ownerId, changes, knownVersion);
     const owner = await saveRecords(
       transaction,
       origin,

@@ -23,7 +23,7 @@ export const checkpointsTable: Table<{ ownerId: string; checkpoint: string; crea
   personColumns: ['ownerId'],
 };
 
-interface RecordRow extends SyncRecord {
+export interface RecordRow extends SyncRecord {
   ownerId: string;
   version: number;
 }

@@ -43,9 +43,11 @@ async function eraseImages(workspace: Workspace, ownerId: string): Promise<void>
 
 /** Removes all that the device holds about an ended profile, unsent changes included. */
 export async function eraseProfile(workspace: Workspace, ownerId: string): Promise<void> {
-  const { database, localValues, records } = workspace;
+  const { commands, localValues, records } = workspace;
   await eraseImages(workspace, ownerId);
-  await database.execute('DELETE FROM commands WHERE instr(input, ?)', [ownerId]);
+  for (const { id, input } of await commands.listCommands()) {
+    if (JSON.stringify(input).includes(ownerId)) await commands.cancelCommand(id);
+  }
   await records.eraseOwner(ownerId);
   await localValues.removePersonValues(ownerId);
   // A device that is locked to the profile can still write, so it is erased again once unlocked.

@@ -36,6 +36,7 @@ export function refreshQueriesOnChange(client: QueryClient, workspace: Workspace
           [...entities].some((entity) => entitiesByQuery.get(queryKey)?.has(entity)),
       });
     }),
+    workspace.records.unreadable.subscribe(() => refreshQueries({ queryKey: ['outbox'] })),
     workspace.commands.subscribe(() => refreshQueries({ queryKey: ['commands'] })),
     workspace.sync.onRunEnd(() => refreshQueries({ queryKey: ['outbox'] })),
     workspace.signals.subscribe((signal) =>

@@ -2,39 +2,48 @@ import { recordDataSchema, type RecordKey, type SyncRecord } from '@steady/domai
 import type { SqlValue } from '../../device/databases/types';
 import type { Execute } from '../database/database';
 
-type RecordRow = Omit<SyncRecord, 'data'> & { data: string | null };
+export type RecordRow = Omit<SyncRecord, 'data'> & { data: string | null; syncState: string };
 
-/** A row whose JSON is damaged is skipped and left in place, so it hides no other row. */
-function decodeRow(row: RecordRow): SyncRecord[] {
+/** Null if the row's JSON is damaged. */
+export function decodeRow(row: RecordRow): SyncRecord | null {
+  const { entity, id, updatedAt, updatedBy, deviceId, sortKey } = row;
   try {
-    return [
-      { ...row, data: row.data === null ? null : recordDataSchema.parse(JSON.parse(row.data)) },
-    ];
+    const data = row.data === null ? null : recordDataSchema.parse(JSON.parse(row.data));
+    return { entity, id, data, updatedAt, updatedBy, deviceId, sortKey };
   } catch {
-    return [];
+    return null;
   }
 }
 
+export function selectRows(
+  execute: Execute,
+  clauses: string,
+  parameters: SqlValue[],
+): Promise<RecordRow[]> {
+  return execute<RecordRow>(
+    `SELECT entity, id, data, updated_at AS updatedAt, updated_by AS updatedBy,
+       device_id AS deviceId, sort_key AS sortKey, sync_state AS syncState
+     FROM records ${clauses}`,
+    parameters,
+  );
+}
+
+/** A row whose JSON is damaged is skipped and left in place, so it hides no other row. */
 export async function selectRecords(
   execute: Execute,
   clauses: string,
   parameters: SqlValue[],
 ): Promise<SyncRecord[]> {
-  const rows = await execute<RecordRow>(
-    `SELECT entity, id, data, updated_at AS updatedAt, updated_by AS updatedBy,
-       device_id AS deviceId, sort_key AS sortKey
-     FROM records ${clauses}`,
-    parameters,
-  );
-  return rows.flatMap(decodeRow);
+  const rows = await selectRows(execute, clauses, parameters);
+  return rows.flatMap((row) => decodeRow(row) ?? []);
 }
 
-export function selectRecordsByKey(
+export function selectRowsByKey(
   execute: Execute,
   ownerId: string,
   keys: readonly RecordKey[],
-): Promise<SyncRecord[]> {
-  return selectRecords(
+): Promise<RecordRow[]> {
+  return selectRows(
     execute,
     // CROSS JOIN fixes the join order: one primary-key lookup for each key.
     `WHERE rowid IN (

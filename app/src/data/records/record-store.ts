@@ -1,10 +1,21 @@
+import { ApiError } from '@steady/domain/api/errors';
+import { SINGLETON_ID } from '@steady/domain/entities/define-entity';
+import type { EntityName } from '@steady/domain/entities/registry';
 import { buildRecords, type EditAuthor, type UncheckedEdit } from '@steady/domain/records/edits';
 import { MIN_LIVE_SORT_KEY } from '@steady/domain/records/range';
 import type { RecordReader } from '@steady/domain/records/reader';
-import { parseRecord, parseRecords, type SyncRecord } from '@steady/domain/records/record';
-import type { Database } from '../database/database';
+import { parseRecord, type RecordOf, type SyncRecord } from '@steady/domain/records/record';
+import type { Database, Execute } from '../database/database';
 import { createEmitter } from '../observable';
-import { selectRecords, selectRecordsByKey, upsertRecords } from './record-rows';
+import { hasAccountRecords } from '../session/data-loss';
+import {
+  decodeRow,
+  selectRows,
+  selectRowsByKey,
+  upsertRecords,
+  type RecordRow,
+} from './record-rows';
+import { createUnreadableRecords, isUnreadableRow } from './unreadable-records';
 
 export interface RecordChange {
   ownerId: string;
@@ -18,37 +29,82 @@ const NO_LIMIT = -1;
 export type RecordStore = ReturnType<typeof createRecordStore>;
 
 /** The records of the people on this device: the account's own and its managed profiles'. */
-export function createRecordStore(database: Database, getAuthor: (ownerId: string) => EditAuthor) {
+export function createRecordStore(
+  database: Database,
+  accountId: string | null,
+  getAuthor: (ownerId: string) => EditAuthor,
+) {
   const { emit, subscribe } = createEmitter<RecordChange>();
+  const unreadable = createUnreadableRecords(database);
 
   function announceChange(ownerId: string, records: SyncRecord[], source: RecordChange['source']) {
     if (records.length === 0) return;
     emit({ ownerId, entities: new Set(records.map(({ entity }) => entity)), source });
   }
 
+  function parseRows<Name extends EntityName>(
+    ownerId: string,
+    rows: RecordRow[],
+  ): RecordOf<Name>[] {
+    return rows.flatMap((row) => {
+      const record = decodeRow(row);
+      const parsed = record && parseRecord<Name>(record);
+      if (!parsed && isUnreadableRow(row)) unreadable.reportRow(ownerId, row);
+      return parsed ?? [];
+    });
+  }
+
   function createReader(ownerId: string): RecordReader {
     return {
       async list(entity, { from = MIN_LIVE_SORT_KEY, before, order, limit } = {}) {
-        const records = await selectRecords(
+        const rows = await selectRows(
           database.execute,
           `WHERE owner_id = ? AND entity = ? AND sort_key >= ? AND sort_key < ?
            ORDER BY sort_key ${order === 'desc' ? 'DESC' : 'ASC'} LIMIT ?`,
           [ownerId, entity, from, before ?? ABOVE_EVERY_SORT_KEY, limit ?? NO_LIMIT],
         );
-        return parseRecords(records);
+        return parseRows(ownerId, rows);
       },
       async get(entity, id) {
-        const [record] = await selectRecordsByKey(database.execute, ownerId, [{ entity, id }]);
-        return record ? parseRecord(record) : null;
+        const rows = await selectRowsByKey(database.execute, ownerId, [{ entity, id }]);
+        return parseRows<typeof entity>(ownerId, rows)[0] ?? null;
       },
     };
   }
 
-  /** The device's one write path: stores all of `edits` and marks them pending, or stores none. */
-  async function writeEdits(ownerId: string, edits: readonly UncheckedEdit[]): Promise<void> {
+  /** An edit of a record that only the server still has would replace its other fields with defaults. */
+  async function requireLocalCopies(
+    execute: Execute,
+    ownerId: string,
+    edits: readonly UncheckedEdit[],
+    rows: RecordRow[],
+  ): Promise<void> {
+    const isDamaged = rows.some((row) => row.syncState === 'synced' && !decodeRow(row));
+    const editsOwnSingleton = ownerId === accountId && edits.some(({ id }) => id === SINGLETON_ID);
+    if (isDamaged || (editsOwnSingleton && !(await hasAccountRecords(execute, ownerId)))) {
+      throw new ApiError('offline', 'edits names a record that must be pulled again first');
+    }
+  }
+
+  /**
+   * The device's one write path: stores all of `edits` and marks them pending, or stores none.
+   * No record is stamped before `minStamp`.
+   */
+  async function writeEdits(
+    ownerId: string,
+    edits: readonly UncheckedEdit[],
+    minStamp = 0,
+  ): Promise<void> {
     const written = await database.transaction(async (execute) => {
-      const stored = await selectRecordsByKey(execute, ownerId, edits);
-      const records = buildRecords(edits, stored, getAuthor(ownerId));
+      const rows = await selectRowsByKey(execute, ownerId, edits);
+      await requireLocalCopies(execute, ownerId, edits, rows);
+      // A damaged unsent row has no fields to keep, but the new stamp must still exceed its own.
+      const stored = rows.map((row) => decodeRow(row) ?? { ...row, data: {} });
+      const author = getAuthor(ownerId);
+      const records = buildRecords(edits, stored, {
+        ...author,
+        now: Math.max(author.now, minStamp),
+      });
       await upsertRecords(execute, ownerId, records, 'pending');
       return records;
     });
@@ -69,5 +125,5 @@ export function createRecordStore(database: Database, getAuthor: (ownerId: strin
     emit({ ownerId, entities: new Set(rows.map(({ entity }) => entity)), source: 'sync' });
   }
 
-  return { subscribe, announceChange, createReader, writeEdits, eraseOwner };
+  return { subscribe, announceChange, createReader, writeEdits, eraseOwner, unreadable };
 }

@@ -30,8 +30,11 @@ export async function recordZoneChange(
 
   const changes = await records.createReader(ownerId).list('zoneChange');
   if (changes.length === 0 || getValueAt(buildZoneTimeline(changes, zone), Infinity) !== zone) {
-    const data = { zone, from: serverClock.now() };
-    await records.writeEdits(ownerId, [{ entity: 'zoneChange', id: system.createId(), data }]);
+    // Even on a slow clock, it must follow the changes that it replaces.
+    const from = Math.max(serverClock.now(), ...changes.map((change) => change.from + 1));
+    const edit = { entity: 'zoneChange', id: system.createId(), data: { zone, from } } as const;
+    // With `from` as its stamp, the server corrects both if they are in the future.
+    await records.writeEdits(ownerId, [edit], from);
   }
   await localValues.set(lastZone, zone);
 }

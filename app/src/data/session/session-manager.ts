@@ -1,9 +1,15 @@
 import type { SessionGrant } from '@steady/domain/api/accounts';
 import type { Device } from '../../device/device';
-import { createDatabase, createUnavailableDatabase, type Database } from '../database/database';
+import {
+  createDatabase,
+  createUnavailableDatabase,
+  StorageError,
+  type Database,
+} from '../database/database';
 import { eraseDatabase, migrateSchema } from '../database/schema';
 import { createObservable } from '../observable';
 import { upsertRecords } from '../records/record-rows';
+import { dataLossValue } from './data-loss';
 import {
   clearSession,
   getDatabaseName,
@@ -29,26 +35,37 @@ export type SessionManager = ReturnType<typeof createSessionManager>;
 /** Holds the current workspace, and replaces it on sign-in and sign-out. */
 export function createSessionManager(device: Device) {
   const state = createObservable<SessionState>({ status: 'opening' });
-  let databaseLock: Promise<void> | undefined;
+  let hasDatabaseLock = false;
   let sessionEnding: Promise<void> | undefined;
   let current: Promise<OpenSessionState> | undefined;
+
+  async function acquireDatabaseLock(): Promise<void> {
+    if (hasDatabaseLock) return;
+    await device.databases.acquireLock(() => state.set({ status: 'openElsewhere' }));
+    hasDatabaseLock = true;
+  }
 
   async function openStoredSession(grant?: SessionGrant): Promise<OpenSessionState> {
     let session: Session | null = null;
     let database: Database | undefined;
     try {
-      databaseLock ??= device.databases.acquireLock(() => state.set({ status: 'openElsewhere' }));
-      await databaseLock;
+      await acquireDatabaseLock();
       const stored = await loadStoredSession(device.secrets);
       session = stored.session;
-      database = createDatabase(await device.databases.open(getDatabaseName(stored)));
+      const connection = await device.databases.open(getDatabaseName(stored));
+      database = createDatabase(connection);
       await migrateSchema(database);
 
       const workspace = createWorkspace(device, database, session);
-      const { localValues, serverClock } = workspace;
+      const { localValues, commands, serverClock } = workspace;
       await localValues.load();
-      if (!localValues.get(deviceIdValue))
+      await commands.loadCommands();
+      const isNewDatabase = !localValues.get(deviceIdValue);
+      if (isNewDatabase) {
+        if (connection.wasKeyLost) await localValues.set(dataLossValue, 'keyLost');
+        else if (session && !grant) await localValues.set(dataLossValue, 'databaseLost');
         await localValues.set(deviceIdValue, device.system.createId());
+      }
       if (grant) {
         await serverClock.calibrate(grant.serverTime, serverClock.now());
         await upsertRecords(database.execute, workspace.personId, grant.records, 'synced');
@@ -56,6 +73,8 @@ export function createSessionManager(device: Device) {
       return { status: 'open', session, workspace, hasStorage: true };
     } catch (error) {
       await database?.close().catch(() => undefined);
+      // An alert needs only the session, which may be readable although the lock was refused.
+      session ??= (await loadStoredSession(device.secrets).catch(() => null))?.session ?? null;
       const workspace = createWorkspace(device, createUnavailableDatabase(error), session);
       return { status: 'open', session, workspace, hasStorage: false };
     }
@@ -63,10 +82,14 @@ export function createSessionManager(device: Device) {
 
   /** Closes the current workspace, if any, and opens the one that the stored session names. */
   function reopenWorkspace(grant?: SessionGrant): Promise<OpenSessionState> {
-    const previous = current;
+    const previousOpening = current;
     current = (async () => {
-      await (await previous)?.workspace.database.close();
+      const previous = (await previousOpening)?.workspace;
+      await previous?.database.close().catch(() => undefined);
       const opened = await openStoredSession(grant);
+      if (previous?.personId === opened.workspace.personId) {
+        await opened.workspace.commands.adoptCommands(await previous.commands.listCommands());
+      }
       opened.workspace.sync.status.subscribe((status) => {
         if (status === 'accountDeleted' && state.get() === opened) void endSession();
       });
@@ -82,7 +105,11 @@ export function createSessionManager(device: Device) {
   }
 
   async function startSession(grant: SessionGrant): Promise<void> {
-    await storeSession(device.secrets, { token: grant.token, account: grant.account });
+    try {
+      await storeSession(device.secrets, { token: grant.token, account: grant.account });
+    } catch (error) {
+      throw new StorageError(error);
+    }
     await reopenWorkspace(grant);
   }
 

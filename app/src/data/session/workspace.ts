@@ -30,7 +30,7 @@ export function createWorkspace(device: Device, database: Database, session: Ses
   const localValues = createLocalValues(database, personId);
   const serverClock = createServerClock(device.clock, localValues);
   const commands = createCommandQueue(database);
-  const records = createRecordStore(database, () => ({
+  const records = createRecordStore(database, session?.account.id ?? null, () => ({
     personId,
     deviceId: localValues.get(deviceIdValue),
     now: serverClock.now(),

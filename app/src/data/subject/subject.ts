@@ -6,6 +6,7 @@ import type { RecordEdit } from '@steady/domain/records/edits';
 import type { RecordReader } from '@steady/domain/records/reader';
 import { parseRecords } from '@steady/domain/records/record';
 import { createRequiredContext } from '../../required-context';
+import { sendConditionalWrite } from '../api/conditional-write';
 import { NotSharedError } from '../queries/read';
 import type { Workspace } from '../session/workspace';
 
@@ -60,7 +61,9 @@ export function createLinkedSubject(
     },
     async writeEdits(edits) {
       if (viewAs) throw new ApiError('forbidden', 'A subject with viewAs is read-only');
-      await callApi('writeRecords', { ownerId, edits });
+      await sendConditionalWrite(0, (ifUnmodifiedSince) =>
+        callApi('writeRecords', { ownerId, edits, ifUnmodifiedSince }),
+      );
       signals.emit({ topic: 'records', ownerId });
     },
   };

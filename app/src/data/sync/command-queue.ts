@@ -19,64 +19,118 @@ interface Command<Name extends EndpointName> {
   input: EndpointInput<Name>;
 }
 
-export type QueuedCommand = {
-  /** `errorCode` is set once the server has refused it for good. */
-  [Name in EndpointName]: Command<Name> & { errorCode: ErrorCode | null };
-}[EndpointName];
+interface CommandState {
+  priority: number;
+  /** Set once the server has refused the command for good. */
+  errorCode: ErrorCode | null;
+  /** True if storing the command failed, so closing the app would lose it. */
+  isMemoryOnly: boolean;
+}
+
+export type QueuedCommand = { [Name in EndpointName]: Command<Name> & CommandState }[EndpointName];
 
 export type CommandQueue = ReturnType<typeof createCommandQueue>;
 
+/** Commands are sent from memory and written through to SQLite, so failing storage stops none. */
 export function createCommandQueue(database: Database) {
   const { emit, subscribe } = createEmitter<'queued' | 'settled'>();
+  const commandsById = new Map<string, QueuedCommand>();
 
-  async function listCommands(): Promise<QueuedCommand[]> {
-    const rows = await database.execute<{ input: string }>(
-      'SELECT id, endpoint, input, error_code AS errorCode FROM commands ORDER BY priority, rowid',
+  async function loadCommands(): Promise<void> {
+    const rows = await database.execute<{ id: string; input: string }>(
+      `SELECT id, endpoint, input, priority, error_code AS errorCode
+       FROM commands WHERE json_valid(input) ORDER BY rowid`,
     );
-    return rows.map(
-      (row) => ({ ...row, input: JSON.parse(row.input) as unknown }) as QueuedCommand,
-    );
+    for (const row of rows) {
+      const command = { ...row, input: JSON.parse(row.input) as unknown, isMemoryOnly: false };
+      commandsById.set(row.id, command as QueuedCommand);
+    }
   }
 
-  async function enqueueCommand<Name extends EndpointName>(
-    { id, endpoint, input }: Command<Name>,
+  function getSortedCommands(): QueuedCommand[] {
+    return [...commandsById.values()].sort((first, second) => first.priority - second.priority);
+  }
+
+  async function addCommand(command: QueuedCommand): Promise<void> {
+    const { id, endpoint, input, priority } = command;
+    commandsById.delete(id);
+    commandsById.set(id, command);
+    try {
+      const values = [id, endpoint, JSON.stringify(input), priority];
+      await database.execute('REPLACE INTO commands VALUES (?, ?, ?, ?, NULL)', values);
+    } catch (error) {
+      if (commandsById.get(id) === command)
+        commandsById.set(id, { ...command, isMemoryOnly: true });
+      throw error;
+    } finally {
+      emit('queued');
+    }
+  }
+
+  /** Rejects with a `StorageError` if the command is queued in memory only. */
+  function enqueueCommand<Name extends EndpointName>(
+    command: Command<Name>,
     priority: keyof typeof PRIORITIES = 'normal',
   ): Promise<void> {
-    const values = [id, endpoint, JSON.stringify(input), PRIORITIES[priority]];
-    await database.execute('REPLACE INTO commands VALUES (?, ?, ?, ?, NULL)', values);
-    emit('queued');
+    const state = { priority: PRIORITIES[priority], errorCode: null, isMemoryOnly: false };
+    return addCommand({ ...command, ...state } as QueuedCommand);
+  }
+
+  /** Queues those of `previousCommands` that are unsent and were never stored. */
+  async function adoptCommands(previousCommands: QueuedCommand[]): Promise<void> {
+    await Promise.allSettled(
+      previousCommands
+        .filter(({ isMemoryOnly, errorCode }) => isMemoryOnly && errorCode === null)
+        .map((command) => addCommand({ ...command, isMemoryOnly: false })),
+    );
   }
 
   async function cancelCommand(id: string): Promise<void> {
-    await database.execute('DELETE FROM commands WHERE id = ?', [id]);
+    commandsById.delete(id);
     emit('settled');
+    await database.execute('DELETE FROM commands WHERE id = ?', [id]);
   }
 
-  async function sendCommand(callApi: CallApi, { id, endpoint, input }: QueuedCommand) {
-    // Matching the input too keeps a replacement that was queued during the request.
-    const key = [id, JSON.stringify(input)];
+  async function markRefused(command: QueuedCommand, errorCode: ErrorCode): Promise<void> {
+    commandsById.set(command.id, { ...command, errorCode });
+    emit('settled');
+    await database.execute('UPDATE commands SET error_code = ? WHERE id = ?', [
+      errorCode,
+      command.id,
+    ]);
+  }
+
+  async function sendCommand(callApi: CallApi, command: QueuedCommand): Promise<void> {
+    const { id, endpoint, input } = command;
+    let errorCode: ErrorCode | null = null;
     try {
       await callApi(endpoint, input);
-      await database.execute('DELETE FROM commands WHERE id = ? AND input = ?', key);
     } catch (error) {
-      const code = getErrorCode(error);
-      if (code === null || isSessionEndedError(error) || isRetryableError(error)) throw error;
-      await database.execute('UPDATE commands SET error_code = ? WHERE id = ? AND input = ?', [
-        code,
-        ...key,
-      ]);
+      errorCode = getErrorCode(error);
+      if (errorCode === null || isSessionEndedError(error) || isRetryableError(error)) throw error;
     }
-    emit('settled');
+    const wasReplaced = commandsById.get(id)?.input !== input;
+    if (wasReplaced) return;
+    // If storage fails here, the next launch repeats the command, which is idempotent.
+    await (errorCode ? markRefused(command, errorCode) : cancelCommand(id)).catch(() => undefined);
   }
 
   /** Reads the queue again after each request, so a new alert overtakes what is waiting. */
   async function sendCommands(callApi: CallApi): Promise<void> {
     for (;;) {
-      const command = (await listCommands()).find(({ errorCode }) => errorCode === null);
+      const command = getSortedCommands().find(({ errorCode }) => errorCode === null);
       if (!command) return;
       await sendCommand(callApi, command);
     }
   }
 
-  return { subscribe, listCommands, enqueueCommand, cancelCommand, sendCommands };
+  return {
+    subscribe,
+    loadCommands,
+    listCommands: () => Promise.resolve(getSortedCommands()),
+    enqueueCommand,
+    adoptCommands,
+    cancelCommand,
+    sendCommands,
+  };
 }

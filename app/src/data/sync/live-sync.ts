@@ -58,6 +58,7 @@ export function startLiveSync(
     workspace.records.subscribe(({ source }) => {
       if (source === 'edit') requestSync();
     }),
+    workspace.records.unreadable.subscribe(requestSync),
     workspace.commands.subscribe((event) => {
       if (event === 'queued') requestSync();
     }),

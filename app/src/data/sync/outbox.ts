@@ -1,6 +1,5 @@
 import {
   MAX_CHANGES_LENGTH,
-  MAX_CHANGES_PER_REQUEST,
   MAX_RECORD_LENGTH,
   type RejectionReason,
   type SyncOutput,
@@ -25,7 +24,11 @@ export interface UnsentRecord extends RecordKey {
 }
 
 /** Leaves alone any record that was edited again after it was read. */
-async function setSyncStates(execute: Execute, ownerId: string, states: [SyncRecord, SyncState][]) {
+export async function setSyncStates(
+  execute: Execute,
+  ownerId: string,
+  states: [SyncRecord, SyncState][],
+) {
   for (const [syncState, group] of groupBy(states, ([, state]) => state)) {
     const keys = group.map(([{ entity, id, updatedAt }]) => [entity, id, updatedAt]);
     await execute(
@@ -40,13 +43,18 @@ async function setSyncStates(execute: Execute, ownerId: string, states: [SyncRec
 }
 
 /** The oldest pending records that fit in one request. */
-export async function takePendingBatch(database: Database, ownerId: string): Promise<SyncRecord[]> {
+export async function takePendingBatch(
+  database: Database,
+  ownerId: string,
+  maxCount: number,
+): Promise<SyncRecord[]> {
   const pending = await selectRecords(
     database.execute,
     // The first condition on sync_state selects the partial index.
     `WHERE owner_id = ? AND sync_state <> 'synced' AND sync_state = 'pending'
+       AND (data IS NULL OR json_valid(data))
      ORDER BY updated_at LIMIT ?`,
-    [ownerId, MAX_CHANGES_PER_REQUEST],
+    [ownerId, maxCount],
   );
   const batch: SyncRecord[] = [];
   let batchLength = 0;
@@ -68,14 +76,16 @@ export async function settleBatch(
   execute: Execute,
   ownerId: string,
   sent: SyncRecord[],
-  { rejected, restamped }: SyncOutput,
+  { rejected, restamped, deferred }: SyncOutput,
 ): Promise<SyncRecord[]> {
   const reasons = new Map(rejected.map((answer) => [formatRecordKey(answer), answer.reason]));
   const stamps = new Map(restamped.map((answer) => [formatRecordKey(answer), answer.updatedAt]));
+  const deferredKeys = new Set(deferred.map(formatRecordKey));
   const states: [SyncRecord, SyncState][] = [];
   const restampedRecords: SyncRecord[] = [];
 
   for (const record of sent) {
+    if (deferredKeys.has(formatRecordKey(record))) continue;
     const stamp = stamps.get(formatRecordKey(record));
     if (stamp === undefined) {
       states.push([record, reasons.get(formatRecordKey(record)) ?? 'synced']);

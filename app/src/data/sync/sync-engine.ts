@@ -1,10 +1,18 @@
 import { getErrorCode } from '@steady/domain/api/errors';
+import { StorageError } from '../database/database';
 import { createEmitter, createObservable } from '../observable';
+import { createBatchLimit } from './batch-limit';
 import { syncOwner, type SyncDependencies } from './sync-owner';
 
 /** The result of the latest attempt. It does not flicker while the next one runs. */
 export type SyncStatus =
-  'starting' | 'synced' | 'offline' | 'failed' | 'sessionExpired' | 'accountDeleted';
+  | 'starting'
+  | 'synced'
+  | 'offline'
+  | 'failed'
+  | 'storageFailed'
+  | 'sessionExpired'
+  | 'accountDeleted';
 
 interface SyncEngineOptions extends SyncDependencies {
   listOwnerIds: () => string[];
@@ -13,6 +21,7 @@ interface SyncEngineOptions extends SyncDependencies {
 }
 
 function getFailureStatus(error: unknown): SyncStatus {
+  if (error instanceof StorageError) return 'storageFailed';
   const code = getErrorCode(error);
   if (code === 'accountDeleted') return code;
   if (code === 'unauthorized') return 'sessionExpired';
@@ -26,28 +35,32 @@ export function createSyncEngine(options: SyncEngineOptions) {
   /** From 0 to 1 while history arrives in several pages; otherwise null. */
   const pullProgress = createObservable<number | null>(null);
   const runEnds = createEmitter<SyncStatus>();
+  const batchLimit = createBatchLimit();
   let lastRun: Promise<unknown> = Promise.resolve();
   let queuedRun: Promise<SyncStatus> | null = null;
 
-  async function syncAllOwners(): Promise<void> {
+  async function syncAllOwners(): Promise<SyncStatus> {
     await options.commands.sendCommands(options.callApi);
+    let result: SyncStatus = 'synced';
     for (const ownerId of options.listOwnerIds()) {
       try {
-        await syncOwner(options, ownerId, pullProgress.set);
+        await syncOwner(options, ownerId, batchLimit, pullProgress.set);
       } catch (error) {
-        // A profile that this account no longer manages must not block the others.
-        if (getErrorCode(error) !== 'forbidden') throw error;
+        // One owner's failure must not block the others. An ended guardianship is no failure.
+        if (getFailureStatus(error) !== 'failed') throw error;
+        if (getErrorCode(error) !== 'forbidden') result = 'failed';
       }
     }
     // The next run retries whatever transfer fails.
     options.syncImages(options.listOwnerIds()).catch(() => undefined);
+    return result;
   }
 
   /** Resolves after a run that starts no earlier than this call. Calls made meanwhile share it. */
   function syncNow(): Promise<SyncStatus> {
     queuedRun ??= lastRun.then(async () => {
       queuedRun = null;
-      const result = await syncAllOwners().then((): SyncStatus => 'synced', getFailureStatus);
+      const result = await syncAllOwners().catch(getFailureStatus);
       pullProgress.set(null);
       status.set(result);
       runEnds.emit(result);

@@ -1,11 +1,13 @@
+import { getErrorCode } from '@steady/domain/api/errors';
 import type { SyncCursor, SyncOutput } from '@steady/domain/api/records';
 import type { SyncRecord } from '@steady/domain/records/record';
 import type { CallApi } from '../api/api-client';
 import type { Database } from '../database/database';
 import { upsertRecords } from '../records/record-rows';
 import type { RecordStore } from '../records/record-store';
+import type { BatchLimit } from './batch-limit';
 import type { CommandQueue } from './command-queue';
-import { settleBatch, takePendingBatch } from './outbox';
+import { setSyncStates, settleBatch, takePendingBatch } from './outbox';
 import type { ServerClock } from './server-clock';
 
 export interface SyncDependencies {
@@ -16,10 +18,15 @@ export interface SyncDependencies {
   callApi: CallApi;
 }
 
+function isSameCursor(first: SyncCursor, second: SyncCursor | null): boolean {
+  return first.checkpoint === second?.checkpoint && first.version === second.version;
+}
+
 /** Pushes an owner's outbox and pulls their records until both are exhausted. */
 export async function syncOwner(
   { database, records, commands, serverClock, callApi }: SyncDependencies,
   ownerId: string,
+  batchLimit: BatchLimit,
   onPullProgress: (fraction: number) => void,
 ): Promise<void> {
   async function requestPage(cursor: SyncCursor | null, changes: SyncRecord[]) {
@@ -29,6 +36,27 @@ export async function syncOwner(
     const page = await callApi('syncRecords', { ownerId, cursor, changes });
     await serverClock.calibrate(page.serverTime, sentAt);
     return page;
+  }
+
+  /** Null if the server refused the whole batch. Halving it finds the change that is at fault. */
+  async function pushBatch(cursor: SyncCursor | null, changes: SyncRecord[]) {
+    const [firstChange] = changes;
+    if (!firstChange) return requestPage(cursor, []);
+    try {
+      const page = await requestPage(cursor, changes);
+      batchLimit.recordSuccess();
+      return page;
+    } catch (error) {
+      const code = getErrorCode(error);
+      if (code !== 'offline' && code !== 'forbidden') batchLimit.recordFailure(changes.length);
+      if (code !== 'invalidInput' && code !== 'tooLarge') throw error;
+      if (changes.length > 1) return null;
+      // This throws if the server refuses the request even without the change.
+      await requestPage(cursor, []);
+      const reason = code === 'tooLarge' ? code : 'invalid';
+      await setSyncStates(database.execute, ownerId, [[firstChange, reason]]);
+      return null;
+    }
   }
 
   /** One transaction, so the cursor never gets ahead of the records. */
@@ -46,28 +74,35 @@ export async function syncOwner(
     records.announceChange(ownerId, [...page.records, ...restamped], 'sync');
   }
 
+  /** Stores `firstPage` and every page after it. Resolves to the last cursor. */
+  async function storePages(firstPage: SyncOutput, sent: SyncRecord[]): Promise<SyncCursor> {
+    let page = firstPage;
+    let unsettled = sent;
+    while (page.cursor.version < page.latestVersion) {
+      onPullProgress(page.cursor.version / page.latestVersion);
+      // The next page is in flight while this one is written.
+      [page] = await Promise.all([requestPage(page.cursor, []), storePage(page, unsettled)]);
+      unsettled = [];
+    }
+    await storePage(page, unsettled);
+    return page.cursor;
+  }
+
+  const { ownerIdsToRepair } = records.unreadable;
+  if (ownerIdsToRepair.has(ownerId)) {
+    await database.execute('UPDATE sync_cursors SET version = 0 WHERE owner_id = ?', [ownerId]);
+    ownerIdsToRepair.delete(ownerId);
+  }
   let [cursor = null] = await database.execute<SyncCursor>(
     'SELECT version, checkpoint FROM sync_cursors WHERE owner_id = ?',
     [ownerId],
   );
-  let changes = await takePendingBatch(database, ownerId);
-  do {
-    let page = await requestPage(cursor, changes);
-    if (
-      changes.length === 0 &&
-      page.cursor.checkpoint === cursor?.checkpoint &&
-      page.cursor.version === cursor.version
-    )
-      return;
-
-    while (page.cursor.version < page.latestVersion) {
-      onPullProgress(page.cursor.version / page.latestVersion);
-      // The next page is in flight while this one is written.
-      [page] = await Promise.all([requestPage(page.cursor, []), storePage(page, changes)]);
-      changes = [];
-    }
-    await storePage(page, changes);
-    cursor = page.cursor;
-    changes = await takePendingBatch(database, ownerId);
-  } while (changes.length > 0);
+  let changes = await takePendingBatch(database, ownerId, batchLimit.get());
+  for (;;) {
+    const page = await pushBatch(cursor, changes);
+    if (page && changes.length === 0 && isSameCursor(page.cursor, cursor)) return;
+    if (page) cursor = await storePages(page, changes);
+    changes = await takePendingBatch(database, ownerId, batchLimit.get());
+    if (page && changes.length === 0) return;
+  }
 }

@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 import { toRead, type Read } from '../queries/read';
+import type { UnreadableRecord } from '../records/unreadable-records';
 import { useWorkspace } from '../session/session-context';
 import type { QueuedCommand } from './command-queue';
 import { listUnsentChanges, type UnsentRecord } from './outbox';
@@ -21,6 +22,11 @@ export function useUnsentRecords(): Read<UnsentRecord[]> {
   return toRead(
     useQuery({ queryKey: ['outbox'], queryFn: () => listUnsentChanges(workspace.database) }),
   );
+}
+
+export function useUnreadableRecords(): UnreadableRecord[] {
+  const queryFn = useWorkspace().records.unreadable.listRecords;
+  return useQuery({ queryKey: ['outbox', 'unreadable'], queryFn }).data ?? [];
 }
 
 /** Everything that signing out would lose: changes, queued commands and photos. */

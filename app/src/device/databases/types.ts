@@ -10,5 +10,6 @@ export interface SqlConnection {
 export interface Databases {
   /** Resolves when this instance of the app may open them; calls `onBlocked` if it has to wait. */
   acquireLock: (onBlocked: () => void) => Promise<void>;
-  open: (name: string) => Promise<SqlConnection>;
+  /** `wasKeyLost`: an earlier file of this name cannot be decrypted, so this is a new one beside it. */
+  open: (name: string) => Promise<SqlConnection & { wasKeyLost?: boolean }>;
 }

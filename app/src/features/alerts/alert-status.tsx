@@ -14,6 +14,7 @@ import { useQueuedCommands, useSyncStatus } from '../../data/sync/use-sync-state
 import { Button } from '../../ui/button';
 import { List, ListRow } from '../../ui/list';
 import { Notice } from '../../ui/notice';
+import { Text } from '../../ui/text';
 import { useAnnouncement } from '../../ui/use-announcement';
 import { findAlertCommand, type AlertEndpoint, type OwnAlert } from './own-alert';
 import { useFormatMoment } from './use-format-moment';
@@ -23,6 +24,8 @@ const UNSENT_REASONS = {
   synced: 'sending',
   offline: 'offline',
   failed: 'failed',
+  // The alert is sent from memory.
+  storageFailed: 'sending',
   sessionExpired: 'signedOut',
   accountDeleted: 'signedOut',
 } as const;
@@ -34,7 +37,7 @@ function useAlertCommand(endpoint: AlertEndpoint) {
 function UnsentNotice() {
   const { t } = useTranslation();
   const status = useSyncStatus();
-  const errorCode = useAlertCommand('sendAlert')?.errorCode;
+  const { errorCode, isMemoryOnly } = useAlertCommand('sendAlert') ?? {};
   const title = t('alerts.send.notSent');
   useAnnouncement(title);
   return (
@@ -47,6 +50,7 @@ function UnsentNotice() {
           : t(`alerts.send.notSentBecause.${UNSENT_REASONS[status]}`)
       }
     >
+      {isMemoryOnly && <Text>{t('alerts.send.notStored')}</Text>}
       {status === 'sessionExpired' && (
         <Button size="small" label={t('accounts.signIn')} onPress={() => router.push('/sign-in')} />
       )}

@@ -29,15 +29,15 @@ export function findAlertCommand(
 
 /** One command id serves both endpoints, so cancelling an alert replaces its queued send. */
 async function submitCommand<Name extends AlertEndpoint>(
-  { commands, callApi, localValues, signals }: Workspace,
+  { commands, localValues, signals }: Workspace,
   endpoint: Name,
   input: EndpointInput<Name>,
   alertAfter: OwnAlert | null,
 ): Promise<void> {
-  // With storage failing, the alert still goes if there is a connection.
+  // If storage fails, both stay in memory, and the alert is sent from there.
   await commands
     .enqueueCommand({ id: `alert.${input.id}`, endpoint, input }, 'alert')
-    .catch(() => callApi(endpoint, input));
+    .catch(() => undefined);
   await localValues.set(getOwnAlertValue(input.ownerId), alertAfter).catch(() => undefined);
   signals.emit({ topic: 'account' });
 }
@@ -60,9 +60,15 @@ export async function refreshOwnAlert(
 ): Promise<void> {
   const value = getOwnAlertValue(ownerId);
   const storedBefore = localValues.get(value);
-  const queued = await commands.listCommands().catch(() => []);
+  const queued = await commands.listCommands();
   const isEnding = findAlertCommand(queued, 'resolveAlert', ownerId)?.errorCode === null;
-  if (isEnding || findAlertCommand(queued, 'sendAlert', ownerId)) return;
+  const unsent = findAlertCommand(queued, 'sendAlert', ownerId);
+  if (unsent?.endpoint === 'sendAlert' && !storedBefore) {
+    // The command outlived its state, after a crash or a storage failure.
+    const alert = { ...unsent.input, receivedAt: null, deliveries: null };
+    return localValues.set(value, alert).catch(() => undefined);
+  }
+  if (isEnding || unsent) return;
 
   const { alert } = await callApi('getSentAlert', { ownerId });
   if (localValues.get(value) === storedBefore && alert !== storedBefore)

@@ -1,6 +1,7 @@
 import { messagePayloadSchema } from '@steady/domain/alerts/message-payload';
-import type { WordedMessage } from '@steady/domain/api/alerts';
+import { INBOX_PAGE_SIZE, type WordedMessage } from '@steady/domain/api/alerts';
 import { groupBy } from '@steady/domain/group-by';
+import type { LocalValue } from '../../data/local-values/local-values';
 import { isSimpleModeValue } from '../../data/profiles/switch-profile';
 import { createSerialTask } from '../../data/serial-task';
 import type { Workspace } from '../../data/session/workspace';
@@ -8,6 +9,9 @@ import type { Device } from '../../device/device';
 import { configureChannels } from '../reminders/configure-channels';
 import { permissionValue } from '../reminders/notification-permission';
 import { refreshOwnAlert } from './own-alert';
+
+/** The server lists a message again if its acknowledgement is lost. */
+const shownMessageIdsValue: LocalValue<string[]> = { key: 'shownMessageIds', defaultValue: [] };
 
 /** Shows `message` in place of earlier ones about the same screen, unless its remote push is showing. */
 async function showMessage(
@@ -32,6 +36,15 @@ async function showMessage(
   });
 }
 
+async function showMessageOnce({ localValues }: Workspace, device: Device, message: WordedMessage) {
+  const { messageId } = message.payload;
+  if (localValues.get(shownMessageIdsValue).includes(messageId)) return;
+  await showMessage(device, message);
+  // Stored after showing, so a crash or a full disk can repeat a message and never drop one.
+  const shownIds = [...localValues.get(shownMessageIdsValue), messageId].slice(-INBOX_PAGE_SIZE);
+  await localValues.set(shownMessageIdsValue, shownIds).catch(() => undefined);
+}
+
 /** In simple mode the guardian is not the one holding the device, and may be whom it is alerting. */
 async function canShowMessages({ localValues }: Workspace, { notifications }: Device) {
   return !localValues.get(isSimpleModeValue) && (await notifications.getPermission()) === 'granted';
@@ -45,7 +58,7 @@ export async function receiveMessages(workspace: Workspace, device: Device): Pro
 
   await configureChannels(workspace, device);
   for (const [newest] of groupBy(messages, ({ payload }) => payload.path).values()) {
-    if (newest?.shouldNotify) await showMessage(device, newest);
+    if (newest?.shouldNotify) await showMessageOnce(workspace, device, newest);
   }
   await workspace.callApi('acknowledgeMessages', {
     ids: messages.map(({ payload }) => payload.messageId),

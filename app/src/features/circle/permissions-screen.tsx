@@ -11,6 +11,7 @@ import { navigateBack } from '../../ui/navigation';
 import { Screen } from '../../ui/screen';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
+import { grantPermissions } from './grant-access';
 import { LinkRoute } from './link-route';
 import { PermissionsField } from './permissions-field';
 import { queuePermissionRevocation } from './reduce-access';
@@ -29,7 +30,7 @@ function PermissionsForm({ link }: { link: CaregiverLink }) {
   const isSynced = useSyncStatus() === 'synced';
   const [{ added, removed }, setChanges] = useState<PermissionChanges>({ added: [], removed: [] });
   const [isConfirmingExit, setIsConfirmingExit] = useState(false);
-  const { id: linkId, name, permissions } = link;
+  const { name, permissions } = link;
   const hasChanges = added.length + removed.length > 0;
 
   function selectPermissions(selected: Permission[]): void {
@@ -43,10 +44,7 @@ function PermissionsForm({ link }: { link: CaregiverLink }) {
     for (const permission of removed) await queuePermissionRevocation(workspace, link, permission);
     setChanges({ added, removed: [] });
     const status = await workspace.sync.syncNow();
-    if (added.length > 0) {
-      await workspace.callApi('grantPermissions', { linkId, permissions: added });
-      workspace.signals.emit({ topic: 'account' });
-    }
+    if (added.length > 0) await grantPermissions(workspace, link, added);
     showMessage(status === 'synced' ? { text: t('circle.link.saved') } : null);
     setIsConfirmingExit(false);
     navigateBack();

@@ -9,7 +9,11 @@ export async function configureChannels(
   { records, personId }: Workspace,
   { notifications, system }: Device,
 ): Promise<void> {
-  const stored = await records.createReader(personId).get('preferences', SINGLETON_ID);
+  // An alert must show even if storage has failed.
+  const stored = await records
+    .createReader(personId)
+    .get('preferences', SINGLETON_ID)
+    .catch(() => null);
   const { t } = getI18n((stored ?? getDefaultPreferences(system)).language);
   await notifications.configureChannels(t('reminders.channels', { returnObjects: true }));
 }

@@ -1,6 +1,7 @@
 import { MIN_LEAD_TIME_MS } from '@steady/domain/reminders/build-triggers';
 import type { Reminder } from '@steady/domain/reminders/reminder';
 import { reminderPayloadSchema, resolveTargets } from '@steady/domain/reminders/reminder-payload';
+import { hasAccountRecords } from '../../data/session/data-loss';
 import type { Workspace } from '../../data/session/workspace';
 import type { Device } from '../../device/device';
 import { buildRequests, REMINDER_ID_PREFIX, type ScheduleRequest } from './build-requests';
@@ -76,9 +77,11 @@ async function dismissSettled({ notifications, clock, system }: Device, reminder
 }
 
 async function runUpdate(workspace: Workspace, device: Device, scope: UpdateScope): Promise<void> {
-  const { localValues } = workspace;
+  const { account, database, localValues } = workspace;
   try {
     if (scope !== 'changes') await configureChannels(workspace, device);
+    // After a lost database, the system's requests are the only copy of the schedule.
+    if (account && !(await hasAccountRecords(database.execute, account.id))) return;
     const { requests, reminders, renewAt } = await buildRequests(workspace, device);
     const failureCount = await applyRequests(device, requests, scope);
     await dismissSettled(device, reminders);

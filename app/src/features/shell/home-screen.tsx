@@ -1,4 +1,7 @@
+import { SINGLETON_ID } from '@steady/domain/entities/define-entity';
 import { Redirect } from 'expo-router';
+import { getReadValue } from '../../data/queries/read';
+import { useRecord } from '../../data/queries/use-records';
 import { useSession } from '../../data/session/session-context';
 import { useViewer } from '../../data/subject/viewer';
 import { createLazyScreen } from '../../ui/lazy-screen';
@@ -10,10 +13,17 @@ const CircleScreen = createLazyScreen(
   async () => (await import('../circle/circle-screen')).CircleScreen,
 );
 
+/** Preferences that are missing or unreadable do not mean that setup is due: it would replace them. */
+function HomeBeforeSetup() {
+  const read = useRecord('preferences', SINGLETON_ID);
+  if (read.status === 'loading') return null;
+  return getReadValue(read) ? <Redirect href="/setup" /> : <TodayScreen />;
+}
+
 export function HomeScreen() {
-  const { session, hasStorage } = useSession();
+  const { session } = useSession();
   const { role, setupComplete } = useViewer().preferences;
   if (!session) return <Redirect href="/welcome" />;
-  if (hasStorage && !setupComplete) return <Redirect href="/setup" />;
+  if (!setupComplete) return <HomeBeforeSetup />;
   return role === 'caregiver' ? <CircleScreen /> : <TodayScreen />;
 }

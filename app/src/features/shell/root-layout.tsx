@@ -2,7 +2,9 @@ import { AtkinsonHyperlegibleNext_400Regular } from '@expo-google-fonts/atkinson
 import { AtkinsonHyperlegibleNext_700Bold } from '@expo-google-fonts/atkinson-hyperlegible-next/700Bold';
 import { useFonts } from 'expo-font';
 import { useEffect, useSyncExternalStore } from 'react';
+import { AppCrashed } from './app-crashed';
 import { AppFrame } from './app-frame';
+import { CrashBoundary } from './crash-boundary';
 import { useDependencies } from './dependencies-context';
 import { OpenElsewhere } from './open-elsewhere';
 import { ViewerProvider } from './viewer-provider';
@@ -21,10 +23,15 @@ export function RootLayout() {
   if (state.status !== 'open' || (!areFontsLoaded && !fontError)) return null;
   return (
     // The key discards every screen's state when the account changes.
-    <WorkspaceProvider key={state.workspace.instanceId} state={state}>
-      <ViewerProvider>
-        <AppFrame />
-      </ViewerProvider>
-    </WorkspaceProvider>
+    <CrashBoundary
+      key={state.workspace.instanceId}
+      renderFallback={(retry) => <AppCrashed onRetry={retry} />}
+    >
+      <WorkspaceProvider state={state}>
+        <ViewerProvider>
+          <AppFrame />
+        </ViewerProvider>
+      </WorkspaceProvider>
+    </CrashBoundary>
   );
 }

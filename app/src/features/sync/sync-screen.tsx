@@ -4,7 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { useWorkspace } from '../../data/session/session-context';
 import { useSubjectTime } from '../../data/subject/use-now';
 import { requeueRejectedRecords, type UnsentRecord } from '../../data/sync/outbox';
-import { useSyncStatus, useUnsentRecords } from '../../data/sync/use-sync-state';
+import {
+  useSyncStatus,
+  useUnreadableRecords,
+  useUnsentRecords,
+} from '../../data/sync/use-sync-state';
 import { useFormatter } from '../../i18n/use-formatter';
 import { Button } from '../../ui/button';
 import { Section } from '../../ui/layout';
@@ -12,6 +16,7 @@ import { List, ListRow } from '../../ui/list';
 import { Notice } from '../../ui/notice';
 import { ReadView } from '../../ui/read-view';
 import { Screen } from '../../ui/screen';
+import { Text } from '../../ui/text';
 import { useSyncSummary } from './use-sync-summary';
 
 function RejectedChanges({ unsent }: { unsent: UnsentRecord[] }) {
@@ -33,6 +38,28 @@ function RejectedChanges({ unsent }: { unsent: UnsentRecord[] }) {
   return (
     <Section title={t('sync.rejectedTitle')}>
       <List>{rows}</List>
+    </Section>
+  );
+}
+
+function UnreadableRecords() {
+  const { t } = useTranslation();
+  const { formatDateTime } = useFormatter();
+  const { zone } = useSubjectTime();
+  const records = useUnreadableRecords();
+  if (records.length === 0) return null;
+  return (
+    <Section title={t('sync.unreadableTitle')}>
+      <List>
+        {records.map(({ ownerId, entity, id, updatedAt, caption }) => (
+          <ListRow
+            key={[ownerId, entity, id].join()}
+            title={caption ?? t('sync.unnamedItem')}
+            detail={formatDateTime(updatedAt, zone)}
+          />
+        ))}
+      </List>
+      <Text variant="secondary">{t('sync.unreadableHint')}</Text>
     </Section>
   );
 }
@@ -65,6 +92,7 @@ export function SyncScreen() {
         title={text}
         text={t('sync.explanation')}
       />
+      <UnreadableRecords />
       <ReadView read={unsent}>{(records) => <RejectedChanges unsent={records} />}</ReadView>
     </Screen>
   );

@@ -24,6 +24,8 @@ export const alerts = {
     sent: 'Your alert is sent',
     notReceived: 'No caregiver got this alert',
     notSent: 'Your alert is not sent yet',
+    notStored:
+      'This device could not save the alert. If you close Steady before it is sent, it will not go.',
     notSentBecause: {
       sending: 'Steady is sending it. Keep this screen open.',
       offline:

@@ -27,6 +27,8 @@ export const alerts: Translation<typeof en.alerts> = {
     sent: 'Tu alerta se ha enviado',
     notReceived: 'Ninguna persona de apoyo recibió esta alerta',
     notSent: 'Tu alerta aún no se ha enviado',
+    notStored:
+      'Este dispositivo no pudo guardar la alerta. Si cierras Steady antes de que se envíe, no llegará.',
     notSentBecause: {
       sending: 'Steady la está enviando. Deja esta pantalla abierta.',
       offline:

@@ -30,6 +30,10 @@ export const shell: Translation<typeof en.shell> = {
     title: 'Esta pantalla no se abrió',
     text: 'Tus datos guardados están a salvo. Puedes reintentar, volver atrás o usar Pedir ayuda.',
   },
+  appCrashed: {
+    title: 'Steady no se abrió',
+    text: 'Tus datos guardados están a salvo. Si estás en peligro ahora, llama a tu número de emergencias.',
+  },
   notFound: {
     title: 'Aquí no hay nada',
     text: 'Esta dirección no es parte de Steady. Usa Atrás para ir al inicio.',
@@ -38,6 +42,12 @@ export const shell: Translation<typeof en.shell> = {
   openElsewhere: {
     title: 'Steady está abierta en otra pestaña',
     text: 'Usa esa pestaña o ciérrala. Después, Steady se abrirá aquí.',
+  },
+  dataLoss: {
+    keyLost:
+      'Este teléfono no puede abrir tus datos anteriores. Se guardan aparte. Lo que hay en tu cuenta volverá con conexión y la sesión iniciada.',
+    databaseLost:
+      'Tus datos ya no están en este dispositivo. Lo que hay en tu cuenta volverá cuando tengas conexión.',
   },
   storageUnavailable:
     'Tus datos guardados no se abrieron. No se borró nada. Calma, Tarjetas y Pedir ayuda funcionan.',
@@ -52,6 +62,7 @@ export const sync: Translation<typeof en.sync> = {
     synced: 'Todo está actualizado.',
     offline: 'No tienes conexión.',
     failed: 'El envío no terminó. Se intentará de nuevo.',
+    storageFailed: 'Este dispositivo no puede guardar. Comprueba que tenga espacio libre.',
     accountDeleted: 'Esta cuenta se eliminó.',
     sessionExpired: 'Vuelve a iniciar sesión para sincronizar.',
   },
@@ -61,6 +72,12 @@ export const sync: Translation<typeof en.sync> = {
   rejectedCount_one: 'No se pudo enviar {{count}} cambio.',
   rejectedCount_other: 'No se pudieron enviar {{count}} cambios.',
   rejectedTitle: 'Guardado solo en este dispositivo',
+  unreadableCount_one: 'No se puede leer {{count}} dato guardado.',
+  unreadableCount_other: 'No se pueden leer {{count}} datos guardados.',
+  unreadableTitle: 'Guardado aparte',
+  unreadableHint:
+    'No se muestran ni generan recordatorios. No se borró nada. Conéctate para recibirlos otra vez de tu cuenta. Si siguen aquí, actualiza Steady.',
+  unnamedItem: 'Un dato guardado',
   unnamedChange: 'Un cambio',
   reasons: {
     invalid: 'El servidor no puede leerlo. Edítalo y guárdalo de nuevo.',

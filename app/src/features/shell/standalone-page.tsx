@@ -1,0 +1,37 @@
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { useEffect, type ReactNode } from 'react';
+import { ScrollView } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { getDefaultPreferences } from '../../data/subject/default-preferences';
+import { useDevice } from '../../device/device-context';
+import { useTheme } from '../../ui/theme/theme';
+import { AppearanceProvider } from './appearance-provider';
+
+function CenteredContent({ children }: { children: ReactNode }) {
+  const backgroundColor = useTheme().colors.ground;
+  return (
+    <SafeAreaView style={{ flex: 1, backgroundColor }}>
+      <ScrollView
+        contentContainerStyle={{
+          flexGrow: 1,
+          alignItems: 'center',
+          justifyContent: 'center',
+          padding: 16,
+        }}
+      >
+        {children}
+      </ScrollView>
+    </SafeAreaView>
+  );
+}
+
+/** A page that needs no workspace and no navigator. It takes the device's language and theme. */
+export function StandalonePage({ children }: { children: ReactNode }) {
+  const { system } = useDevice();
+  useEffect(() => hideSplashScreen(), []);
+  return (
+    <AppearanceProvider preferences={getDefaultPreferences(system)}>
+      <CenteredContent>{children}</CenteredContent>
+    </AppearanceProvider>
+  );
+}
