@@ -22,6 +22,7 @@ export async function createDevServer(
     assistant: createLocalAssistant(),
     pushSender: null,
     mapTileUrl: null,
+    mapAttribution: null,
     tokenSecret: 'development-only-token-secret-0123456789',
     webDirectory: null,
     proxyCount: 0,

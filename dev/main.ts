@@ -20,6 +20,7 @@ import { openSnapshotBackend } from './memory/snapshot-backend';
 const {
   DATABASE_URL,
   MAP_TILE_URL,
+  MAP_ATTRIBUTION,
   HOST = '127.0.0.1',
   PORT = '3000',
   APP_PORT = '8081',
@@ -55,6 +56,7 @@ async function startDevelopment(): Promise<void> {
   const backend = await openBackend();
   const { app, context } = await createDevServer(backend, await startMailbox(), {
     mapTileUrl: MAP_TILE_URL ?? null,
+    mapAttribution: MAP_ATTRIBUTION ?? null,
   });
   await app.listen({ host: HOST, port: Number(PORT) });
   const demoLines = await seedDemo(context);

@@ -30,11 +30,11 @@ async function findOrCreateAccount(
   if (existing) return { id: existing.id, isNew: false };
 
   const id = randomUUID();
-  const passwordHash = await hashNewPassword(DEMO_PASSWORD);
+  const passwordHash = await hashNewPassword(DEMO_PASSWORD, email);
   // The developer's own zone, so that the first sign-in is not taken for travel.
   const zone = Intl.DateTimeFormat().resolvedOptions().timeZone;
   await transaction.put(accountsTable, [
-    { id, email, isEmailVerified: true, passwordHash, createdAt: now },
+    { id, email, isEmailVerified: true, passwordHash, passwordSetAt: now, createdAt: now },
   ]);
   await createPerson(transaction, id, now);
   await applyEdits(transaction, { ownerId: id, actorId: id, now }, [

@@ -78,8 +78,9 @@ test("a caregiver sees Monday's point as Monday's, until the owner deletes it", 
   await expect(caregiverPage.getByText('No points to show')).toBeVisible();
 });
 
-test("the map takes its tiles from the operator's address", async ({ server, openApp }) => {
+test("the map shows the operator's tiles with their attribution", async ({ server, openApp }) => {
   server.context.mapTileUrl = `${server.url}/icon-192.png?tile={z}/{x}/{y}`;
+  server.context.mapAttribution = '© Example Maps';
   const { caregiver, path } = await createLinkedPair(server);
   const page = await openApp({ account: caregiver });
   const tileResponse = page.waitForResponse(`${server.url}/icon-192.png?tile=16/32097/24711`);
@@ -87,4 +88,5 @@ test("the map takes its tiles from the operator's address", async ({ server, ope
   await page.goto(path);
 
   expect((await tileResponse).ok()).toBe(true);
+  await expect(page.getByText('© Example Maps')).toBeVisible();
 });

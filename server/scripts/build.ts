@@ -1,9 +1,11 @@
 import { build } from 'esbuild';
 import manifest from '../package.json';
 
+const [outputDirectory = 'dist'] = process.argv.slice(2);
+
 await build({
-  entryPoints: ['src/main.ts'],
-  outfile: 'dist/main.js',
+  entryPoints: ['src/main.ts', 'src/replay-deletions.ts'],
+  outdir: outputDirectory,
   bundle: true,
   platform: 'node',
   format: 'esm',

@@ -16,6 +16,8 @@ export interface ServerContext {
   pushSender: PushSender | null;
   /** A `{z}/{x}/{y}` template. Null: locations are drawn on a plain ground. */
   mapTileUrl: string | null;
+  /** The credit that the tiles' license requires, as plain text. */
+  mapAttribution: string | null;
   tokenSecret: string;
   /** Every table of every module, for deletion and export. */
   tables: readonly AnyTable[];

@@ -6,15 +6,16 @@ import fastifyWebsocket from '@fastify/websocket';
 import Fastify, { type FastifyInstance } from 'fastify';
 import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
 import { handleError } from './api/handle-error';
-import { logSerializers } from './api/log-serializers';
+import { buildLoggerOptions, type LogStream } from './api/logger-options';
 import { registerEndpoints } from './api/register-endpoints';
+import { registerConnectionDraining, registerProbes } from './api/register-lifecycle';
 import { registerSocket } from './api/register-socket';
+import { createRequestLimiter } from './api/request-limiter';
 import { buildHelmetOptions } from './api/security-headers';
 import { serveWebApp } from './api/serve-web-app';
 import type { ServerContext } from './context';
 import type { Job } from './jobs/define-job';
 import type { JobRunner, RunnableJob } from './jobs/job-runner';
-import { peopleTable } from './records/tables';
 import { handlers, jobs, tables } from './registry';
 
 export interface ServerOptions extends Omit<ServerContext, 'log' | 'tables'> {
@@ -25,7 +26,7 @@ export interface ServerOptions extends Omit<ServerContext, 'log' | 'tables'> {
   proxyCount: number;
   /** Where the web app may send crash reports. */
   sentryDsn: string | null;
-  logStream: { write: (line: string) => unknown };
+  logStream: LogStream;
 }
 
 export interface Server {
@@ -36,6 +37,8 @@ export interface Server {
 const MAX_SOCKET_MESSAGE_BYTES = 2048;
 const MIN_COMPRESSED_BYTES = 8192;
 const PREFLIGHT_CACHE_SECONDS = 7200;
+/** How long a client may take to send a request. The app allows an image upload 60 s. */
+const REQUEST_TIMEOUT_MS = 90_000;
 
 function listOrigins(url: string | null): string[] {
   return url ? [new URL(url).origin] : [];
@@ -49,7 +52,8 @@ function bindJob(job: Job, context: ServerContext): RunnableJob {
         await job.run(payload, context);
       } catch (error) {
         context.log.error({ err: error, job: job.name }, 'Job failed');
-        throw error;
+        // The queue stores the message, and the original one can quote an email address.
+        throw new Error(`Job ${job.name} failed`, { cause: error });
       }
     },
   };
@@ -58,7 +62,8 @@ function bindJob(job: Job, context: ServerContext): RunnableJob {
 export async function createServer(options: ServerOptions): Promise<Server> {
   const { jobRunner, webDirectory, proxyCount, sentryDsn, logStream, ...dependencies } = options;
   const app = Fastify({
-    logger: { stream: logStream, serializers: logSerializers },
+    logger: buildLoggerOptions(logStream),
+    requestTimeout: REQUEST_TIMEOUT_MS,
     trustProxy: (_address, hopIndex) => hopIndex < proxyCount,
   });
   const context: ServerContext = { ...dependencies, tables, log: app.log };
@@ -83,7 +88,11 @@ export async function createServer(options: ServerOptions): Promise<Server> {
     zlibOptions: { level: 1 },
     globalDecompression: false,
   });
-  await app.register(fastifyWebsocket, { options: { maxPayload: MAX_SOCKET_MESSAGE_BYTES } });
+  await app.register(fastifyWebsocket, {
+    options: { maxPayload: MAX_SOCKET_MESSAGE_BYTES },
+    // An invalid frame is the client's error, so it is not logged as the server's.
+    errorHandler: (_error, socket) => socket.terminate(),
+  });
   await app.register(fastifySwagger, {
     openapi: {
       info: { title: 'Steady API', version: '1' },
@@ -93,13 +102,11 @@ export async function createServer(options: ServerOptions): Promise<Server> {
   });
 
   app.get('/api/openapi.json', () => app.swagger());
-  app.get('/api/health', () => ({}));
-  app.get('/api/ready', async () => {
-    await context.store.find(peopleTable, {}, { limit: 1 });
-    return {};
-  });
-  registerEndpoints(app, handlers, context);
-  await registerSocket(app, context);
+  registerProbes(app, context.store);
+  registerConnectionDraining(app);
+  const countRequest = createRequestLimiter(context);
+  registerEndpoints(app, handlers, context, countRequest);
+  await registerSocket(app, context, countRequest);
   await serveWebApp(app, webDirectory);
 
   app.addHook('onClose', await jobRunner.start(jobs.map((job) => bindJob(job, context))));

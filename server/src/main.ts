@@ -21,18 +21,23 @@ async function startServer(): Promise<void> {
         })
       : null,
     mapTileUrl: settings.MAP_TILE_URL ?? null,
+    mapAttribution: settings.MAP_ATTRIBUTION ?? null,
     tokenSecret: settings.TOKEN_SECRET,
     webDirectory: fileURLToPath(new URL('../../app/dist', import.meta.url)),
     proxyCount: settings.PROXY_COUNT,
     sentryDsn: settings.EXPO_PUBLIC_SENTRY_DSN ?? null,
     logStream: process.stdout,
   });
-  await app.listen({ host: settings.HOST, port: settings.PORT });
-
+  // Node would print the error's message and fields, which can quote users' values.
+  process.on('uncaughtException', (error) => {
+    app.log.fatal({ err: error }, 'Uncaught exception');
+    process.exit(1);
+  });
   registerShutdown(async () => {
     await app.close();
     await backend.store.close();
   });
+  await app.listen({ host: settings.HOST, port: settings.PORT });
 }
 
 startServer().catch(exitWithError);

@@ -9,6 +9,7 @@ const settingsSchema = z.object({
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   PROXY_COUNT: z.coerce.number().int().min(0).default(0),
   MAP_TILE_URL: z.url({ protocol: /^https?$/ }).optional(),
+  MAP_ATTRIBUTION: z.string().max(200).optional(),
   EXPO_PUSH_URL: z.url({ protocol: /^https?$/ }).optional(),
   EXPO_ACCESS_TOKEN: z.string().optional(),
   EXPO_PUBLIC_SENTRY_DSN: z.url({ protocol: /^https?$/ }).optional(),

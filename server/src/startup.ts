@@ -4,6 +4,9 @@ import { createPostgresJobRunner } from './postgres/postgres-job-runner';
 import { createPostgresStore } from './postgres/postgres-store';
 import type { Store } from './store/store';
 
+/** Below the 30 s after which Kubernetes kills a process by default. */
+const SHUTDOWN_TIMEOUT_MS = 25_000;
+
 export interface Backend {
   store: Store;
   jobRunner: JobRunner;
@@ -41,6 +44,8 @@ export function registerShutdown(shutDown: () => Promise<void>): void {
   for (const signal of ['SIGINT', 'SIGTERM']) {
     // npm and the terminal can each deliver the signal.
     process.on(signal, () => {
+      const timeoutError = new Error(`Shutdown exceeded ${SHUTDOWN_TIMEOUT_MS} ms.`);
+      setTimeout(exitWithError, SHUTDOWN_TIMEOUT_MS, timeoutError);
       shutdown ??= shutDown().then(() => process.exit(0), exitWithError);
     });
   }

@@ -40,6 +40,9 @@ export const emailCodeSchema = z
 
 export const serverDataSchema = z.record(z.string(), z.array(z.record(z.string(), z.unknown())));
 
+/** An encrypted copy of the account's password hash and session ids. Only the server can read it. */
+const credentialReceiptSchema = z.string().max(16_384);
+
 export const accountErrors = {
   emailTaken: 409,
   wrongCredentials: 400,
@@ -128,6 +131,19 @@ export const accountEndpoints = defineEndpoints({
     path: '/api/accounts/change-password',
     summary: 'Change the password and end every other session',
     input: z.object({ currentPassword: passwordSchema, newPassword: newPasswordSchema }),
+    output: emptySchema,
+  },
+  renewCredentialReceipt: {
+    path: '/api/accounts/renew-receipt',
+    summary: "Apply the device's credential receipt, and issue a current one",
+    input: z.object({ receipt: credentialReceiptSchema.nullable() }),
+    output: z.object({ receipt: credentialReceiptSchema }),
+  },
+  applyCredentialReceipt: {
+    path: '/api/accounts/apply-receipt',
+    summary: 'Repeat the password change and sign-outs that a restored backup lacks',
+    isPublic: true,
+    input: z.object({ receipt: credentialReceiptSchema }),
     output: emptySchema,
   },
   exportServerData: {

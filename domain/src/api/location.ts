@@ -6,8 +6,8 @@ export const locationErrors = {};
 export const locationEndpoints = defineEndpoints({
   getMapSettings: {
     path: '/api/location/map-settings',
-    summary: "Read the operator's map tile template; null if there is none",
+    summary: "Read the operator's map tile template and attribution; each is null if unset",
     input: emptySchema,
-    output: z.object({ tileUrl: z.string().nullable() }),
+    output: z.object({ tileUrl: z.string().nullable(), attribution: z.string().nullable() }),
   },
 });

@@ -105,6 +105,7 @@ export function readCalendarSeries(
     };
   }
 
-  const series = mapReadable(groupEvents(parseCalendars(source).flatMap(readEvents)), readSeries);
+  const events = mapReadable(parseCalendars(source), readEvents).flat();
+  const series = mapReadable(groupEvents(events), readSeries);
   return { series, unreadableCount };
 }

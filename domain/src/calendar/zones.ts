@@ -58,7 +58,7 @@ function findZoneByLabel(label: string): string | undefined {
   const cityZones = WINDOWS_TO_IANA_MAP.flatMap(({ iana }): readonly string[] => iana).filter(
     (zone) => places.includes(foldText(zone.slice(zone.lastIndexOf('/') + 1).replaceAll('_', ' '))),
   );
-  const region = /(\w+) (?:Daylight )?Time/.exec(label)?.[1];
+  const region = /\b(\w+) (?:Daylight )?Time/.exec(label)?.[1];
   const regionZones = region ? findIana(`${region} Standard Time`, PRIMARY_TERRITORY) : [];
   const offsetMs = parseOffsetMs(label);
   return [...cityZones, ...regionZones]

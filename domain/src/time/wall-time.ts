@@ -20,7 +20,7 @@ const COMPACT_DIGITS = /^(\d{1,2})(\d{2})$/;
 
 /** Reads `8`, `8:5`, `08.30`, `830`, `8h30`, `8:30 pm` or `8:30 p. m.` as `HH:mm`; otherwise null. */
 export function parseWallTime(input: string): string | null {
-  const text = input.normalize('NFKC').trim().toLowerCase();
+  const text = input.normalize('NFKC').replace(/\s+/g, ' ').trim().toLowerCase();
   const meridiem = SUFFIX.exec(text)?.[1];
   const digits = text.replace(SUFFIX, '');
   const match = SEPARATED_DIGITS.exec(digits) ?? COMPACT_DIGITS.exec(digits);

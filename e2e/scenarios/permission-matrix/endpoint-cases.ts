@@ -10,6 +10,7 @@ export const PUBLIC_ENDPOINTS = [
   'resetPassword',
   'requestHandoverCode',
   'acceptHandover',
+  'applyCredentialReceipt',
 ];
 
 /** They act on the caller's own account, and their input can name no other. */
@@ -19,6 +20,7 @@ export const OWN_ACCOUNT_ENDPOINTS = [
   'requestEmailVerification',
   'verifyEmail',
   'changePassword',
+  'renewCredentialReceipt',
   'exportServerData',
   'deleteAccount',
   'checkPassword',

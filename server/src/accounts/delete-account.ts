@@ -4,6 +4,7 @@ import { GUARDIAN_LINK, listManagedProfileIds } from '../access/managed-profiles
 import type { Handler } from '../api/handler';
 import { getPersonLockKey } from '../records/people';
 import { deletePerson } from './delete-person';
+import { logDeletion } from './deletion-log';
 import { computeKeyedHash } from './keyed-hash';
 import { requirePassword } from './passwords';
 import { deletedAccountsTable } from './tables';
@@ -26,5 +27,6 @@ export const deleteAccount: Handler<'deleteAccount'> = async ({ password }, cont
       { accountIdHash: computeKeyedHash(tokenSecret, accountId) },
     ]);
   });
+  logDeletion(context, accountId);
   return {};
 };

@@ -3,6 +3,8 @@ interface ExportRule {
   matchColumns: string[];
   /** Secrets and other people's private details. */
   omitColumns?: string[];
+  /** Further columns to omit from one row. `personIds` are the people being exported. */
+  listPrivateColumns?: (row: Record<string, unknown>, personIds: unknown[]) => string[];
 }
 
 /** For each table, how it is exported, or the reason why it is not. */
@@ -10,7 +12,12 @@ export const EXPORT_POLICY: Record<string, ExportRule | string> = {
   accounts: { matchColumns: ['id'], omitColumns: ['passwordHash'] },
   alert_deliveries: { matchColumns: ['ownerId', 'caregiverId'] },
   alerts: { matchColumns: ['ownerId'] },
-  care_links: { matchColumns: ['recipientId', 'caregiverId'] },
+  care_links: {
+    matchColumns: ['recipientId', 'caregiverId'],
+    // A requester learns nothing about the recipient until accepted, and a declined one never does.
+    listPrivateColumns: ({ status, recipientId }, personIds) =>
+      status === 'active' || personIds.includes(recipientId) ? [] : ['recipientId'],
+  },
   chat_quotas: { matchColumns: ['ownerId'] },
   dose_watches: { matchColumns: ['caregiverId'] },
   entitlements: { matchColumns: ['personId'] },

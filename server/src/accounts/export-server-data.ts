@@ -17,7 +17,8 @@ export const exportServerData: Handler<'exportServerData'> = async (
     const rowsByKey = new Map<string, Row>();
     for (const column of rule.matchColumns) {
       for (const row of await store.find<Row>(table, { [column]: { in: personIds } })) {
-        const columns = Object.entries(row).filter(([name]) => !rule.omitColumns?.includes(name));
+        const omitted = [rule.omitColumns, rule.listPrivateColumns?.(row, personIds)].flat();
+        const columns = Object.entries(row).filter(([name]) => !omitted.includes(name));
         rowsByKey.set(
           JSON.stringify(table.primaryKey.map((name) => row[name])),
           Object.fromEntries(columns),

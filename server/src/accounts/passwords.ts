@@ -4,13 +4,22 @@ import { dictionary } from '@zxcvbn-ts/language-common';
 import type { RequestContext } from '../api/handler';
 import { PASSWORD_CHECKS_PER_ACCOUNT } from './limits';
 import { consumeAttempt } from './rate-limit';
-import { accountsTable } from './tables';
+import { accountsTable, type AccountRow } from './tables';
+
+const PRODUCT_WORDS = /steady|autism[oa]?|autistic|support|routines?|rutinas?|apoyo/g;
+
+/** A common password, the account's address, or the product's words with no other letters. */
+function isGuessablePassword(password: string, email: string): boolean {
+  const text = password.toLowerCase();
+  if (dictionary['passwords-common'].includes(text)) return true;
+  if (text === email || email.startsWith(`${text}@`)) return true;
+  const remainder = text.replace(PRODUCT_WORDS, '');
+  return remainder !== text && !/\p{L}/u.test(remainder);
+}
 
 /** The library's defaults are Argon2id with 19 MiB of memory, two passes and a random salt. */
-export async function hashNewPassword(password: string): Promise<string> {
-  if (dictionary['passwords-common'].includes(password.toLowerCase())) {
-    throw new ApiError('commonPassword');
-  }
+export async function hashNewPassword(password: string, email: string): Promise<string> {
+  if (isGuessablePassword(password, email)) throw new ApiError('commonPassword');
   return hash(password);
 }
 
@@ -24,10 +33,14 @@ export async function isPasswordCorrect(
   return false;
 }
 
-/** Throws `wrongPassword` unless `password` is the signed-in account's. */
-export async function requirePassword(context: RequestContext, password: string): Promise<void> {
+/** Resolves to the signed-in account. Throws `wrongPassword` unless `password` is its password. */
+export async function requirePassword(
+  context: RequestContext,
+  password: string,
+): Promise<AccountRow> {
   await consumeAttempt(context, PASSWORD_CHECKS_PER_ACCOUNT, context.accountId);
   const [account] = await context.store.find(accountsTable, { id: context.accountId });
-  if (!(await isPasswordCorrect(account?.passwordHash, password)))
-    throw new ApiError('wrongPassword');
+  const isCorrect = await isPasswordCorrect(account?.passwordHash, password);
+  if (!account || !isCorrect) throw new ApiError('wrongPassword');
+  return account;
 }

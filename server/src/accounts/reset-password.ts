@@ -6,9 +6,10 @@ import { redeemEmailCode } from './email-codes';
 import { CODES_PER_EMAIL, PUBLIC_CALLS_PER_ADDRESS } from './limits';
 import { hashNewPassword } from './passwords';
 import { consumeAttempt } from './rate-limit';
+import { endOtherSessions, replacePassword } from './replace-password';
 import { sendEmailCode } from './send-email-code';
 import { startSession } from './sessions';
-import { accountsTable, sessionsTable } from './tables';
+import { accountsTable } from './tables';
 
 /** An unknown address takes the same steps with this id, so timing does not reveal it either. */
 const UNKNOWN_ACCOUNT_ID = 'unknown';
@@ -30,7 +31,7 @@ export const resetPassword: Handler<'resetPassword'> = async (
 ) => {
   await consumeAttempt(context, PUBLIC_CALLS_PER_ADDRESS, context.clientAddress);
   // First, so that a refused password does not spend the code.
-  const passwordHash = await hashNewPassword(password);
+  const passwordHash = await hashNewPassword(password, email);
   const [account] = await context.store.find(accountsTable, { email });
   await redeemEmailCode(
     context,
@@ -40,13 +41,12 @@ export const resetPassword: Handler<'resetPassword'> = async (
   if (!account) throw new ApiError('wrongEmailCode');
 
   return context.store.transaction([getPersonLockKey(account.id)], async (transaction) => {
-    await transaction.update(
-      accountsTable,
-      { id: account.id },
-      { passwordHash, isEmailVerified: true },
-    );
-    await transaction.remove(sessionsTable, { accountId: account.id });
-    await transaction.notify([account.id], { topic: 'account' });
+    // The account may have changed or been deleted while this request waited for the lock.
+    const [current] = await transaction.find(accountsTable, { id: account.id });
+    if (!current) throw new ApiError('wrongEmailCode');
+    await transaction.update(accountsTable, { id: account.id }, { isEmailVerified: true });
+    await replacePassword(transaction, current, passwordHash, context.clock.now());
+    await endOtherSessions(transaction, account.id, []);
     return startSession(transaction, account, deviceName, context);
   });
 };

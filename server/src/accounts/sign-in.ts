@@ -4,8 +4,12 @@ import { getPersonLockKey } from '../records/people';
 import { PUBLIC_CALLS_PER_ADDRESS, SIGN_INS_PER_CLIENT, SIGN_INS_PER_EMAIL } from './limits';
 import { isPasswordCorrect } from './passwords';
 import { consumeAttempt } from './rate-limit';
+import { endOtherSessions } from './replace-password';
 import { startSession } from './sessions';
-import { accountsTable } from './tables';
+import { accountsTable, sessionsTable } from './tables';
+
+/** One more sign-in ends the session that has been idle for longest. */
+export const MAX_SESSIONS_PER_ACCOUNT = 100;
 
 export const signIn: Handler<'signIn'> = async ({ email, password, deviceName }, context) => {
   const { store, clientAddress } = context;
@@ -24,6 +28,18 @@ export const signIn: Handler<'signIn'> = async ({ email, password, deviceName },
       passwordHash: account.passwordHash,
     });
     if (!unchanged) throw new ApiError('wrongCredentials');
+    const keptSessions = await transaction.find(
+      sessionsTable,
+      { accountId: account.id },
+      { orderBy: 'lastSeenAt', order: 'desc', limit: MAX_SESSIONS_PER_ACCOUNT - 1 },
+    );
+    await endOtherSessions(
+      transaction,
+      account.id,
+      keptSessions.map(({ id }) => id),
+    );
+    // The account's other devices list the new session and add it to their receipts.
+    await transaction.notify([account.id], { topic: 'account' });
     return startSession(transaction, account, deviceName, context);
   });
 };

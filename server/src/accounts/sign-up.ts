@@ -15,8 +15,15 @@ export const signUp: Handler<'signUp'> = async (input, context) => {
   await consumeAttempt(context, PUBLIC_CALLS_PER_ADDRESS, context.clientAddress);
   const id = randomUUID();
   const now = context.clock.now();
-  const passwordHash = await hashNewPassword(input.password);
-  const account = { id, email, isEmailVerified: false, passwordHash, createdAt: now };
+  const passwordHash = await hashNewPassword(input.password, email);
+  const account = {
+    id,
+    email,
+    isEmailVerified: false,
+    passwordHash,
+    passwordSetAt: now,
+    createdAt: now,
+  };
 
   return context.store.transaction([`email:${email}`], async (transaction) => {
     const [existing] = await transaction.find(accountsTable, { email });

@@ -6,6 +6,8 @@ export interface AccountRow {
   email: string;
   isEmailVerified: boolean;
   passwordHash: string;
+  /** Rises with every change of password, whatever the clock says. */
+  passwordSetAt: number;
   createdAt: number;
 }
 

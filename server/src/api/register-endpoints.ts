@@ -1,33 +1,37 @@
 import { endpoints, type EndpointName } from '@steady/domain/api/contract';
 import { DEFAULT_BODY_LIMIT_BYTES, type Endpoint } from '@steady/domain/api/endpoint';
-import { ApiError, errorBodySchema } from '@steady/domain/api/errors';
+import { errorBodySchema, isSessionEndedError } from '@steady/domain/api/errors';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { authenticateToken, type Identity } from '../accounts/sessions';
 import type { ServerContext } from '../context';
+import { requireBoundedBody } from './body-limits';
+import { normalizeClientAddress } from './client-address';
 import type { Handlers } from './handler';
-import { createRequestLimiter } from './request-limiter';
-
-const MAX_BODY_DEPTH = 24;
-
-function exceedsDepth(value: unknown, remainingDepth: number): boolean {
-  if (typeof value !== 'object' || value === null) return false;
-  if (remainingDepth === 0) return true;
-  return Object.values(value).some((child) => exceedsDepth(child, remainingDepth - 1));
-}
+import type { CountRequest } from './request-limiter';
 
 export function registerEndpoints(
   app: FastifyInstance,
   handlers: Handlers,
   context: ServerContext,
+  countRequest: CountRequest,
 ): void {
-  const countRequest = createRequestLimiter(context);
   const identities = new WeakMap<FastifyRequest, Identity>();
+
+  // A valid token is never limited by address, so others on a shared network cannot block it.
+  function countAnonymousRequest(request: FastifyRequest): Promise<void> {
+    return countRequest(normalizeClientAddress(request.ip));
+  }
 
   // Runs before the body is read, so a stranger cannot make the server parse a large one.
   async function authenticateRequest(request: FastifyRequest): Promise<void> {
     const token = request.headers.authorization?.replace(/^Bearer /i, '') ?? '';
-    const identity = await authenticateToken(token, context);
-    await countRequest(identity.accountId);
+    const identity = await authenticateToken(token, context).catch(async (error: unknown) => {
+      if (isSessionEndedError(error)) await countAnonymousRequest(request);
+      throw error;
+    });
+    // Alerts have their own allowance, so the account's other traffic cannot delay one.
+    const isAlert = request.routeOptions.url === endpoints.sendAlert.path;
+    await countRequest(isAlert ? `alerts ${identity.accountId}` : identity.accountId);
     identities.set(request, identity);
   }
 
@@ -45,16 +49,17 @@ export function registerEndpoints(
         body: endpoint.input,
         response: { 200: endpoint.output, default: errorBodySchema },
       },
-      onRequest: endpoint.isPublic ? [] : [authenticateRequest],
+      onRequest: endpoint.isPublic ? [countAnonymousRequest] : [authenticateRequest],
+      preValidation(request, _reply, done) {
+        requireBoundedBody(request.body);
+        done();
+      },
       handler(request, reply) {
-        if (exceedsDepth(request.body, MAX_BODY_DEPTH)) {
-          throw new ApiError('tooLarge', `Body nesting exceeds ${MAX_BODY_DEPTH} levels`);
-        }
         reply.header('cache-control', 'no-store');
         return handle(request.body, {
           ...context,
           ...identities.get(request),
-          clientAddress: request.ip,
+          clientAddress: normalizeClientAddress(request.ip),
         });
       },
     });

@@ -6,12 +6,16 @@ import {
   socketHelloSchema,
   type ChangeSignal,
 } from '@steady/domain/api/socket';
-import type { FastifyInstance } from 'fastify';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { authenticateToken } from '../accounts/sessions';
 import type { ServerContext } from '../context';
+import { normalizeClientAddress } from './client-address';
+import type { CountRequest } from './request-limiter';
 
 const HELLO_TIMEOUT_MS = 10_000;
 const PING_INTERVAL_MS = 30_000;
+/** On each server. One more closes the oldest, which is the most likely to be dead. */
+export const MAX_SOCKETS_PER_ACCOUNT = 20;
 
 interface Connection {
   socket: WebSocket;
@@ -34,7 +38,11 @@ function startHeartbeat(socket: WebSocket): void {
   socket.on('close', () => clearInterval(timer));
 }
 
-export async function registerSocket(app: FastifyInstance, context: ServerContext): Promise<void> {
+export async function registerSocket(
+  app: FastifyInstance,
+  context: ServerContext,
+  countRequest: CountRequest,
+): Promise<void> {
   const connectionsByAccount = new Map<string, Set<Connection>>();
 
   function sendSignal(accountId: string, signal: ChangeSignal): void {
@@ -49,23 +57,29 @@ export async function registerSocket(app: FastifyInstance, context: ServerContex
   async function acceptHello(socket: WebSocket, message: Buffer): Promise<void> {
     const { token } = socketHelloSchema.parse(JSON.parse(message.toString()));
     const { accountId } = await authenticateToken(token, context);
+    await countRequest(accountId);
     if (socket.readyState !== socket.OPEN) return;
 
     const connection = { socket, token };
-    const connections = connectionsByAccount.get(accountId) ?? new Set();
+    const connections = connectionsByAccount.get(accountId) ?? new Set<Connection>();
     connectionsByAccount.set(accountId, connections.add(connection));
     socket.on('close', () => {
       connections.delete(connection);
       if (connections.size === 0) connectionsByAccount.delete(accountId);
     });
+    for (const excess of [...connections].slice(0, -MAX_SOCKETS_PER_ACCOUNT)) {
+      excess.socket.terminate();
+    }
     startHeartbeat(socket);
     socket.send(JSON.stringify({ topic: 'account' } satisfies ChangeSignal));
   }
 
-  app.get(SOCKET_PATH, { websocket: true, schema: { hide: true } }, (socket) => {
+  const onRequest = [(request: FastifyRequest) => countRequest(normalizeClientAddress(request.ip))];
+  app.get(SOCKET_PATH, { websocket: true, schema: { hide: true }, onRequest }, (socket) => {
     const helloTimer = setTimeout(() => socket.terminate(), HELLO_TIMEOUT_MS).unref();
     socket.once('message', (message: Buffer) => {
       clearTimeout(helloTimer);
+      socket.on('message', () => socket.terminate());
       acceptHello(socket, message).catch((error: unknown) => closeWithError(socket, error));
     });
   });

@@ -41,7 +41,7 @@ export const acceptHandover: Handler<'acceptHandover'> = async (
   const { store, clock } = context;
   await consumeAttempt(context, PUBLIC_CALLS_PER_ADDRESS, context.clientAddress);
   // First, so that a refused password does not spend the code.
-  const passwordHash = await hashNewPassword(password);
+  const passwordHash = await hashNewPassword(password, email);
   const handover = await findPendingHandover(store, { email }, clock.now());
   const ownerId = handover?.ownerId ?? UNKNOWN_PROFILE_ID;
   await redeemEmailCode(context, { personId: ownerId, purpose: HANDOVER_CODE_PURPOSE }, code);
@@ -55,7 +55,14 @@ export const acceptHandover: Handler<'acceptHandover'> = async (
     const [existing] = await transaction.find(accountsTable, { email });
     if (existing) throw new ApiError('emailTaken');
 
-    const account = { id: ownerId, email, isEmailVerified: true, passwordHash, createdAt: now };
+    const account = {
+      id: ownerId,
+      email,
+      isEmailVerified: true,
+      passwordHash,
+      passwordSetAt: now,
+      createdAt: now,
+    };
     await transaction.put(accountsTable, [account]);
     await removeHandover(transaction, ownerId);
     await expireInvites(transaction, ownerId, now);

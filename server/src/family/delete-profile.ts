@@ -1,5 +1,6 @@
 import { careLinksTable } from '../access/care-links-table';
 import { deletePerson } from '../accounts/delete-person';
+import { logDeletion } from '../accounts/deletion-log';
 import { requirePassword } from '../accounts/passwords';
 import type { Handler } from '../api/handler';
 import { SEATS_LOCK_KEY } from '../plans/family-seats';
@@ -19,5 +20,6 @@ export const deleteProfile: Handler<'deleteProfile'> = async ({ ownerId, passwor
     for (const link of links) await releaseLinkSeats(transaction, link);
     await recordProfileDeletion(transaction, tokenSecret, ownerId);
   });
+  logDeletion(context, ownerId);
   return {};
 };

@@ -4,6 +4,7 @@ export default `
     email text not null unique,
     is_email_verified boolean not null,
     password_hash text not null,
+    password_set_at bigint not null,
     created_at bigint not null
   );
 

@@ -1,7 +1,10 @@
 import pg from 'pg';
+import { enforceResponseTimeout, RESPONSE_TIMEOUT_MS } from './response-timeout';
 
-/** Below the client's 8 s timeout, so a stalled database produces a 5xx and not a hang. */
-const QUERY_TIMEOUT_MS = 7000;
+/** A responsive PostgreSQL cancels the statement first, which keeps the connection. */
+const STATEMENT_TIMEOUT_MS = RESPONSE_TIMEOUT_MS - 500;
+/** Frees the locks of a server whose host vanished during a transaction. */
+const IDLE_TRANSACTION_TIMEOUT_MS = 10_000;
 
 export function createPool(databaseUrl: string, options: pg.PoolConfig = {}): pg.Pool {
   const types = new pg.TypeOverrides();
@@ -10,13 +13,15 @@ export function createPool(databaseUrl: string, options: pg.PoolConfig = {}): pg
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     types,
-    connectionTimeoutMillis: QUERY_TIMEOUT_MS,
-    statement_timeout: QUERY_TIMEOUT_MS,
+    connectionTimeoutMillis: RESPONSE_TIMEOUT_MS,
+    statement_timeout: STATEMENT_TIMEOUT_MS,
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
     ...options,
   });
   // A lost connection also fails its query, and the pool replaces it. Unhandled, it ends the process.
   const ignoreConnectionError = () => undefined;
   pool.on('error', ignoreConnectionError);
   pool.on('connect', (client) => client.on('error', ignoreConnectionError));
+  enforceResponseTimeout(pool);
   return pool;
 }

@@ -1,6 +1,7 @@
 import { MINUTE_MS, SECOND_MS } from '@steady/domain/time/clock';
 import type { Device } from '../../device/device';
 import { watchProfiles } from '../profiles/sync-profiles';
+import { watchCredentialReceipt } from '../session/credential-receipt';
 import type { Workspace } from '../session/workspace';
 import { computeRetryDelay } from './backoff';
 import { openSignalSocket } from './signal-socket';
@@ -63,6 +64,7 @@ export function startLiveSync(
       if (event === 'queued') requestSync();
     }),
     watchProfiles(workspace),
+    watchCredentialReceipt(workspace),
     network.onReconnect(reconnect),
     system.onResume(reconnect),
   ];

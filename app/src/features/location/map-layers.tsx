@@ -13,6 +13,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import { getReadValue } from '../../data/queries/read';
 import { useRemoteQuery } from '../../data/queries/use-remote-query';
+import { Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme/theme';
 import { ChartLabel } from '../charts/chart-label';
 import { describeDistance } from './describe-point';
@@ -39,6 +40,17 @@ export function TileLayer({ view }: { view: MapView }) {
         />
       ))}
     </View>
+  );
+}
+
+/** The credit that the tiles' license requires. It is a strip, so it hides no point. */
+export function TileAttribution() {
+  const attribution = getReadValue(useRemoteQuery('getMapSettings', {}))?.attribution;
+  if (!attribution) return null;
+  return (
+    <Text variant="secondary" style={{ paddingHorizontal: 12, paddingVertical: 4 }}>
+      {attribution}
+    </Text>
   );
 }
 

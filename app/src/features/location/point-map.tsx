@@ -6,7 +6,7 @@ import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { Button } from '../../ui/button';
 import { Column, Row } from '../../ui/layout';
 import { RADIUS, TARGET_SIZE, useTheme } from '../../ui/theme/theme';
-import { PointLayer, ScaleBar, TileLayer } from './map-layers';
+import { PointLayer, ScaleBar, TileAttribution, TileLayer } from './map-layers';
 
 interface PointMapProps {
   points: LocationPoint[];
@@ -38,27 +38,27 @@ export function PointMap({ points, markedPoint, height, isZoomable, onPressPoint
   return (
     <Column gap={8}>
       <View
-        accessible
-        role="img"
-        aria-label={t('location.map.label', { count: points.length })}
-        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-        onStartShouldSetResponder={() => onPressPoint !== undefined}
-        onResponderRelease={handleRelease}
-        style={{
-          height,
-          overflow: 'hidden',
-          borderRadius: RADIUS.control,
-          backgroundColor: colors.tint,
-        }}
+        style={{ overflow: 'hidden', borderRadius: RADIUS.control, backgroundColor: colors.tint }}
       >
-        {width > 0 && (
-          // With no touchable child, a touch's location is relative to the map.
-          <View style={[StyleSheet.absoluteFill, { pointerEvents: 'none' }]}>
-            <TileLayer view={view} />
-            <ScaleBar view={view} />
-            <PointLayer view={view} points={points} markedPoint={markedPoint} />
-          </View>
-        )}
+        <View
+          accessible
+          role="img"
+          aria-label={t('location.map.label', { count: points.length })}
+          onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+          onStartShouldSetResponder={() => onPressPoint !== undefined}
+          onResponderRelease={handleRelease}
+          style={{ height, overflow: 'hidden' }}
+        >
+          {width > 0 && (
+            // With no touchable child, a touch's location is relative to the map.
+            <View style={[StyleSheet.absoluteFill, { pointerEvents: 'none' }]}>
+              <TileLayer view={view} />
+              <ScaleBar view={view} />
+              <PointLayer view={view} points={points} markedPoint={markedPoint} />
+            </View>
+          )}
+        </View>
+        <TileAttribution />
       </View>
       {isZoomable && (
         <Row wrap>

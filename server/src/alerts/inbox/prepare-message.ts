@@ -2,7 +2,7 @@ import type { WordedMessage } from '@steady/domain/api/alerts';
 import type { Preferences } from '@steady/domain/entities/person';
 import type { Language } from '@steady/domain/fields';
 import { getValueAt } from '@steady/domain/schedule/timeline';
-import { getLocalDate } from '@steady/domain/time/zone';
+import { getLocalDate, getWallTime } from '@steady/domain/time/zone';
 import type { ServerContext } from '../../context';
 import { loadPreferences } from '../../records/find-records';
 import { findActiveLinks } from '../links';
@@ -13,12 +13,14 @@ import { MESSAGE_TEXTS } from './message-texts';
 
 /** Includes the date unless it is today's. */
 function formatInstant(instant: number, now: number, language: Language, timeZone: string): string {
-  const isToday = getLocalDate(instant, timeZone) === getLocalDate(now, timeZone);
+  const date = getLocalDate(instant, timeZone);
+  const isToday = date === getLocalDate(now, timeZone);
+  // The wall time is formatted as UTC, because Intl rejects an offset zone such as "+05:45".
   return new Intl.DateTimeFormat(language, {
-    timeZone,
+    timeZone: 'UTC',
     timeStyle: 'short',
     dateStyle: isToday ? undefined : 'medium',
-  }).format(instant);
+  }).format(Date.parse(`${date}T${getWallTime(instant, timeZone)}Z`));
 }
 
 /**

@@ -1,14 +1,18 @@
+import { MINUTE_MS } from '@steady/domain/time/clock';
 import { notifyWithGuardians } from '../../access/guardians';
+import { consumeAttempt } from '../../accounts/rate-limit';
 import type { Handler } from '../../api/handler';
 import { getPersonLockKey } from '../../records/people';
 import { queueForCaregiver, queueForRecipient } from '../inbox/queue-message';
 import { requireOwnLink } from '../links';
 import { notesTable } from '../tables';
 
-export const sendNote: Handler<'sendNote'> = async (
-  { linkId, id, text },
-  { store, clock, accountId },
-) => {
+/** Each note notifies its receiver. */
+const NOTES_PER_ACCOUNT = { name: 'notesPerAccount', maxAttempts: 100, windowMs: 15 * MINUTE_MS };
+
+export const sendNote: Handler<'sendNote'> = async ({ linkId, id, text }, context) => {
+  const { store, clock, accountId } = context;
+  await consumeAttempt(context, NOTES_PER_ACCOUNT, accountId);
   const { recipientId, caregiverId } = await requireOwnLink(store, accountId, linkId);
   await store.transaction([getPersonLockKey(recipientId)], async (transaction) => {
     const link = await requireOwnLink(transaction, accountId, linkId);

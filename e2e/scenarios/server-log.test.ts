@@ -1,0 +1,93 @@
+import { createTestAccount } from '@steady/dev/testing/test-account';
+import { HAS_POSTGRES, queryDatabase } from '@steady/dev/testing/test-backend';
+import { beforeEach, expect, test } from 'vitest';
+import { getOutcome } from '../support/links';
+import { startFileServer } from '../support/scenario-server';
+import { openTestSocket } from '../support/test-socket';
+
+const PLANTED_TEXT = 'Sertraline at 40.4168,-3.7038';
+const PLANTED_VALUES = /sertraline|40\.4168|3\.7038|@example\.org|2001:db8/i;
+const POLL_OPTIONS = { timeout: 20_000 };
+
+let log = '';
+const server = await startFileServer({
+  logStream: { write: (line) => (log += line) },
+  mailer: { send: ({ to }) => Promise.reject(new Error(`451 <${to}> ${PLANTED_TEXT}`)) },
+});
+let account;
+
+beforeEach(async () => {
+  log = '';
+  account = await createTestAccount(server, { displayName: PLANTED_TEXT });
+});
+
+function expectCleanLog(expectedText) {
+  expect(log).toContain(expectedText);
+  expect(log).not.toMatch(PLANTED_VALUES);
+  for (const secret of [account.id, account.token, account.credentials.password]) {
+    expect(log).not.toContain(secret);
+  }
+}
+
+const writeContact = (phone) =>
+  account.writeEdits([
+    { entity: 'crisisContact', id: 'contact', data: { name: PLANTED_TEXT, phone, order: 0 } },
+  ]);
+
+test('a request is logged by its route alone', async () => {
+  await writeContact('555');
+  expectCleanLog('/api/records/write');
+});
+
+test('a refusal is logged by its code alone', async () => {
+  await getOutcome(writeContact({ [PLANTED_TEXT]: true }));
+  expectCleanLog('invalidInput');
+});
+
+test.each(['/Sertraline', '/api/openapi.json?lat=40.4168', '/%E0Sertraline'])(
+  'the URL %s is not logged',
+  async (path) => {
+    await (await fetch(server.url + path)).text();
+    expectCleanLog('incoming request');
+  },
+);
+
+test('the URL of a socket is not logged', async () => {
+  await (
+    await openTestSocket({ url: `${server.url}/api/openapi.json?Sertraline` })
+  ).closeCode;
+  expectCleanLog('websocket');
+});
+
+test.runIf(HAS_POSTGRES)('a PostgreSQL error is logged without the failing row', async () => {
+  const sql = `alter table records add check (entity <> 'crisisContact' or owner_id <> '${account.id}')`;
+  await queryDatabase(server.databaseUrl, sql);
+  expect(await getOutcome(writeContact('555'))).toBe('serverError');
+  expectCleanLog('"code":"23514"');
+});
+
+test('a failed email is logged without its address', async () => {
+  await account.callApi('requestEmailVerification', {});
+  await expect.poll(() => log, POLL_OPTIONS).toContain('Job failed');
+  expectCleanLog('send_email_code');
+});
+
+test.runIf(HAS_POSTGRES)("PostgreSQL's job queue stores no error text", async () => {
+  await account.callApi('requestEmailVerification', {});
+  const sql = 'select distinct last_error from graphile_worker.jobs where last_error is not null';
+  await expect
+    .poll(() => queryDatabase(server.databaseUrl, sql), POLL_OPTIONS)
+    .toEqual([{ last_error: 'Job send_email_code failed' }]);
+});
+
+test.each([
+  ['message', new Error(PLANTED_TEXT)],
+  ['cause', new Error('Failed', { cause: new Error(PLANTED_TEXT) })],
+  ['name and code', Object.assign(new Error(), { name: PLANTED_TEXT, code: PLANTED_TEXT })],
+  ['stack', Object.assign(new Error('Failed'), { stack: `Error: x\n    at ${PLANTED_TEXT}` })],
+])("an error's %s is dropped, however it is logged", (_field, error) => {
+  server.context.log.error(error);
+  server.context.log.error({ err: error });
+  server.context.log.child({}).error({ err: error }, error.message);
+  expectCleanLog('"level":50');
+});

@@ -1,0 +1,23 @@
+import { once } from 'node:events';
+import { SOCKET_PATH } from '@steady/domain/api/socket';
+import { WebSocket } from 'ws';
+
+/** An open WebSocket that has sent nothing yet. */
+export async function openTestSocket({ url }, options) {
+  const socket = new WebSocket(url.replace(/^http/, 'ws') + SOCKET_PATH, options);
+  const signals = [];
+  socket.on('message', (data) => signals.push(JSON.parse(data)));
+  // A close event follows every error.
+  socket.on('error', () => undefined);
+  const closeCode = new Promise((resolve) => socket.on('close', resolve));
+  await once(socket, 'open');
+  return { socket, signals, closeCode };
+}
+
+/** Resolves once the server has accepted the account's token. */
+export async function openAccountSocket(server, { token }) {
+  const connection = await openTestSocket(server);
+  connection.socket.send(JSON.stringify({ token }));
+  await once(connection.socket, 'message');
+  return connection;
+}
