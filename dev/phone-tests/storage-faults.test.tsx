@@ -2,9 +2,9 @@ import { screen, userEvent } from '@testing-library/react-native';
 import { VITAMIN_EDIT } from '../testing/routine-edits';
 import { createTestAccount } from '../testing/test-account';
 import { signInTestClient } from '../testing/test-client';
-import { createPhone, renderApp, setUpServer } from './phone-app';
+import { createPhone, renderApp } from './phone-app';
+import { server } from './server';
 
-const server = setUpServer();
 let client;
 let phone;
 

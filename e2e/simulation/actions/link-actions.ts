@@ -1,0 +1,88 @@
+import { grantPermissions } from '@steady/app/features/circle/grant-access';
+import {
+  queueLinkRevocation,
+  queuePermissionRevocation,
+} from '@steady/app/features/circle/reduce-access';
+import { knownLinksValue } from '@steady/app/features/circle/sync-links';
+import type { Permission } from '@steady/domain/access/permissions';
+import type { LinkState } from '@steady/domain/api/circle';
+import { isClockCalibrated, type SimulatedDevice } from '../device';
+import type { Link } from '../model';
+import { REQUEST_LIFETIME_MS } from '../network';
+import { PASSWORD } from '../server';
+import type { Action, World } from '../world';
+
+/** The owner's devices or, for a profile, those of its first guardian, who is never removed. */
+export function listControllingDevices({ model, devices }: World, ownerId: string) {
+  const guardianLink = model.links.find((link) => link.recipientId === ownerId && link.isGuardian);
+  return devices.filter(({ accountId }) => accountId === (guardianLink?.caregiverId ?? ownerId));
+}
+
+export function findKnownLink({ app }: SimulatedDevice, link: Link): LinkState | undefined {
+  const known = app.workspace.localValues.get(knownLinksValue);
+  return known?.caregiverLinks.find(({ id }) => id === link.id);
+}
+
+/** A caregiver's link, with a device that can change it and that shows it as active. */
+function drawActiveLink(world: World) {
+  const link = world.random.drawItem(world.model.links.filter(({ isGuardian }) => !isGuardian));
+  const device = world.random.drawItem(listControllingDevices(world, link.recipientId));
+  const known = findKnownLink(device, link);
+  return known?.status === 'active' ? { link, device, known } : null;
+}
+
+async function trackRevocation(
+  { model, clock }: World,
+  { link, device }: { link: Link; device: SimulatedDevice },
+  permission: Permission | null,
+  revoking: Promise<unknown>,
+): Promise<void> {
+  const decision = { decidedAt: clock.now(), hadCalibratedClock: isClockCalibrated(device) };
+  model.reducedLinks.push({ link, permission });
+  if (!(await device.app.runTask(revoking))) return;
+  // A guardian's removal is not queued, so its success means that the server has it.
+  model.revocations.push({ link, permission, device, ...decision, isDelivered: link.isGuardian });
+}
+
+/** Flips one switch of a link, as one device shows it. */
+export const togglePermission: Action = (world) => {
+  const { random, model, clock } = world;
+  const target = drawActiveLink(world);
+  if (!target) return null;
+  const { link, device, known } = target;
+  const { workspace, runTask, triggers } = device.app;
+  const permission: Permission = random.drawBoolean(0.8) ? 'health' : 'crisisAlerts';
+
+  if (known.permissions.includes(permission)) {
+    const revoking = queuePermissionRevocation(workspace, known, permission);
+    void trackRevocation(world, target, permission, revoking);
+    return `${device.name} revokes ${permission} of ${link.id}`;
+  }
+  const grant = { link, permission, settledAt: Infinity };
+  model.grants.push(grant);
+  // Recording doses implies reading health.
+  const granted = permission === 'health' ? 'recordDoses' : permission;
+  void runTask(grantPermissions(workspace, known, [granted])).then((isAcknowledged) => {
+    grant.settledAt = clock.now() + (isAcknowledged ? 0 : REQUEST_LIFETIME_MS);
+    triggers.links();
+  });
+  return `${device.name} grants ${permission} to ${link.id}`;
+};
+
+export const endLink: Action = (world) => {
+  const target = drawActiveLink(world);
+  if (!target) return null;
+  const { link, device } = target;
+  void trackRevocation(world, target, null, queueLinkRevocation(device.app.workspace, link.id));
+  return `${device.name} ends ${link.id}`;
+};
+
+export const removeGuardian: Action = (world) => {
+  const link = world.model.links.findLast(({ isGuardian }) => isGuardian);
+  if (!link) return null;
+  const device = world.random.drawItem(listControllingDevices(world, link.recipientId));
+  const { workspace, triggers } = device.app;
+  const removing = workspace.callApi('removeGuardian', { linkId: link.id, password: PASSWORD });
+  void trackRevocation(world, { link, device }, null, removing).then(triggers.links);
+  return `${device.name} ends ${link.id}`;
+};

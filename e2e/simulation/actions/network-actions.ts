@@ -1,0 +1,54 @@
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@steady/domain/time/clock';
+import type { Packet } from '../network';
+import type { Action, World } from '../world';
+
+const DELAYS_MS = [9 * SECOND_MS, 40 * SECOND_MS, 3 * MINUTE_MS];
+const PAUSES_MS = [
+  2 * SECOND_MS,
+  10 * SECOND_MS,
+  25 * SECOND_MS,
+  25 * SECOND_MS,
+  2 * MINUTE_MS,
+  2 * HOUR_MS,
+];
+
+function createPacketAction(
+  verb: string,
+  apply: (world: World, packet: Packet) => unknown,
+): Action {
+  return async (world) => {
+    const packets = world.network.listDeliverable();
+    if (packets.length === 0) return null;
+    // A random choice among those in transit is what reorders them.
+    const packet = world.random.drawItem(packets);
+    await apply(world, packet);
+    const { deviceName, endpoint } = packet.call;
+    return `network ${verb} ${deviceName} ${endpoint} ${packet.response ? 'response' : 'request'}`;
+  };
+}
+
+export const completeCall = createPacketAction('completes', ({ network }, packet) =>
+  network.completeCall(packet),
+);
+
+export const deliverPacket = createPacketAction('delivers', ({ network }, packet) =>
+  network.deliverPacket(packet),
+);
+
+export const dropPacket = createPacketAction('drops', ({ network }, packet) =>
+  network.dropPacket(packet),
+);
+
+export const delayPacket = createPacketAction('delays', ({ clock, random }, packet) => {
+  packet.heldUntil = clock.now() + random.drawItem(DELAYS_MS);
+});
+
+export const repeatRequest = createPacketAction('repeats', ({ network, clock, random }, { call }) =>
+  network.packets.add({ call, heldUntil: clock.now() + random.drawItem([0, ...DELAYS_MS]) }),
+);
+
+export const advanceTime: Action = ({ clock, random }) => {
+  const durationMs = random.drawItem(PAUSES_MS);
+  clock.advance(durationMs);
+  return `${durationMs} ms pass`;
+};

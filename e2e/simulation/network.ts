@@ -1,0 +1,101 @@
+import { endpoints, type EndpointName } from '@steady/domain/api/contract';
+import { DEFAULT_TIMEOUT_MS } from '@steady/domain/api/endpoint';
+import { MINUTE_MS, type Clock } from '@steady/domain/time/clock';
+import type { ApiResponse } from './server';
+
+/** How long a request can still arrive, although its caller has timed out. */
+export const REQUEST_LIFETIME_MS = 10 * MINUTE_MS;
+
+const ENDPOINT_NAMES_BY_PATH = Object.fromEntries(
+  Object.entries(endpoints).map(([name, { path }]) => [path, name]),
+);
+
+export interface ApiCall {
+  deviceName: string;
+  accountId: string;
+  endpoint: EndpointName;
+  input: Record<string, unknown>;
+  sentAt: number;
+  /** Only the first use of either has an effect. */
+  respond: (response: ApiResponse) => void;
+  fail: () => void;
+}
+
+/** A request on its way to the server or, with `response`, on its way back. */
+export interface Packet {
+  call: ApiCall;
+  response?: ApiResponse;
+  /** It stays in transit until this instant. */
+  heldUntil: number;
+}
+
+export type SimulatedNetwork = ReturnType<typeof createSimulatedNetwork>;
+
+/** Nothing moves until the simulation delivers it, so the seed alone decides the order. */
+export function createSimulatedNetwork(
+  clock: Clock,
+  handleCall: (call: ApiCall) => Promise<ApiResponse>,
+) {
+  const packets = new Set<Packet>();
+
+  function sendRequest(deviceName: string, accountId: string, path: string, body: string) {
+    return new Promise<Response>((resolve, reject) => {
+      const call: ApiCall = {
+        deviceName,
+        accountId,
+        endpoint: ENDPOINT_NAMES_BY_PATH[path] as EndpointName,
+        input: JSON.parse(body) as ApiCall['input'],
+        sentAt: clock.now(),
+        // A real `Response` reads its body outside the microtask queue.
+        respond: ({ status, body }) =>
+          resolve({ status, text: () => Promise.resolve(body) } as Response),
+        fail: () => reject(new TypeError('Network request failed')),
+      };
+      packets.add({ call, heldUntil: 0 });
+    });
+  }
+
+  /** Resolves to the packet of the response, if `packet` is a request. */
+  async function deliverPacket(packet: Packet): Promise<Packet | null> {
+    const { call, response } = packet;
+    packets.delete(packet);
+    if (response) {
+      call.respond(response);
+      return null;
+    }
+    const reply = { call, response: await handleCall(call), heldUntil: 0 };
+    packets.add(reply);
+    return reply;
+  }
+
+  async function completeCall(packet: Packet): Promise<void> {
+    const reply = await deliverPacket(packet);
+    if (reply) await deliverPacket(reply);
+  }
+
+  function dropPacket(packet: Packet): void {
+    packets.delete(packet);
+    packet.call.fail();
+  }
+
+  /** Fails the matching calls. Their requests stay in transit. */
+  function abandonCalls(matches: (call: ApiCall) => boolean): void {
+    for (const packet of packets) {
+      if (!matches(packet.call)) continue;
+      packet.call.fail();
+      const hasExpired = clock.now() - packet.call.sentAt > REQUEST_LIFETIME_MS;
+      if (packet.response || hasExpired) packets.delete(packet);
+    }
+  }
+
+  return {
+    packets,
+    sendRequest,
+    deliverPacket,
+    completeCall,
+    dropPacket,
+    abandonCalls,
+    listDeliverable: () => [...packets].filter(({ heldUntil }) => heldUntil <= clock.now()),
+    applyTimeouts: () => abandonCalls(({ sentAt }) => clock.now() - sentAt > DEFAULT_TIMEOUT_MS),
+  };
+}
