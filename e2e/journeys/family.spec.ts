@@ -109,7 +109,7 @@ test('family: two children share a tablet, a second parent gives a dose, and one
   await test.step('a second parent becomes a guardian and records a dose', async () => {
     await linkAccounts({ id: leoId, callApi: ana.callApi }, ben);
     await openFromMore(tablet, 'Familia');
-    await getButton(tablet, /^Leo/).click();
+    await getButton(tablet, 'Leo').click();
     await getButton(tablet, /^Personas de apoyo y responsables/).click();
     await getButton(tablet, /^Ben/).click();
     await getButton(tablet, 'Hacer responsable a Ben').click();
@@ -127,7 +127,7 @@ test('family: two children share a tablet, a second parent gives a dose, and one
 
   await test.step('the profile is handed over with its history', async () => {
     await openFromMore(tablet, 'Familia');
-    await getButton(tablet, /^Leo, Responsables/).click();
+    await getButton(tablet, 'Leo').click();
     await getButton(tablet, /^Entregar este perfil/).click();
     await getTextbox(tablet, 'Correo de Leo').fill('leo@example.org');
     await getTextbox(tablet, 'La contraseña de tu cuenta').fill(ana.credentials.password);

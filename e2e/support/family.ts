@@ -1,5 +1,7 @@
+import { syncProfiles } from '@steady/app/data/profiles/sync-profiles';
 import { grantPlan } from '@steady/dev/billing/grant-plan';
 import { createTestAccount } from '@steady/dev/testing/test-account';
+import { signInTestClient } from '@steady/dev/testing/test-client';
 import { createTestProfile } from '@steady/dev/testing/test-profile';
 import { linkAccounts } from './links';
 
@@ -18,4 +20,11 @@ export async function createFamily(server, language = 'en') {
   const leo = await createTestProfile(ana, { displayName: 'Leo', language });
   const benLinkId = await addGuardian(ana, leo, ben);
   return { ana, ben, leo, benLinkId, password: ana.credentials.password };
+}
+
+/** A device that holds the guardian's records and those of their profiles. */
+export async function signInGuardian(server, guardian, device) {
+  const client = await signInTestClient(server, guardian, device);
+  await syncProfiles(client);
+  return client;
 }

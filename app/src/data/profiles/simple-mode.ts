@@ -1,17 +1,11 @@
 import { getErrorCode } from '@steady/domain/api/errors';
-import { attemptPin, createStoredPin, type StoredPin } from '@steady/domain/family/pin';
+import { attemptPin, createStoredPin } from '@steady/domain/family/pin';
 import type { Device } from '../../device/device';
-import type { LocalValue } from '../local-values/local-values';
 import type { SessionManager } from '../session/session-manager';
 import type { Workspace } from '../session/workspace';
 import { eraseEndedProfiles } from './ended-profiles';
+import { saveLockBackup, storedPinValue } from './lock-backup';
 import { isSimpleModeValue, leaveEndedProfile } from './switch-profile';
-
-/** Null until the guardian has chosen a PIN on this device. */
-export const storedPinValue: LocalValue<StoredPin | null> = {
-  key: 'guardianPin',
-  defaultValue: null,
-};
 
 export function savePin(
   { localValues }: Workspace,
@@ -32,13 +26,19 @@ export async function checkPin({ localValues }: Workspace, { clock }: Device, pi
 }
 
 /** Locks the device to the current viewer. */
-export async function startSimpleMode({ localValues }: Workspace): Promise<void> {
-  if (!localValues.get(storedPinValue)) throw new Error('Simple mode requires a stored PIN');
+export async function startSimpleMode(
+  { localValues, personId }: Workspace,
+  { secrets }: Device,
+): Promise<void> {
+  const pin = localValues.get(storedPinValue);
+  if (!pin) throw new Error('Simple mode requires a stored PIN');
   await localValues.set(isSimpleModeValue, true);
+  await saveLockBackup(secrets, { accountId: personId, viewerId: localValues.getViewerId(), pin });
 }
 
 /** The caller has checked the PIN or the account password. */
-export async function endSimpleMode(workspace: Workspace): Promise<void> {
+export async function endSimpleMode(workspace: Workspace, { secrets }: Device): Promise<void> {
+  await saveLockBackup(secrets, null);
   await workspace.localValues.set(isSimpleModeValue, null);
   await leaveEndedProfile(workspace);
   await eraseEndedProfiles(workspace);
@@ -64,6 +64,6 @@ export async function resetPin(
 ): Promise<void> {
   await requirePassword(manager, device, password);
   const { workspace } = await manager.openWorkspace();
-  await endSimpleMode(workspace);
+  await endSimpleMode(workspace, device);
   await workspace.localValues.set(storedPinValue, null);
 }

@@ -8,6 +8,7 @@ import {
 } from '../database/database';
 import { eraseDatabase, migrateSchema } from '../database/schema';
 import { createObservable } from '../observable';
+import { restoreLock } from '../profiles/lock-backup';
 import { upsertRecords } from '../records/record-rows';
 import { dataLossValue } from './data-loss';
 import {
@@ -87,6 +88,7 @@ export function createSessionManager(device: Device) {
       const previous = (await previousOpening)?.workspace;
       await previous?.database.close().catch(() => undefined);
       const opened = await openStoredSession(grant);
+      await restoreLock(opened.workspace, device.secrets);
       if (previous?.personId === opened.workspace.personId) {
         await opened.workspace.commands.adoptCommands(await previous.commands.listCommands());
       }

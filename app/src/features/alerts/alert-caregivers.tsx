@@ -15,6 +15,7 @@ import { useShowMessage } from '../../ui/messages';
 import { Notice } from '../../ui/notice';
 import { Text } from '../../ui/text';
 import { useCaregiverLinks } from '../circle/use-caregiver-links';
+import { useProfileIds } from '../family/use-person';
 import { HiddenInSimpleMode } from '../simple-mode/hidden-in-simple-mode';
 import { AlertStatus, DeliveryList, QueuedChangeNotice } from './alert-status';
 import { endAlert, getOwnAlertValue, sendAlert, type OwnAlert } from './own-alert';
@@ -53,7 +54,8 @@ function AlertControls() {
   const workspace = useWorkspace();
   const { system } = useDevice();
   const showMessage = useShowMessage();
-  const { ownerId, kind } = useSubject();
+  const { ownerId } = useSubject();
+  const hasGuardian = useProfileIds().includes(ownerId);
   const alert = useOwnAlert(ownerId);
   // Undefined while the links are unknown. The button shows then too.
   const receivers = getReadValue(useCaregiverLinks())?.filter(
@@ -77,7 +79,7 @@ function AlertControls() {
 
   if (!alert) {
     // A profile always has a guardian, even before this device has heard of the link.
-    if (receivers?.length === 0 && kind !== 'managed') return <NoReceiverNotice />;
+    if (receivers?.length === 0 && !hasGuardian) return <NoReceiverNotice />;
     return (
       <Column gap={4}>
         <Button

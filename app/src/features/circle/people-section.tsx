@@ -2,6 +2,7 @@ import type { EndpointOutput } from '@steady/domain/api/contract';
 import { router } from 'expo-router';
 import Clock from 'lucide-react-native/icons/clock';
 import KeyRound from 'lucide-react-native/icons/key-round';
+import Plus from 'lucide-react-native/icons/plus';
 import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 import { useRemoteQuery } from '../../data/queries/use-remote-query';
@@ -44,13 +45,20 @@ function PeopleAndRequests({
 }: EndpointOutput<'listLinkedPeople'> & { isPrimary: boolean }) {
   const { t } = useTranslation();
   const showsEmptyState = isPrimary && people.length + requests.length === 0;
-  const joinButton = (
-    <Button
-      variant={showsEmptyState ? 'primary' : 'secondary'}
-      icon={KeyRound}
-      label={t('circle.join.title')}
-      onPress={() => router.push('/circle/join')}
-    />
+  const addButtons = (
+    <>
+      <Button
+        variant={showsEmptyState ? 'primary' : 'secondary'}
+        icon={KeyRound}
+        label={t('circle.join.title')}
+        onPress={() => router.push('/circle/join')}
+      />
+      <Button
+        icon={Plus}
+        label={t('family.list.addForChild')}
+        onPress={() => router.push('/family/new')}
+      />
+    </>
   );
 
   if (showsEmptyState) {
@@ -60,7 +68,7 @@ function PeopleAndRequests({
         title={t('circle.people.emptyTitle')}
         text={t('circle.people.emptyText')}
       >
-        {joinButton}
+        {addButtons}
       </EmptyState>
     );
   }
@@ -70,7 +78,7 @@ function PeopleAndRequests({
       {requests.map((request) => (
         <SentRequest key={request.linkId} {...request} />
       ))}
-      {joinButton}
+      {addButtons}
     </>
   );
 }

@@ -11,12 +11,10 @@ import { PersonPicture } from './person-picture';
 import { usePerson, useProfileIds } from './use-person';
 
 function ProfileRow({ id }: { id: string }) {
-  const { t } = useTranslation();
   const person = usePerson(id);
   return (
     <ListRow
       title={person.name}
-      detail={t('family.list.manage')}
       leading={<PersonPicture person={person} size={56} />}
       onPress={() => router.push(`/family/${id}`)}
     />

@@ -24,14 +24,14 @@ import { getIntensityWord } from '../emotions/describe-entry';
 import { useAppForm } from '../forms/use-app-form';
 import { ReadAloudButton } from '../speech/read-aloud-button';
 
-/** The question until something is chosen, and then the answers so far. */
+/** The answers so far, and the next question. */
 function getSpokenText({ emotion, intensity, bodySignals = [] }: CheckInInput, t: TFunction) {
   if (!emotion) return t('today.checkIn');
   const name = t(`emotions.names.${emotion}`);
   if (emotion === 'notSure') {
     return [name, ...bodySignals.map((signal) => t(`emotions.bodySignals.${signal}`))].join('. ');
   }
-  return intensity ? `${name}. ${getIntensityWord(intensity, t)}` : name;
+  return `${name}. ${intensity ? getIntensityWord(intensity, t) : t('emotions.checkIn.intensity')}`;
 }
 
 /** A new check-in with nothing to type. It cannot open or change an earlier one. */

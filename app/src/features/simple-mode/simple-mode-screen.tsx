@@ -3,9 +3,11 @@ import Lock from 'lucide-react-native/icons/lock';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLocalValue } from '../../data/local-values/use-local-value';
-import { startSimpleMode, storedPinValue } from '../../data/profiles/simple-mode';
+import { storedPinValue } from '../../data/profiles/lock-backup';
+import { startSimpleMode } from '../../data/profiles/simple-mode';
 import { useWorkspace } from '../../data/session/session-context';
 import { useViewer } from '../../data/subject/viewer';
+import { useDevice } from '../../device/device-context';
 import { Button } from '../../ui/button';
 import { CheckList } from '../../ui/check-list';
 import { Panel } from '../../ui/layout';
@@ -43,13 +45,14 @@ function ChangePinButton() {
 export function SimpleModeScreen() {
   const { t } = useTranslation();
   const workspace = useWorkspace();
+  const device = useDevice();
   const name = useViewer().preferences.displayName;
   const [storedPin] = useLocalValue(storedPinValue);
   const [isChoosingPin, setIsChoosingPin] = useState(false);
 
   function lockDevice(): Promise<void> {
     router.dismissTo('/');
-    return startSimpleMode(workspace);
+    return startSimpleMode(workspace, device);
   }
 
   return (

@@ -15,7 +15,7 @@ export function UnlockScreen() {
   const [isResetting, setIsResetting] = useState(false);
   return (
     <Screen title={t('family.simpleMode.lockedTitle')} subtitle={t('family.simpleMode.lockedText')}>
-      <PinPrompt onCorrect={() => endSimpleMode(workspace)} />
+      <PinPrompt onCorrect={() => endSimpleMode(workspace, device)} />
       <Button variant="plain" label={t('family.pin.forgot')} onPress={() => setIsResetting(true)} />
       {isResetting && (
         <PasswordSheet

@@ -11,6 +11,7 @@ export const family = {
     profiles: 'Profiles that you manage',
     manage: 'Guardians, handover and deletion',
     add: 'Add a profile',
+    addForChild: "Add a child's profile",
     unnamed: 'Profile',
   },
   editor: {
@@ -66,7 +67,7 @@ export const family = {
     devices: 'The profile leaves your devices.',
     untilAccepted:
       'Nothing changes until {{name}} types the code. After that, it cannot be undone.',
-    email: 'Email of {{name}}',
+    email: "{{name}}'s email",
     emailTaken: 'This email is already in use. Choose another one.',
     send: 'Send handover email',
     unsent: 'Some changes to this profile are not sent yet. Check Sync in More, then try again.',
@@ -120,8 +121,8 @@ export const family = {
   },
   pin: {
     choose: 'Choose a PIN',
-    chooseHint: 'Type 4 digits. You need them to end simple mode.',
-    repeatHint: 'Type the same 4 digits again.',
+    chooseHint: 'Type 4 digits.',
+    repeatHint: 'Repeat them.',
     mismatch: 'The two PINs were different. Start again.',
     change: 'Change PIN',
     current: 'Type the current PIN',

@@ -14,6 +14,7 @@ export const family: Translation<typeof en.family> = {
     profiles: 'Perfiles que gestionas',
     manage: 'Responsables, entrega y eliminación',
     add: 'Añadir un perfil',
+    addForChild: 'Añadir un perfil infantil',
     unnamed: 'Perfil',
   },
   editor: {
@@ -127,8 +128,8 @@ export const family: Translation<typeof en.family> = {
   },
   pin: {
     choose: 'Elige un PIN',
-    chooseHint: 'Escribe 4 números. Los necesitas para salir del modo sencillo.',
-    repeatHint: 'Escribe otra vez los mismos 4 números.',
+    chooseHint: 'Escribe 4 números.',
+    repeatHint: 'Repite los 4 números.',
     mismatch: 'Los dos PIN eran distintos. Empieza otra vez.',
     change: 'Cambiar el PIN',
     current: 'Escribe el PIN actual',
