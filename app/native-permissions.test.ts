@@ -33,6 +33,10 @@ test('each iOS permission has Spanish text', () => {
   expect(Object.keys(spanish.ios).sort()).toEqual(iosPermissions);
 });
 
+test('iOS runs in the background only for location and the reminder task', () => {
+  expect(ios.infoPlist.UIBackgroundModes.sort()).toEqual(['fetch', 'location', 'processing']);
+});
+
 test('iOS refuses unencrypted connections', () => {
   expect(ios.infoPlist.NSAppTransportSecurity.NSAllowsArbitraryLoads).toBe(false);
 });

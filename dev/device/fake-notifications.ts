@@ -116,7 +116,7 @@ export function createFakeNotifications({ clock, platform }: FakeDeviceOptions) 
     /** Everything that has been shown, oldest first, dismissed or not. */
     listHistory(): Delivery[] {
       fireDueTriggers();
-      return history.toSorted((first, second) => first.deliveredAt - second.deliveredAt);
+      return [...history].sort((first, second) => first.deliveredAt - second.deliveredAt);
     },
     tapNotification(delivery: Delivery): void {
       deliveredById.delete(delivery.id);

@@ -1,4 +1,5 @@
 import { addNetworkStateListener } from 'expo-network';
+import { createReconnectFilter } from './reconnect-filter';
 import type { Network } from './types';
 
 export function createNetwork(apiUrl: string): Network {
@@ -7,9 +8,7 @@ export function createNetwork(apiUrl: string): Network {
     fetch: (url, init) => fetch(url, init),
     openSocket: (url) => new WebSocket(url),
     onReconnect(listener) {
-      const subscription = addNetworkStateListener(({ isConnected }) => {
-        if (isConnected) listener();
-      });
+      const subscription = addNetworkStateListener(createReconnectFilter(listener));
       return () => subscription.remove();
     },
   };

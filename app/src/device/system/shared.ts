@@ -3,6 +3,9 @@ import { getCalendars, getLocales } from 'expo-localization';
 import { AppState } from 'react-native';
 import type { System } from './types';
 
+/** On Xiaomi phones the region is an unchecked vendor property, and Intl throws on a malformed one. */
+const REGION_CODE = /^([A-Z]{2}|\d{3})$/;
+
 export const sharedSystem: Pick<
   System,
   'createId' | 'getLocaleSettings' | 'isInBackground' | 'onResume'
@@ -14,7 +17,7 @@ export const sharedSystem: Pick<
     const [calendar] = getCalendars();
     return {
       languageTags: locales.map(({ languageTag }) => languageTag),
-      regionCode: locales[0].regionCode,
+      regionCode: locales[0].regionCode?.match(REGION_CODE)?.[0] ?? null,
       zone: calendar.timeZone ?? 'UTC',
       uses24HourClock: calendar.uses24hourClock ?? true,
       // expo-localization counts from Sunday = 1.
