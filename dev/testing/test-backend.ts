@@ -42,6 +42,11 @@ export async function createScratchDatabase() {
   };
 }
 
+export async function drainPostgresJobs(databaseUrl: string): Promise<void> {
+  const sql = 'select from graphile_worker.jobs where run_at <= now() and attempts < max_attempts';
+  while ((await queryDatabase(databaseUrl, sql)).length > 0) await sleep(DRAIN_POLL_INTERVAL_MS);
+}
+
 export async function openTestBackend(usePostgres = HAS_POSTGRES): Promise<TestBackend> {
   if (!usePostgres) {
     const backend = createMemoryBackend();
@@ -52,12 +57,7 @@ export async function openTestBackend(usePostgres = HAS_POSTGRES): Promise<TestB
   return {
     ...backend,
     databaseUrl,
-    async drainJobs() {
-      const sql =
-        'select from graphile_worker.jobs where run_at <= now() and attempts < max_attempts';
-      while ((await queryDatabase(databaseUrl, sql)).length > 0)
-        await sleep(DRAIN_POLL_INTERVAL_MS);
-    },
+    drainJobs: () => drainPostgresJobs(databaseUrl),
     async close() {
       await backend.store.close();
       await dropDatabase();

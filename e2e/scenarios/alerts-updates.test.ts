@@ -3,6 +3,7 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from '@steady/domain/time/clock';
 import { reportUnmarkedDoses } from '@steady/server/alerts/dose-watches/report-unmarked-doses';
 import { emailMessage } from '@steady/server/alerts/inbox/email-message';
 import { purgeMessages } from '@steady/server/alerts/purge-messages';
+import { doseWatchesTable } from '@steady/server/alerts/tables';
 import { beforeEach, describe, expect, test } from 'vitest';
 import {
   addCaregiver,
@@ -183,6 +184,20 @@ describe('a dose watch', () => {
       { title: 'Sam has a reminder that is not marked' },
     ]);
     expect(await runWatchAt('10:06')).toHaveLength(1);
+  });
+
+  test('is checked when it comes after a full batch of other watches', async () => {
+    const earlierWatches = Array.from({ length: 200 }, (_, index) => ({
+      linkId: `00000000-0000-${index}`,
+      recipientId: 'recipient',
+      caregiverId: 'caregiver',
+      checkedUntil: 0,
+    }));
+    await server.store.put(doseWatchesTable, earlierWatches);
+    await runWatchAt('10:01');
+    await expect
+      .poll(() => listInboxTitles(ana), { timeout: 20_000 })
+      .toContain('Sam has a reminder that is not marked');
   });
 
   test('names the time and no medication, in its message and its email', async () => {

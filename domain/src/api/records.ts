@@ -7,6 +7,8 @@ import { writeConditionFields, writeOutcomeSchema } from './conditional-write';
 import { defineEndpoints } from './endpoint';
 
 export const MAX_CHANGES_PER_REQUEST = 1000;
+/** A pulled page advances the cursor by this many versions, or by a multiple if they have gaps. */
+export const PAGE_VERSION_SPAN = 2000;
 /** Limits on serialized JSON, in UTF-16 code units. One unit is at most three bytes of UTF-8. */
 export const MAX_RECORD_LENGTH = 128 * 1024;
 export const MAX_CHANGES_LENGTH = 1024 * 1024;
@@ -18,6 +20,10 @@ const RECORDS_BODY_LIMIT_BYTES = 4 * MAX_CHANGES_LENGTH;
  */
 export const syncCursorSchema = z.object({ version: z.int().min(0), checkpoint: idSchema });
 export type SyncCursor = z.infer<typeof syncCursorSchema>;
+
+export function isSameCursor(first: SyncCursor, second: SyncCursor | null): boolean {
+  return first.checkpoint === second?.checkpoint && first.version === second.version;
+}
 
 const rejectionReasonSchema = z.enum(['invalid', 'tooLarge', 'unknownEntity']);
 export type RejectionReason = z.infer<typeof rejectionReasonSchema>;

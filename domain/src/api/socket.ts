@@ -10,7 +10,12 @@ export const socketHelloSchema = z.object({ token: z.string() });
 
 /** Says that something changed, never what: the client fetches it through the checked API. */
 export const changeSignalSchema = z.discriminatedUnion('topic', [
-  z.object({ topic: z.literal('records'), ownerId: idSchema }),
+  z.object({
+    topic: z.literal('records'),
+    ownerId: idSchema,
+    /** The random id of the write batch. The device that pushed it needs no further sync. */
+    checkpoint: idSchema.optional(),
+  }),
   /** Anything that the server decides: links, alerts, plan, sessions. Also sent on connection. */
   z.object({ topic: z.literal('account') }),
 ]);

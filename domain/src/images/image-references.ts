@@ -1,8 +1,16 @@
 import { canReadEntity, canReadRecord, canWriteEntity, type Access } from '../access/access';
 import { ENTITY_NAMES, getEntity } from '../entities/registry';
 import type { RecordReader } from '../records/reader';
+import { parseRecord, type SyncRecord } from '../records/record';
 
 export const IMAGE_ENTITIES = ENTITY_NAMES.filter((name) => 'getImageIds' in getEntity(name));
+
+export function referencesImage(record: SyncRecord): boolean {
+  const entity = IMAGE_ENTITIES.find((name) => name === record.entity);
+  const data = entity && parseRecord(record);
+  if (!entity || !data) return false;
+  return (getEntity(entity).getImageIds?.(data) ?? []).length > 0;
+}
 
 /** The ids of the images used by the records that `access` may read. */
 export async function loadReferencedImageIds(

@@ -17,6 +17,18 @@ export interface Identity {
   sessionId: string;
 }
 
+const signingKeys = new Map<string, Promise<CryptoKey>>();
+
+/** Given the secret's bytes, jose would import the key again for every request. */
+function loadSigningKey(tokenSecret: string): Promise<CryptoKey> {
+  const algorithm = { name: 'HMAC', hash: 'SHA-256' };
+  const key =
+    signingKeys.get(tokenSecret) ??
+    crypto.subtle.importKey('raw', Buffer.from(tokenSecret), algorithm, false, ['sign', 'verify']);
+  signingKeys.set(tokenSecret, key);
+  return key;
+}
+
 export async function startSession(
   queries: Queries,
   { id: accountId, email }: AccountRow,
@@ -32,7 +44,7 @@ export async function startSession(
     .setProtectedHeader({ alg: 'HS256' })
     .setJti(id)
     .setSubject(accountId)
-    .sign(Buffer.from(tokenSecret));
+    .sign(await loadSigningKey(tokenSecret));
   const rows = await queries.find(recordsTable, {
     ownerId: accountId,
     entity: { in: ['preferences', 'zoneChange'] },
@@ -50,7 +62,7 @@ export async function authenticateToken(
   token: string,
   { store, clock, tokenSecret }: ServerContext,
 ): Promise<Identity> {
-  const verified = await jwtVerify(token, Buffer.from(tokenSecret), {
+  const verified = await jwtVerify(token, await loadSigningKey(tokenSecret), {
     algorithms: ['HS256'],
   }).catch(() => null);
   const { jti: id, sub: accountId } = verified?.payload ?? {};

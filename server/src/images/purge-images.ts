@@ -28,10 +28,13 @@ export const purgeImages: Job = {
   intervalMinutes: 30,
   async run(_payload, { store, clock }) {
     const now = clock.now();
-    const dueRows = await store.find(imagesTable, { checkedAt: { lte: now - DAY_MS } });
-    for (const ownerId of new Set(dueRows.map((row) => row.ownerId))) {
-      await store.transaction([getPersonLockKey(ownerId)], (transaction) =>
-        purgeOwnerImages(transaction, ownerId, now),
+    const dueFilter = { checkedAt: { lte: now - DAY_MS } };
+    for (;;) {
+      // Purging an owner leaves none of their images due.
+      const [dueRow] = await store.find(imagesTable, dueFilter, { orderBy: 'checkedAt', limit: 1 });
+      if (!dueRow) return;
+      await store.transaction([getPersonLockKey(dueRow.ownerId)], (transaction) =>
+        purgeOwnerImages(transaction, dueRow.ownerId, now),
       );
     }
   },

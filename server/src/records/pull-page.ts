@@ -1,10 +1,9 @@
-import type { SyncOutput } from '@steady/domain/api/records';
+import { PAGE_VERSION_SPAN, type SyncOutput } from '@steady/domain/api/records';
 import { toInstantSortKey } from '@steady/domain/entities/define-entity';
 import { DAY_MS } from '@steady/domain/time/clock';
 import type { Queries } from '../store/store';
 import { recordsTable, toSyncRecord, type PersonRow } from './tables';
 
-const PAGE_VERSION_SPAN = 2000;
 const MIN_PAGE_RECORD_COUNT = PAGE_VERSION_SPAN / 2;
 const RECENT_WINDOW_MS = 4 * DAY_MS;
 const MAX_RECENT_RECORD_COUNT = 5000;

@@ -17,12 +17,16 @@ function isVisibleWrite(access: Access, { record, previous }: RecordWrite): bool
 }
 
 /** A caregiver is signalled only about writes that they may read; timing is information too. */
-async function signalReaders(transaction: Transaction, ownerId: string, writes: RecordWrite[]) {
+async function signalReaders(
+  transaction: Transaction,
+  { id: ownerId, checkpoint }: PersonRow,
+  writes: RecordWrite[],
+) {
   const links = await transaction.find(careLinksTable, { recipientId: ownerId, status: 'active' });
   const caregiverIds = links
     .filter((link) => writes.some((write) => isVisibleWrite(getLinkAccess(link), write)))
     .map(({ caregiverId }) => caregiverId);
-  await transaction.notify([ownerId, ...caregiverIds], { topic: 'records', ownerId });
+  await transaction.notify([ownerId, ...caregiverIds], { topic: 'records', ownerId, checkpoint });
 }
 
 /**
@@ -52,7 +56,7 @@ export async function saveRecords(
     ),
     transaction.put(peopleTable, [updatedOwner]),
     transaction.put(checkpointsTable, [{ ownerId, checkpoint, createdAt: now }]),
-    signalReaders(transaction, ownerId, writes),
+    signalReaders(transaction, updatedOwner, writes),
     announceWrites(transaction, origin, writes),
   ]);
   return updatedOwner;

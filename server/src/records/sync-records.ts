@@ -32,8 +32,10 @@ async function pushChanges(
   }
   return store.transaction([getPersonLockKey(ownerId)], async (transaction) => {
     await requireFullAccess(transaction, actorId, ownerId);
-    const ownerBefore = await requirePerson(transaction, ownerId);
-    const stored = await findRecordsByKey(transaction, ownerId, changes);
+    const [ownerBefore, stored] = await Promise.all([
+      requirePerson(transaction, ownerId),
+      findRecordsByKey(transaction, ownerId, changes),
+    ]);
     const knownVersion = cursor?.version ?? 0;
     const { writes, ...answers } = classifyChanges(changes, stored, knownVersion, now);
     const conflicts = await findDoseConflicts(transaction, ownerId, changes, knownVersion);

@@ -1,5 +1,5 @@
 import { getErrorCode, type ErrorCode } from '@steady/domain/api/errors';
-import { IMAGE_ENTITIES, loadReferencedImageIds } from '@steady/domain/images/image-references';
+import { loadReferencedImageIds, referencesImage } from '@steady/domain/images/image-references';
 import { MINUTE_MS } from '@steady/domain/time/clock';
 import pLimit from 'p-limit';
 import type { SyncDependencies } from '../sync/sync-owner';
@@ -33,8 +33,11 @@ export function createImageSync(
   const syncedOwnerIds = new Set<string>();
   let nextRecheckAt = 0;
 
-  records.subscribe(({ ownerId, entities }) => {
-    if (IMAGE_ENTITIES.some((entity) => entities.has(entity))) syncedOwnerIds.delete(ownerId);
+  // A comparison reads every card and chat message, so a change with no image starts none.
+  records.subscribe(({ ownerId, writtenRecords }) => {
+    if (syncedOwnerIds.has(ownerId) && writtenRecords.some(referencesImage)) {
+      syncedOwnerIds.delete(ownerId);
+    }
   });
 
   async function listReferencedIds(ownerIds: string[]): Promise<string[]> {

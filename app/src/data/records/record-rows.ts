@@ -65,7 +65,7 @@ export async function upsertRecords(
   const rows = records.map((record) => [
     record.entity,
     record.id,
-    record.data && JSON.stringify(record.data),
+    record.data,
     record.updatedAt,
     record.updatedBy,
     record.deviceId,
@@ -76,7 +76,7 @@ export async function upsertRecords(
        (owner_id, entity, id, data, updated_at, updated_by, device_id, sort_key, sync_state)
      SELECT ?, value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5,
        value ->> 6, ?
-     FROM json_each(?) WHERE true
+     FROM jsonb_each(?) WHERE true
      ON CONFLICT DO UPDATE SET
        data = excluded.data, updated_at = excluded.updated_at, updated_by = excluded.updated_by,
        device_id = excluded.device_id, sort_key = excluded.sort_key, sync_state = excluded.sync_state

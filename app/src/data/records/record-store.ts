@@ -20,6 +20,8 @@ import { createUnreadableRecords, isUnreadableRow } from './unreadable-records';
 export interface RecordChange {
   ownerId: string;
   entities: Set<string>;
+  /** Empty if the owner's records were erased. */
+  writtenRecords: SyncRecord[];
   source: 'edit' | 'sync';
 }
 
@@ -39,7 +41,12 @@ export function createRecordStore(
 
   function announceChange(ownerId: string, records: SyncRecord[], source: RecordChange['source']) {
     if (records.length === 0) return;
-    emit({ ownerId, entities: new Set(records.map(({ entity }) => entity)), source });
+    emit({
+      ownerId,
+      entities: new Set(records.map(({ entity }) => entity)),
+      writtenRecords: records,
+      source,
+    });
   }
 
   function parseRows<Name extends EntityName>(
@@ -122,7 +129,12 @@ export function createRecordStore(
       await execute('DELETE FROM sync_cursors WHERE owner_id = ?', [ownerId]);
       return entityRows;
     });
-    emit({ ownerId, entities: new Set(rows.map(({ entity }) => entity)), source: 'sync' });
+    emit({
+      ownerId,
+      entities: new Set(rows.map(({ entity }) => entity)),
+      writtenRecords: [],
+      source: 'sync',
+    });
   }
 
   return { subscribe, announceChange, createReader, writeEdits, eraseOwner, unreadable };

@@ -1,3 +1,4 @@
+import type { ChangeSignal } from '@steady/domain/api/socket';
 import { MINUTE_MS, SECOND_MS } from '@steady/domain/time/clock';
 import type { Device } from '../../device/device';
 import { watchProfiles } from '../profiles/sync-profiles';
@@ -34,6 +35,15 @@ export function startLiveSync(
     });
   }
 
+  async function handleSignal(signal: ChangeSignal): Promise<void> {
+    if (signal.topic === 'records') {
+      const { ownerId, checkpoint } = signal;
+      if (!workspace.listOwnerIds().includes(ownerId)) return;
+      if (checkpoint && (await workspace.sync.isAtCheckpoint(ownerId, checkpoint))) return;
+    }
+    if (!isStopped) requestSync();
+  }
+
   function refreshAll(): void {
     signals.emit({ topic: 'account' });
   }
@@ -52,10 +62,7 @@ export function startLiveSync(
     }, POLL_INTERVAL_WITHOUT_SOCKET_MS),
   ];
   const unsubscribers = [
-    signals.subscribe((signal) => {
-      if (signal.topic === 'account' || workspace.listOwnerIds().includes(signal.ownerId))
-        requestSync();
-    }),
+    signals.subscribe((signal) => void handleSignal(signal)),
     workspace.records.subscribe(({ source }) => {
       if (source === 'edit') requestSync();
     }),

@@ -36,6 +36,7 @@ export function createSyncEngine(options: SyncEngineOptions) {
   const pullProgress = createObservable<number | null>(null);
   const runEnds = createEmitter<SyncStatus>();
   const batchLimit = createBatchLimit();
+  const checkpointsByOwner = new Map<string, string>();
   let lastRun: Promise<unknown> = Promise.resolve();
   let queuedRun: Promise<SyncStatus> | null = null;
 
@@ -44,7 +45,8 @@ export function createSyncEngine(options: SyncEngineOptions) {
     let result: SyncStatus = 'synced';
     for (const ownerId of options.listOwnerIds()) {
       try {
-        await syncOwner(options, ownerId, batchLimit, pullProgress.set);
+        const { checkpoint } = await syncOwner(options, ownerId, batchLimit, pullProgress.set);
+        checkpointsByOwner.set(ownerId, checkpoint);
       } catch (error) {
         // One owner's failure must not block the others. An ended guardianship is no failure.
         if (getFailureStatus(error) !== 'failed') throw error;
@@ -70,5 +72,11 @@ export function createSyncEngine(options: SyncEngineOptions) {
     return queuedRun;
   }
 
-  return { status, pullProgress, syncNow, onRunEnd: runEnds.subscribe };
+  /** Waits for the current run, because the signal of a push can overtake its response. */
+  async function isAtCheckpoint(ownerId: string, checkpoint: string): Promise<boolean> {
+    await lastRun;
+    return checkpointsByOwner.get(ownerId) === checkpoint;
+  }
+
+  return { status, pullProgress, syncNow, isAtCheckpoint, onRunEnd: runEnds.subscribe };
 }

@@ -1,5 +1,5 @@
 import { getErrorCode } from '@steady/domain/api/errors';
-import type { SyncCursor, SyncOutput } from '@steady/domain/api/records';
+import { isSameCursor, type SyncCursor, type SyncOutput } from '@steady/domain/api/records';
 import type { SyncRecord } from '@steady/domain/records/record';
 import type { CallApi } from '../api/api-client';
 import type { Database } from '../database/database';
@@ -8,6 +8,7 @@ import type { RecordStore } from '../records/record-store';
 import type { BatchLimit } from './batch-limit';
 import type { CommandQueue } from './command-queue';
 import { setSyncStates, settleBatch, takePendingBatch } from './outbox';
+import { createPagePrefetcher } from './page-prefetcher';
 import type { ServerClock } from './server-clock';
 
 export interface SyncDependencies {
@@ -18,24 +19,24 @@ export interface SyncDependencies {
   callApi: CallApi;
 }
 
-function isSameCursor(first: SyncCursor, second: SyncCursor | null): boolean {
-  return first.checkpoint === second?.checkpoint && first.version === second.version;
-}
-
-/** Pushes an owner's outbox and pulls their records until both are exhausted. */
+/** Pushes an owner's outbox and pulls their records until both are exhausted. Resolves to the cursor. */
 export async function syncOwner(
   { database, records, commands, serverClock, callApi }: SyncDependencies,
   ownerId: string,
   batchLimit: BatchLimit,
   onPullProgress: (fraction: number) => void,
-): Promise<void> {
-  async function requestPage(cursor: SyncCursor | null, changes: SyncRecord[]) {
-    // Alerts and permission reductions go before every page, however long the backlog is.
-    await commands.sendCommands(callApi);
+): Promise<SyncCursor> {
+  async function fetchPage(cursor: SyncCursor | null, changes: SyncRecord[] = []) {
     const sentAt = serverClock.now();
     const page = await callApi('syncRecords', { ownerId, cursor, changes });
     await serverClock.calibrate(page.serverTime, sentAt);
     return page;
+  }
+
+  async function requestPage(cursor: SyncCursor | null, changes: SyncRecord[]) {
+    // Alerts and permission reductions go before every page, however long the backlog is.
+    await commands.sendCommands(callApi);
+    return fetchPage(cursor, changes);
   }
 
   /** Null if the server refused the whole batch. Halving it finds the change that is at fault. */
@@ -76,12 +77,14 @@ export async function syncOwner(
 
   /** Stores `firstPage` and every page after it. Resolves to the last cursor. */
   async function storePages(firstPage: SyncOutput, sent: SyncRecord[]): Promise<SyncCursor> {
+    const fetchNextPage = createPagePrefetcher(fetchPage);
     let page = firstPage;
     let unsettled = sent;
     while (page.cursor.version < page.latestVersion) {
       onPullProgress(page.cursor.version / page.latestVersion);
-      // The next page is in flight while this one is written.
-      [page] = await Promise.all([requestPage(page.cursor, []), storePage(page, unsettled)]);
+      await commands.sendCommands(callApi);
+      // The next pages are in flight while this one is written.
+      [page] = await Promise.all([fetchNextPage(page), storePage(page, unsettled)]);
       unsettled = [];
     }
     await storePage(page, unsettled);
@@ -100,9 +103,9 @@ export async function syncOwner(
   let changes = await takePendingBatch(database, ownerId, batchLimit.get());
   for (;;) {
     const page = await pushBatch(cursor, changes);
-    if (page && changes.length === 0 && isSameCursor(page.cursor, cursor)) return;
+    if (page && changes.length === 0 && isSameCursor(page.cursor, cursor)) return page.cursor;
     if (page) cursor = await storePages(page, changes);
     changes = await takePendingBatch(database, ownerId, batchLimit.get());
-    if (page && changes.length === 0) return;
+    if (page && cursor && changes.length === 0) return cursor;
   }
 }

@@ -1,8 +1,9 @@
 import { getDoseStatus, loadDoseOccurrences } from '@steady/domain/health/dose-occurrences';
 import { getValueAt } from '@steady/domain/schedule/timeline';
+import { SECOND_MS } from '@steady/domain/time/clock';
 import { getPeriodEndingOn } from '@steady/domain/time/local-date';
 import { getLocalDate } from '@steady/domain/time/zone';
-import type { Job } from '../../jobs/define-job';
+import { enqueueJob, type Job } from '../../jobs/define-job';
 import { createRecordReader } from '../../records/find-records';
 import { getPersonLockKey } from '../../records/people';
 import type { Queries, Transaction } from '../../store/store';
@@ -10,6 +11,8 @@ import { queueForCaregiver } from '../inbox/queue-message';
 import { findActiveLinks } from '../links';
 import { loadZones } from '../load-zones';
 import { doseWatchesTable, type DoseWatchRow } from '../tables';
+
+const WATCHES_PER_JOB = 200;
 
 /** The distinct due times of the doses that have become missed since `checkedUntil`. */
 async function listNewlyMissedTimes(
@@ -44,11 +47,26 @@ async function checkWatch(transaction: Transaction, linkId: string, now: number)
   await transaction.update(doseWatchesTable, { linkId }, { checkedUntil: now });
 }
 
-export const reportUnmarkedDoses: Job = {
+/** Checks one batch of watches. It queues the next batch first, so all servers share the work. */
+export const reportUnmarkedDoses: Job<{ afterLinkId?: string }> = {
   name: 'report_unmarked_doses',
   intervalMinutes: 5,
-  async run(_payload, { store, clock, log }) {
-    for (const { linkId, recipientId } of await store.find(doseWatchesTable, {})) {
+  async run({ afterLinkId = '' }, { store, clock, log }) {
+    const watches = await store.find(
+      doseWatchesTable,
+      { linkId: { gt: afterLinkId } },
+      { orderBy: 'linkId', limit: WATCHES_PER_JOB },
+    );
+    const lastLinkId = watches[WATCHES_PER_JOB - 1]?.linkId;
+    if (lastLinkId) {
+      // The delay leaves workers free for alerts.
+      const options = { delayMs: SECOND_MS };
+      await store.transaction([], (transaction) =>
+        enqueueJob(transaction, reportUnmarkedDoses, { afterLinkId: lastLinkId }, options),
+      );
+    }
+
+    for (const { linkId, recipientId } of watches) {
       await store
         .transaction([getPersonLockKey(recipientId)], (transaction) =>
           checkWatch(transaction, linkId, clock.now()),

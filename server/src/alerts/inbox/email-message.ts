@@ -5,7 +5,7 @@ import type { Job } from '../../jobs/define-job';
 import { messagesTable, type MessageRow } from '../tables';
 import { MESSAGE_RULES } from './message-kinds';
 import { EMAIL_FOOTERS } from './message-texts';
-import { prepareMessage } from './prepare-message';
+import { prepareMessages } from './prepare-messages';
 
 /** Takes the receiver's one daily email for `message`. A retry finds that it already holds it. */
 function reserveDailyEmail(
@@ -35,7 +35,7 @@ export const emailMessage: Job<{ messageId: string }> = {
       id: message.receiverId,
       isEmailVerified: true,
     });
-    const prepared = await prepareMessage(context, message);
+    const [prepared] = await prepareMessages(context, message.receiverId, [message]);
     if (!account || !prepared?.preferences.emailOn) return;
 
     const { preferences, worded } = prepared;

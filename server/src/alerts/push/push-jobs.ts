@@ -3,7 +3,7 @@ import type { ServerContext } from '../../context';
 import { enqueueJob, type Job } from '../../jobs/define-job';
 import type { Transaction } from '../../store/store';
 import { MESSAGE_RULES } from '../inbox/message-kinds';
-import { prepareMessage } from '../inbox/prepare-message';
+import { prepareMessages } from '../inbox/prepare-messages';
 import type { PushFailure } from '../push-sender';
 import { messagesTable, pushTokensTable, type MessageRow } from '../tables';
 import { findPushTokens } from './find-push-tokens';
@@ -42,7 +42,7 @@ const pushMessage: Job<PushTarget> = {
     const message = await findRecentMessage(context, messageId);
     const [device] = await findPushTokens(store, { id: tokenId });
     if (!pushSender || !message || !device) return;
-    const prepared = await prepareMessage(context, message);
+    const [prepared] = await prepareMessages(context, message.receiverId, [message]);
     if (!prepared?.preferences[MESSAGE_RULES[message.kind].preference]) return;
 
     const ticket = await pushSender.sendPush(device.token, prepared.worded);
