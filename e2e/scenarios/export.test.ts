@@ -67,7 +67,13 @@ test('an offline export holds the unsent card and its photo', () => {
 
 test("an online export adds the server's rows without secrets", () => {
   expect(onlineFile.document.serverData.accounts).toEqual([
-    { id: account.id, email: account.email, isEmailVerified: false, createdAt: expect.any(Number) },
+    {
+      id: account.id,
+      email: account.email,
+      isEmailVerified: false,
+      passwordSetAt: expect.any(Number),
+      createdAt: expect.any(Number),
+    },
   ]);
 });
 
