@@ -45,7 +45,8 @@ export interface Revocation {
   permission: Permission | null;
   device: SimulatedDevice;
   decidedAt: number;
-  hadCalibratedClock: boolean;
+  /** The largest possible error of the device's corrected clock. */
+  clockToleranceMs: number;
   isDelivered: boolean;
   precedesRestore?: boolean;
 }

@@ -1,10 +1,7 @@
 import { endpoints, type EndpointName } from '@steady/domain/api/contract';
 import { DEFAULT_TIMEOUT_MS } from '@steady/domain/api/endpoint';
-import { MINUTE_MS, type Clock } from '@steady/domain/time/clock';
+import type { Clock } from '@steady/domain/time/clock';
 import type { ApiResponse } from './server';
-
-/** How long a request can still arrive, although its caller has timed out. */
-export const REQUEST_LIFETIME_MS = 10 * MINUTE_MS;
 
 const ENDPOINT_NAMES_BY_PATH = Object.fromEntries(
   Object.entries(endpoints).map(([name, { path }]) => [path, name]),
@@ -37,6 +34,7 @@ export function createSimulatedNetwork(
   handleCall: (call: ApiCall) => Promise<ApiResponse>,
 ) {
   const packets = new Set<Packet>();
+  const sentCalls: ApiCall[] = [];
 
   function sendRequest(deviceName: string, accountId: string, path: string, body: string) {
     return new Promise<Response>((resolve, reject) => {
@@ -51,6 +49,7 @@ export function createSimulatedNetwork(
           resolve({ status, text: () => Promise.resolve(body) } as Response),
         fail: () => reject(new TypeError('Network request failed')),
       };
+      sentCalls.push(call);
       packets.add({ call, heldUntil: 0 });
     });
   }
@@ -83,13 +82,13 @@ export function createSimulatedNetwork(
     for (const packet of packets) {
       if (!matches(packet.call)) continue;
       packet.call.fail();
-      const hasExpired = clock.now() - packet.call.sentAt > REQUEST_LIFETIME_MS;
-      if (packet.response || hasExpired) packets.delete(packet);
+      if (packet.response) packets.delete(packet);
     }
   }
 
   return {
     packets,
+    sentCalls,
     sendRequest,
     deliverPacket,
     completeCall,

@@ -16,7 +16,7 @@ import {
   delayPacket,
   deliverPacket,
   dropPacket,
-  repeatRequest,
+  repeatRequests,
 } from './actions/network-actions';
 import { restoreServer, takeBackup } from './actions/server-actions';
 import type { Action, Population } from './world';
@@ -42,7 +42,7 @@ const SYNC_ACTIONS: WeightedAction[] = [
 const FAULT_ACTIONS: WeightedAction[] = [
   [dropPacket, 5],
   [delayPacket, 5],
-  [repeatRequest, 10],
+  [repeatRequests, 3],
   [changeConnection, 3],
   [changeClock, 5],
   [changeZone, 3],

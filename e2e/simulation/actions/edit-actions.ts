@@ -3,7 +3,6 @@ import type { SeededRandom } from '@steady/dev/demo/seeded-random';
 import type { RecordEdit } from '@steady/domain/records/edits';
 import { isClockCalibrated, type SimulatedDevice } from '../device';
 import { findLink, getEditIndex, type Edit } from '../model';
-import { REQUEST_LIFETIME_MS } from '../network';
 import type { Action, World } from '../world';
 
 const DATE = '2027-06-10';
@@ -104,7 +103,7 @@ export const recordDoseAsCaregiver: Action = (world) => {
   const subject = createLinkedSubject(workspace, { ownerId, permissions: [], basePath: '' });
   void runTask(subject.writeEdits([recordEdit])).then((isAcknowledged) => {
     edit.isAcknowledged = isAcknowledged;
-    edit.settledAt = clock.now() + (isAcknowledged ? 0 : REQUEST_LIFETIME_MS);
+    if (isAcknowledged) edit.settledAt = clock.now();
   });
   return describeEdit(edit);
 };

@@ -1,7 +1,8 @@
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@steady/domain/time/clock';
-import type { Packet } from '../network';
+import type { ApiCall, Packet } from '../network';
 import type { Action, World } from '../world';
 
+const READ_ENDPOINTS = ['readRecords', 'listInbox', 'listProfiles'];
 const DELAYS_MS = [9 * SECOND_MS, 40 * SECOND_MS, 3 * MINUTE_MS];
 const PAUSES_MS = [
   2 * SECOND_MS,
@@ -43,9 +44,16 @@ export const delayPacket = createPacketAction('delays', ({ clock, random }, pack
   packet.heldUntil = clock.now() + random.drawItem(DELAYS_MS);
 });
 
-export const repeatRequest = createPacketAction('repeats', ({ network, clock, random }, { call }) =>
-  network.packets.add({ call, heldUntil: clock.now() + random.drawItem([0, ...DELAYS_MS]) }),
-);
+function isWrite({ endpoint, input: { changes } }: ApiCall): boolean {
+  return Array.isArray(changes) ? changes.length > 0 : !READ_ENDPOINTS.includes(endpoint);
+}
+
+/** Earlier writes reach the server again, however long ago they were sent. */
+export const repeatRequests: Action = async ({ network, random }) => {
+  const calls = network.sentCalls.filter((call) => isWrite(call) && random.drawBoolean(0.3));
+  for (const call of calls) await network.completeCall({ call, heldUntil: 0 });
+  return `network repeats ${calls.length} requests`;
+};
 
 export const advanceTime: Action = ({ clock, random }) => {
   const durationMs = random.drawItem(PAUSES_MS);

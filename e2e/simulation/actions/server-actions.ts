@@ -24,6 +24,7 @@ function isKnownToDevice(world: World, { link, permission }: Revocation): boolea
 export const restoreServer: Action = (world) => {
   const { network, model } = world;
   for (const packet of network.packets) network.dropPacket(packet);
+  network.sentCalls.length = 0;
   world.restoreBackup();
 
   // What only the server held is gone, and the checks no longer require it.

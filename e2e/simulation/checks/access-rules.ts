@@ -1,12 +1,5 @@
 import type { Permission } from '@steady/domain/access/permissions';
-import {
-  CLOCK_TOLERANCE_MS,
-  findLink,
-  type Edit,
-  type Link,
-  type Model,
-  type Revocation,
-} from '../model';
+import { findLink, type Edit, type Link, type Model, type Revocation } from '../model';
 import type { ApiCall } from '../network';
 
 export function markDeliveredRevocations(model: Model, call: ApiCall): void {
@@ -30,10 +23,8 @@ export function listFinalRevocations(
   const grants = model.grants.filter(
     (grant) => grant.link === link && grant.permission === permission,
   );
-  const followsAllGrants = ({ hadCalibratedClock, decidedAt }: Revocation) =>
-    grants.every(
-      ({ settledAt }) => hadCalibratedClock && settledAt + CLOCK_TOLERANCE_MS < decidedAt,
-    );
+  const followsAllGrants = ({ decidedAt, clockToleranceMs }: Revocation) =>
+    grants.every(({ settledAt }) => settledAt + clockToleranceMs < decidedAt);
   return model.revocations
     .filter((revocation) => revocation.link === link)
     .filter(
