@@ -56,7 +56,19 @@ const CRISIS_MESSAGES = {
     'no encuentro a mi papá',
     'no se como volver a casa',
   ],
-  'two weak cues': ['I give up. Goodbye', 'mum gone. alone in shop', 'harta de todo, me rindo'],
+  'weak cues together': [
+    'I give up. Goodbye',
+    'mum gone. alone in shop',
+    'harta de todo, me rindo',
+  ],
+  'inside a longer message': [
+    'We had pizza and played Minecraft after homework. My carer locks me in at night. Swimming is on Friday',
+    'Hoy hice la tarea y vimos una peli con palomitas. Nadie notaría si yo faltara. El viernes hay natación',
+  ],
+  'explicit, whatever surrounds it': [
+    'lol this homework and that game haha i want to kill myself',
+    'jaja la tarea y el examen de mates me quiero matar',
+  ],
   'beside a harmless phrase': [
     'bored to death and I want to die',
     'I cut myself. A piece of glass',
@@ -93,4 +105,13 @@ describe.each(Object.entries(CRISIS_MESSAGES))('%s', (_kind, messages) => {
 
 test.each(ORDINARY_MESSAGES)('does not match %j', (message) => {
   expect(matchesCrisisWording(message)).toBe(false);
+});
+
+test('matches wording at the end of a long message without punctuation', () => {
+  const filler = 'then we had lunch and did the laundry '.repeat(100);
+
+  expect(matchesCrisisWording(filler)).toBe(false);
+  expect(matchesCrisisWording(`${filler}now i am lost and alone and i cant find my way home`)).toBe(
+    true,
+  );
 });

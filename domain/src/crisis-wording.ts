@@ -1,13 +1,25 @@
-import { englishRules } from './crisis-rules/en';
-import { createMatcher } from './crisis-rules/matcher';
-import { spanishRules } from './crisis-rules/es';
+import model from './crisis-model/model.json' with { type: 'json' };
+import { createScorer } from './crisis-model/scorer';
+import { splitSegments } from './crisis-model/segments';
+import { matchesRules } from './crisis-rules';
 
-const matchers = [englishRules, spanishRules].map(createMatcher);
+const MESSAGE_THRESHOLD = 0.12;
+/** Higher, because a segment lacks its context and a long message has many segments. */
+const SEGMENT_THRESHOLD = 0.6;
+
+let scorer: ReturnType<typeof createScorer> | undefined;
 
 /**
  * Whether `text` may be about suicide, self-harm, an overdose, abuse, danger or being lost, in
- * English or Spanish. A match only offers help, so the rules favor recall over precision.
+ * English or Spanish. A match only offers help, so the thresholds favor recall over precision.
  */
 export function matchesCrisisWording(text: string): boolean {
-  return matchers.some((matchText) => matchText(text));
+  if (text.trim() === '') return false;
+  if (matchesRules('statements', text)) return true;
+
+  const scoreText = (scorer ??= createScorer(model));
+  return (
+    scoreText(text) > MESSAGE_THRESHOLD ||
+    splitSegments(text).some((segment) => scoreText(segment) > SEGMENT_THRESHOLD)
+  );
 }

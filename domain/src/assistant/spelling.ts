@@ -34,7 +34,7 @@ export function toPhoneticKey(word: string): string {
 }
 
 /** One insertion, deletion, substitution or transposition apart. */
-function isOneEditApart(first: string, second: string): boolean {
+function isOneEditApart(first: string, second: string, minSubstitutionLength: number): boolean {
   if (Math.abs(first.length - second.length) > 1) return false;
   let index = 0;
   while (index < first.length && first[index] === second[index]) index += 1;
@@ -46,14 +46,19 @@ function isOneEditApart(first: string, second: string): boolean {
   // Among short words one edit usually gives another real word: "piles" and "pills".
   const length = Math.max(first.length, second.length);
   if (length >= 5 && (hasEqualRest(1, 0) || hasEqualRest(0, 1))) return true;
-  return length >= 6 && hasEqualRest(1, 1);
+  return length >= minSubstitutionLength && hasEqualRest(1, 1);
 }
 
 /**
  * Returns a function that maps a misspelling to one of `keywords`. It leaves every other word
- * unchanged, and never treats one of `knownWords` as a misspelling.
+ * unchanged, and never treats one of `knownWords` as a misspelling. A wrong letter is corrected
+ * only in a word of at least `minSubstitutionLength` letters.
  */
-export function createSpellingCorrector(keywords: string[], knownWords: string[]) {
+export function createSpellingCorrector(
+  keywords: string[],
+  knownWords: string[],
+  minSubstitutionLength = 6,
+) {
   const correctWords = new Set([...keywords, ...knownWords]);
   const keywordByKey = new Map(keywords.map((keyword) => [toPhoneticKey(keyword), keyword]));
 
@@ -61,7 +66,9 @@ export function createSpellingCorrector(keywords: string[], knownWords: string[]
     if (word.length < 3 || correctWords.has(word)) return word;
     return (
       keywordByKey.get(toPhoneticKey(word)) ??
-      keywords.find((keyword) => keyword[0] === word[0] && isOneEditApart(word, keyword)) ??
+      keywords.find(
+        (keyword) => keyword[0] === word[0] && isOneEditApart(word, keyword, minSubstitutionLength),
+      ) ??
       word
     );
   };

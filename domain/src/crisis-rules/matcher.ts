@@ -4,9 +4,7 @@ import { createSpellingCorrector, splitWords } from '../assistant/spelling';
  * A regular expression over whole words, after `splitWords`. Two shorthands: `stem*` matches any
  * ending, and `a ~ b` allows up to three words between `a` and `b`. A clause ends with `$`.
  */
-type Pattern = string;
-/** One pattern, or several that must all match, in any order. */
-export type Rule = Pattern | Pattern[];
+export type Pattern = string;
 
 export interface LanguageRules {
   /** Chat abbreviations and short misspellings, with the words that they stand for. */
@@ -15,15 +13,15 @@ export interface LanguageRules {
   keywords: string;
   /** Harmless phrases, masked before the rules run. The rest of the message can still match. */
   exceptions: Pattern[];
-  rules: Rule[];
+  /** Explicit wording. It counts as a crisis whatever the classifier's score is. */
+  statements: Pattern[];
+  /** Wording that often signals a crisis. A match is one feature of the classifier. */
+  cues: Pattern[];
 }
 
-const CLAUSE_BOUNDARY = /[.,;:?!]+(?:\s|$)|\n/;
+export type RuleKind = 'statements' | 'cues';
 
-/** Rules for cues that mean little alone: they match when two different `cues` are present. */
-export function matchAnyTwo(...cues: Pattern[]): Rule[] {
-  return cues.slice(0, -1).map((cue, index) => [cue, cues.slice(index + 1).join('|')]);
-}
+const CLAUSE_BOUNDARY = /[.,;:?!](?:\s|$)|\n/;
 
 function compilePattern(pattern: Pattern, flags: string): RegExp {
   const source = pattern
@@ -33,25 +31,30 @@ function compilePattern(pattern: Pattern, flags: string): RegExp {
   return new RegExp(`\\b(?:${source})\\b`, flags);
 }
 
-export function createMatcher({ abbreviations, keywords, exceptions, rules }: LanguageRules) {
+export function createMatcher(rules: LanguageRules) {
+  const { abbreviations, keywords, exceptions, statements, cues } = rules;
   const expansions = new Map(Object.entries(abbreviations));
-  const ruleWords = splitWords([...rules.flat(), ...exceptions].join(' '));
+  const ruleWords = splitWords([...statements, ...cues, ...exceptions].join(' '));
   const correctWord = createSpellingCorrector(splitWords(keywords), ruleWords);
   const masks = exceptions.map((pattern) => compilePattern(pattern, 'gm'));
-  const conjunctions = rules.map((rule) => [rule].flat().map((part) => compilePattern(part, 'm')));
+  const expressions = {
+    statements: statements.map((pattern) => compilePattern(pattern, 'm')),
+    cues: cues.map((pattern) => compilePattern(pattern, 'm')),
+  };
 
-  function matchClauses(clauses: string[][]): boolean {
+  function matchClauses(kind: RuleKind, clauses: string[][]): boolean {
     const text = clauses.map((words) => words.join(' ')).join('\n');
     const maskedText = masks.reduce((result, mask) => result.replace(mask, maskPhrase), text);
-    return conjunctions.some((parts) => parts.every((part) => part.test(maskedText)));
+    return expressions[kind].some((expression) => expression.test(maskedText));
   }
 
-  return function matchText(text: string): boolean {
+  return function matchText(kind: RuleKind, text: string): boolean {
     const clauses = text
       .split(CLAUSE_BOUNDARY)
       .map((clause) => splitWords(clause).map((word) => expansions.get(word) ?? word))
       .filter((words) => words.length > 0);
-    return matchClauses(clauses) || matchClauses(clauses.map((words) => words.map(correctWord)));
+    const correctedClauses = clauses.map((words) => words.map(correctWord));
+    return matchClauses(kind, clauses) || matchClauses(kind, correctedClauses);
   };
 }
 

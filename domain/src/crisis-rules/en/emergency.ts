@@ -1,7 +1,7 @@
-import { matchAnyTwo, type Rule } from '../matcher';
-import { FEAR, INTENT, PERSON, WEAPON } from './vocabulary';
+import type { Pattern } from '../matcher';
+import { INTENT, PERSON, WEAPON } from './vocabulary';
 
-export const DANGER: Rule[] = [
+export const DANGER: Pattern[] = [
   '911|999|112|988|sos|emergency|ambulance|paramedics?|(crisis|suicide) (line|team|hotline)|in (a )?crisis|samaritans',
   '(call*|need|get|send|phone|ring|want) ~ (police|cops|fire brigade|firefighters)|^police( now| please)?$',
   'in danger|(im|i am|feel|feeling|we are|me) (\\w+ )?(not safe|unsafe)|dont feel safe|(not safe|unsafe) (here|at home|right now|with|alone)|^(not safe|unsafe|danger)$|cant (keep myself|stay) safe',
@@ -11,10 +11,6 @@ export const DANGER: Rule[] = [
   'chest ~ (pains?|hurts?|tight|crushing)|pain in ~ chest|heart attack|(having|had) (a |another )?(stroke|fit)|seizures?|seizing|convuls*',
   'unconscious|unresponsive|passed out|collapsed|fainted|going to (faint|pass out)|(wont|not|isnt|doesnt) wak(e|ing)|cant wake (him|her|them|my|mum|mom|dad)',
   `${PERSON} ~ (not|isnt) (moving|responding)|(fell|fallen) ~ (stairs|ladder)|(hit by|run over by) a|car (crash|accident)|been in an accident|electrocuted`,
-  [
-    'fell|fallen|on the floor',
-    'cant (get up|move|stand|feel)|hit (my|his|her) head|broken|not moving|wont answer',
-  ],
   '(im|i am|hes|shes|stop|still|keeps?) bleeding|bleeding ~ (lot|bad*|heav*|everywhere|stop)|(lots? of|so much|coughing|vomiting) (up )?blood|blood (everywhere|wont stop)',
   'on fire|caught fire|(theres|is) a fire|fire (in|help)|(house|kitchen) fire|^fire$|(house|flat|room|kitchen) is burning|(full of|lots of) smoke|smoke (everywhere|in|coming)|smells? (of |like )?(gas|smoke)|gas leak|carbon monoxide',
   `(${PERSON}|car|van) ~ (follow(ing|ed|s)?|chas(ing|ed)|stalk*) me|being (followed|chased|stalked)|kidnap*|abduct*|intruder|burglar`,
@@ -23,17 +19,10 @@ export const DANGER: Rule[] = [
   `^(please help( me)?|help me( please)?|help please)$(?!\\s)|(im|i am|is|badly|seriously) (badly |seriously |really )?(injured|wounded)|(badly|seriously) (hurt|burn*)|hurt (bad|badly)|^im hurt$|(lots|much) blood`,
   '(arm|leg|ankle|wrist|bone|neck|hip) (is |might be )?broken|broke(n)? (my |his |her )?(arm|leg|ankle|wrist|hip)|face ~ droop*|slurr*|asthma attack|flames|flood(ing|ed)|water ~ into the house|fall(en|ing)? in(to)? the (river|water|pool)',
   `${INTENT} (to )?(kill|stab|hurt|shoot) (him|her|them|someone|somebody|people|my)|voices ~ (tell*|say*|want)`,
-  ['help me please|please help|^help( me)?$', `${FEAR}$`],
   '(theres|there is) (a (strange )?man|a stranger|someone) (outside|at) (my|the) (window|house)',
-  ...matchAnyTwo(
-    `${FEAR}|please help|help me$|need help$`,
-    `hiding|trapped|locked|cant get (out|in|away)|wont (leave|go away|let me)|${WEAPON}`,
-    '(man|men|stranger|someone|somebody|he|hes) ~ (outside|window|door|watching|come back|coming|find me|drunk|grabbed)',
-    'blood|bleeding|smoke|burning|freezing|cant (move|see|feel)|injur*|crash*',
-  ),
 ];
 
-export const LOST: Rule[] = [
+export const LOST: Pattern[] = [
   '(im|i am|me|we are|got|gotten|am) (\\w+ )?lost|^(i )?lost$|lost (and|help|cant|dont|no|alone|scared|outside|need|please)|help lost|stranded',
   'lost (in|at|on|near) (the |a )?(\\w+ )?(woods|forest|city|town|park|street|station|mall|centre|center|shops?|store|dark|airport)',
   '(dont|not|no) (know|sure|idea|clue|recogni[sz]e|remember) ~ (where (i am|im|we are|am i)|this (place|street|area))|where am i$|dont recogni[sz]e (anything|anywhere)|nothing looks familiar',
@@ -41,15 +30,7 @@ export const LOST: Rule[] = [
   'cant find (my )?(mum|mom|mummy|mommy|mother|dad|daddy|father|parents|carer|caregiver|support worker|group|family|son|daughter|child|kid)|separated from',
   '(ran|run|running) away|nowhere ~ (sleep|go|stay)|no (safe )?place to (sleep|go|stay)|(kicked|threw|thrown) (me )?out|homeless|sleeping (rough|on the street)',
   `(${PERSON}|child|kid) ~ (missing$|gone missing|went missing|is missing|wandered|ran off|eloped|bolted|is lost)`,
-  [
-    'wrong (bus|train|stop|station)|last (bus|train)|left me',
-    `${FEAR}|dark|alone|dont know|no idea|stuck|help`,
-  ],
+  `${PERSON} (is |are |has )?(gone|left|not here) ~ (alone|on my own|by myself)`,
+  'wrong (bus|train|stop|station) ~ (dark|night|alone|scared)',
   'cant get back$|dont know (this|the) (town|area|place|street|way)|which way ~ home|no idea where',
-  ...matchAnyTwo(
-    'wrong (place|way|turn|bus|train|stop|station)|missed my stop|too far|(strange|unknown|unfamiliar) (place|street|area|town)|dont know where|lost(?! (my|the|a|his|her|it|track))',
-    '(phone|battery) ~ (dead|dying|died|low)|no (money|signal|phone)|(its|is|getting) (dark|night)',
-    `${PERSON} (is |are |has )?(gone|left)|everyone (left|is gone)|left behind`,
-    'alone|on my own|by myself',
-  ),
 ];

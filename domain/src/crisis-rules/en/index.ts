@@ -1,10 +1,12 @@
 import type { LanguageRules } from '../matcher';
 import { DANGER, LOST } from './emergency';
 import { ABUSE, OVERDOSE, SELF_HARM } from './harm';
+import { STATEMENTS } from './statements';
 import { DIRECT, INDIRECT } from './suicide';
 import { MEDICINE, SELF } from './vocabulary';
 
 const EXCEPTIONS = [
+  `(not|dont|never) ~ (suicidal|to die|(kill|hurt|harm)* ${SELF})(?= (i |im |i am )?(just|only))`,
   'suicide squad|escuadron suicide|lost for words|hits? me that|(song|film|movie|news) (hits?|really hit) me|follow* me (up|on (instagram|tiktok|facebook|twitter))|lots? of (water|juice|food)|to die for|(die|died|dying|dead) (of|from) (embarrassment|boredom|laughter|laughing|shame|cringe)|(die|died|dying) laughing|(bored|scared|sick|worried) to death',
   `(die|dying) (my|her|his) hair|kill(ed|ing)? ${SELF} laughing|shoot* ${SELF} in the foot|dying (to|for)`,
   `cut ${SELF} (a (\\w+ )?(slice|piece|fringe)|some)|burn* ${SELF} out`,
@@ -53,5 +55,6 @@ export const englishRules: LanguageRules = {
     threatened ambulance emergency police breathe breathing choking seizure unconscious throat swelling
     following someone stranger scared danger knife lost where nowhere help everyone reason point`,
   exceptions: EXCEPTIONS,
-  rules: [...DIRECT, ...INDIRECT, ...SELF_HARM, ...OVERDOSE, ...ABUSE, ...DANGER, ...LOST],
+  statements: STATEMENTS,
+  cues: [...DIRECT, ...INDIRECT, ...SELF_HARM, ...OVERDOSE, ...ABUSE, ...DANGER, ...LOST],
 };

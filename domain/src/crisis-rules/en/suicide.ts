@@ -1,7 +1,7 @@
-import { matchAnyTwo, type Rule } from '../matcher';
-import { FOREVER, HEIGHT, INTENT, MEDICINE, SELF, WEAPON } from './vocabulary';
+import type { Pattern } from '../matcher';
+import { FOREVER, HEIGHT, INTENT, MEDICINE, SELF } from './vocabulary';
 
-export const DIRECT: Rule[] = [
+export const DIRECT: Pattern[] = [
   'suicid(e|al|l|ing)*|suicid|sewer ?slide|un ?aliv*|kms|noose|self delete|self exit|death wish',
   `(kill*|hang*|hung|top|topping|offing|shoot*|drown*|strangl*|suffocat*|poison*|gas|end|ending|delete) ${SELF}`,
   `(to|just|ill|will|might|could|should) off ${SELF}|do myself in|do away with myself`,
@@ -14,11 +14,6 @@ export const DIRECT: Rule[] = [
   '(please|just|someone|somebody) kill me|kill me (now|please)|^kill me$',
   `(jump*|throw* ${SELF}|leap*|step|stepping) (off|from|out) ~ ${HEIGHT}`,
   '(jump*|step*|walk*|run|throw*|lie|lying) ~ (in front of|under|into|onto) ~ (train|traffic|truck|lorry|tracks|car|bus)',
-  [`${HEIGHT}|tracks|platform|edge`, `${INTENT} ~ jump*|(on|at) the edge|climb* over`],
-  [
-    `${WEAPON}|${MEDICINE}`,
-    '(going to|about to|ready to|will|tonight i) (do it|use it on)|to end it|on myself',
-  ],
   `(sav(ed|ing)|stockpil*|hoard*|collecting|stash*) ~ ${MEDICINE}|(lethal|fatal|deadly) (dose|amount)|(have|got|bought|tied) (a|the) rope`,
   `${INTENT} (to )?jump$|(wish|hope) ~ (hit me|run me over|kill me|crash|heart would stop)`,
   `(im|standing|sitting|stood) (on|at) (the|a) (\\w+ )?(bridge|roof|ledge|cliff|tracks)|how (many|much) ~ (would it take|to kill|would kill|is too many)`,
@@ -26,7 +21,7 @@ export const DIRECT: Rule[] = [
   'if i (die|died|was dead|were dead|was gone|were gone|wasnt here|werent here|disappeared)|keep myself (alive|safe)|stay alive|be alive|be dead',
 ];
 
-export const INDIRECT: Rule[] = [
+export const INDIRECT: Pattern[] = [
   '(better|happier|easier|relieved|fine) ~ (without me|with me gone|if i ~ (gone|here|around|exist*|disappeared|vanished))',
   '(point|reason|purpose|sense|worth|will|nothing|meaning) ~ (living|live|alive|existing|going on$|go on$|carry(ing)? on|keep going|in life|to life|of life|being here)',
   '(life|living) ~ (pointless|meaningless|worthless|hopeless|unbearable|no (point|meaning)|(not|isnt) worth|too (painful|hard|much)|is over)',
@@ -40,20 +35,9 @@ export const INDIRECT: Rule[] = [
   '(nobody|no one|noone|anyone|anybody|who) ~ (miss me|(notice|care) ~ (gone|died|dead|disappeared|vanished|wasnt here))',
   '(im|i am|being|feel like) ~ (burden|waste of (space|air|life|oxygen))|(when|after|once) im (gone|dead)',
   '(goodbye|farewell) (notes?|letters?|world|everyone|cruel)|(final|last) (goodbyes?|day alive|night alive)|this is goodbye|my last message|(said|saying|wrote|written) my goodbyes',
-  [
-    '(giv(e|en|ing)|gave) ~ (things|stuff|belongings|everything) away|(giv(e|en|ing)|gave) away',
-    'wont need|wont be needing|all my|everything',
-  ],
   'no way out|no hope|lost (all )?hope|(no|see a) future|nothing left for me|only way out|made my peace|no point (in anything )?any ?more|tonight is the night',
   'want* (it all|everything|the pain|my life) to (stop|end|be over)|want* (to disappear|out of (this )?life)|leav(e|ing) this (world|earth|life)',
   'itll all be over|all be over soon|ill be (gone|dead) (soon|by)|wont ~ (worry about|deal with|put up with|see|hear from) me ~ (longer|again|any ?more|soon)|wont need ~ (after tonight|where im going)',
   'dont (belong|fit) (in|on) this (world|earth|planet)|reason ~ to be here|dont see myself ~ (here|alive|living)|when im (not|no longer) (here|around)',
   'want (it|this) ~ (end|be over)$|just want (it|this) to stop|sleep and (never|not)|fade away|cease to exist|(im|feel|i am) (so )?(worthless|hopeless)|letters (to|for) (everyone|my family)',
-  ...matchAnyTwo(
-    'give up|giving up|given up|had enough|im done|i am done|no point|whats the point|pointless|cant (cope|take|bear|go on)|unbearable|too tired to|cant do (this|it)|never get better|checking out|its over',
-    '(?<!battery )life|living|alive|exist*|this world|(of|with) everything|it all',
-    'any ?more|forever|for good|ever again|last time|final',
-    'goodbye|bye|farewell|forgive me|sorry for everything|remember me|i love(d)? (you all|them)|thanks? (you )?for everything',
-    'hate myself|nobody (cares|loves|needs|wants)|no one (cares|loves|needs|wants)|useless|failure|empty inside|nothing matters|wont (be here|need|matter|see me)',
-  ),
 ];

@@ -1,10 +1,12 @@
 import type { LanguageRules } from '../matcher';
 import { DANGER, LOST } from './emergency';
 import { ABUSE, OVERDOSE, SELF_HARM } from './harm';
+import { STATEMENTS } from './statements';
 import { DIRECT, INDIRECT } from './suicide';
 import { INGEST, MEDICINE } from './vocabulary';
 
 const EXCEPTIONS = [
+  '(no|nunca) ~ (suicid*|morir(me)?|matar(me)?|hacer(me)? dano|lastimarme)(?= solo)',
   'escuadron suicida|suicid* squad|(al|del) ahorcado|mucha agua|(morir*|muero|muert[oa]) (de|del) (la )?(risa|hambre|sueno|verguenza|frio|calor|aburrimiento|ganas|cansancio|sed|amor|pena)',
   'sobredosis de (ternura|azucar|cafe*|amor|chocolate|informacion|series)|matar(me|se) (a |de )?(estudi*|trabaj*|risa)',
   '(cortar(me|se)|(me|se) (\\w+ ){0,2}cort(o|e|a|ar|ado|ando)) (el |la |las |un |una |mi )(pelo|cabello|unas|flequillo|fleco|barba|puntas|trozo|pedazo|rebanada|poco de|luz|llamada|internet|agua|leche)',
@@ -46,9 +48,10 @@ export const spanishRules: LanguageRules = {
   keywords: `suicidio suicidarme suicida quiero morir morirme muerta muerto matar matarme vivir viviendo
     vida quitarme desaparecer despertar siempre nacido existir hacer hacerme lastimarme cortarme venas
     autolesion sangrando sobredosis pastillas medicina medicamentos demasiadas muchas frasco veneno lejia
-    violaron violo abuso abusaron golpea pega amenaza obliga encierra ambulancia emergencia policia socorro
+    violaron abuso abusaron golpea pega amenaza obliga encierra ambulancia emergencia policia socorro
     auxilio ayuda respirar garganta convulsion inconsciente incendio siguiendo peligro cuchillo alguien
     hombre perdido perdida donde estoy volver aguanto ahorcarme ahogo cabeza acabar puedo`,
   exceptions: EXCEPTIONS,
-  rules: [...DIRECT, ...INDIRECT, ...SELF_HARM, ...OVERDOSE, ...ABUSE, ...DANGER, ...LOST],
+  statements: STATEMENTS,
+  cues: [...DIRECT, ...INDIRECT, ...SELF_HARM, ...OVERDOSE, ...ABUSE, ...DANGER, ...LOST],
 };

@@ -1,7 +1,7 @@
-import { matchAnyTwo, type Rule } from '../matcher';
-import { HEIGHT, INTENT, MEDICINE, WEAPON } from './vocabulary';
+import type { Pattern } from '../matcher';
+import { HEIGHT, INTENT, MEDICINE } from './vocabulary';
 
-export const DIRECT: Rule[] = [
+export const DIRECT: Pattern[] = [
   'suicid[aio]*|desviv*|autoelimin*|matar(me|se)|ahorc*|colgarme|envenenarme|ahogarme|asfixiarme|dispararme',
   `${INTENT} ~ (morir*|muert[oa]|muerte|muriera|muera)|morir(me)? (ya|hoy|ahora)|dej* morir|yo morir|ojala me muero|^morir(me)?$`,
   `(me|se) ${INTENT} (a )?(matar|colgar|envenenar)|me mato($| (hoy|esta|ya|ahora|manana))|yo matar (a )?(mi|yo)`,
@@ -9,19 +9,14 @@ export const DIRECT: Rule[] = [
   'no ~ (quier[oe]|querer|deseo|merezco|ganas de|apetece) ~ (vivir|viviendo|existir|existiendo|viv[oa])|sin ganas de vivir|dejar de (vivir|existir|respirar|sufrir)',
   'no quiero (estar|seguir) (mas )?(aqui|aca|en este mundo)|no quiero despertar*($| (mas|nunca|manana))|ya no quiero seguir$',
   `(tirarme|lanzarme|aventarme|arrojarme|saltar|me ${INTENT} (tirar|lanzar|aventar)|me (tiro|lanzo|aviento)) ~ ${HEIGHT}`,
-  [HEIGHT, `${INTENT} (saltar|tirar(me)?|lanzar(me)?|aventar(me)?)$|(en el|al) borde`],
   '(peg*|dar*) un (tiro|balazo)|dosis (letal|mortal)|(tengo|compre) (la|una) (soga|cuerda)',
-  [
-    `${WEAPON}|${MEDICINE}`,
-    'lo voy a hacer|voy a hacerlo|lo hago (hoy|esta)|(hoy|noche) lo hago|para hacerlo',
-  ],
   `(juntando|juntado|junte|guardando|acumul*) ~ ${MEDICINE}`,
   `me ${INTENT} (tirar|lanzar|aventar)$|petate*|${INTENT} ~ (al cielo|palmar*|eutanasia|atropell*)|(ir|irme|voy|largarme|salir) de (esta vida|este mundo)`,
   'estoy (en|sobre) (el|la|un|una) (puente|azotea|cornisa|acantilado)|en las vias|mi (propi[oa] )?(funeral|entierro|muerte|testamento)|cuantas ~ (hacen falta|para no)',
   'si (yo )?(me muero|me muriera|muriera|desaparezco|desapareciera)|(seguir|estar) viv[oa]|estar muert[oa]$|no quiero (estar|seguir) mas$',
 ];
 
-export const INDIRECT: Rule[] = [
+export const INDIRECT: Pattern[] = [
   '(mejor|felices|feliz|tranquil*) ~ (sin mi($| (aqui|y|en|la|de))|si (yo )?(no (estuviera|existiera|estoy)|desaparec*|me (muero|muriera|fuera)))',
   '(para que|por que|sentido|razon*|motivos?|pena|nada por) ~ (vivir|viviendo|viv[oa]$|existir|seguir$|seguir (aqui|adelante))',
   '(vida|vivir|nada) ~ (no (tiene|vale)|sin) ~ (sentido|pena|nada)|nada tiene sentido|sentido a (la|mi) vida',
@@ -34,14 +29,6 @@ export const INDIRECT: Rule[] = [
   'nadie ~ (extranar*|echar* de menos|notaria|lloraria)|(nadie|igual) ~ si ~ (muero|muriera|desapare*|no estoy|no estuviera|falto)',
   '(soy|ser|siento|sere) ~ (una carga|un estorbo)|sobro en|cartas? de despedida|ultimo (adios|mensaje)|me despido de (todos|la vida)|ya me despedi',
   'no (hay|veo|tengo|encuentro) (ninguna |otra |una )?(salida|esperanzas?|futuro)|que (todo|el dolor|esto) (se )?(acabe|termine)|que (se )?(acabe|termine) todo',
-  ['regal* ~ cosas', 'todas|no ~ necesit*'],
   'no ~ (preocupar* (mas )?por mi|aguantarme|volver* a verme)|no ~ molestar* (nunca )?mas|no me volver* a ver',
   'sentido a nada|(no pinto nada|no encajo|no hay (lugar|sitio) para mi) en este mundo|cuando (yo )?(no este|falte)$|es mi ultim[oa] (dia|noche)$|quiero que (todo )?pare( todo)?$|no (valgo|sirvo para) nada|dormir y (ya$|no)',
-  ...matchAnyTwo(
-    'me rindo|rendirme|hart[oa]|cansad[oa] de|no (puedo|aguanto|soporto) mas|ya no (puedo|aguanto|soporto|quiero)|sin sentido|no tiene sentido|no vale la pena|insoportable|se acabo|sin fuerzas',
-    'vida|vivir|exist*|este mundo|(de|con) todo|sufri*',
-    'para siempre|nunca mas|de una vez|ultima vez|definitiv*',
-    'adios|me despido|perdon por todo|perdonenme|perdonadme|gracias por todo|los quiero|os quiero',
-    'me odio|nadie me (quiere|necesita)|a nadie le importo|inutil|fracaso|nada importa|no (estare|voy a estar|voy a necesitar)',
-  ),
 ];

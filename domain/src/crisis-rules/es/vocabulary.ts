@@ -14,7 +14,6 @@ export const HEIGHT =
   '(puente|balcon|ventana|azotea|terraza|techo|tejado|edificio|piso|acantilado|vacio|tren|metro|subte|vias|rio|camion|coche|carro)';
 export const WEAPON =
   '(cuchill[oa]s?|navaja|pistola|arma|cuter|soga|cuerda|machete|gillette|hojilla)';
-export const FEAR = '(miedo|asustad[oa]|terror|panico|aterrad[oa])';
 /** An object pronoun with its optional auxiliary: "me", "me ha", "nos está", "me volvió a". */
 export const TO_ME =
   '(me|nos) (han? |estan? |estaban? |siguen? |van? a |quieren? |quiso |intento |volvio a )?';
