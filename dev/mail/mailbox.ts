@@ -9,10 +9,16 @@ export type Mailbox = Awaited<ReturnType<typeof startMailbox>>;
 /** A real SMTP server on loopback that keeps what it receives. */
 export async function startMailbox(port = 0) {
   const messages: Mail[] = [];
+  /** The text of a 550 reply, by recipient address. */
+  const refusals = new Map<string, string>();
   const server = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 100,
+    onRcptTo({ address }, _session, finish) {
+      const refusal = refusals.get(address);
+      finish(refusal ? new Error(refusal) : null);
+    },
     onData(stream, { envelope }, finish) {
       const to = envelope.rcptTo.map(({ address }) => address).join(', ');
       buffer(stream)
@@ -27,6 +33,7 @@ export async function startMailbox(port = 0) {
 
   return {
     messages,
+    refusals,
     smtpUrl: `smtp://127.0.0.1:${(server.server.address() as AddressInfo).port}`,
     close: () => new Promise<void>((resolve) => server.close(resolve)),
   };

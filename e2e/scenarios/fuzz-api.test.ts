@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { grantPlan } from '@steady/dev/billing/grant-plan';
 import { createTestAccount, createTestApiClient } from '@steady/dev/testing/test-account';
+import { signInTestClient } from '@steady/dev/testing/test-client';
 import { createTestProfile } from '@steady/dev/testing/test-profile';
 import { PERMISSIONS } from '@steady/domain/access/permissions';
 import { endpoints } from '@steady/domain/api/contract';
@@ -10,7 +11,12 @@ import { jobs } from '@steady/server/registry';
 import fc from 'fast-check';
 import { afterEach, expect, test } from 'vitest';
 import { addCaregiver, sendTestAlert } from '../support/alerts';
-import { buildEdgeArbitrary, buildMutatedJson, getFuzzOptions } from '../support/fuzzing';
+import {
+  BAD_VALUES,
+  buildEdgeArbitrary,
+  buildMutatedJson,
+  getFuzzOptions,
+} from '../support/fuzzing';
 import { getOutcome } from '../support/links';
 import { startFileServer } from '../support/scenario-server';
 import { openTestSocket } from '../support/test-socket';
@@ -124,6 +130,23 @@ test.each(fc.sample(fc.nat(), getFuzzOptions(4)))(
     expect((await owner.callApi('listInbox', {})).messages).not.toEqual([]);
   },
 );
+
+test('no value in an unknown field blocks the records behind it in the outbox', async () => {
+  const account = await createTestAccount(server);
+  const phone = await signInTestClient(server, account);
+  const saveContact = (id, unknownField) =>
+    phone.writeEdits([
+      { entity: 'crisisContact', id, data: { name: 'Mum', phone: '555', order: 0, unknownField } },
+    ]);
+  for (const value of [...BAD_VALUES, Array(6000).fill(0)]) await saveContact(randomUUID(), value);
+  await saveContact('last', null);
+
+  await expect.poll(phone.sync.syncNow, { timeout: 30_000 }).toBe('synced');
+
+  const input = { ownerId: account.id, entity: 'crisisContact', range: {} };
+  const { records } = await account.callApi('readRecords', input);
+  expect(records.map(({ id }) => id)).toContain('last');
+});
 
 test('a caregiver whose zone is a fixed offset receives an alert', async () => {
   const { caregiver } = await createFixture();

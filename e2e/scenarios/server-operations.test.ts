@@ -16,6 +16,7 @@ import {
   waitUntil,
 } from '../support/deployment';
 import { getOutcome, linkAccounts } from '../support/links';
+import { startUrlProxy } from '../support/tcp-proxy';
 import { openAccountSocket } from '../support/test-socket';
 
 const NEW_PASSWORD = 'orchard lantern seven';
@@ -40,6 +41,16 @@ describe.runIf(HAS_POSTGRES)('PostgreSQL and a built server', DEPLOYMENT_TEST_OP
 
     expect(response.statusCode).toBe(200);
     expect(await exitCode).toBe(0);
+  });
+
+  test('an unreachable database stops the start with one line', async ({ onTestFinished }) => {
+    const deployment = await createDeployment(onTestFinished);
+    const database = await startUrlProxy(deployment.databaseUrl);
+    onTestFinished(database.close);
+    database.refuseConnections();
+    await expect(deployment.startServer({ DATABASE_URL: database.url })).rejects.toThrow(
+      /startup: Cannot use PostgreSQL at DATABASE_URL: .+\n$/,
+    );
   });
 
   describe('after restoring an older pg_dump', () => {

@@ -20,13 +20,14 @@ export const EDGE_STRINGS = [
 ];
 const EDGE_NUMBERS = [0, -1, 0.5, 2 ** 31, 2 ** 53, 8.64e15 + 1, 1e308];
 
-const BAD_VALUES = [
+export const BAD_VALUES = [
   ...EDGE_STRINGS,
   ...EDGE_NUMBERS,
   ...[undefined, null, true, [], {}, [null], [[]], { length: 1 }, { toString: null }],
   'x'.repeat(5000),
   JSON.parse(`${'['.repeat(40)}${']'.repeat(40)}`),
   JSON.parse('{"__proto__":{"isGuardian":true}}'),
+  { constructor: { prototype: {} } },
 ];
 
 function buildStringArbitrary({ pattern = '', minLength = 0, maxLength = 200 }) {
