@@ -45,6 +45,8 @@ function defineProject(platform) {
       ...Object.fromEntries(assetTransforms),
     },
     transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
+    // The presets' native mocks would otherwise retain every rendered tree.
+    clearMocks: true,
     setupFilesAfterEnv: ['<rootDir>/phone-tests/setup.ts'],
   };
 }

@@ -3,6 +3,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { createTestAccount } from '../testing/test-account';
 import { signInTestClient } from '../testing/test-client';
+import { createTestProfile } from '../testing/test-profile';
 import { createPhone, pressButton, renderApp } from './phone-app';
 import { server } from './server';
 
@@ -29,6 +30,10 @@ beforeEach(async () => {
   await account.writeEdits([MEDICATION_EDIT]);
 });
 
+async function waitForScheduledReminders() {
+  await waitFor(async () => expect(await phone.notifications.listScheduledIds()).not.toEqual([]));
+}
+
 async function linkCaregiver() {
   const caregiver = await createTestAccount(server, { displayName: 'Ana', role: 'caregiver' });
   const { code } = await account.callApi('createInvite', { ownerId: account.id });
@@ -50,6 +55,7 @@ test('a reminder allowed from Today fires, and its tap opens the dose', async ()
   await renderApp(phone, { account });
   await pressButton('Allow notifications');
   await waitFor(() => expect(screen.queryByText('Reminders are off')).toBeNull());
+  await waitForScheduledReminders();
   await server.setTime('2027-06-10T09:01+02:00');
 
   await act(async () => phone.notifications.tapNotification(phone.notifications.listHistory()[0]));
@@ -59,19 +65,21 @@ test('a reminder allowed from Today fires, and its tap opens the dose', async ()
 });
 
 test("a tap on a managed profile's reminder opens the dose in that profile", async () => {
+  const child = await createTestProfile(account);
   const { localValues, records } = await signInTestClient(server, account, phone);
-  await localValues.set(managedOwnerIdsValue, ['child']);
+  await localValues.set(managedOwnerIdsValue, [child.id]);
   const data = {
     ...MEDICATION_EDIT.data,
     name: 'Syrup',
     times: [{ slotId: 'child-slot', time: '08:00' }],
   };
-  await records.writeEdits('child', [
+  await records.writeEdits(child.id, [
     { ...MEDICATION_EDIT, data },
     { entity: 'preferences', id: 'self', data: { language: 'en', setupComplete: true } },
   ]);
   await renderApp(phone);
   await screen.findByText(/Examplol/);
+  await waitForScheduledReminders();
   await server.setTime('2027-06-10T08:01+02:00');
 
   await act(async () => phone.notifications.tapNotification(phone.notifications.listHistory()[0]));

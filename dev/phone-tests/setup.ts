@@ -18,6 +18,10 @@ for (const [target, names] of UNSUPPORTED_BUILT_INS) {
   for (const name of names) Reflect.deleteProperty(target, name);
 }
 
+// React captures a stack trace for each element that it creates, and Jest's limit is 100 frames.
+// jest-expo needs a few, to find each native module's mock.
+Error.stackTraceLimit = 8;
+
 configure({ asyncUtilTimeout: 30_000 });
 
 // SQLite and the server answer in real time, so their updates cannot be wrapped in act().

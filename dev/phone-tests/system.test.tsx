@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { DeviceEventEmitter, Platform } from 'react-native';
+import { AccessibilityInfo, DeviceEventEmitter, Platform } from 'react-native';
 import { createTestAccount } from '../testing/test-account';
 import { signInTestClient } from '../testing/test-client';
 import { createPhone, pressButton, renderApp } from './phone-app';
@@ -69,6 +69,15 @@ test('a sheet that a response opens waits until the open sheet is closed', async
 
   await pressButton('Close');
   expect(screen.getByText('Not now')).toBeOnTheScreen();
+});
+
+test("a field's error is announced to screen readers", async () => {
+  await renderApp(createPhone(server), { path: '/cards/type' });
+
+  await pressButton(/^Show/);
+
+  const errorText = screen.getByRole('alert').props.children;
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(errorText);
 });
 
 test('a background launch is not counted as a visit', async () => {

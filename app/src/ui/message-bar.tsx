@@ -4,13 +4,11 @@ import { Button } from './button';
 import { Panel, Row } from './layout';
 import { MessageContext, useShowMessage } from './messages';
 import { Text } from './text';
-import { useAnnouncement } from './use-announcement';
 
 export function MessageBar() {
   const { t } = useTranslation();
   const message = use(MessageContext);
   const showMessage = useShowMessage();
-  useAnnouncement(message?.text);
   if (!message) return null;
 
   const { text, isError, onUndo } = message;

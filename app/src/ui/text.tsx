@@ -5,6 +5,7 @@ import {
 } from 'react-native';
 import type { ColorName } from './theme/palettes';
 import { FONT_FAMILY, useTheme } from './theme/theme';
+import { useAnnouncement } from './use-announcement';
 
 const VARIANTS = {
   title: { size: 30, isBold: true, color: 'ink' },
@@ -54,6 +55,10 @@ export function Text({
   ...props
 }: TextProps) {
   const textStyle = useTextStyle(variant, color, maxScale);
+  // A browser announces an alert itself. A phone does not.
+  useAnnouncement(
+    props.role === 'alert' && typeof props.children === 'string' ? props.children : undefined,
+  );
   return (
     <NativeText
       allowFontScaling={false}

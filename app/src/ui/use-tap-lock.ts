@@ -16,7 +16,9 @@ const tapLockValue: LocalValue<boolean> = {
 export function useTapLock() {
   const [isLocked, setIsLocked] = useLocalValue(tapLockValue);
   return {
-    tapLockStyle: { pointerEvents: isLocked ? 'none' : 'auto' } as const,
+    // Without `isolation`, a phone flattens the unlocked view, so each lock would reattach its
+    // children: an open sheet would be presented again, and a screen reader would lose its focus.
+    tapLockStyle: { isolation: 'isolate', pointerEvents: isLocked ? 'none' : 'auto' } as const,
     lockTaps: (): void => {
       setIsLocked(true);
       setTimeout(() => setIsLocked(false), DOUBLE_TAP_WINDOW_MS);

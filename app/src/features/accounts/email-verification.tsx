@@ -5,6 +5,7 @@ import { useWorkspace } from '../../data/session/session-context';
 import { Button } from '../../ui/button';
 import { Panel } from '../../ui/layout';
 import { Text } from '../../ui/text';
+import { useAnnouncement } from '../../ui/use-announcement';
 import { useAppForm } from '../forms/use-app-form';
 import { EmailCodeField } from './credential-fields';
 
@@ -16,6 +17,7 @@ export function EmailVerification() {
     schema: accountEndpoints.verifyEmail.input,
     initialValues: { code: '' },
   });
+  useAnnouncement(isCodeSent ? t('accounts.verification.codeSent') : undefined);
 
   const requestCode = () => callApi('requestEmailVerification', {}).then(() => setIsCodeSent(true));
   const verifyEmail = () =>

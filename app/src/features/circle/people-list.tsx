@@ -7,6 +7,7 @@ import { Avatar } from '../../ui/avatar';
 import { TextBox } from '../../ui/fields/text-field';
 import { List, ListRow } from '../../ui/list';
 import { Text } from '../../ui/text';
+import { useAnnouncement } from '../../ui/use-announcement';
 import { useOpenAlerts } from '../alerts/use-open-alerts';
 import { formatPersonPath } from './person-path';
 import { useFormatAge } from './use-format-age';
@@ -23,6 +24,7 @@ export function PeopleList({ people }: { people: LinkedPerson[] }) {
   const matches = people
     .filter(({ name }) => foldText(name).includes(foldText(query)))
     .sort((a, b) => getRank(a) - getRank(b) || a.name.localeCompare(b.name, i18n.language));
+  useAnnouncement(matches.length === 0 ? t('circle.people.noMatch') : undefined);
 
   function describeStatus({ id, lastSyncAt }: LinkedPerson): string {
     if (alertingIds.has(id)) return t('circle.people.openAlert');

@@ -10,6 +10,7 @@ import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme/theme';
 import { Touchable } from '../../ui/touchable';
+import { useAnnouncement } from '../../ui/use-announcement';
 import { PhotoButtons } from './photo-buttons';
 import { Picture } from './picture';
 import {
@@ -37,6 +38,7 @@ export function PicturePicker({ onPick, onClose }: PicturePickerProps) {
 
   const isSearching = query.trim() !== '';
   const pictures = isSearching ? searchPictures(query, language) : listPictures(category, language);
+  useAnnouncement(pictures.length === 0 ? t('pictures.noResults') : undefined);
   const columnCount = Math.max(
     1,
     Math.floor(Math.min(width / MIN_CELL_WIDTH, MAX_COLUMN_COUNT) / textScale),

@@ -1,0 +1,134 @@
+import { readdirSync } from 'node:fs';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { PERMISSIONS } from '@steady/domain/access/permissions';
+import { EMPTY_STEP_DRAFT } from '@steady/domain/routines/routine-draft';
+import { screen } from '@testing-library/react-native';
+import { createLocalBilling } from '../app/local-billing';
+import { createTestAccount } from '../testing/test-account';
+import { signInTestClient } from '../testing/test-client';
+import { createTestProfile } from '../testing/test-profile';
+import { listNativeViolations } from './native-rules';
+import { createPhone, renderApp, ROUTES_DIRECTORY } from './phone-app';
+import { server } from './server';
+
+const TODAY = '2027-06-10';
+const IDLE_TICK_COUNT = 5;
+/** What a screen says in place of its data. */
+const NO_DATA_TEXT = /did not load|is not here|Nothing is here|no longer exists|^Not shared$/;
+
+/** Such as `/(account)/routines/[routineId]`. */
+const ROUTES = readdirSync(ROUTES_DIRECTORY, { recursive: true })
+  .map((path) => `/${path.replaceAll('\\', '/')}`)
+  .filter((path) => path.endsWith('.tsx') && !/\/[_+]/.test(path))
+  .map((path) => path.replace(/(\/index)?\.tsx$/, ''));
+const CAREGIVER_ROUTES = ROUTES.filter((route) => /\/(alerts|people)\//.test(route));
+const RECIPIENT_ROUTES = ROUTES.filter((route) => !CAREGIVER_ROUTES.includes(route));
+const GUEST_ROUTES = ROUTES.filter((route) => !route.includes('(account)') && !route.includes('['));
+
+const routeParameters = {
+  alertId: 'route-alert',
+  appointmentId: 'dentist',
+  cardId: 'card',
+  doseId: `vitamin-d-0_${TODAY}`,
+  medicationId: 'vitamin-d',
+  routineId: 'morning',
+  taskId: 'task',
+};
+const QUERY_STRINGS = { '/emotions/suggestions': '?entryId=entry' };
+const phones = {};
+let pendingRequestCount = 0;
+
+function buildPath(route) {
+  const path = route.replace(/\/\(\w+\)/g, '').replace(/\[(\w+)\]/g, (_match, name) => {
+    if (!routeParameters[name]) throw new Error(`routeParameters has no value for ${name}`);
+    return routeParameters[name];
+  });
+  return `${path || '/'}${QUERY_STRINGS[path] ?? ''}`;
+}
+
+async function createRecipient() {
+  const recipient = await createTestAccount(server);
+  const card = { text: 'Water', color: 'blue', picture: null, groupId: null, order: 0 };
+  const task = { ...EMPTY_STEP_DRAFT, title: 'Post', time: '12:00', date: TODAY, plannedAt: 0 };
+  const entry = {
+    date: TODAY,
+    at: server.clock.now(),
+    emotion: 'anxious',
+    intensity: 4,
+    trigger: 'Noise',
+    behaviors: [],
+    note: '',
+    onlyMe: false,
+  };
+  await server.seedHistory(recipient.id);
+  await recipient.writeEdits([
+    { entity: 'card', id: routeParameters.cardId, data: card },
+    { entity: 'emotionEntry', id: 'entry', data: entry },
+    { entity: 'oneOffTask', id: routeParameters.taskId, data: task },
+  ]);
+  await createLocalBilling(createPhone(server).network)(recipient).purchase('premium');
+  return recipient;
+}
+
+async function createSyncedPhone(account) {
+  const phone = createPhone(server);
+  const { fetch } = phone.network;
+  phone.network.fetch = (url, init) => {
+    pendingRequestCount += 1;
+    return fetch(url, init).finally(() => (pendingRequestCount -= 1));
+  };
+  const { sync } = await signInTestClient(server, account, phone);
+  await sync.syncNow();
+  return phone;
+}
+
+/** Each read renders on a later tick, and that render can start another read. */
+async function waitUntilIdle() {
+  let idleTickCount = 0;
+  while (idleTickCount < IDLE_TICK_COUNT) {
+    await sleep(1);
+    idleTickCount = pendingRequestCount === 0 ? idleTickCount + 1 : 0;
+  }
+}
+
+beforeAll(async () => {
+  await server.resetTime();
+  const recipient = await createRecipient();
+  const caregiver = await createTestAccount(server, { displayName: 'Alex', role: 'caregiver' });
+  const ownerId = recipient.id;
+  const { code } = await recipient.callApi('createInvite', { ownerId });
+  const { linkId } = await caregiver.callApi('requestLink', { code });
+  await recipient.callApi('acceptLink', { linkId, permissions: PERMISSIONS });
+  await caregiver.callApi('sendNote', { linkId, id: 'route-note', text: 'Home at 6' });
+  const alert = { id: routeParameters.alertId, ownerId, need: null, pressedAt: server.clock.now() };
+  await recipient.callApi('sendAlert', alert);
+  const profile = await createTestProfile(recipient);
+
+  Object.assign(routeParameters, { linkId, personId: ownerId, profileId: profile.id });
+  phones.recipient = await createSyncedPhone(recipient);
+  phones.caregiver = await createSyncedPhone(caregiver);
+  phones.guest = createPhone(server);
+});
+
+describe.each([
+  ['recipient', RECIPIENT_ROUTES],
+  ['caregiver', CAREGIVER_ROUTES],
+  ['guest', GUEST_ROUTES],
+])('for a %s,', (viewer, routes) => {
+  test.each(routes)('a launch at %s renders', async (route) => {
+    const monitoring = { reportError: jest.fn() };
+
+    await renderApp({ ...phones[viewer], monitoring }, { path: buildPath(route) });
+    await screen.findAllByRole('heading', {}, { interval: 5 });
+    await waitUntilIdle();
+
+    expect(monitoring.reportError).not.toHaveBeenCalled();
+    expect(screen.queryAllByText(NO_DATA_TEXT).map(({ props }) => props.children)).toEqual([]);
+    expect(listNativeViolations(screen.toJSON())).toEqual([]);
+  });
+});
+
+test('a launch at an unknown path renders the not-found screen', async () => {
+  await renderApp(phones.guest, { path: '/unknown' });
+  expect(await screen.findByText(NO_DATA_TEXT)).toBeOnTheScreen();
+});
