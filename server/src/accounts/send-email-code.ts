@@ -11,7 +11,7 @@ const MAIL_TEXT = {
     ending: 'If you did not ask for a code, you do not need to do anything.',
   },
   es: {
-    verifyEmail: 'Tu código para comprobar tu correo',
+    verifyEmail: 'Tu código para confirmar tu correo',
     resetPassword: 'Tu código para crear una contraseña nueva',
     instructions: `Escribe este código en Steady. Sirve una vez, durante ${CODE_LIFETIME_MINUTES} minutos.`,
     ending: 'Si no pediste un código, no tienes que hacer nada.',

@@ -39,12 +39,12 @@ export const accounts: Translation<typeof en.accounts> = {
       'Si {{email}} tiene una cuenta, enviamos un código a esa dirección. Sirve durante 15 minutos.',
   },
   verification: {
-    title: 'Tu correo aún no está comprobado',
+    title: 'Tu correo aún no está confirmado',
     reason:
-      'Steady solo envía alertas y novedades a un correo comprobado. Todo lo demás ya funciona.',
+      'Steady solo envía alertas y novedades a un correo confirmado. Todo lo demás ya funciona.',
     codeSent: 'Te enviamos un código. Sirve durante 15 minutos.',
-    submit: 'Comprobar mi correo',
-    done: 'Tu correo está comprobado',
+    submit: 'Confirmar mi correo',
+    done: 'Tu correo está confirmado',
   },
   signOut: {
     title: '¿Cerrar sesión en este dispositivo?',

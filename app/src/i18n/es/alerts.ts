@@ -100,14 +100,15 @@ export const alerts: Translation<typeof en.alerts> = {
     title: 'Notas',
     between: 'Entre {{name}} y tú',
     field: 'Nota nueva',
-    hint: 'Una nota no suena. Si es urgente, llama o envía un mensaje.',
+    hint: 'Una nota no es una alerta. Si es urgente, llama o envía un mensaje.',
     send: 'Enviar nota',
     empty: 'Aún no hay notas',
     emptyHint: 'Las notas aparecen aquí y se guardan 90 días.',
   },
   openMessage: 'Abrir',
   doseWatch: 'Avisarme si una dosis queda sin marcar',
-  doseWatchHint: 'Alrededor de una hora después. Sigue tus ajustes de avisos push y correo.',
+  doseWatchHint:
+    'Alrededor de una hora después. Depende de tus ajustes de notificaciones y correo.',
 };
 
 export const alertsErrors: Translation<typeof en.alertsErrors> = {};

@@ -41,13 +41,13 @@ export const calls: Translation<typeof en.calls> = {
   },
   consent: {
     title: 'Tu voz puede salir de este dispositivo',
-    text: 'Para convertir tu voz en texto, este dispositivo puede enviar el sonido a Apple, a Google o a quien hace tu navegador. Steady solo recibe el texto.',
+    text: 'Para convertir tu voz en texto, este dispositivo puede enviar el sonido a Apple, a Google o a la empresa de tu navegador. Steady solo recibe el texto.',
     agree: 'Aceptar y usar el micrófono',
     refuse: 'Prefiero escribir',
     download: 'Descargar el dictado sin conexión',
     downloadRequested: 'Cuando termine la descarga, toca Hablar.',
     toggle: 'Dictado por internet',
-    toggleHint: 'Tu voz puede llegar a Apple, a Google o a quien hace tu navegador.',
+    toggleHint: 'Tu voz puede llegar a Apple, a Google o a la empresa de tu navegador.',
   },
   microphone: {
     denied: {

@@ -53,7 +53,7 @@ export const emotions: Translation<typeof en.emotions> = {
     title: '¿Cómo me siento?',
     editTitle: 'Editar registro',
     emotion: 'Emoción',
-    emotionRequired: 'Elige una emoción o elige No lo sé.',
+    emotionRequired: 'Elige una emoción o «No lo sé».',
     intensity: '¿Con qué intensidad?',
     intensityRequired: 'Elige la intensidad.',
     bodyCheck: '¿Notas algo de esto? (opcional)',

@@ -74,7 +74,7 @@ export const family: Translation<typeof en.family> = {
     emailTaken: 'Este correo ya está en uso. Elige otro.',
     send: 'Enviar correo de entrega',
     unsent:
-      'Hay cambios de este perfil sin enviar. Revisa Sincronización en Más y vuelve a intentarlo.',
+      'Hay cambios de este perfil sin enviar. Revisa Sincronizar en Más y vuelve a intentarlo.',
     pendingTitle: 'Esperando a {{name}}',
     pendingText:
       'Enviamos un código a {{email}}. En su propio dispositivo, tiene que elegir «Iniciar sesión» y después «Recibir mi perfil». Fecha límite: {{time}}.',
@@ -112,7 +112,7 @@ export const family: Translation<typeof en.family> = {
     openScreens:
       '{{name}} solo ve Hoy, el paso a paso, Tarjetas, Calma, sus emociones de ahora y Pedir ayuda.',
     picturesFirst: 'Las imágenes son grandes y Steady lee en voz alta.',
-    lockedScreens: 'Todo lo demás pide tu PIN. Marcar una dosis también.',
+    lockedScreens: 'Todo lo demás necesita tu PIN. Marcar una dosis también.',
     notifications:
       'Los recordatorios de toda la familia siguen sonando. Tus alertas y mensajes solo llegan a tus otros dispositivos y a tu correo.',
     systemLock:

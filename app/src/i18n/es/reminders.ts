@@ -25,16 +25,16 @@ export const reminders: Translation<typeof en.reminders> = {
     updates: 'Novedades de tu círculo',
   },
   permission: {
-    title: 'Los avisos están desactivados en este dispositivo',
-    undetermined: 'Steady necesita tu permiso para mostrar avisos.',
-    allow: 'Permitir avisos',
+    title: 'Las notificaciones están desactivadas en este dispositivo',
+    undetermined: 'Steady necesita tu permiso para mostrar notificaciones.',
+    allow: 'Dar permiso',
     denied: 'Permite las notificaciones de Steady en los ajustes del sistema.',
     openSettings: 'Abrir los ajustes del sistema',
     deniedInBrowser:
       'Pulsa el icono junto a la dirección web. Después, permite las notificaciones.',
     checkAgain: 'Volver a comprobar',
     unsupported:
-      'Este navegador no puede mostrar avisos. Añade Steady a tu pantalla de inicio o usa la app del teléfono.',
+      'Este navegador no puede mostrar notificaciones. Añade Steady a tu pantalla de inicio o usa la app del teléfono.',
   },
   android: {
     title: 'Para que los recordatorios lleguen a tiempo',
@@ -59,8 +59,8 @@ export const reminders: Translation<typeof en.reminders> = {
     circle: 'De mi círculo',
     alertsOn: 'Alertas de crisis',
     alertsOnHint:
-      'Cuando una persona a la que apoyas pide ayuda. Llegan aunque desactives los avisos push.',
-    pushOn: 'Avisos push',
+      'Cuando una persona a la que apoyas pide ayuda. Llegan aunque desactives las novedades en el dispositivo.',
+    pushOn: 'Novedades en el dispositivo',
     pushOnHint: 'Notas, cambios en tus rutinas, dosis sin marcar y otras novedades.',
     emailOn: 'Correo',
     emailOnHint:

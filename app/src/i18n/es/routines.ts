@@ -79,7 +79,7 @@ export const routines: Translation<typeof en.routines> = {
     erase: 'Borrar el historial de rutinas',
     eraseQuestion: '¿Borrar tu historial de rutinas?',
     eraseEffect:
-      'Se borra lo que hiciste, saltaste o no hiciste antes de hoy, en todos tus dispositivos. También se borran las tareas y los cambios pasados.',
+      'Se borra lo que hiciste, omitiste o no hiciste antes de hoy, en todos tus dispositivos. También se borran las tareas y los cambios pasados.',
     eraseKeeps: 'Tus rutinas se conservan. No se puede deshacer.',
     eraseConfirm: 'Borrar historial',
     erased: 'Tu historial de rutinas está borrado.',
