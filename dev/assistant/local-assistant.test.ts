@@ -70,6 +70,18 @@ test.each([
   ['en', 'im so overwelmed', 'Overload'],
   ['en', 'i need to book an apointment with the dentist', 'Book an appointment'],
   ['en', 'my boss said I was barking up the wrong tree', 'Barking up the wrong tree'],
+  ['en', 'im not happy', 'Sadness'],
+  ['en', 'I don’t feel anxious any more', 'Not that feeling'],
+  ['en', 'im not anxious, im sad', 'Sadness'],
+  ['en', 'that didnt help', 'Not better'],
+  ['en', 'i already did the dishes', 'Task done'],
+  ['en', 'i havent done the dishes', 'Wash the dishes'],
+  ['en', 'the fridge is buzzing', 'Noise'],
+  ['en', 'my bus didnt come', 'Change of plan'],
+  ['es', 'ya no estoy nerviosa', 'Otra emoción'],
+  ['es', 'no, estoy triste', 'Tristeza'],
+  ['es', 'ya lavé los platos', 'Tarea hecha'],
+  ['es', 'ya tengo que lavar los platos', 'Lavar los platos'],
   ['es', 'como labo la ropa', 'Lavar la ropa'],
   ['es', 'kiero ordenar mi abitacion', 'Ordenar la habitación'],
   ['es', 'me dijeron que metí la pata', 'Meter la pata'],
@@ -115,6 +127,18 @@ test('gives steps one at a time', async () => {
   ]);
 
   expect(text).toContain('Step 2 of 3: Smooth the sheet');
+});
+
+test('a remark between steps keeps the current step', async () => {
+  const { text } = await getLastAnswer(['make my bed', 'One step at a time', 'thanks', 'next']);
+
+  expect(text).toContain('Step 2 of 3');
+});
+
+test('being stuck on a step makes that step smaller', async () => {
+  const { steps } = await getLastAnswer(['make my bed', 'One step at a time', 'next', 'im stuck']);
+
+  expect(steps).toContain('Pull it to each corner');
 });
 
 test.each([

@@ -8,6 +8,7 @@ import type {
 import { loadCatalog, type Catalog } from './catalog';
 import { parseTypedList } from './parse-typed-list';
 import { buildEntryReply, buildListReply, buildPhotoReply, continueThread } from './replies';
+import { selectEntry } from './select-entry';
 
 type Catalogs = Record<Language, Catalog>;
 
@@ -38,7 +39,7 @@ async function answerRequest(
   const followUp = continueThread(catalogs[language], request);
   if (followUp) return { ...followUp, language };
 
-  const entry = catalog.findBestMatch(text)?.entry;
+  const entry = selectEntry(catalog, text);
   if (entry) return buildEntryReply(catalog, entry);
   return { text: phrases.notUnderstood, suggestions: phrases.starterSuggestions };
 }

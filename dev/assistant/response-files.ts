@@ -17,9 +17,11 @@ export interface ResponseEntry {
   suggestions: string[];
   /** Triggers that apply only to the next message, with the title of the entry that answers it. */
   transitions: { triggers: string[]; target: string }[];
+  /** The title of the entry that answers when the message negates the trigger: "not happy". */
+  negatedTarget: string | undefined;
 }
 
-const FIELD_LINE = /^(match|say|step|card|calm|suggest|on): (.+)$/;
+const FIELD_LINE = /^(match|say|step|card|calm|suggest|on|negated): (.+)$/;
 
 function parseEntry(category: Category, block: string): ResponseEntry {
   const [title = '', ...lines] = block.trim().split(/\r?\n/);
@@ -50,6 +52,7 @@ function parseEntry(category: Category, block: string): ResponseEntry {
       const [triggers = '', target = ''] = value.split(' > ');
       return { triggers: splitAlternatives(triggers), target };
     }),
+    negatedTarget: listValues('negated')[0],
   };
 }
 

@@ -22,6 +22,12 @@ function findStepIndex({ phrases }: Catalog, text: string, stepCount: number): n
   return indexes.at(-1);
 }
 
+/** The step that `messages` last reached. A remark about something else does not reset it. */
+function findCurrentIndex(messages: Pick<ChatMessage, 'topic'>[]): number | undefined {
+  const digits = messages.flatMap(({ topic }) => CURRENT_STEP_TOPIC.exec(topic)?.[1] ?? []).at(-1);
+  return digits === undefined ? undefined : Number(digits);
+}
+
 /** From the task's own entry, else the step's clauses, else the task that the step names. */
 function findSubsteps(catalog: Catalog, routineName: string, step: string): string[] {
   const ownEntry = catalog.findEntry(routineName);
@@ -72,13 +78,17 @@ export function continueSteps(
   const { commands } = catalog.phrases;
   const scoreTriggers = catalog.createScorer(text);
   const entryScore = catalog.findBestMatch(text)?.score ?? 0;
-  const hasCommand = (triggers: string[]) => scoreTriggers(triggers) > entryScore;
+  const hasCommand = (triggers: string[]) => scoreTriggers(triggers) >= Math.max(entryScore, 1);
 
   const topic = history.at(-1)?.topic ?? '';
-  const [, currentDigits] = CURRENT_STEP_TOPIC.exec(topic) ?? [];
-  const currentIndex = currentDigits === undefined ? undefined : Number(currentDigits);
+  const currentIndex = findCurrentIndex(history.slice(history.lastIndexOf(list)));
   const namedIndex = findStepIndex(catalog, text, list.steps.length);
 
+  // These words have entries of their own, and are commands only directly after a step.
+  if (CURRENT_STEP_TOPIC.test(topic) && currentIndex !== list.steps.length) {
+    if (scoreTriggers(commands.stuck) > 0) return expandStep(catalog, list, currentIndex);
+    if (scoreTriggers(commands.pause) > 0) return { text: catalog.phrases.stepsPaused };
+  }
   if (hasCommand(commands.start)) return presentStep(catalog, list, 0);
   if (hasCommand(commands.expand) || (topic === WHICH_STEP_TOPIC && namedIndex !== undefined)) {
     return expandStep(catalog, list, namedIndex ?? currentIndex);

@@ -168,7 +168,7 @@ export const ENGLISH_CONCEPTS = {
     laundry dishes chore* tidy* routine* step steps list timer alarm* remind* schedule appointment*
     app calendar task* refill log add contact drill cleaning hoover* vacuum* ironing washing
     spreadsheet* inbox assignment* worksheet* coursework paperwork shower bath brush* teeth dressed
-    nap`,
+    nap replied reply texted message*`,
   learning: `learn* teach practis* practic* study* course training mean means explain* grow_up job
     career work school college office shift interview presentation quiz revis* lecture commute queue
     shopping`,
@@ -181,9 +181,11 @@ export const ENGLISH_CONCEPTS = {
   animal: `cat cats kitten dog dogs puppy hamster fish spider* mosquito* fly bug bugs dinosaur* pet
     pets rabbit bunny bird* horse* ant ants wasp* moth* germ* weeds`,
   sensation: `noise* noisy loud bright light lights sound* siren* itch* heat hot weather sensory
-    feet headache migraine toothache hayfever cramp* sore smelly tag tags label`,
+    feet headache migraine toothache hayfever cramp* sore smelly tag tags label buzzing humming
+    beeping`,
   mood: `sad angry upset anxious nervous stress* worried lonely annoy* frustrat* overwhelm* tired
-    exhausted grumpy cross awkward meltdown shutdown`,
+    exhausted grumpy cross awkward meltdown shutdown panic_attack* anxiety_attack* furious rude
+    hates_me`,
 };
 
 export type Concept = keyof typeof ENGLISH_CONCEPTS;

@@ -178,7 +178,7 @@ export const SPANISH_CONCEPTS: Record<Concept, string> = {
     limpiar ordenar rutina* paso pasos lista temporizador alarma* recuerdame recordatorio* aviso*
     horario cita app calendario anota agrega anade contacto simulacro barrer fregar planchar aspirar
     limpiando quehacer* informe ensayo papeles acostar* acuesto ducha* banarme bano vestirme peinar*
-    cepill* dientes levantarme_temprano siesta`,
+    cepill* dientes levantarme_temprano siesta whatsapp en_visto`,
   learning: `aprend* practic* estudi* curso taller significa explic* de_mayor de_grande trabaj*
     chamba laburo curro escuela cole colegio uni universidad facu oficina turno entrevista
     exposicion fila cola compras super`,
@@ -188,12 +188,14 @@ export const SPANISH_CONCEPTS: Record<Concept, string> = {
     mando bici bicicleta bolso paraguas gorro bufanda chamarra campera vestido pantalon botas
     tacones boli lapiz lapices estuche cuaderno pegatina* pegamento cuadro vela toalla* manta cajon
     escritorio factura champu jabon afeit* puntas cortina* cortaunas ropa camisa camiseta pijama
-    sabana* tenedor cuchara* plato vaso taza mesa silla mordedor`,
+    sabana* tenedor cuchara* plato vaso taza mesa silla mordedor refri nevera heladera lavadora
+    ventilador`,
   animal: `gato gata gatos gatit* perro perra perros perrit* cachorro hamster pez mosquito* mosca*
     cucaracha* dinosaurio* mascota* conejo pajaro* caballo* hormiga* polilla* germen* una_arana
     zancudo*`,
   sensation: `ruido* luz luces sonido* sirena* pica pican calor sol sensorial sueno pies espalda
-    migrana muela gripe gripa resfriado colico* etiqueta* dolor_de_cabeza para_la_cabeza`,
+    migrana muela gripe gripa resfriado colico* etiqueta* dolor_de_cabeza para_la_cabeza pitido`,
   mood: `triste enojad* enfadad* molest* ansiedad ansios* nervio* estres* preocupad* frustrad*
-    agobiad* saturad* cansado cansada cansancio agotad* bajon* rabia rabieta meltdown`,
+    agobiad* saturad* cansado cansada cansancio agotad* bajon* rabia rabieta meltdown
+    ataque_de_panico ataque_de_ansiedad ataque_de_nervios furios* groser* me_odia`,
 };
