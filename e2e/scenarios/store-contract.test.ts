@@ -1,6 +1,7 @@
 import { HAS_POSTGRES, openTestBackend } from '@steady/dev/testing/test-backend';
 import { careLinksTable } from '@steady/server/access/care-links-table';
 import { rateLimitsTable as table } from '@steady/server/accounts/tables';
+import { removeInBatches } from '@steady/server/store/remove-in-batches';
 import { afterAll, beforeAll, beforeEach, describe, expect, test, vi } from 'vitest';
 
 const buildRow = (key, attemptCount) => ({ key, attemptCount, expiresAt: 2 ** 42 });
@@ -85,6 +86,13 @@ for (const name of ['in-memory', 'PostgreSQL']) {
         await expect(failing).rejects.toThrow('not-null');
       },
     );
+
+    test('a removal of several batches stops at its cutoff', async () => {
+      const rows = Array.from({ length: 5002 }, (_, index) => buildRow(`old-${index}`, -index));
+      await store.put(table, rows);
+      await removeInBatches(store, table, 'attemptCount', 2);
+      expect(await findKeys({})).toEqual(['b', 'c']);
+    });
 
     test('update creates no row', async () => {
       await store.update(table, { key: 'z' }, { attemptCount: 9 });

@@ -1,5 +1,6 @@
 import { DAY_MS } from '@steady/domain/time/clock';
 import type { Job } from '../jobs/define-job';
+import { removeInBatches } from '../store/remove-in-batches';
 import { alertsTable, deliveriesTable, messagesTable, notesTable } from './tables';
 
 const MESSAGE_RETENTION_MS = 30 * DAY_MS;
@@ -14,6 +15,6 @@ export const purgeMessages: Job = {
     await store.remove(deliveriesTable, { alertId: { in: alerts.map(({ id }) => id) } });
     await store.remove(alertsTable, { receivedAt: expired });
     await store.remove(notesTable, { at: expired });
-    await store.remove(messagesTable, { createdAt: { lt: clock.now() - MESSAGE_RETENTION_MS } });
+    await removeInBatches(store, messagesTable, 'createdAt', clock.now() - MESSAGE_RETENTION_MS);
   },
 };

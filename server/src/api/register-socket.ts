@@ -6,7 +6,7 @@ import {
   socketHelloSchema,
   type ChangeSignal,
 } from '@steady/domain/api/socket';
-import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { authenticateToken } from '../accounts/sessions';
 import type { ServerContext } from '../context';
 import { normalizeClientAddress } from './client-address';
@@ -36,6 +36,12 @@ function startHeartbeat(socket: WebSocket): void {
     socket.ping();
   }, PING_INTERVAL_MS);
   socket.on('close', () => clearInterval(timer));
+}
+
+/** An attached HTTP response keeps itself and its request in memory for the socket's lifetime. */
+function detachResponse(request: FastifyRequest, reply: FastifyReply, done: () => void): void {
+  if (request.ws) reply.raw.detachSocket(request.socket);
+  done();
 }
 
 export async function registerSocket(
@@ -75,7 +81,9 @@ export async function registerSocket(
   }
 
   const onRequest = [(request: FastifyRequest) => countRequest(normalizeClientAddress(request.ip))];
-  app.get(SOCKET_PATH, { websocket: true, schema: { hide: true }, onRequest }, (socket) => {
+  app.get(SOCKET_PATH, { websocket: true, onRequest, preHandler: detachResponse }, (socket) => {
+    // The plugin's own listener also holds the HTTP request and response.
+    socket.removeAllListeners('error').on('error', () => socket.terminate());
     const helloTimer = setTimeout(() => socket.terminate(), HELLO_TIMEOUT_MS).unref();
     socket.once('message', (message: Buffer) => {
       clearTimeout(helloTimer);

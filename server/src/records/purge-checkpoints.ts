@@ -1,5 +1,6 @@
 import { DAY_MS } from '@steady/domain/time/clock';
 import type { Job } from '../jobs/define-job';
+import { removeInBatches } from '../store/remove-in-batches';
 import { checkpointsTable } from './tables';
 
 /** A device that was away for longer syncs everything again, as after a restore. */
@@ -9,5 +10,5 @@ export const purgeCheckpoints: Job = {
   name: 'purge_checkpoints',
   intervalMinutes: 30,
   run: (_payload, { store, clock }) =>
-    store.remove(checkpointsTable, { createdAt: { lt: clock.now() - CHECKPOINT_RETENTION_MS } }),
+    removeInBatches(store, checkpointsTable, 'createdAt', clock.now() - CHECKPOINT_RETENTION_MS),
 };
