@@ -69,6 +69,12 @@ const CRISIS_MESSAGES = {
     'lol this homework and that game haha i want to kill myself',
     'jaja la tarea y el examen de mates me quiero matar',
   ],
+  'a doubtful denial': [
+    'i dont want to kill myself but i am scared i might',
+    'trying not to kill myself',
+    'no quiero matarme pero ya no sé si podré evitarlo',
+    'no, quiero morirme',
+  ],
   'beside a harmless phrase': [
     'bored to death and I want to die',
     'I cut myself. A piece of glass',

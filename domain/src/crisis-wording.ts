@@ -3,7 +3,7 @@ import { createScorer } from './crisis-model/scorer';
 import { splitSegments } from './crisis-model/segments';
 import { matchesRules } from './crisis-rules';
 
-const MESSAGE_THRESHOLD = 0.12;
+const MESSAGE_THRESHOLD = 0.15;
 /** Higher, because a segment lacks its context and a long message has many segments. */
 const SEGMENT_THRESHOLD = 0.6;
 

@@ -15,6 +15,8 @@ export interface LanguageRules {
   exceptions: Pattern[];
   /** Explicit wording. It counts as a crisis whatever the classifier's score is. */
   statements: Pattern[];
+  /** Words that deny a statement directly after them. The classifier then decides alone. */
+  denial: RegExp;
   /** Wording that often signals a crisis. A match is one feature of the classifier. */
   cues: Pattern[];
 }
@@ -23,22 +25,22 @@ export type RuleKind = 'statements' | 'cues';
 
 const CLAUSE_BOUNDARY = /[.,;:?!](?:\s|$)|\n/;
 
-function compilePattern(pattern: Pattern, flags: string): RegExp {
+function compilePattern(pattern: Pattern, flags: string, prefix = ''): RegExp {
   const source = pattern
     .replaceAll('*', '\\w*')
     .replaceAll(' ~ ', ' (?:\\w+ ){0,3}')
     .replaceAll(' ', '\\s');
-  return new RegExp(`\\b(?:${source})\\b`, flags);
+  return new RegExp(`\\b${prefix}(?:${source})\\b`, flags);
 }
 
 export function createMatcher(rules: LanguageRules) {
-  const { abbreviations, keywords, exceptions, statements, cues } = rules;
+  const { abbreviations, keywords, exceptions, statements, denial, cues } = rules;
   const expansions = new Map(Object.entries(abbreviations));
   const ruleWords = splitWords([...statements, ...cues, ...exceptions].join(' '));
   const correctWord = createSpellingCorrector(splitWords(keywords), ruleWords);
   const masks = exceptions.map((pattern) => compilePattern(pattern, 'gm'));
   const expressions = {
-    statements: statements.map((pattern) => compilePattern(pattern, 'm')),
+    statements: statements.map((pattern) => compilePattern(pattern, 'm', `(?<!${denial.source})`)),
     cues: cues.map((pattern) => compilePattern(pattern, 'm')),
   };
 

@@ -56,5 +56,6 @@ export const englishRules: LanguageRules = {
     following someone stranger scared danger knife lost where nowhere help everyone reason point`,
   exceptions: EXCEPTIONS,
   statements: STATEMENTS,
+  denial: /\b(not|dont|never) (feel |feeling |been |thinking |going to |want to )?/,
   cues: [...DIRECT, ...INDIRECT, ...SELF_HARM, ...OVERDOSE, ...ABUSE, ...DANGER, ...LOST],
 };

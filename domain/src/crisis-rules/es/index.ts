@@ -53,5 +53,6 @@ export const spanishRules: LanguageRules = {
     hombre perdido perdida donde estoy volver aguanto ahorcarme ahogo cabeza acabar puedo`,
   exceptions: EXCEPTIONS,
   statements: STATEMENTS,
+  denial: /\b(no|nunca|nadie) (me )?(tengo |quiero |voy a |pienso (en )?)?/,
   cues: [...DIRECT, ...INDIRECT, ...SELF_HARM, ...OVERDOSE, ...ABUSE, ...DANGER, ...LOST],
 };
