@@ -27,6 +27,9 @@
         outline: 3px solid #6479ad;
         outline-offset: 2px;
       }
+      h1:focus-visible {
+        outline: none;
+      }
       @media (prefers-color-scheme: dark) {
         body {
           background: #171d1d;

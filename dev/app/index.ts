@@ -1,6 +1,7 @@
 import { startApp } from '@steady/app/start-app';
 import { createRealDevice } from '@steady/app/device/real-device';
 import Constants from 'expo-constants';
+import { router } from 'expo-router';
 import { Platform } from 'react-native';
 import { createLocalBilling } from './local-billing';
 
@@ -15,6 +16,9 @@ function getDevApiUrl(): string {
 
 // A journey sets this global to the address of its own collector.
 const { DEV_SENTRY_DSN = null } = globalThis as { DEV_SENTRY_DSN?: string };
+
+// A journey navigates through this global to avoid a page load.
+Object.assign(globalThis, { DEV_ROUTER: router });
 
 const device = createRealDevice(process.env.EXPO_PUBLIC_API_URL ?? getDevApiUrl(), DEV_SENTRY_DSN);
 startApp({ device, createBilling: createLocalBilling(device.network) });

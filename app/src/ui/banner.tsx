@@ -2,11 +2,8 @@ import { Button } from './button';
 import { Icon, type IconGlyph } from './icon';
 import { Row, type PanelTone } from './layout';
 import { Text } from './text';
-import { useTheme } from './theme/theme';
+import { MAX_PINNED_TEXT_SCALE, useTheme } from './theme/theme';
 import { useAnnouncement } from './use-announcement';
-
-/** A banner does not scroll, so it must leave room for the screen below it. */
-const MAX_TEXT_SCALE = 1.25;
 
 interface BannerProps {
   text: string;
@@ -17,30 +14,30 @@ interface BannerProps {
 
 /** A strip above every screen. */
 export function Banner({ text, icon, tone = 'notice', actions = [] }: BannerProps) {
-  const backgroundColor = useTheme().colors[tone];
+  const { colors, isLargeText } = useTheme();
   useAnnouncement(text);
   return (
     <Row
       wrap
       style={{
-        backgroundColor,
+        backgroundColor: colors[tone],
         paddingHorizontal: 16,
         paddingVertical: 4,
         justifyContent: 'flex-end',
       }}
     >
-      {icon && <Icon glyph={icon} size={18} />}
+      {icon && !isLargeText && <Icon glyph={icon} size={18} />}
       <Text
         role="status"
         variant="label"
         color="ink"
-        maxScale={MAX_TEXT_SCALE}
+        maxScale={MAX_PINNED_TEXT_SCALE}
         style={{ flexGrow: 1, flexBasis: 130 }}
       >
         {text}
       </Text>
       {actions.map((action) => (
-        <Button key={action.label} size="small" maxTextScale={MAX_TEXT_SCALE} {...action} />
+        <Button key={action.label} size="small" maxTextScale={MAX_PINNED_TEXT_SCALE} {...action} />
       ))}
     </Row>
   );

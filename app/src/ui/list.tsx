@@ -46,7 +46,7 @@ export function ListRow({ title, detail, icon, leading, actions, onPress }: List
   const mainStyle = { flexGrow: 1, flexShrink: 1, flexBasis: 150 * textScale };
   const Layout = isLargeText ? Column : Row;
   const content = (
-    <Layout gap={isLargeText ? 4 : 12} style={{ minHeight: TARGET_SIZE.small }}>
+    <Layout gap={isLargeText ? 4 : 12} style={{ minHeight: TARGET_SIZE.small, paddingVertical: 4 }}>
       {icon ? <Icon glyph={icon} color="primary" size={24} /> : leading}
       <Column gap={0} style={!isLargeText && { flex: 1 }}>
         <Text variant="strong">{title}</Text>

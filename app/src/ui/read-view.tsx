@@ -19,10 +19,16 @@ export function Loading() {
     const timer = setTimeout(() => setIsVisible(true), LOADING_DELAY_MS);
     return () => clearTimeout(timer);
   }, []);
-  if (!isVisible) return null;
+  // A live region is announced only if it exists before its text does.
   return (
-    <Text centered role="status" variant="secondary" style={{ padding: 16 }}>
-      {t('common.loading')}
+    <Text
+      centered
+      aria-live="polite"
+      aria-busy={!isVisible}
+      variant="secondary"
+      style={isVisible ? { padding: 16 } : { position: 'absolute' }}
+    >
+      {isVisible && t('common.loading')}
     </Text>
   );
 }

@@ -6,11 +6,8 @@ import { Button } from './button';
 import { Column } from './layout';
 import { navigateBack } from './navigation';
 import { Text } from './text';
-import { RADIUS } from './theme/theme';
+import { MAX_PINNED_TEXT_SCALE, RADIUS } from './theme/theme';
 import { useSystemBack } from './use-system-back';
-
-/** Back and Get help must fit on one line at 320 dp. */
-const MAX_HEADER_TEXT_SCALE = 1.25;
 
 export function BackButton({ onBack }: { onBack?: () => unknown }) {
   const { t } = useTranslation();
@@ -22,7 +19,7 @@ export function BackButton({ onBack }: { onBack?: () => unknown }) {
       variant="plain"
       icon={ArrowLeft}
       label={t('common.back')}
-      maxTextScale={MAX_HEADER_TEXT_SCALE}
+      maxTextScale={MAX_PINNED_TEXT_SCALE}
       onPress={onBack ?? navigateBack}
       style={{ marginLeft: -12 }}
     />
@@ -37,7 +34,7 @@ export function GetHelpButton() {
       variant="help"
       icon={LifeBuoy}
       label={t('common.getHelp')}
-      maxTextScale={MAX_HEADER_TEXT_SCALE}
+      maxTextScale={MAX_PINNED_TEXT_SCALE}
       onPress={() => router.navigate('/crisis')}
       style={{
         marginLeft: 'auto',

@@ -1,6 +1,6 @@
 import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
-import { FlatList, View, type FlatListProps } from 'react-native';
+import { FlatList, Platform, View, type FlatListProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FormScrollView } from './form-scroll-view';
 import { Column, Row } from './layout';
@@ -9,9 +9,12 @@ import { BackButton, GetHelpButton, ScreenTitle } from './screen-header';
 import { Text } from './text';
 import { useTheme } from './theme/theme';
 import { useIsKeyboardVisible } from './use-is-keyboard-visible';
+import { useScreenFocus } from './use-screen-focus';
 
 const MAX_WIDTHS = { reading: 680, full: 1080 };
 const CONTENT_STYLE = { flexGrow: 1, paddingHorizontal: 16, paddingTop: 4, paddingBottom: 16 };
+/** Safari cannot scroll an area by keyboard unless it takes the focus or holds a control. */
+const SCROLL_TAB_INDEX = Platform.OS === 'web' ? 0 : undefined;
 
 interface ScreenProps {
   title: string;
@@ -20,7 +23,9 @@ interface ScreenProps {
   kind?: 'tab' | 'root' | 'page' | 'focus';
   /** `full` is for grids and `TwoColumns`. */
   width?: keyof typeof MAX_WIDTHS;
-  /** The main action. It stays in view, unless large text needs the room; then it scrolls. */
+  /** A `MainButton`, for a screen used in a hard moment. It stays in view at any text size. */
+  mainAction?: ReactNode;
+  /** Actions that stay in view, unless large text needs the room; then they scroll. */
   footer?: ReactNode;
   /** Replaces leaving the screen, for Back and Android's back button. It turns off iOS's swipe. */
   onBack?: () => unknown;
@@ -39,6 +44,7 @@ export function ScreenFrame({
   subtitle,
   kind = 'page',
   width = 'reading',
+  mainAction,
   footer,
   onBack,
   hidesGetHelp,
@@ -49,6 +55,8 @@ export function ScreenFrame({
   const { colors, isWide, isLargeText } = useTheme();
   const insets = useSafeAreaInsets();
   const isKeyboardVisible = useIsKeyboardVisible();
+  const screenRef = useScreenFocus();
+  const pinnedFooter = !isLargeText && footer;
   const hasBack = kind === 'page' || kind === 'focus';
   const isTitleInHeader = !hasBack && !isLargeText;
   const hasTabBarBelow = kind === 'tab' && !isWide;
@@ -62,7 +70,7 @@ export function ScreenFrame({
     );
 
   return (
-    <View style={{ flex: 1, alignItems: 'center', backgroundColor: colors.ground }}>
+    <View ref={screenRef} style={{ flex: 1, alignItems: 'center', backgroundColor: colors.ground }}>
       <View
         style={{
           flex: 1,
@@ -81,9 +89,10 @@ export function ScreenFrame({
           isLargeText && !!footer && <Column gap={8}>{footer}</Column>,
         )}
         <FocusedMessageBar />
-        {!isLargeText && !!footer && (
+        {(!!mainAction || !!pinnedFooter) && (
           <Column gap={8} style={{ paddingHorizontal: 16, paddingTop: 8, paddingBottom: 12 }}>
-            {footer}
+            {mainAction}
+            {pinnedFooter}
           </Column>
         )}
       </View>
@@ -91,11 +100,20 @@ export function ScreenFrame({
   );
 }
 
-export function Screen({ children, ...frameProps }: ScreenProps) {
+/** A new `contentKey` remounts the content, scrolled to its top. */
+export function Screen({
+  children,
+  contentKey,
+  ...frameProps
+}: ScreenProps & { contentKey?: string }) {
   return (
     <ScreenFrame {...frameProps}>
       {(heading, footer) => (
-        <FormScrollView contentContainerStyle={[CONTENT_STYLE, { gap: 16 }]}>
+        <FormScrollView
+          key={contentKey}
+          tabIndex={SCROLL_TAB_INDEX}
+          contentContainerStyle={[CONTENT_STYLE, { gap: 16 }]}
+        >
           {heading}
           {children}
           {footer}
@@ -117,6 +135,7 @@ export function ListScreen<Item>({
         <FlatList
           // FlatList cannot change its column count while it is mounted.
           key={list.numColumns}
+          tabIndex={SCROLL_TAB_INDEX}
           // Android's default detaches a field that the keyboard pushes out of view, which blurs it.
           removeClippedSubviews={false}
           keyboardShouldPersistTaps="handled"

@@ -8,7 +8,7 @@ import { MessageBar } from './message-bar';
 import { MessageProvider } from './messages';
 import { ModalLayer } from './modal-layer';
 import { Text } from './text';
-import { RADIUS, useTheme } from './theme/theme';
+import { MAX_PINNED_TEXT_SCALE, RADIUS, useTheme } from './theme/theme';
 
 interface SheetProps {
   title: string;
@@ -41,6 +41,9 @@ export function Sheet({ title, closeLabel, onClose, children }: SheetProps) {
             maxWidth: 560,
             flexShrink: 1,
             borderRadius: RADIUS.panel,
+            // In the dark theme the backdrop alone does not show the sheet's edge.
+            borderWidth: 1,
+            borderColor: colors.line,
             backgroundColor: colors.ground,
           }}
         >
@@ -56,6 +59,7 @@ export function Sheet({ title, closeLabel, onClose, children }: SheetProps) {
             <Button
               variant="plain"
               label={closeLabel ?? t('common.close')}
+              maxTextScale={MAX_PINNED_TEXT_SCALE}
               onPress={onClose}
               style={{ margin: 4 }}
             />

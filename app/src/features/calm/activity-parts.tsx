@@ -3,9 +3,10 @@ import Play from 'lucide-react-native/icons/play';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
-import { Button } from '../../ui/button';
 import { Column, Row } from '../../ui/layout';
+import { MainButton } from '../../ui/main-button';
 import { Text } from '../../ui/text';
+import { useTheme } from '../../ui/theme/theme';
 import { useAnnouncement } from '../../ui/use-announcement';
 import type { TimedSession } from './use-timed-session';
 
@@ -14,7 +15,8 @@ const MAX_FIGURE_SIZE = 300;
 /** The diameter of the circle or ring: it leaves room for the words on a small phone. */
 export function useFigureSize(): number {
   const { width, height } = useWindowDimensions();
-  return Math.min(MAX_FIGURE_SIZE, width - 64, height * 0.38);
+  const heightRatio = useTheme().isLargeText ? 0.28 : 0.38;
+  return Math.min(MAX_FIGURE_SIZE, width - 64, height * heightRatio);
 }
 
 interface ActivityStageProps {
@@ -31,7 +33,7 @@ export function ActivityStage({ figure, instruction, hint, children }: ActivityS
     <Column gap={24} style={{ flexGrow: 1, alignItems: 'center', justifyContent: 'center' }}>
       {figure}
       <Column gap={8} style={{ maxWidth: '100%' }}>
-        <Text centered role="status" variant="title">
+        <Text centered role="status" variant="title" maxScale={1.6}>
           {instruction}
         </Text>
         <Text centered color="softInk">
@@ -45,16 +47,18 @@ export function ActivityStage({ figure, instruction, hint, children }: ActivityS
 
 export function SessionControls({ session }: { session: TimedSession }) {
   const { t } = useTranslation();
-  const buttonProps = { size: 'large', grow: 1, style: { minWidth: '48%' } } as const;
+  const { isLargeText } = useTheme();
+  const pauseIcon = session.isPaused ? Play : Pause;
+  const buttonProps = { variant: 'secondary', grow: 1, style: { minWidth: '48%' } } as const;
   return (
     <Row wrap>
-      <Button
+      <MainButton
         {...buttonProps}
-        icon={session.isPaused ? Play : Pause}
+        icon={isLargeText ? undefined : pauseIcon}
         label={t(session.isPaused ? 'calm.resume' : 'calm.pause')}
         onPress={session.togglePause}
       />
-      <Button {...buttonProps} label={t('calm.finish')} onPress={session.finishEarly} />
+      <MainButton {...buttonProps} label={t('calm.finish')} onPress={session.finishEarly} />
     </Row>
   );
 }

@@ -44,7 +44,7 @@ function RunningScreen({
     <Screen
       kind="focus"
       title={t('calm.breathing.progress', { number: breath.breathNumber, total: breathCount })}
-      footer={<SessionControls session={session} />}
+      mainAction={<SessionControls session={session} />}
     >
       <ActivityStage
         figure={<BreathingCircle breath={breath} isPaused={session.isPaused} />}

@@ -10,6 +10,7 @@ import { useDevice } from '../../device/device-context';
 import { Button } from '../../ui/button';
 import { Icon } from '../../ui/icon';
 import { Row } from '../../ui/layout';
+import { MainButton } from '../../ui/main-button';
 import { ProgressRing } from '../../ui/progress-ring';
 import { Screen } from '../../ui/screen';
 import { useWakeLock } from '../../ui/use-wake-lock';
@@ -42,20 +43,19 @@ function SensesScreen({ onFinish }: { onFinish: () => void }) {
     <Screen
       kind="focus"
       title={t('calm.grounding.progress', { number: stepNumber, total: STEPS.length })}
+      mainAction={
+        <MainButton
+          variant="calm"
+          icon={Check}
+          label={t('calm.grounding.done')}
+          onPress={showNextStep}
+        />
+      }
       footer={
-        <>
-          <Button
-            size="large"
-            variant="calm"
-            icon={Check}
-            label={t('calm.grounding.done')}
-            onPress={showNextStep}
-          />
-          <Row wrap>
-            <Button grow={1} label={t('calm.grounding.skip')} onPress={showNextStep} />
-            <Button grow={1} label={t('calm.finish')} onPress={onFinish} />
-          </Row>
-        </>
+        <Row wrap>
+          <Button grow={1} label={t('calm.grounding.skip')} onPress={showNextStep} />
+          <Button grow={1} label={t('calm.finish')} onPress={onFinish} />
+        </Row>
       }
     >
       <ActivityStage

@@ -32,7 +32,7 @@ function RunningScreen({ session }: { session: TimedSession }) {
     <Screen
       kind="focus"
       title={t('calm.timer.title')}
-      footer={<SessionControls session={session} />}
+      mainAction={<SessionControls session={session} />}
     >
       <ActivityStage
         figure={

@@ -1,9 +1,8 @@
 import { useWindowDimensions } from 'react-native';
 import { Button, type ButtonProps } from '../../ui/button';
 import { Row } from '../../ui/layout';
-import { useTheme } from '../../ui/theme/theme';
+import { MAX_PINNED_TEXT_SCALE, useTheme } from '../../ui/theme/theme';
 
-const MAX_TEXT_SCALE = 1.25;
 const MIN_WIDTH_FOR_ICONS = 375;
 
 export type BarAction = Pick<ButtonProps, 'label' | 'spokenLabel' | 'icon' | 'variant' | 'onPress'>;
@@ -20,7 +19,7 @@ export function ActionBar({ actions }: { actions: BarAction[] }) {
           grow={1}
           size="small"
           icon={hasIconRoom ? icon : undefined}
-          maxTextScale={MAX_TEXT_SCALE}
+          maxTextScale={MAX_PINNED_TEXT_SCALE}
           {...action}
         />
       ))}

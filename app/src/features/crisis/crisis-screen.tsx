@@ -19,6 +19,7 @@ import { ContactList } from './contact-list';
 import { CrisisPlan, hasCrisisPlan } from './crisis-plan';
 import { EmergencyButton } from './emergency-button';
 import { Helplines } from './helplines';
+import { useEmergencySettings } from './use-emergency-settings';
 
 function PlanAndContacts({ details }: { details: SupportDetails }) {
   const { t } = useTranslation();
@@ -76,6 +77,9 @@ export function CrisisScreen() {
   const { t } = useTranslation();
   const { account } = useWorkspace();
   const { isLargeText } = useTheme();
+  const { emergencyNumber, hasTraveled } = useEmergencySettings();
+  // With large text, the question about the country would fill the screen if it did not scroll.
+  const isPinned = !isLargeText || (!!emergencyNumber && !hasTraveled);
   const read = useSupportDetails();
   const prefersCards = useViewer().preferences.commStyle === 'cards';
   const cardButton = (
@@ -90,10 +94,9 @@ export function CrisisScreen() {
     />
   );
 
-  // With large text the footer scrolls, which would put the emergency number last.
   return (
-    <Screen hidesGetHelp title={t('common.getHelp')} footer={!isLargeText && <EmergencyButton />}>
-      {isLargeText && <EmergencyButton />}
+    <Screen hidesGetHelp title={t('common.getHelp')} mainAction={isPinned && <EmergencyButton />}>
+      {!isPinned && <EmergencyButton />}
       {prefersCards && cardButton}
       <AlertCaregivers />
       {account && (

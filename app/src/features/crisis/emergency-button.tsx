@@ -5,6 +5,7 @@ import Phone from 'lucide-react-native/icons/phone';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../device/device-context';
 import { Button } from '../../ui/button';
+import { MainButton } from '../../ui/main-button';
 import { Notice } from '../../ui/notice';
 import { useEmergencySettings } from './use-emergency-settings';
 import { usePhone } from './use-phone';
@@ -15,13 +16,13 @@ export function EmergencyButton() {
   const { system } = useDevice();
   const { startCall } = usePhone();
   const { isLoading, emergencyNumber, hasTraveled, saveSettings } = useEmergencySettings();
-  const buttonProps = { size: 'large', variant: 'help', icon: Phone } as const;
+  const buttonProps = { variant: 'help', icon: Phone } as const;
   const openCountryList = () => router.push('/crisis/country');
 
   if (isLoading) return null;
   if (emergencyNumber && !hasTraveled) {
     return (
-      <Button
+      <MainButton
         {...buttonProps}
         label={t('crisis.emergency.call', { number: emergencyNumber })}
         onPress={() => startCall(emergencyNumber)}
@@ -31,7 +32,9 @@ export function EmergencyButton() {
 
   const countryCode = suggestCountry(system.getLocaleSettings());
   if (!countryCode) {
-    return <Button {...buttonProps} label={t('crisis.emergency.find')} onPress={openCountryList} />;
+    return (
+      <MainButton {...buttonProps} label={t('crisis.emergency.find')} onPress={openCountryList} />
+    );
   }
   return (
     <Notice

@@ -21,6 +21,7 @@ import { useZones } from '../../data/subject/subject-provider';
 import { useDevice } from '../../device/device-context';
 import { Button } from '../../ui/button';
 import { ToggleField } from '../../ui/fields/toggle-field';
+import { MainButton } from '../../ui/main-button';
 import { useShowMessage } from '../../ui/messages';
 import { Screen } from '../../ui/screen';
 import { DraftNotice } from '../forms/draft-notice';
@@ -85,10 +86,8 @@ export function CheckInEditor({ entry }: { entry: RecordOf<'emotionEntry'> | nul
   return (
     <Screen
       title={t(entry ? 'emotions.checkIn.editTitle' : 'emotions.checkIn.title')}
-      footer={
-        <Button
-          variant="primary"
-          size="large"
+      mainAction={
+        <MainButton
           icon={Check}
           label={t('emotions.checkIn.save')}
           onPress={() => form.submitForm(saveEntry)}

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { useViewer } from '../../data/subject/viewer';
 import { Button } from '../../ui/button';
 import { Column, Row } from '../../ui/layout';
+import { MainButton } from '../../ui/main-button';
 import { navigateBack } from '../../ui/navigation';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
@@ -49,15 +50,16 @@ export function FinishedView({
     <Screen
       kind="focus"
       title={routine?.name ?? step.title}
+      mainAction={
+        <MainButton
+          icon={Check}
+          label={t('common.close')}
+          style={tapLockStyle}
+          onPress={navigateBack}
+        />
+      }
       footer={
         <Column gap={8} style={tapLockStyle}>
-          <Button
-            variant="primary"
-            size="large"
-            icon={Check}
-            label={t('common.close')}
-            onPress={navigateBack}
-          />
           {unmarkedCount > 0 && (
             <Button
               label={t('today.follow.earlierSteps', { count: unmarkedCount })}

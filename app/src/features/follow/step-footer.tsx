@@ -9,22 +9,21 @@ import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../i18n/use-formatter';
 import { Button } from '../../ui/button';
 import { Icon } from '../../ui/icon';
-import { Column, Panel, Row } from '../../ui/layout';
+import { Panel, Row } from '../../ui/layout';
 import { ListRow } from '../../ui/list';
+import { MainButton } from '../../ui/main-button';
 import { useTapLock } from '../../ui/use-tap-lock';
 import { Picture } from '../pictures/picture';
 import { StepPicture } from '../routines/step-picture';
 import { useSetStepMark } from '../routines/use-set-step-mark';
 
-interface StepFooterProps {
-  current: PlannedStep;
+interface NextStepPanelProps {
   next: PlannedStep | undefined;
   /** Replaces the "Then" text shortly before the change of activity. */
   changeNotice: string | null;
-  onAddTime: () => void;
 }
 
-function NextStepPanel({ next, changeNotice }: Pick<StepFooterProps, 'next' | 'changeNotice'>) {
+export function NextStepPanel({ next, changeNotice }: NextStepPanelProps) {
   const { t } = useTranslation();
   const { formatDuration } = useFormatter();
   const thenText = next
@@ -50,36 +49,46 @@ function NextStepPanel({ next, changeNotice }: Pick<StepFooterProps, 'next' | 'c
   );
 }
 
-/** Each control has an icon and a fixed position, so it can be used without reading. */
-export function StepFooter({ current, next, changeNotice, onAddTime }: StepFooterProps) {
+export function DoneButton({ current }: { current: PlannedStep }) {
   const { t } = useTranslation();
   const { tapLockStyle } = useTapLock();
   const setMark = useSetStepMark();
   return (
-    <Column gap={8} style={tapLockStyle}>
-      {current.routine && <NextStepPanel next={next} changeNotice={changeNotice} />}
+    <MainButton
+      icon={Check}
+      label={t('today.done')}
+      style={tapLockStyle}
+      onPress={() => setMark(current, 'done')}
+    />
+  );
+}
+
+/** Each control has an icon and a fixed position, so it can be used without reading. */
+export function StepFooter({
+  current,
+  onAddTime,
+}: {
+  current: PlannedStep;
+  onAddTime: () => void;
+}) {
+  const { t } = useTranslation();
+  const { tapLockStyle } = useTapLock();
+  const setMark = useSetStepMark();
+  return (
+    <Row wrap style={tapLockStyle}>
       <Button
-        variant="primary"
-        size="large"
-        icon={Check}
-        label={t('today.done')}
-        onPress={() => setMark(current, 'done')}
+        grow={1}
+        icon={ClockPlus}
+        label={t('today.follow.moreTime')}
+        accessibilityHint={t('today.follow.moreTimeHint', { count: EXTRA_TIME_MIN })}
+        onPress={onAddTime}
       />
-      <Row wrap>
-        <Button
-          grow={1}
-          icon={ClockPlus}
-          label={t('today.follow.moreTime')}
-          accessibilityHint={t('today.follow.moreTimeHint', { count: EXTRA_TIME_MIN })}
-          onPress={onAddTime}
-        />
-        <Button
-          grow={2}
-          icon={SkipForward}
-          label={t('today.skip')}
-          onPress={() => setMark(current, 'skipped')}
-        />
-      </Row>
-    </Column>
+      <Button
+        grow={2}
+        icon={SkipForward}
+        label={t('today.skip')}
+        onPress={() => setMark(current, 'skipped')}
+      />
+    </Row>
   );
 }

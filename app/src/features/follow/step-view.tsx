@@ -16,7 +16,7 @@ import { useWakeLock } from '../../ui/use-wake-lock';
 import { EditTaskButton } from '../routines/edit-task-button';
 import { StepPicture } from '../routines/step-picture';
 import { ReadAloudButton } from '../speech/read-aloud-button';
-import { StepFooter } from './step-footer';
+import { DoneButton, NextStepPanel, StepFooter } from './step-footer';
 import { useStepTimer } from './use-step-timer';
 
 /** The height that the text and controls around the ring need at the standard text size. */
@@ -60,28 +60,30 @@ export function StepView({ steps, current, undoButton }: StepViewProps) {
   const soonText = t('today.follow.soon', { title: next?.step.title ?? t('today.follow.finish') });
   const spokenText = isChangeNear ? `${step.title}. ${soonText}` : step.title;
   const position = { number: index + 1, total: steps.length };
+  const nextStepPanel = routine && (
+    <NextStepPanel next={next} changeNotice={isChangeNear ? soonText : null} />
+  );
   useWakeLock(timer.phase !== 'ended');
   useHapticCue(isChangeNear && isFocused);
   useAnnouncement(isFocused ? spokenText : undefined);
 
   return (
     <Screen
-      // With large text the buttons are below the fold, so each step must start scrolled to the top.
-      key={isLargeText ? current.id : undefined}
+      // With large text Skip is below the fold, so each step must start scrolled to the top.
+      contentKey={isLargeText ? current.id : undefined}
       kind="focus"
       title={
         routine
           ? t('today.follow.position', { name: routine.name, ...position })
           : t('today.task.label')
       }
-      footer={
-        <StepFooter
-          current={current}
-          next={next}
-          changeNotice={isChangeNear ? soonText : null}
-          onAddTime={timer.addTime}
-        />
+      mainAction={
+        <>
+          {!isLargeText && nextStepPanel}
+          <DoneButton current={current} />
+        </>
       }
+      footer={<StepFooter current={current} onAddTime={timer.addTime} />}
     >
       <ProgressRing fraction={timer.remainingFraction} size={ringSize}>
         <StepPicture
@@ -100,6 +102,7 @@ export function StepView({ steps, current, undoButton }: StepViewProps) {
             : t('today.follow.timeLeft', { duration: formatDuration(timer.remainingMin) })}
         </Text>
       </Column>
+      {isLargeText && nextStepPanel}
       <Row wrap style={{ justifyContent: 'center' }}>
         <ReadAloudButton
           key={current.id}

@@ -7,6 +7,9 @@ import { RADIUS, useTheme } from '../../ui/theme/theme';
 import type { PictureName } from './picture-names';
 import { PICTURE_SOURCES } from './picture-sources';
 
+/** Photos keep their colours, which a user may need to recognise them. */
+const LOW_COLOR_STYLE = { filter: 'saturate(0.35)' };
+
 function BundledPicture({ name }: { name: string }) {
   if (!Object.hasOwn(PICTURE_SOURCES, name)) return null;
   return (
@@ -47,10 +50,17 @@ export function Picture({
   picture: PictureRef | PictureName | null;
   size: number;
 }) {
+  const { isLowColor } = useTheme();
   const reference: PictureRef | null =
     typeof picture === 'string' ? { kind: 'bundled', name: picture } : picture;
   return (
-    <View aria-hidden style={{ width: size, height: size }}>
+    <View
+      aria-hidden
+      style={[
+        { width: size, height: size },
+        isLowColor && reference?.kind === 'bundled' && LOW_COLOR_STYLE,
+      ]}
+    >
       {reference?.kind === 'bundled' && <BundledPicture name={reference.name} />}
       {reference?.kind === 'image' && <OwnImage imageId={reference.imageId} size={size} />}
     </View>

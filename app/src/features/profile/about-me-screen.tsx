@@ -15,6 +15,7 @@ import { Column, Panel, Row } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
 import { Sheet } from '../../ui/sheet';
 import { useWakeLock } from '../../ui/use-wake-lock';
+import { MAX_PINNED_TEXT_SCALE } from '../../ui/theme/theme';
 import { Picture } from '../pictures/picture';
 import { HiddenInSimpleMode } from '../simple-mode/hidden-in-simple-mode';
 import { ReadAloudButton } from '../speech/read-aloud-button';
@@ -82,8 +83,15 @@ function AboutMeCard({ details }: { details: SupportDetails }) {
   return (
     <Screen
       title={t('profile.aboutMe.title')}
-      footer={
-        sections.length > 0 && <ReadAloudButton size="large" variant="primary" text={spokenText} />
+      mainAction={
+        sections.length > 0 && (
+          <ReadAloudButton
+            size="large"
+            variant="primary"
+            maxTextScale={MAX_PINNED_TEXT_SCALE}
+            text={spokenText}
+          />
+        )
       }
     >
       {sections.length > 0 ? (

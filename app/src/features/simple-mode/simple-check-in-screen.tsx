@@ -15,7 +15,7 @@ import { useSubject } from '../../data/subject/subject';
 import { useSubjectTime } from '../../data/subject/use-now';
 import { useViewer } from '../../data/subject/viewer';
 import { useDevice } from '../../device/device-context';
-import { Button } from '../../ui/button';
+import { MainButton } from '../../ui/main-button';
 import { useShowMessage } from '../../ui/messages';
 import { navigateBack } from '../../ui/navigation';
 import { Screen } from '../../ui/screen';
@@ -64,10 +64,8 @@ export function SimpleCheckInScreen() {
   return (
     <Screen
       title={t('today.checkIn')}
-      footer={
-        <Button
-          variant="primary"
-          size="large"
+      mainAction={
+        <MainButton
           icon={Check}
           label={t('emotions.checkIn.save')}
           onPress={() => form.submitForm(saveEntry)}

@@ -9,6 +9,7 @@ import { useViewer } from '../../data/subject/viewer';
 import { useFormatter } from '../../i18n/use-formatter';
 import { Button } from '../../ui/button';
 import { TwoColumns } from '../../ui/layout';
+import { MainButton } from '../../ui/main-button';
 import { ReadView } from '../../ui/read-view';
 import { Screen } from '../../ui/screen';
 import { HealthNotices } from '../health/health-notices';
@@ -26,9 +27,8 @@ import { useToday } from './use-today';
 function CalmButton() {
   const { t } = useTranslation();
   return (
-    <Button
+    <MainButton
       variant="calm"
-      size="large"
       icon={Waves}
       label={t('shell.tabs.calm')}
       accessibilityHint={t('today.calmHint')}
@@ -53,7 +53,7 @@ export function TodayScreen({ kind = 'tab' }: { kind?: 'tab' | 'page' }) {
       width="full"
       title={t('shell.tabs.today')}
       subtitle={formatDate(today)}
-      footer={<CalmButton />}
+      mainAction={<CalmButton />}
     >
       <ReadView read={read}>
         {({ agenda, plan, hasRoutines }) => (

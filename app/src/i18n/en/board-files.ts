@@ -4,7 +4,7 @@ export const boardFiles = {
   import: {
     title: 'Import',
     text: 'Choose an .obf or .obz file from Cboard, CoughDrop, AsTeRICS or another app. You will see a preview first.',
-    limits: 'Up to {{fileMegabytes}} MB and {{cardCount}} cards.',
+    limits: 'Up to {{fileMegabytes}} MB and {{cardCount, number}} cards.',
     action: 'Choose a file',
   },
   export: {

@@ -7,7 +7,7 @@ export const boardFiles: Translation<typeof en.boardFiles> = {
   import: {
     title: 'Importar',
     text: 'Elige un archivo .obf u .obz de Cboard, CoughDrop, AsTeRICS u otra app. Primero verás una vista previa.',
-    limits: 'Hasta {{fileMegabytes}} MB y {{cardCount}} tarjetas.',
+    limits: 'Hasta {{fileMegabytes}} MB y {{cardCount, number}} tarjetas.',
     action: 'Elegir un archivo',
   },
   export: {

@@ -3,12 +3,14 @@ import { useState } from 'react';
 import { useFormatter } from '../../i18n/use-formatter';
 import { Icon } from '../icon';
 import { Text } from '../text';
+import { useTheme } from '../theme/theme';
 import { Touchable } from '../touchable';
 import { FieldFrame, useInputBoxStyle, type FieldProps } from './field';
 import { Picker } from './picker';
 
 /** Picked and never typed, so day and month cannot be confused. The value is `YYYY-MM-DD`. */
 export function DateField({ value, onChange, ...frame }: FieldProps<string>) {
+  const { isLargeText } = useTheme();
   const [isPicking, setIsPicking] = useState(false);
   const dateText = useFormatter().formatDate(value, 'full');
   return (
@@ -22,7 +24,7 @@ export function DateField({ value, onChange, ...frame }: FieldProps<string>) {
           { flexDirection: 'row', alignItems: 'center', gap: 12 },
         ]}
       >
-        <Icon glyph={Calendar} />
+        {!isLargeText && <Icon glyph={Calendar} />}
         <Text>{dateText}</Text>
       </Touchable>
       {isPicking && (

@@ -25,12 +25,12 @@ export function FieldFrame({
     <Column gap={4}>
       <Text variant="label">{label}</Text>
       {children}
-      {!!hint && <Text variant="secondary">{hint}</Text>}
       {!!error && (
         <Text role="alert" variant="label" color="help">
           {error}
         </Text>
       )}
+      {!!hint && <Text variant="secondary">{hint}</Text>}
     </Column>
   );
 }

@@ -77,7 +77,7 @@ export function ToggleField({
       disabled={disabled}
       onPress={() => onChange(!value)}
       style={[
-        { gap: 12, minHeight: TARGET_SIZE.medium, paddingVertical: 8 },
+        { gap: 12, minHeight: TARGET_SIZE.medium, paddingVertical: 12 },
         !isLargeText && { flexDirection: 'row', alignItems: 'center' },
       ]}
     >

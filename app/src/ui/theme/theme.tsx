@@ -6,6 +6,8 @@ import { PALETTES, type Palette } from './palettes';
 
 export const RADIUS = { control: 16, panel: 20, pill: 999 };
 export const TARGET_SIZE = { small: 48, medium: 56, large: 64 };
+/** For headers, banners and actions that do not scroll, so they leave room for the content. */
+export const MAX_PINNED_TEXT_SCALE = 1.25;
 export const FONT_FAMILY = {
   regular: 'AtkinsonHyperlegibleNext_400Regular',
   bold: 'AtkinsonHyperlegibleNext_700Bold',
@@ -19,6 +21,7 @@ const MIN_WIDTH_FOR_ROWS = 290;
 export interface Theme {
   colors: Palette;
   isDark: boolean;
+  isLowColor: boolean;
   /** The system's scale times the app's. Text applies it itself, with `allowFontScaling` off. */
   textScale: number;
   reduceMotion: boolean;
@@ -61,6 +64,7 @@ export function ThemeProvider({ preferences, children }: ThemeProviderProps) {
     () => ({
       colors: PALETTES[paletteName],
       isDark: paletteName === 'dark',
+      isLowColor: paletteName === 'lowColor',
       textScale,
       reduceMotion,
       isWide,

@@ -15,6 +15,7 @@ import { List, ListRow } from '../../../ui/list';
 import { Screen } from '../../../ui/screen';
 import { Text } from '../../../ui/text';
 import { TextList } from '../../../ui/text-list';
+import { useLinkedPerson } from '../../circle/linked-person-context';
 import { useOpenHealthRoute } from '../health-routes';
 import { RecordGate } from '../record-gate';
 import { useCanWrite } from '../use-can-write';
@@ -50,6 +51,7 @@ function AppointmentDetails({ appointment }: { appointment: Appointment }) {
   const { t } = useTranslation();
   const openRoute = useOpenHealthRoute();
   const canEdit = useCanWrite('appointment');
+  const linkedPerson = useLinkedPerson();
   const { id, title, steps, questions, notes } = appointment;
 
   const renderShowButton = (text: string) => (
@@ -64,6 +66,7 @@ function AppointmentDetails({ appointment }: { appointment: Appointment }) {
   return (
     <Screen
       title={title}
+      subtitle={linkedPerson?.name}
       footer={
         canEdit && (
           <Button

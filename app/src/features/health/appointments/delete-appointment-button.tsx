@@ -33,12 +33,7 @@ export function DeleteAppointmentButton({ appointment }: { appointment: Appointm
 
   return (
     <>
-      <Button
-        variant="plain"
-        icon={Trash}
-        label={t('health.appointment.delete')}
-        onPress={handlePress}
-      />
+      <Button icon={Trash} label={t('health.appointment.delete')} onPress={handlePress} />
       {series && (
         <Sheet
           title={t('health.appointment.repeats')}

@@ -90,12 +90,7 @@ function LogEditor({ stored }: { stored: LogEntry | null }) {
         {...bindField('onlyMe')}
       />
       {stored && (
-        <Button
-          variant="plain"
-          icon={Trash}
-          label={t('health.log.delete')}
-          onPress={() => deleteEntry(stored)}
-        />
+        <Button icon={Trash} label={t('health.log.delete')} onPress={() => deleteEntry(stored)} />
       )}
     </Screen>
   );

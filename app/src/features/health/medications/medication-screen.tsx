@@ -63,12 +63,7 @@ function MedicationActions({ medication, supply }: MedicationWithSupply) {
           writeEdits([{ entity: 'medication', id, data: { ...medication, active: !active } }])
         }
       />
-      <Button
-        variant="plain"
-        icon={Trash}
-        label={t('health.medication.delete')}
-        onPress={deleteMedication}
-      />
+      <Button icon={Trash} label={t('health.medication.delete')} onPress={deleteMedication} />
     </Column>
   );
 }
