@@ -7,8 +7,6 @@ const VARIANTS = {
   primary: { fill: 'primary', outline: 'primary', ink: 'onAccent' },
   calm: { fill: 'calm', outline: 'calm', ink: 'onAccent' },
   secondary: { fill: 'surface', outline: 'line', ink: 'ink' },
-  /** For an action that repeats on every row of a list. */
-  tonal: { fill: 'tint', outline: null, ink: 'primary' },
   help: { fill: 'helpTint', outline: 'help', ink: 'help' },
   plain: { fill: null, outline: null, ink: 'ink' },
 } as const;

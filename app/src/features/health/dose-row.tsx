@@ -61,7 +61,7 @@ export function DoseRow({ dose, hidesActions }: DoseRowProps) {
       onPress={() => setMark(dose, null)}
     />
   ) : (
-    <TakenButton {...getButtonProps(t('health.dose.take'))} variant="tonal" dose={dose} />
+    <TakenButton {...getButtonProps(t('health.dose.take'))} dose={dose} />
   );
 
   return (

@@ -36,7 +36,7 @@ function StepRow({ plannedStep, now }: { plannedStep: PlannedStep; now: number }
           <Button size="small" variant="plain" {...buttons.undo} />
         ) : (
           <>
-            <Button size="small" variant="tonal" {...buttons.done} />
+            <Button size="small" {...buttons.done} />
             <Button
               size="small"
               variant="plain"
