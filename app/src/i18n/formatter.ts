@@ -1,5 +1,5 @@
 import { addDays } from '@steady/domain/time/local-date';
-import { getLocalDate, getWallTime } from '@steady/domain/time/zone';
+import { getLocalDate, getWallTime, getZoneCity } from '@steady/domain/time/zone';
 import type { i18n as I18n } from 'i18next';
 import type { LocaleSettings } from '../device/system/types';
 
@@ -40,6 +40,26 @@ export function createFormatter({ language, t }: I18n, settings: LocaleSettings)
     });
   const formatInstantTime = (instant: number, zone: string) =>
     formatTime(getWallTime(instant, zone));
+  const formatDateTime = (instant: number, zone: string, style: DateStyle = 'short') =>
+    `${formatDate(getLocalDate(instant, zone), style)}, ${formatInstantTime(instant, zone)}`;
+
+  /**
+   * For an occurrence within a day of `current.now`. It names the day unless that is today, and
+   * the zone if its clock differs from the current zone's.
+   */
+  function formatDueTime(
+    { dueAt, zone }: { dueAt: number; zone: string },
+    current: { now: number; zone: string },
+  ): string {
+    if (getWallTime(dueAt, zone) !== getWallTime(dueAt, current.zone)) {
+      return t('common.timeInZone', { time: formatDateTime(dueAt, zone), city: getZoneCity(zone) });
+    }
+    const date = getLocalDate(dueAt, zone);
+    const today = getLocalDate(current.now, zone);
+    const time = formatInstantTime(dueAt, zone);
+    if (date === today) return time;
+    return `${t(date < today ? 'common.yesterday' : 'common.tomorrow')}, ${time}`;
+  }
 
   return {
     locale,
@@ -49,8 +69,8 @@ export function createFormatter({ language, t }: I18n, settings: LocaleSettings)
     formatDate,
     formatTime,
     formatInstantTime,
-    formatDateTime: (instant: number, zone: string, style: DateStyle = 'short') =>
-      `${formatDate(getLocalDate(instant, zone), style)}, ${formatInstantTime(instant, zone)}`,
+    formatDateTime,
+    formatDueTime,
     formatWeekday: (weekday: number, style: 'weekday' | 'shortWeekday' = 'weekday') =>
       formatDate(addDays(REFERENCE_SUNDAY, weekday), style),
     formatDuration: (minuteCount: number): string => {

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { DAY_MS } from '../time/clock';
 import {
   defineOpenObject,
   defineText,
@@ -46,9 +47,16 @@ export const preferences = defineEntity({
 });
 export type Preferences = z.output<typeof preferences.schema>;
 
+export const MAX_TRANSIT_MS = DAY_MS;
+
 /** The owner's schedule follows `zone` from the instant `from`. */
 export const zoneChange = defineEntity({
-  schema: defineOpenObject({ zone: timeZoneSchema, from: instantSchema }),
+  schema: defineOpenObject({
+    zone: timeZoneSchema,
+    from: instantSchema,
+    /** How long before `from` the device was last online in the previous zone. */
+    transitMs: z.int().min(0).max(MAX_TRANSIT_MS).optional(),
+  }),
   // Every dated view shows the owner's days, so each of these permissions needs the zone.
   readableWith: ['routinesView', 'health', 'emotions', 'activity', 'location'],
   writableWith: [],

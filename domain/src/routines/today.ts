@@ -7,7 +7,7 @@ import {
 import { loadDoseOccurrences, type DoseOccurrence } from '../health/dose-occurrences';
 import type { RecordReader } from '../records/reader';
 import type { Timeline } from '../schedule/timeline';
-import { getPeriodEndingOn } from '../time/local-date';
+import { addDays } from '../time/local-date';
 import { resolveWallTime } from '../time/zone';
 import { buildAgenda, toAgendaItem, type Agenda, type AgendaItem } from './agenda';
 import { loadDayPlan, type DayPlan } from './day-plan';
@@ -20,6 +20,18 @@ export interface TodayRecords {
   hasRoutines: boolean;
 }
 
+/** After travel west, a dose dated tomorrow may already have come due on the previous clock. */
+async function loadTodayDoses(
+  reader: RecordReader,
+  zones: Timeline<string>,
+  today: string,
+): Promise<DoseOccurrence[]> {
+  const zoneChangedAt = Math.max(...zones.map(({ from }) => from));
+  const period = { firstDate: addDays(today, -1), lastDate: addDays(today, 1) };
+  const doses = await loadDoseOccurrences(reader, zones, period);
+  return doses.filter(({ date, dueAt }) => date <= today || dueAt <= zoneChangedAt);
+}
+
 /** Every read is bounded by date, so its cost does not depend on the length of the history. */
 export async function loadTodayRecords(
   reader: RecordReader,
@@ -28,7 +40,7 @@ export async function loadTodayRecords(
 ): Promise<TodayRecords> {
   const [plan, doses, appointments, routines] = await Promise.all([
     loadDayPlan(reader, zones, today),
-    loadDoseOccurrences(reader, zones, getPeriodEndingOn(today, 2)),
+    loadTodayDoses(reader, zones, today),
     loadNextAppointments(reader, today),
     reader.list('routine', { limit: 1 }),
   ]);

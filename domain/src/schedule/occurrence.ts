@@ -3,6 +3,8 @@ import { addDays } from '../time/local-date';
 import { getLocalDate, resolveWallTime } from '../time/zone';
 import { combineTimelines, getValueAt, type Timeline } from './timeline';
 
+export const MISSED_AFTER_MS = HOUR_MS;
+
 /** What one version of a schedule plans for one slot (a step or a dose time) on one date. */
 export interface PlannedSlot {
   time: string;
@@ -14,7 +16,7 @@ export interface ResolvedSlot<Slot> {
   slot: Slot;
   zone: string;
   dueAt: number;
-  /** False if it was already past when it was planned: it can be marked but is never missed. */
+  /** False if it was planned in the past or lapsed in transit: it can be marked, never missed. */
   isScored: boolean;
 }
 
@@ -26,6 +28,10 @@ export function buildOccurrenceId(slotId: string, date: string): string {
 /** An unscored occurrence never came due, so for a day a mistyped time can still be corrected. */
 function getFreezeTime({ dueAt, isScored }: ResolvedSlot<unknown>): number {
   return isScored ? dueAt : dueAt + DAY_MS;
+}
+
+function isInTransit(zones: Timeline<string>, instant: number): boolean {
+  return zones.some(({ from, transitMs = 0 }) => from - transitMs < instant && instant < from);
 }
 
 interface OccurrenceQuery<Value, Slot> {
@@ -67,10 +73,11 @@ export function resolveOccurrence<Value, Slot extends PlannedSlot>({
     if (!resolved && !isScored && dueDate < getLocalDate(from, zone)) continue;
     resolved = { slot, zone, dueAt, isScored };
   }
+  if (resolved && markedAt === Infinity && isInTransit(zones, resolved.dueAt + MISSED_AFTER_MS)) {
+    return { ...resolved, isScored: false };
+  }
   return resolved;
 }
-
-export const MISSED_AFTER_MS = HOUR_MS;
 
 export type UnmarkedStatus = 'upcoming' | 'due' | 'missed' | 'unscored';
 export type OccurrenceStatus = UnmarkedStatus | 'done' | 'taken' | 'skipped';

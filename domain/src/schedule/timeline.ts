@@ -7,6 +7,8 @@ import { addDays, type Period } from '../time/local-date';
 export interface Version<Value> {
   from: number;
   value: Value;
+  /** Set on a zone version: the owner was traveling for up to this long before `from`. */
+  transitMs?: number;
 }
 
 /** A value over time, in order of `from`. The first version starts at `-Infinity`. */
@@ -67,6 +69,6 @@ export function buildZoneTimeline(changes: ZoneChange[], defaultZone: string): T
   const [first, ...rest] = [...changes].sort((a, b) => a.from - b.from);
   return [
     { from: -Infinity, value: first?.zone ?? defaultZone },
-    ...rest.map(({ from, zone }) => ({ from, value: zone })),
+    ...rest.map(({ from, zone, transitMs }) => ({ from, value: zone, transitMs })),
   ];
 }

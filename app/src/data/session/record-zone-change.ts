@@ -1,9 +1,17 @@
+import { MAX_TRANSIT_MS } from '@steady/domain/entities/person';
 import { buildZoneTimeline, getValueAt } from '@steady/domain/schedule/timeline';
 import { MINUTE_MS } from '@steady/domain/time/clock';
+import { getWallTime } from '@steady/domain/time/zone';
 import type { Device } from '../../device/device';
 import type { LocalValue } from '../local-values/local-values';
 import { isSimpleModeValue } from '../profiles/switch-profile';
 import type { Workspace } from './workspace';
+
+/** Where and when this device last synced. Offline, a phone cannot learn that it has moved. */
+const lastOnlineValue: LocalValue<{ zone: string; at: number } | null> = {
+  key: 'lastOnlineZone',
+  defaultValue: null,
+};
 
 function getLastZoneValue(ownerId: string): LocalValue<string | null> {
   return { key: `lastDeviceZone.${ownerId}`, defaultValue: null };
@@ -12,6 +20,32 @@ function getLastZoneValue(ownerId: string): LocalValue<string | null> {
 /** Off by default, so a travelling guardian's phone does not move a child's doses. */
 export function getFollowsDeviceZoneValue(profileId: string): LocalValue<boolean> {
   return { key: `followsDeviceZone.${profileId}`, defaultValue: false };
+}
+
+/** Call after a successful sync. It keeps the previous value until a new zone is recorded. */
+export async function recordOnlineZone(
+  { personId, localValues, serverClock }: Workspace,
+  { system }: Device,
+): Promise<void> {
+  const { zone } = system.getLocaleSettings();
+  if (zone !== localValues.get(getLastZoneValue(personId))) return;
+  const at = serverClock.now();
+  const previous = localValues.get(lastOnlineValue);
+  if (previous?.zone === zone && at - previous.at < MINUTE_MS) return;
+  await localValues.set(lastOnlineValue, { zone, at });
+}
+
+/** Zero unless this device was online in `previousZone`, and `zone` moves the wall clock. */
+function computeTransitMs(
+  { localValues, serverClock }: Workspace,
+  previousZone: string,
+  zone: string,
+): number {
+  const now = serverClock.now();
+  const lastOnline = localValues.get(lastOnlineValue);
+  if (lastOnline?.zone !== previousZone) return 0;
+  if (getWallTime(now, previousZone) === getWallTime(now, zone)) return 0;
+  return Math.min(Math.max(now - lastOnline.at, 0), MAX_TRANSIT_MS);
 }
 
 /**
@@ -29,10 +63,12 @@ export async function recordZoneChange(
   if (zone === localValues.get(lastZone)) return;
 
   const changes = await records.createReader(ownerId).list('zoneChange');
-  if (changes.length === 0 || getValueAt(buildZoneTimeline(changes, zone), Infinity) !== zone) {
+  const previousZone = getValueAt(buildZoneTimeline(changes, zone), Infinity);
+  if (changes.length === 0 || previousZone !== zone) {
     // Even on a slow clock, it must follow the changes that it replaces.
     const from = Math.max(serverClock.now(), ...changes.map((change) => change.from + 1));
-    const edit = { entity: 'zoneChange', id: system.createId(), data: { zone, from } } as const;
+    const data = { zone, from, transitMs: computeTransitMs(workspace, previousZone, zone) };
+    const edit = { entity: 'zoneChange', id: system.createId(), data } as const;
     // With `from` as its stamp, the server corrects both if they are in the future.
     await records.writeEdits(ownerId, [edit], from);
   }
@@ -72,9 +108,13 @@ export function watchDeviceZone(workspace: Workspace, device: Device): () => voi
   }
   checkZone();
   const timer = setInterval(checkZone, MINUTE_MS);
-  const unsubscribe = device.system.onResume(checkZone);
+  const unsubscribeFromResume = device.system.onResume(checkZone);
+  const unsubscribeFromSync = workspace.sync.onRunEnd((status) => {
+    if (status === 'synced') recordOnlineZone(workspace, device).catch(() => undefined);
+  });
   return () => {
     clearInterval(timer);
-    unsubscribe();
+    unsubscribeFromResume();
+    unsubscribeFromSync();
   };
 }

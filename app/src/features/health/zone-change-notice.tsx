@@ -4,6 +4,7 @@ import {
   type DoseGap,
   type RecentZoneChange,
 } from '@steady/domain/health/zone-change';
+import { getZoneCity } from '@steady/domain/time/zone';
 import Globe from 'lucide-react-native/icons/globe';
 import { useTranslation } from 'react-i18next';
 import { useLocalValue } from '../../data/local-values/use-local-value';
@@ -15,10 +16,6 @@ import { useFormatter } from '../../i18n/use-formatter';
 import { Button } from '../../ui/button';
 import { Notice } from '../../ui/notice';
 import { ReadView } from '../../ui/read-view';
-
-function getZoneCity(zone: string): string {
-  return zone.slice(zone.lastIndexOf('/') + 1).replaceAll('_', ' ');
-}
 
 function ZoneChangeDetails({
   change,

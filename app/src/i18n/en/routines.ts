@@ -62,6 +62,8 @@ export const routines = {
     duplicate: 'Duplicate',
     duplicateHint: 'Start a new routine with the same steps.',
     copyName: '{{name}} (copy)',
+    print: 'Print a picture schedule',
+    printHint: 'The saved steps, for a wall or a fridge.',
     delete: 'Delete routine',
     deleteHint: 'Its past days stay in the history.',
     deleted: 'Deleted: {{name}}',

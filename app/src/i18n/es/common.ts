@@ -29,6 +29,7 @@ export const common: Translation<typeof en.common> = {
   today: 'Hoy',
   tomorrow: 'Mañana',
   yesterday: 'Ayer',
+  timeInZone: '{{time}}, hora de {{city}}',
   hours_one: '{{count}} hora',
   hours_other: '{{count}} horas',
   minutes_one: '{{count}} minuto',

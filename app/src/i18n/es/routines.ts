@@ -70,6 +70,8 @@ export const routines: Translation<typeof en.routines> = {
     duplicate: 'Duplicar',
     duplicateHint: 'Empieza una rutina nueva con los mismos pasos.',
     copyName: '{{name}} (copia)',
+    print: 'Imprimir con imágenes',
+    printHint: 'Los pasos guardados, para colgar en la pared.',
     delete: 'Eliminar rutina',
     deleteHint: 'Sus días pasados quedan en el historial.',
     deleted: 'Se eliminó: {{name}}',

@@ -7,6 +7,7 @@ import { router } from 'expo-router';
 import Copy from 'lucide-react-native/icons/copy';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
+import Printer from 'lucide-react-native/icons/printer';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import { useSubject } from '../../../data/subject/subject';
@@ -22,7 +23,7 @@ interface RoutineActionsProps {
 
 export function RoutineActions({ saved, clearDraft }: RoutineActionsProps) {
   const { t } = useTranslation();
-  const { basePath, writeEdits } = useSubject();
+  const { basePath, kind, writeEdits } = useSubject();
   const showMessage = useShowMessage();
   const { id, name, days, active } = saved.routine;
 
@@ -59,6 +60,14 @@ export function RoutineActions({ saved, clearDraft }: RoutineActionsProps) {
           detail={t('routines.actions.duplicateHint')}
           onPress={() => router.replace(`${basePath}/routines/new?copyOf=${id}`)}
         />
+        {kind !== 'linked' && (
+          <ListRow
+            icon={Printer}
+            title={t('routines.actions.print')}
+            detail={t('routines.actions.printHint')}
+            onPress={() => router.push(`/print/picture-schedule?routineId=${id}`)}
+          />
+        )}
         <ListRow
           icon={Trash}
           title={t('routines.actions.delete')}

@@ -1,0 +1,19 @@
+import { describe, expect, test } from 'vitest';
+import { createFormatter } from './formatter';
+import { getI18n } from './i18n';
+
+const SETTINGS = { uses24HourClock: true, firstWeekday: 1, regionCode: 'GB' };
+const { formatDueTime } = createFormatter(getI18n('en'), SETTINGS);
+
+describe('formatDueTime', () => {
+  const dose = { dueAt: Date.parse('2027-06-10T23:30+02:00'), zone: 'Europe/Madrid' };
+
+  test.each([
+    ['2027-06-10T23:40+02:00', 'Europe/Madrid', '23:30'],
+    ['2027-06-10T23:40+02:00', 'Europe/Paris', '23:30'],
+    ['2027-06-11T00:10+02:00', 'Europe/Madrid', 'Yesterday, 23:30'],
+    ['2027-06-11T00:10+02:00', 'America/Mexico_City', '10 Jun, 23:30 Madrid time'],
+  ])('at %s in %s gives "%s"', (isoTime, zone, expectedText) => {
+    expect(formatDueTime(dose, { now: Date.parse(isoTime), zone })).toBe(expectedText);
+  });
+});
