@@ -33,9 +33,10 @@ export async function loadLastTakenMark(
   const revisions = await reader.list('medicationRevision');
   const firstRevision = revisions.find(({ recordId }) => recordId === medicationId);
   const createdAt = firstRevision?.before === null ? firstRevision.at : 0;
+  const filterHint = { field: 'medicationId', value: medicationId };
 
   for (let limit = FIRST_PAGE_SIZE; ; limit *= PAGE_GROWTH_FACTOR) {
-    const marks = await reader.list('doseRecord', { order: 'desc', limit });
+    const marks = await reader.list('doseRecord', { order: 'desc', limit, filterHint });
     const [lastTaken] = marks
       .filter((mark) => mark.medicationId === medicationId && mark.status === 'taken')
       .sort((a, b) => b.at - a.at);

@@ -9,23 +9,26 @@ export type Supply = RecordOf<'medicationSupply'> & { remainingCount: number };
 /** Marks sort by their scheduled date, and a weekly dose can be taken days after it. */
 const LATE_DOSE_MARGIN_MS = 8 * DAY_MS;
 
+async function countDosesSince(reader: RecordReader, medicationId: string, instant: number) {
+  const marks = await reader.list('doseRecord', {
+    from: toInstantSortKey(instant - LATE_DOSE_MARGIN_MS),
+    filterHint: { field: 'medicationId', value: medicationId },
+  });
+  return marks.filter(
+    (mark) => mark.medicationId === medicationId && mark.status === 'taken' && mark.at > instant,
+  ).length;
+}
+
 /** Each supply, with the doses taken since its count subtracted. */
 export async function loadSupplies(reader: RecordReader): Promise<Supply[]> {
   const supplies = await reader.list('medicationSupply');
-  if (supplies.length === 0) return [];
-  const earliestCountAt = Math.min(...supplies.map(({ countedAt }) => countedAt));
-  const marks = await reader.list('doseRecord', {
-    from: toInstantSortKey(earliestCountAt - LATE_DOSE_MARGIN_MS),
-  });
-
-  return supplies.map((supply) => {
-    const takenCount = marks.filter(
-      ({ medicationId, status, at }) =>
-        medicationId === supply.id && status === 'taken' && at > supply.countedAt,
-    ).length;
-    const exactCount = Math.max(0, supply.unitCount - takenCount * supply.unitsPerDose);
-    return { ...supply, remainingCount: Math.round(exactCount * 100) / 100 };
-  });
+  return Promise.all(
+    supplies.map(async (supply) => {
+      const takenCount = await countDosesSince(reader, supply.id, supply.countedAt);
+      const exactCount = Math.max(0, supply.unitCount - takenCount * supply.unitsPerDose);
+      return { ...supply, remainingCount: Math.round(exactCount * 100) / 100 };
+    }),
+  );
 }
 
 export function needsRefill({ remainingCount, refillThreshold }: Supply): boolean {

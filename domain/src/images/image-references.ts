@@ -19,7 +19,9 @@ export async function loadReferencedImageIds(
 ): Promise<Set<string>> {
   const imageIds = new Set<string>();
   for (const entity of IMAGE_ENTITIES.filter((name) => canReadEntity(access, name))) {
-    for (const data of await reader.list(entity)) {
+    // A chat grows for years, and few of its messages have a photo.
+    const range = entity === 'chatMessage' ? { filterHint: { field: 'imageId' } } : {};
+    for (const data of await reader.list(entity, range)) {
       if (!canReadRecord(access, { entity, data })) continue;
       for (const imageId of getEntity(entity).getImageIds?.(data) ?? []) imageIds.add(imageId);
     }

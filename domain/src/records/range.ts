@@ -11,7 +11,13 @@ export const recordRangeSchema = z.object({
   order: z.enum(['asc', 'desc']).optional(),
   limit: z.int().min(1).optional(),
 });
-export type RecordRange = z.infer<typeof recordRangeSchema>;
+export type RecordRange = z.infer<typeof recordRangeSchema> & {
+  /**
+   * Lets a reader skip records whose `field` is null, or differs from `value`. Only the device's
+   * reader does, so the caller must still filter.
+   */
+  filterHint?: { field: string; value?: string };
+};
 
 export function toRecordRange({ firstDate, lastDate }: Period): RecordRange {
   return { from: firstDate, before: addDays(lastDate, 1) };

@@ -2,7 +2,7 @@ import { ApiError } from '@steady/domain/api/errors';
 import { SINGLETON_ID } from '@steady/domain/entities/define-entity';
 import type { EntityName } from '@steady/domain/entities/registry';
 import { buildRecords, type EditAuthor, type UncheckedEdit } from '@steady/domain/records/edits';
-import { MIN_LIVE_SORT_KEY } from '@steady/domain/records/range';
+import { MIN_LIVE_SORT_KEY, type RecordRange } from '@steady/domain/records/range';
 import type { RecordReader } from '@steady/domain/records/reader';
 import { parseRecord, type RecordOf, type SyncRecord } from '@steady/domain/records/record';
 import type { Database, Execute } from '../database/database';
@@ -27,6 +27,17 @@ export interface RecordChange {
 
 const ABOVE_EVERY_SORT_KEY = '~';
 const NO_LIMIT = -1;
+
+/** A row whose JSON is damaged passes, so that it is still reported. */
+function buildFilter(hint: RecordRange['filterHint']) {
+  if (!hint) return { condition: 'true', parameters: [] };
+  const { field, value } = hint;
+  const comparison = value === undefined ? 'IS NOT NULL' : '= ?';
+  return {
+    condition: `iif(json_valid(data), data ->> ? ${comparison}, true)`,
+    parameters: value === undefined ? [field] : [field, value],
+  };
+}
 
 export type RecordStore = ReturnType<typeof createRecordStore>;
 
@@ -63,12 +74,20 @@ export function createRecordStore(
 
   function createReader(ownerId: string): RecordReader {
     return {
-      async list(entity, { from = MIN_LIVE_SORT_KEY, before, order, limit } = {}) {
+      async list(entity, { from = MIN_LIVE_SORT_KEY, before, order, limit, filterHint } = {}) {
+        const filter = buildFilter(filterHint);
         const rows = await selectRows(
           database.execute,
-          `WHERE owner_id = ? AND entity = ? AND sort_key >= ? AND sort_key < ?
+          `WHERE owner_id = ? AND entity = ? AND sort_key >= ? AND sort_key < ? AND ${filter.condition}
            ORDER BY sort_key ${order === 'desc' ? 'DESC' : 'ASC'} LIMIT ?`,
-          [ownerId, entity, from, before ?? ABOVE_EVERY_SORT_KEY, limit ?? NO_LIMIT],
+          [
+            ownerId,
+            entity,
+            from,
+            before ?? ABOVE_EVERY_SORT_KEY,
+            ...filter.parameters,
+            limit ?? NO_LIMIT,
+          ],
         );
         return parseRows(ownerId, rows);
       },
