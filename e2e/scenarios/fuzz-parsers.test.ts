@@ -195,13 +195,13 @@ test('a damaged export yields records that sync and export, or an ExportFileErro
     buildMutatedJson(buildDocument(records[0])).map(packDocument),
     buildMutatedBytes(packDocument(buildDocument(records[0]))),
   );
-  function checkFile(bytes) {
+  async function checkFile(bytes) {
     const { document } = readExportFile(bytes);
     const [person] = document.people;
     const plan = prepareRestore(person, 'owner', 2);
     for (const record of plan.records)
       expect(syncRecordSchema.safeParse(record).error).toBeUndefined();
-    writeExportFile(
+    await writeExportFile(
       { ...document, people: [{ ...person, records: plan.records }] },
       new Map(),
       false,

@@ -42,7 +42,7 @@ function indexNames(records: Records): Map<unknown, string> {
 }
 
 /** Rows for people to read, by entity: local times in place of instants, and names beside ids. */
-export function buildCsvRows(records: Records): Map<string, CsvRow[]> {
+export function* buildCsvRows(records: Records): Generator<[entity: string, rows: CsvRow[]]> {
   const recordsByEntity = groupBy(records, ({ entity }) => entity);
   const zoneChanges = recordsByEntity.get('zoneChange')?.map(({ data }) => data as ZoneChange);
   const zones = buildZoneTimeline(zoneChanges ?? [], 'UTC');
@@ -62,10 +62,8 @@ export function buildCsvRows(records: Records): Map<string, CsvRow[]> {
     return { ...row, id };
   }
 
-  return new Map(
-    [...recordsByEntity].map(([entity, entityRecords]) => {
-      const instantFields = listInstantFields(entity);
-      return [entity, entityRecords.map((record) => buildRow(record, instantFields))];
-    }),
-  );
+  for (const [entity, entityRecords] of recordsByEntity) {
+    const instantFields = listInstantFields(entity);
+    yield [entity, entityRecords.map((record) => buildRow(record, instantFields))];
+  }
 }

@@ -23,7 +23,7 @@ const document = {
   serverData: null,
 };
 const image = { mimeType: 'image/jpeg', bytes: new Uint8Array([1, 2, 3]) };
-const bytes = writeExportFile(document, new Map([['photo', image]]), false);
+const bytes = await writeExportFile(document, new Map([['photo', image]]), false);
 const entries = readZip(bytes, { maxEntryCount: 10, maxUnpackedBytes: 10_000 });
 
 test('a written file reads back whole', () => {

@@ -1,8 +1,9 @@
 import * as z from 'zod';
 import { decodeText } from '../formats/decode-text';
-import { isZip, readZip, writeZip, ZipError } from '../formats/zip';
+import { isZip, readZip, writeZipInChunks, ZipError } from '../formats/zip';
 import { IMAGE_EXTENSIONS, type ImageFile } from '../images/image-data';
 import { foldText } from '../fold-text';
+import { yieldToEventLoop } from '../time/yield-to-event-loop';
 import { buildCsvRows } from './csv-rows';
 import {
   EXPORT_FORMAT,
@@ -11,7 +12,6 @@ import {
   ExportFileError,
   MAX_EXPORT_FILE_BYTES,
   type ExportDocument,
-  type ExportedPerson,
 } from './export-document';
 import { writeCsv } from './write-csv';
 
@@ -27,26 +27,23 @@ export interface ExportFile {
   imageFiles: Map<string, { bytes: Uint8Array }>;
 }
 
-function listCsvEntries(person: ExportedPerson, index: number, usesDecimalComma: boolean) {
-  const directory = `${index + 1}-${foldText(person.name).replace(/[^a-z\d]+/g, '-')}`;
-  return [...buildCsvRows(person.records)].map(
-    ([entity, rows]) =>
-      [`csv/${directory}/${entity}.csv`, writeCsv(rows, usesDecimalComma)] as const,
-  );
-}
-
-export function writeExportFile(
+export async function writeExportFile(
   document: ExportDocument,
   imageFiles: Map<string, ImageFile>,
   usesDecimalComma: boolean,
-): Uint8Array {
-  return writeZip([
-    ['steady.json', JSON.stringify(document)],
-    ...document.people.flatMap((person, index) => listCsvEntries(person, index, usesDecimalComma)),
-    ...[...imageFiles].map(
-      ([id, { mimeType, bytes }]) => [`images/${id}.${IMAGE_EXTENSIONS[mimeType]}`, bytes] as const,
-    ),
-  ]);
+): Promise<Uint8Array> {
+  const files = new Map<string, Uint8Array | string>([['steady.json', JSON.stringify(document)]]);
+  for (const [index, { name, records }] of document.people.entries()) {
+    const directory = `${index + 1}-${foldText(name).replace(/[^a-z\d]+/g, '-')}`;
+    for (const [entity, rows] of buildCsvRows(records)) {
+      await yieldToEventLoop();
+      files.set(`csv/${directory}/${entity}.csv`, writeCsv(rows, usesDecimalComma));
+    }
+  }
+  for (const [id, { mimeType, bytes }] of imageFiles) {
+    files.set(`images/${id}.${IMAGE_EXTENSIONS[mimeType]}`, bytes);
+  }
+  return writeZipInChunks(files);
 }
 
 function parseExportFile(bytes: Uint8Array): ExportFile {

@@ -1,4 +1,5 @@
-import { unzipSync, zipSync, type UnzipFileFilter, type Zippable } from 'fflate';
+import { unzipSync, Zip, ZipDeflate, zipSync, type UnzipFileFilter, type Zippable } from 'fflate';
+import { yieldToEventLoop } from '../time/yield-to-event-loop';
 import { decodeText } from './decode-text';
 
 export class ZipError extends Error {
@@ -18,6 +19,9 @@ interface ReadZipOptions {
   isIncluded?: (path: string) => boolean;
 }
 
+type ZipFiles = Iterable<readonly [path: string, content: Uint8Array | string]>;
+
+const CHUNK_BYTES = 512 * 1024;
 const ALREADY_COMPRESSED_PATH = /\.(jpg|png|gif|webp)$/;
 
 export function isZip(bytes: Uint8Array): boolean {
@@ -61,14 +65,51 @@ export function readZip(
   );
 }
 
+function encodeContent(content: Uint8Array | string): Uint8Array {
+  return typeof content === 'string' ? new TextEncoder().encode(content) : content;
+}
+
+function getCompression(path: string) {
+  return { level: ALREADY_COMPRESSED_PATH.test(path) ? 0 : 6 } as const;
+}
+
 /** Strings are written as UTF-8. */
-export function writeZip(
-  files: Iterable<readonly [path: string, content: Uint8Array | string]>,
-): Uint8Array {
+export function writeZip(files: ZipFiles): Uint8Array {
   const entries: Zippable = {};
   for (const [path, content] of files) {
-    const bytes = typeof content === 'string' ? new TextEncoder().encode(content) : content;
-    entries[path] = [bytes, { level: ALREADY_COMPRESSED_PATH.test(path) ? 0 : 6 }];
+    entries[path] = [encodeContent(content), getCompression(path)];
   }
   return zipSync(entries);
+}
+
+function concatenateChunks(chunks: Uint8Array[]): Uint8Array {
+  const bytes = new Uint8Array(chunks.reduce((total, { length }) => total + length, 0));
+  let offset = 0;
+  for (const chunk of chunks) {
+    bytes.set(chunk, offset);
+    offset += chunk.length;
+  }
+  return bytes;
+}
+
+/** `writeZip` for large files, without blocking the screen. Hermes has no workers for fflate to use. */
+export async function writeZipInChunks(files: ZipFiles): Promise<Uint8Array> {
+  const chunks: Uint8Array[] = [];
+  const zip = new Zip((error, chunk) => {
+    if (error) throw error;
+    chunks.push(chunk);
+  });
+  for (const [path, content] of files) {
+    const bytes = encodeContent(content);
+    const entry = new ZipDeflate(path, getCompression(path));
+    zip.add(entry);
+    let offset = 0;
+    for (; offset + CHUNK_BYTES < bytes.length; offset += CHUNK_BYTES) {
+      entry.push(bytes.subarray(offset, offset + CHUNK_BYTES));
+      await yieldToEventLoop();
+    }
+    entry.push(bytes.subarray(offset), true);
+  }
+  zip.end();
+  return concatenateChunks(chunks);
 }
