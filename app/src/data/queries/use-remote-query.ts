@@ -8,20 +8,24 @@ import { NotSharedError, toRead, type Read } from './read';
 
 /** Without the server a revocation cannot arrive, so what it sent may be shown only this long. */
 const MAX_REMOTE_AGE_MS = MINUTE_MS;
-const REMOTE_OPTIONS = {
-  refetchInterval: 45 * SECOND_MS,
-  refetchIntervalInBackground: true,
-};
+const POLL_INTERVAL_MS = 45 * SECOND_MS;
 
 type ScopedKey = readonly [source: 'local' | 'remote', ownerId: string | null, ...rest: unknown[]];
+
+interface RemoteOptions<Value> {
+  /** False for a value that shows nothing about anyone. Signals alone then refresh it. */
+  needsPolling?: (value: Value) => boolean;
+}
 
 /** Remote data is held in memory only, rides out a brief outage, and is dropped after a minute. */
 export function useScopedQuery<Value>(
   queryKey: ScopedKey,
   queryFn: QueryFunction<Value>,
+  { needsPolling = () => true }: RemoteOptions<Value> = {},
 ): Read<Value> {
   const client = useQueryClient();
-  const isRemote = queryKey[0] === 'remote';
+  const isPolled = (read: Read<Value> | undefined) =>
+    queryKey[0] === 'remote' && (read?.status !== 'ready' || needsPolling(read.value));
   const query = useQuery({
     queryKey,
     // As data rather than an error, "not shared" stays on screen during a refetch.
@@ -33,9 +37,12 @@ export function useScopedQuery<Value>(
         throw error;
       }
     },
-    ...(isRemote && REMOTE_OPTIONS),
+    // After a failed refresh the value is unknown, so polling resumes.
+    refetchInterval: ({ state }) =>
+      isPolled(state.error ? undefined : state.data) && POLL_INTERVAL_MS,
+    refetchIntervalInBackground: true,
   });
-  const receivedAt = isRemote ? query.dataUpdatedAt : 0;
+  const receivedAt = isPolled(query.data) ? query.dataUpdatedAt : 0;
   const keyHash = hashKey(queryKey);
 
   useEffect(() => {
@@ -58,8 +65,9 @@ export function useScopedQuery<Value>(
 export function useRemoteQuery<Name extends EndpointName>(
   name: Name,
   input: EndpointInput<Name>,
+  options?: RemoteOptions<EndpointOutput<Name>>,
 ): Read<EndpointOutput<Name>> {
   const { callApi } = useWorkspace();
   const { ownerId = null } = input as { ownerId?: string };
-  return useScopedQuery(['remote', ownerId, name, input], () => callApi(name, input));
+  return useScopedQuery(['remote', ownerId, name, input], () => callApi(name, input), options);
 }

@@ -10,7 +10,12 @@ import { Banner } from '../../ui/banner';
 export function MessageBanner() {
   const { t } = useTranslation();
   const { callApi, signals } = useWorkspace();
-  const messages = getReadValue(useRemoteQuery('listInbox', {}))?.messages ?? [];
+  const read = useRemoteQuery(
+    'listInbox',
+    {},
+    { needsPolling: (inbox) => inbox.messages.length > 0 },
+  );
+  const messages = getReadValue(read)?.messages ?? [];
   const newest = messages.find(
     ({ shouldNotify, payload }) => shouldNotify && !payload.path.startsWith('/alerts/'),
   );
