@@ -29,6 +29,16 @@ module.exports = {
     forbidImports('dev-imports-no-tests', { path: '^dev/' }, { path: '^(e2e|bench)/' }),
     forbidImports('nothing-imports-routes', { path: '^app/src/[^/]+/' }, { path: '^app/src/app/' }),
     forbidImports(
+      'lazy-screens-share-one-chunk',
+      { path: '^app/src/' },
+      {
+        dynamic: true,
+        path: '^app/src/features/',
+        // Each of the other two holds a large library that nothing else imports.
+        pathNot: '/(lazy-exports|bar-plot|calendar-files-screen)\\.tsx?$',
+      },
+    ),
+    forbidImports(
       'lower-layers-import-no-features',
       { path: '^app/src/(data|ui|i18n|device)/' },
       { path: '^app/src/features/' },

@@ -8,5 +8,9 @@ config.resolver.assetExts.push('wasm');
 config.resolver.nodeModulesPaths.push(
   dirname(require.resolve('@sqlite.org/sqlite-wasm/sqlite3.wasm')),
 );
+// A module runs when it is first used rather than at launch.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
 
 module.exports = config;

@@ -14,6 +14,8 @@ export function startApp({ device, createBilling }: Omit<AppDependencies, 'sessi
   const sessionManager = createSessionManager(device);
   registerReminderTask(device, sessionManager);
   registerLocationTask(device, sessionManager);
+  // The database opens while the router loads.
+  void sessionManager.openWorkspace();
   void preventAutoHideAsync();
   const dependencies = { device, createBilling, sessionManager };
   registerRootComponent(() => <AppRoot dependencies={dependencies} context={routes} />);

@@ -46,7 +46,8 @@ test('a crash report holds no health text, coordinates or address', async ({
 
 base('a crashed screen offers a retry and Get help', async ({ openApp }) => {
   const page = await openApp({ serviceWorkers: 'block' });
-  await page.route('**/sign-in-screen-*.js', (route) => route.abort());
+  await page.route('**/lazy-exports-*.js', (route) => route.abort());
+  await page.reload();
   await page.getByRole('button', { name: 'Sign in' }).click();
   await expect(page.getByRole('heading', { name: 'This screen did not open' })).toBeVisible();
   await expect(page.getByRole('button', { name: 'Get help' })).toBeVisible();

@@ -1,6 +1,7 @@
 import { fileURLToPath } from 'node:url';
 import { test as base, expect } from '@playwright/test';
 import { startTestServer } from '@steady/dev/testing/test-server';
+import { trackAppActivity, waitForAppIdle } from './app-activity';
 import { activatePrecachingWorker, deferPrecaching } from './deferred-precaching';
 
 export { expect };
@@ -55,6 +56,7 @@ export const test = base.extend({
       contexts.push(context);
       context.on('weberror', (webError) => pageErrors.push(webError.error()));
       if (!precacheOnLoad) await context.addInitScript(deferPrecaching);
+      await trackAppActivity(context);
       await context.clock.install({ time: server.clock.now() });
       const page = await context.newPage();
       await context.clock.setSystemTime(server.clock.now());
@@ -72,6 +74,9 @@ export const test = base.extend({
   /** Moves the server's clock and every browser's forward to an ISO time, firing due timers once. */
   advanceTimeTo: async ({ browser, server }, provide) => {
     await provide(async (isoTime) => {
+      await Promise.all(
+        browser.contexts().flatMap((context) => context.pages().map(waitForAppIdle)),
+      );
       const durationMs = Date.parse(isoTime) - server.clock.now();
       server.clock.setTime(isoTime);
       for (const context of browser.contexts()) await context.clock.fastForward(durationMs);

@@ -1,5 +1,5 @@
 import { createLazyScreen } from '../ui/lazy-screen';
 
 export default createLazyScreen(
-  async () => (await import('../features/accounts/sign-in-screen')).SignInScreen,
+  async () => (await import('../features/lazy-exports')).SignInScreen,
 );

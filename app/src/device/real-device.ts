@@ -1,3 +1,6 @@
+// Other imports run on first use. These set up Fast Refresh and `import()` before any adapter runs.
+import '@expo/metro-runtime';
+import 'expo';
 import { systemClock } from '@steady/domain/time/clock';
 import { Camera } from './camera/adapter';
 import { DateTimePicker } from './date-time-picker/adapter';

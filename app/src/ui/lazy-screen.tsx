@@ -1,25 +1,39 @@
-import { lazy, Suspense, type ComponentType } from 'react';
+import { useLayoutEffect, useState, type ComponentType, type ReactNode } from 'react';
 import { Loading } from './read-view';
 
-/** A route whose code loads when it is first opened, which keeps the first screen's script small. */
-export function createLazyScreen(loadScreen: () => Promise<ComponentType>): ComponentType {
-  let LoadedScreen = lazy(loadModule);
+type LoadResult<Props> = { Component: ComponentType<Props> } | { error: unknown };
 
-  async function loadModule(): Promise<{ default: ComponentType }> {
+/**
+ * A component whose code loads when it first mounts. `React.lazy` would hold its fallback for
+ * 300 ms, on a phone too, and would remember a failed load through every retry.
+ */
+export function createLazyComponent<Props extends object>(
+  loadComponent: () => Promise<ComponentType<Props>>,
+  fallback: ReactNode = null,
+): ComponentType<Props> {
+  let loaded: LoadResult<Props> | null = null;
+
+  async function loadResult(): Promise<LoadResult<Props>> {
     try {
-      return { default: await loadScreen() };
+      return (loaded = { Component: await loadComponent() });
     } catch (error) {
-      // `lazy` remembers a failure, so a retry needs a new one.
-      LoadedScreen = lazy(loadModule);
-      throw error;
+      return { error };
     }
   }
 
-  return function LazyScreen() {
-    return (
-      <Suspense fallback={<Loading />}>
-        <LoadedScreen />
-      </Suspense>
-    );
+  return function LazyComponent(props) {
+    const [result, setResult] = useState(loaded);
+    useLayoutEffect(() => {
+      if (!result) void loadResult().then(setResult);
+    }, [result]);
+
+    if (!result) return fallback;
+    if ('error' in result) throw result.error;
+    return <result.Component {...props} />;
   };
+}
+
+/** A route that keeps the first screen's script small. Import it from `features/lazy-exports`. */
+export function createLazyScreen(loadScreen: () => Promise<ComponentType>): ComponentType {
+  return createLazyComponent(loadScreen, <Loading />);
 }

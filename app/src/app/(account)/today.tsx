@@ -1,5 +1,3 @@
-import { createLazyScreen } from '../../ui/lazy-screen';
+import { TodayPage } from '../../features/today/today-screen';
 
-export default createLazyScreen(
-  async () => (await import('../../features/today/today-screen')).TodayPage,
-);
+export default TodayPage;

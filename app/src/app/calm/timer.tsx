@@ -1,5 +1,5 @@
 import { createLazyScreen } from '../../ui/lazy-screen';
 
 export default createLazyScreen(
-  async () => (await import('../../features/calm/timer-screen')).TimerScreen,
+  async () => (await import('../../features/lazy-exports')).TimerScreen,
 );

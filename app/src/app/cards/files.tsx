@@ -1,5 +1,5 @@
 import { createLazyScreen } from '../../ui/lazy-screen';
 
 export default createLazyScreen(
-  async () => (await import('../../features/board-files/board-files-screen')).BoardFilesScreen,
+  async () => (await import('../../features/lazy-exports')).BoardFilesScreen,
 );

@@ -1,5 +1,4 @@
-import { createLazyScreen } from '../../ui/lazy-screen';
+// Not lazy: Get help must open at once, and without a request for its script.
+import { CrisisScreen } from '../../features/crisis/crisis-screen';
 
-export default createLazyScreen(
-  async () => (await import('../../features/crisis/crisis-screen')).CrisisScreen,
-);
+export default CrisisScreen;

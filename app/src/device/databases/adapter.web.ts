@@ -4,6 +4,10 @@ import type { Databases } from './types';
 
 const LOCK_NAME = 'steady-databases';
 
+// op-sqlite locates its worker with this. Expo knows the URL only if it is first read while the
+// entry script is still running.
+void import.meta.url;
+
 export const databases: Databases = {
   // A second tab's failed open can erase the files, so one tab holds this lock for its lifetime.
   acquireLock: (onBlocked) =>

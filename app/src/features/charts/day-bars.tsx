@@ -1,12 +1,13 @@
-import { lazy, Suspense, useState } from 'react';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { useFormatter } from '../../i18n/use-formatter';
 import { Column, Row } from '../../ui/layout';
+import { createLazyComponent } from '../../ui/lazy-screen';
 import { useTheme } from '../../ui/theme/theme';
 import { BAR_HEIGHT, PLOT_HEIGHT, type ChartDay } from './chart-day';
 import { ChartLabel } from './chart-label';
 
-const BarPlot = lazy(async () => ({ default: (await import('./bar-plot')).BarPlot }));
+const BarPlot = createLazyComponent(async () => (await import('./bar-plot')).BarPlot);
 
 const MAX_LABELED_DAY_COUNT = 7;
 /** The library's views are pressable; `inert` keeps them out of a browser's tab order. */
@@ -71,11 +72,10 @@ export function DayBars({ days, maxValue, maxLabel }: DayBarsProps) {
     >
       <View style={{ height: PLOT_HEIGHT, overflow: 'hidden' }}>
         {!showsLabels && <MaxValueRule label={maxLabel} />}
-        <Suspense>
-          {width > 0 && (
-            <BarPlot days={days} maxValue={maxValue} width={width} showsLabels={showsLabels} />
-          )}
-        </Suspense>
+
+        {width > 0 && (
+          <BarPlot days={days} maxValue={maxValue} width={width} showsLabels={showsLabels} />
+        )}
       </View>
       {showsLabels ? <WeekdayAxis days={days} /> : <DateAxis days={days} />}
     </Column>

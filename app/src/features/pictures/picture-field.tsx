@@ -1,15 +1,12 @@
 import type { PictureRef } from '@steady/domain/fields';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
-import { lazy, Suspense, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../ui/button';
 import { FieldFrame, type FieldProps } from '../../ui/fields/field';
 import { Row } from '../../ui/layout';
 import { Picture } from './picture';
-
-const PicturePicker = lazy(async () => ({
-  default: (await import('./picture-picker')).PicturePicker,
-}));
+import { PicturePicker } from './picture-picker';
 
 /** A bundled picture or the user's own photo. */
 export function PictureField({ value, onChange, ...frame }: FieldProps<PictureRef | null>) {
@@ -41,11 +38,8 @@ export function PictureField({ value, onChange, ...frame }: FieldProps<PictureRe
           />
         )}
       </Row>
-      <Suspense>
-        {isPickerOpen && (
-          <PicturePicker onPick={handlePick} onClose={() => setIsPickerOpen(false)} />
-        )}
-      </Suspense>
+
+      {isPickerOpen && <PicturePicker onPick={handlePick} onClose={() => setIsPickerOpen(false)} />}
     </FieldFrame>
   );
 }

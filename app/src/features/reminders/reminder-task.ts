@@ -4,7 +4,7 @@ import { recordZoneChanges } from '../../data/session/record-zone-change';
 import type { Device } from '../../device/device';
 
 /** Loaded on demand, which keeps the planner out of the first screen's script. */
-const importUpdater = () => import('./update-reminders');
+const importUpdater = () => import('../lazy-exports');
 
 async function renewReminders(device: Device, sessionManager: SessionManager): Promise<void> {
   const { workspace, session, hasStorage } = await sessionManager.openWorkspace();

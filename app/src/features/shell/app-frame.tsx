@@ -1,23 +1,25 @@
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { lazy, Suspense, useEffect } from 'react';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useWorkspace } from '../../data/session/session-context';
 import { Banner } from '../../ui/banner';
+import { createLazyComponent } from '../../ui/lazy-screen';
 import { useTheme } from '../../ui/theme/theme';
 import { QuietBanner } from '../cards/quiet-banner';
 import { ProfileBar } from '../family/profile-bar';
+import { AfterFirstReads } from './after-first-reads';
 import { CrashBoundary } from './crash-boundary';
 import { MessageReset } from './message-reset';
 import { NavigationBar } from './navigation-bar';
 import { StackLayout } from './stack-layout';
 import { StorageBanner } from './storage-banner';
 
-const AccountServices = lazy(async () => ({
-  default: (await import('./account-services')).AccountServices,
-}));
+const AccountServices = createLazyComponent(
+  async () => (await import('../lazy-exports')).AccountServices,
+);
 
 export function AppFrame() {
   const { colors, isDark, isWide } = useTheme();
@@ -43,7 +45,7 @@ export function AppFrame() {
               />
             )}
           >
-            <Suspense>{account && <AccountServices />}</Suspense>
+            <AfterFirstReads>{account && <AccountServices />}</AfterFirstReads>
           </CrashBoundary>
           <StackLayout />
           <MessageReset />

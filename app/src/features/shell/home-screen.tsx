@@ -5,13 +5,9 @@ import { useRecord } from '../../data/queries/use-records';
 import { useSession } from '../../data/session/session-context';
 import { useViewer } from '../../data/subject/viewer';
 import { createLazyScreen } from '../../ui/lazy-screen';
+import { TodayScreen } from '../today/today-screen';
 
-const TodayScreen = createLazyScreen(
-  async () => (await import('../today/today-screen')).TodayScreen,
-);
-const CircleScreen = createLazyScreen(
-  async () => (await import('../circle/circle-screen')).CircleScreen,
-);
+const CircleScreen = createLazyScreen(async () => (await import('../lazy-exports')).CircleScreen);
 
 /** Preferences that are missing or unreadable do not mean that setup is due: it would replace them. */
 function HomeBeforeSetup() {

@@ -2,9 +2,15 @@ import type { ComponentType, ReactNode } from 'react';
 import { useViewer } from '../../data/subject/viewer';
 import { createLazyScreen } from '../../ui/lazy-screen';
 
-export const LockedScreen = createLazyScreen(async () => (await import('./screens')).UnlockScreen);
-const TodayScreen = createLazyScreen(async () => (await import('./screens')).SimpleTodayScreen);
-const CheckInScreen = createLazyScreen(async () => (await import('./screens')).SimpleCheckInScreen);
+export const LockedScreen = createLazyScreen(
+  async () => (await import('../lazy-exports')).UnlockScreen,
+);
+const TodayScreen = createLazyScreen(
+  async () => (await import('../lazy-exports')).SimpleTodayScreen,
+);
+const CheckInScreen = createLazyScreen(
+  async () => (await import('../lazy-exports')).SimpleCheckInScreen,
+);
 
 /** Route names as their navigator knows them. A route that is listed nowhere here is locked. */
 const OPEN_ROUTES = [

@@ -2,14 +2,19 @@ import type { TodayAgenda } from '@steady/domain/routines/today';
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
+import { useSyncStatus } from '../../data/sync/use-sync-state';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
+import { Loading } from '../../ui/read-view';
 import { Picture } from '../pictures/picture';
 
 /** Takes the place of the current item when there is none. */
 export function EmptyDay({ agenda, hasRoutines }: { agenda: TodayAgenda; hasRoutines: boolean }) {
   const { t } = useTranslation();
+  const syncStatus = useSyncStatus();
   if (!hasRoutines) {
+    // On a new device, the routines may be on their way.
+    if (syncStatus === 'starting') return <Loading />;
     return (
       <EmptyState
         picture={<Picture picture="sunrise" size={72} />}

@@ -1,5 +1,5 @@
 import { createLazyScreen } from '../../../ui/lazy-screen';
 
 export default createLazyScreen(
-  async () => (await import('../../../features/circle/circle-screen')).CirclePage,
+  async () => (await import('../../../features/lazy-exports')).CirclePage,
 );

@@ -1,5 +1,5 @@
 import { createLazyScreen } from '../../../ui/lazy-screen';
 
 export default createLazyScreen(
-  async () => (await import('../../../features/emotions/check-in-screen')).CheckInScreen,
+  async () => (await import('../../../features/lazy-exports')).CheckInScreen,
 );

@@ -1,5 +1,5 @@
 import { createLazyScreen } from '../../../ui/lazy-screen';
 
 export default createLazyScreen(
-  async () => (await import('../../../features/emotions/history-screen')).HistoryScreen,
+  async () => (await import('../../../features/lazy-exports')).HistoryScreen,
 );

@@ -1,5 +1,5 @@
 import { createLazyScreen } from '../../../ui/lazy-screen';
 
 export default createLazyScreen(
-  async () => (await import('../../../features/family/screens')).FamilyScreen,
+  async () => (await import('../../../features/lazy-exports')).FamilyScreen,
 );

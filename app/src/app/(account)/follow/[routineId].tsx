@@ -1,5 +1,5 @@
 import { createLazyScreen } from '../../../ui/lazy-screen';
 
 export default createLazyScreen(
-  async () => (await import('../../../features/follow/follow-screen')).FollowScreen,
+  async () => (await import('../../../features/lazy-exports')).FollowScreen,
 );

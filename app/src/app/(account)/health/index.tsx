@@ -1,5 +1,5 @@
 import { createLazyScreen } from '../../../ui/lazy-screen';
 
 export default createLazyScreen(
-  async () => (await import('../../../features/health/screens')).HealthScreen,
+  async () => (await import('../../../features/lazy-exports')).HealthScreen,
 );

@@ -1,5 +1,5 @@
 import { createLazyScreen } from '../../../ui/lazy-screen';
 
 export default createLazyScreen(
-  async () => (await import('../../../features/crisis/contact-editor-screen')).ContactEditorScreen,
+  async () => (await import('../../../features/lazy-exports')).ContactEditorScreen,
 );

@@ -1,5 +1,5 @@
 import { createLazyScreen } from '../../../ui/lazy-screen';
 
 export default createLazyScreen(
-  async () => (await import('../../../features/routines/editor/routine-screen')).RoutineScreen,
+  async () => (await import('../../../features/lazy-exports')).RoutineScreen,
 );

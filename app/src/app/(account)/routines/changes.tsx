@@ -1,5 +1,5 @@
 import { createLazyScreen } from '../../../ui/lazy-screen';
 
 export default createLazyScreen(
-  async () => (await import('../../../features/routines/changes/changes-screen')).ChangesScreen,
+  async () => (await import('../../../features/lazy-exports')).ChangesScreen,
 );

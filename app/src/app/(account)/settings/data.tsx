@@ -1,5 +1,5 @@
 import { createLazyScreen } from '../../../ui/lazy-screen';
 
 export default createLazyScreen(
-  async () => (await import('../../../features/data-rights/data-screen')).DataScreen,
+  async () => (await import('../../../features/lazy-exports')).DataScreen,
 );

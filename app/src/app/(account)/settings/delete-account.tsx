@@ -1,6 +1,5 @@
 import { createLazyScreen } from '../../../ui/lazy-screen';
 
 export default createLazyScreen(
-  async () =>
-    (await import('../../../features/accounts/delete-account-screen')).DeleteAccountScreen,
+  async () => (await import('../../../features/lazy-exports')).DeleteAccountScreen,
 );

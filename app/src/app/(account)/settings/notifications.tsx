@@ -1,7 +1,5 @@
 import { createLazyScreen } from '../../../ui/lazy-screen';
 
 export default createLazyScreen(
-  async () =>
-    (await import('../../../features/reminders/notification-settings-screen'))
-      .NotificationSettingsScreen,
+  async () => (await import('../../../features/lazy-exports')).NotificationSettingsScreen,
 );

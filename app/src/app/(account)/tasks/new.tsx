@@ -1,5 +1,5 @@
 import { createLazyScreen } from '../../../ui/lazy-screen';
 
 export default createLazyScreen(
-  async () => (await import('../../../features/routines/editor/task-screen')).NewTaskScreen,
+  async () => (await import('../../../features/lazy-exports')).NewTaskScreen,
 );

@@ -1,5 +1,5 @@
 import { createLazyScreen } from '../../../../ui/lazy-screen';
 
 export default createLazyScreen(
-  async () => (await import('../../../../features/circle/link-screen')).LinkScreen,
+  async () => (await import('../../../../features/lazy-exports')).LinkScreen,
 );

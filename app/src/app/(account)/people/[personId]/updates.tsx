@@ -1,5 +1,5 @@
 import { createLazyScreen } from '../../../../ui/lazy-screen';
 
 export default createLazyScreen(
-  async () => (await import('../../../../features/alerts/updates-screen')).UpdatesScreen,
+  async () => (await import('../../../../features/lazy-exports')).UpdatesScreen,
 );

@@ -1,5 +1,5 @@
 import { createLazyScreen } from '../../../../../ui/lazy-screen';
 
 export default createLazyScreen(
-  async () => (await import('../../../../../features/routines/routines-screen')).RoutinesScreen,
+  async () => (await import('../../../../../features/lazy-exports')).RoutinesScreen,
 );
