@@ -7,7 +7,7 @@ import { queuePermissionRevocation } from '@steady/app/features/circle/reduce-ac
 import { createFakeDevice } from '@steady/dev/device/fake-device';
 import { VITAMIN_EDIT } from '@steady/dev/testing/routine-edits';
 import { createTestAccount, insertCareLink } from '@steady/dev/testing/test-account';
-import { signInTestClient } from '@steady/dev/testing/test-client';
+import { launchTestClient, signInTestClient } from '@steady/dev/testing/test-client';
 import { buildZoneTimeline, getValueAt } from '@steady/domain/schedule/timeline';
 import { DAY_MS, MINUTE_MS } from '@steady/domain/time/clock';
 import { careLinksTable } from '@steady/server/access/care-links-table';
@@ -94,6 +94,21 @@ test.each([YEAR_MS, -YEAR_MS])('travel takes effect with the clock %i ms off', a
   await syncInOrder(phone);
   const zones = buildZoneTimeline(await phone.reader.list('zoneChange'), 'UTC');
   expect(getValueAt(zones, server.clock.now() + MINUTE_MS)).toBe('Asia/Tokyo');
+});
+
+test('the return home is recorded although the app was killed just after recording the trip', async () => {
+  const { device } = phone;
+  // Closing the database fails every later statement, as a kill does.
+  phone.records.subscribe(phone.database.close);
+  device.system.settings.zone = 'Asia/Tokyo';
+  await expect(recordZoneChange(phone.workspace, account.id, device)).rejects.toThrow();
+
+  phone = await launchTestClient(device);
+  device.system.settings.zone = 'Europe/Madrid';
+  await recordZoneChange(phone.workspace, account.id, device);
+
+  const zones = buildZoneTimeline(await phone.reader.list('zoneChange'), 'UTC');
+  expect(zones.map(({ value }) => value)).toEqual(['Europe/Madrid', 'Asia/Tokyo', 'Europe/Madrid']);
 });
 
 test('a repeated request whose stamp is no longer in the future replaces no later edit', async () => {

@@ -74,7 +74,10 @@ async function findHistoryFaults({ model, server, clock }: World, ownerId: strin
       .filter(({ at }) => at < TEST_START_TIME || at > clock.now() + CLOCK_TOLERANCE_MS)
       .map(({ id }) => `Lost edit: revision ${id} is dated outside the run`),
     ...[...groupBy(revisions, ({ recordId }) => recordId)]
-      .filter(([, [firstRevision]]) => firstRevision?.before)
+      .filter(([, [firstRevision]]) => {
+        const earlierEdit = model.edits[getEditIndex(firstRevision?.before)];
+        return earlierEdit && !isByRemovedGuardian(model, earlierEdit);
+      })
       .map(
         ([id]) => `Lost edit: the history of ${ownerId}/medication/${id} starts with no creation`,
       ),

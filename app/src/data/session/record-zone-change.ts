@@ -65,6 +65,8 @@ export async function recordZoneChange(
   const changes = await records.createReader(ownerId).list('zoneChange');
   const previousZone = getValueAt(buildZoneTimeline(changes, zone), Infinity);
   if (changes.length === 0 || previousZone !== zone) {
+    // If the app is killed after the write, the old value would hide a return to that zone.
+    await localValues.set(lastZone, null);
     // Even on a slow clock, it must follow the changes that it replaces.
     const from = Math.max(serverClock.now(), ...changes.map((change) => change.from + 1));
     const data = { zone, from, transitMs: computeTransitMs(workspace, previousZone, zone) };
