@@ -1,3 +1,4 @@
+import { yieldToEventLoop } from '@steady/domain/time/yield-to-event-loop';
 import { QueryClient, type QueryFilters, type QueryKey } from '@tanstack/react-query';
 import type { Workspace } from '../session/workspace';
 
@@ -27,10 +28,21 @@ export function refreshQueriesOnChange(client: QueryClient, workspace: Workspace
     void client.cancelQueries(filters).then(() => client.invalidateQueries(filters));
   }
 
+  /** Pages of history arrive faster than a screen reads, so cancelling would starve it. */
+  function refreshAfterCurrentRead(filters: QueryFilters): void {
+    for (const { queryKey, promise } of client.getQueryCache().findAll(filters)) {
+      void Promise.allSettled([promise ?? Promise.resolve()])
+        .then(yieldToEventLoop)
+        .then(() => client.invalidateQueries({ queryKey, exact: true }, { cancelRefetch: false }));
+    }
+  }
+
   const unsubscribers = [
     workspace.records.subscribe(({ ownerId, entities }) => {
       refreshQueries({ queryKey: ['outbox'] });
-      refreshQueries({
+      const isPullingHistory = workspace.sync.pullProgress.get() !== null;
+      const refreshLocalQueries = isPullingHistory ? refreshAfterCurrentRead : refreshQueries;
+      refreshLocalQueries({
         queryKey: ['local', ownerId],
         predicate: ({ queryKey }) =>
           [...entities].some((entity) => entitiesByQuery.get(queryKey)?.has(entity)),
