@@ -8,7 +8,7 @@ import { buildRunId } from '../routines/adjustments';
 import type { StepOccurrence } from '../routines/planned-step';
 import { loadStepOccurrences } from '../routines/step-occurrences';
 import { MISSED_AFTER_MS } from '../schedule/occurrence';
-import { buildZoneTimeline, getValueAt } from '../schedule/timeline';
+import { buildZoneTimeline, getLatestValue } from '../schedule/timeline';
 import { MINUTE_MS } from '../time/clock';
 import { addDays, type Period } from '../time/local-date';
 import { getLocalDate, getWallTime, resolveWallTime } from '../time/zone';
@@ -101,7 +101,7 @@ export async function loadReminders(
   { ownerId, preferences, window }: ReminderQuery,
 ): Promise<ReminderSchedule> {
   const zones = buildZoneTimeline(await reader.list('zoneChange'), window.zone);
-  const zone = getValueAt(zones, Infinity);
+  const zone = getLatestValue(zones);
   const today = getLocalDate(window.now, zone);
   const period = { firstDate: addDays(today, -1), lastDate: window.lastDate };
   const [steps, doses, appointments, medications] = await Promise.all([

@@ -1,7 +1,7 @@
 import { SINGLETON_ID, toInstantSortKey } from '../entities/define-entity';
 import type { RecordEdit } from '../records/edits';
 import type { RecordReader } from '../records/reader';
-import { getValueAt, type Timeline } from '../schedule/timeline';
+import { getLatestValue, type Timeline } from '../schedule/timeline';
 import { addDays, getPeriodEndingOn } from '../time/local-date';
 import { resolveWallTime } from '../time/zone';
 import { buildRunId } from './adjustments';
@@ -22,7 +22,7 @@ export async function buildEraseHistoryEdits(
   zones: Timeline<string>,
   today: string,
 ): Promise<RecordEdit[]> {
-  const midnight = resolveWallTime(today, '00:00', getValueAt(zones, Infinity));
+  const midnight = resolveWallTime(today, '00:00', getLatestValue(zones));
   // The part of last night's shift that falls on today is still in use.
   const nightSteps = (
     await loadPlannedSteps(reader, zones, getPeriodEndingOn(addDays(today, -1), 1))

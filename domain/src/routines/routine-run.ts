@@ -1,7 +1,7 @@
 import { toRecordRange } from '../records/range';
 import type { RecordReader } from '../records/reader';
 import { buildOccurrenceId } from '../schedule/occurrence';
-import { getValueAt, type Timeline } from '../schedule/timeline';
+import { getLatestValue, type Timeline } from '../schedule/timeline';
 import { addDays, getPeriodEndingOn } from '../time/local-date';
 import type { RunKey } from './adjustments';
 import { isStepPending } from './agenda';
@@ -60,7 +60,7 @@ export async function loadRoutineRun(
     .filter(({ routineId }) => routineId === key.routineId)
     .sort((a, b) => a.stepIndex - b.stepIndex);
   if (scheduledSteps.length === 0) {
-    const steps = await loadUnscheduledSteps(reader, getValueAt(zones, Infinity), key);
+    const steps = await loadUnscheduledSteps(reader, getLatestValue(zones), key);
     return { steps, isScheduled: false };
   }
   const activeSteps = scheduledSteps.filter(({ isResting }) => !isResting);

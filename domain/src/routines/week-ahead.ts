@@ -2,7 +2,7 @@ import { getAppointmentDate, loadNextAppointments, type Appointment } from '../h
 import { loadDoseOccurrences, type DoseOccurrence } from '../health/dose-occurrences';
 import type { RecordReader } from '../records/reader';
 import { buildOccurrenceId } from '../schedule/occurrence';
-import { getValueAt, type Timeline } from '../schedule/timeline';
+import { getLatestValue, type Timeline } from '../schedule/timeline';
 import { DAY_MS } from '../time/clock';
 import { addDays, listDates, type Period } from '../time/local-date';
 import { getWallTime, resolveWallTime } from '../time/zone';
@@ -100,7 +100,7 @@ export async function loadWeekAhead(
     loadDoseOccurrences(reader, zones, { ...week, firstDate }),
     loadNextAppointments(reader, today),
   ]);
-  const zone = getValueAt(zones, Infinity);
+  const zone = getLatestValue(zones);
   const getMidnight = (date: string) => resolveWallTime(date, '00:00', zone);
   return listDates(week).map((date) => ({
     date,

@@ -23,6 +23,10 @@ export function getValueAt<Value>(timeline: Timeline<Value>, instant: number): V
   return current.value;
 }
 
+export function getLatestValue<Value>(timeline: Timeline<Value>): Value {
+  return getValueAt(timeline, Infinity);
+}
+
 /** A timeline that has a version wherever one of `sources` has. */
 export function combineTimelines<Value>(
   sources: Timeline<unknown>[],

@@ -1,14 +1,13 @@
 import type { Transaction } from '../store/store';
-import { careLinksTable } from './care-links-table';
+import { findActiveLinks } from './active-links';
 
 /** Sends the `account` signal to each of `personIds` and to their guardians. */
 export async function notifyWithGuardians(
   transaction: Transaction,
   personIds: string[],
 ): Promise<void> {
-  const links = await transaction.find(careLinksTable, {
+  const links = await findActiveLinks(transaction, {
     recipientId: { in: personIds },
-    status: 'active',
     isGuardian: true,
   });
   const accountIds = new Set([...personIds, ...links.map(({ caregiverId }) => caregiverId)]);

@@ -1,12 +1,12 @@
 import { canReadRecord } from '@steady/domain/access/access';
 import { getEntity, type EntityName } from '@steady/domain/entities/registry';
 import { DAY_MS } from '@steady/domain/time/clock';
+import { findActiveLinks } from '../access/active-links';
 import type { CareLinkRow } from '../access/care-links-table';
 import { getLinkAccess } from '../access/resolve-access';
 import type { RecordWrite, WriteOrigin } from '../records/record-write';
 import type { Transaction } from '../store/store';
 import { queueForCaregiver, queueForRecipient } from './inbox/queue-message';
-import { findActiveLinks } from './links';
 
 /** A new record of one of these is an update for the caregivers who may read it. */
 const SHARED_ENTITIES: EntityName[] = ['emotionEntry', 'doseRecord', 'stepCompletion'];

@@ -1,6 +1,7 @@
 import { canReadEntity, canWriteEntity } from '@steady/domain/access/access';
 import { ENTITY_NAMES } from '@steady/domain/entities/registry';
-import { careLinksTable, type CareLinkRow } from '../access/care-links-table';
+import { findActiveLinks } from '../access/active-links';
+import type { CareLinkRow } from '../access/care-links-table';
 import { getLinkAccess, resolveReaderId } from '../access/resolve-access';
 import type { Handler } from '../api/handler';
 import { loadDisplayNames } from '../records/display-names';
@@ -16,7 +17,7 @@ function isVisibleAuthor(authorLink: CareLinkRow, readerLink: CareLinkRow): bool
 
 export const getLinkedPerson: Handler<'getLinkedPerson'> = async (input, { store, accountId }) => {
   const readerId = await resolveReaderId(store, accountId, input);
-  const links = await store.find(careLinksTable, { recipientId: input.ownerId, status: 'active' });
+  const links = await findActiveLinks(store, { recipientId: input.ownerId });
   const readerLink = links.find(({ caregiverId }) => caregiverId === readerId);
   if (!readerLink) return { person: null, authors: [] };
 

@@ -1,7 +1,7 @@
 import type { RecordEdit } from '@steady/domain/records/edits';
 import { parseRecord, type SyncRecord } from '@steady/domain/records/record';
+import { findActiveLinks } from '../access/active-links';
 import { queueForCaregiver, queueForRecipient } from '../alerts/inbox/queue-message';
-import { findActiveLinks } from '../alerts/links';
 import { applyEdits } from '../records/apply-edits';
 import { createRecordReader } from '../records/find-records';
 import type { WriteOrigin } from '../records/record-write';

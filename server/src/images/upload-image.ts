@@ -1,7 +1,7 @@
 import { ApiError } from '@steady/domain/api/errors';
 import { MEGABYTE, parseDataUri } from '@steady/domain/images/image-data';
 import { canUploadImages } from '@steady/domain/images/image-references';
-import { careLinksTable } from '../access/care-links-table';
+import { findActiveLinks } from '../access/active-links';
 import { resolveAccess } from '../access/resolve-access';
 import type { Handler } from '../api/handler';
 import { getPersonLockKey, requirePerson } from '../records/people';
@@ -20,9 +20,8 @@ async function requireUploadAccess(queries: Queries, accountId: string, ownerId:
 
 /** A record syncs before its image, so the owner's and guardians' devices may be waiting for it. */
 async function signalDevices(transaction: Transaction, ownerId: string): Promise<void> {
-  const guardianLinks = await transaction.find(careLinksTable, {
+  const guardianLinks = await findActiveLinks(transaction, {
     recipientId: ownerId,
-    status: 'active',
     isGuardian: true,
   });
   const accountIds = [ownerId, ...guardianLinks.map(({ caregiverId }) => caregiverId)];

@@ -4,7 +4,7 @@ import type { EntityName } from '@steady/domain/entities/registry';
 import { loadNearbyInstants } from '@steady/domain/location/load-nearby-instants';
 import { getRetentionStart, selectRecordablePoints } from '@steady/domain/location/recording-rules';
 import { parseRecords } from '@steady/domain/records/record';
-import { careLinksTable } from '../access/care-links-table';
+import { findActiveLinks } from '../access/active-links';
 import { getLinkAccess } from '../access/resolve-access';
 import { createRecordReader } from '../records/find-records';
 import type { RecordWrite, WriteOrigin } from '../records/record-write';
@@ -23,7 +23,7 @@ async function removePointsBefore(transaction: Transaction, ownerId: string, ins
     entity: 'locationPoint',
     sortKey: { lt: toInstantSortKey(instant) },
   });
-  const links = await transaction.find(careLinksTable, { recipientId: ownerId, status: 'active' });
+  const links = await findActiveLinks(transaction, { recipientId: ownerId });
   const caregiverIds = links
     .filter((link) => canReadEntity(getLinkAccess(link), 'locationPoint'))
     .map(({ caregiverId }) => caregiverId);

@@ -3,7 +3,7 @@ import { toInstantSortKey } from '@steady/domain/entities/define-entity';
 import type { EntityName } from '@steady/domain/entities/registry';
 import { getSharingStart } from '@steady/domain/location/recording-rules';
 import type { RecordRange } from '@steady/domain/records/range';
-import { careLinksTable } from '../access/care-links-table';
+import { findActiveLinks } from '../access/active-links';
 import type { RequestContext } from '../api/handler';
 
 /** Narrows a caregiver's read of points to the last 7 days since the grant. Other reads pass. */
@@ -14,11 +14,7 @@ export async function restrictLocationRange(
   const caregiverId = viewAs ?? accountId;
   if (entity !== 'locationPoint' || caregiverId === ownerId) return range;
 
-  const [link] = await store.find(careLinksTable, {
-    caregiverId,
-    recipientId: ownerId,
-    status: 'active',
-  });
+  const [link] = await findActiveLinks(store, { caregiverId, recipientId: ownerId });
   const now = clock.now();
   const earliestKey = toInstantSortKey(getSharingStart(link?.locationGrantedAt ?? now, now));
   return range.from && range.from > earliestKey ? range : { ...range, from: earliestKey };

@@ -4,7 +4,7 @@ import {
   type FamilySeats,
   type SeatAssignment,
 } from '@steady/domain/plans/seats';
-import { careLinksTable } from '../access/care-links-table';
+import { findActiveLinks } from '../access/active-links';
 import { notifyWithGuardians } from '../access/guardians';
 import type { Queries, Transaction } from '../store/store';
 import { loadPlan } from './load-entitlement';
@@ -40,21 +40,13 @@ export async function listCaregiverIds(
   queries: Queries,
   recipientIds: string[],
 ): Promise<string[]> {
-  const links = await queries.find(
-    careLinksTable,
-    { recipientId: { in: recipientIds }, status: 'active' },
-    { orderBy: 'createdAt' },
-  );
+  const links = await findActiveLinks(queries, { recipientId: { in: recipientIds } });
   return links.map(({ caregiverId }) => caregiverId);
 }
 
 /** Who may have a seat, in order: the owner's recipients, then their caregivers and the owner's. */
 export async function listSeatCandidateIds(queries: Queries, ownerId: string): Promise<string[]> {
-  const links = await queries.find(
-    careLinksTable,
-    { caregiverId: ownerId, status: 'active' },
-    { orderBy: 'createdAt' },
-  );
+  const links = await findActiveLinks(queries, { caregiverId: ownerId });
   const recipientIds = links.map(({ recipientId }) => recipientId);
   const caregiverIds = await listCaregiverIds(queries, [ownerId, ...recipientIds]);
   return [...new Set([...recipientIds, ...caregiverIds])].filter((id) => id !== ownerId);

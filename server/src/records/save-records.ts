@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { canReadRecord, type Access } from '@steady/domain/access/access';
 import type { EntityName } from '@steady/domain/entities/registry';
-import { careLinksTable } from '../access/care-links-table';
+import { findActiveLinks } from '../access/active-links';
 import { getLinkAccess } from '../access/resolve-access';
 import { announceWrites } from '../alerts/announce-writes';
 import { applyLocationRules } from '../location/apply-location-rules';
@@ -22,7 +22,7 @@ async function signalReaders(
   { id: ownerId, checkpoint }: PersonRow,
   writes: RecordWrite[],
 ) {
-  const links = await transaction.find(careLinksTable, { recipientId: ownerId, status: 'active' });
+  const links = await findActiveLinks(transaction, { recipientId: ownerId });
   const caregiverIds = links
     .filter((link) => writes.some((write) => isVisibleWrite(getLinkAccess(link), write)))
     .map(({ caregiverId }) => caregiverId);

@@ -5,7 +5,7 @@ import type { RecordOf } from '@steady/domain/records/record';
 import { useSubject, type Subject } from '../subject/subject';
 import { trackEntityRead } from './query-client';
 import type { Read } from './read';
-import { useScopedQuery } from './use-remote-query';
+import { useScopedQuery } from './use-scoped-query';
 
 type LoadRecords<Value> = (reader: RecordReader) => Promise<Value>;
 

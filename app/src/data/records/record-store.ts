@@ -1,21 +1,14 @@
 import { ApiError } from '@steady/domain/api/errors';
 import { SINGLETON_ID } from '@steady/domain/entities/define-entity';
-import type { EntityName } from '@steady/domain/entities/registry';
 import { buildRecords, type EditAuthor, type UncheckedEdit } from '@steady/domain/records/edits';
-import { MIN_LIVE_SORT_KEY, type RecordRange } from '@steady/domain/records/range';
 import type { RecordReader } from '@steady/domain/records/reader';
-import { parseRecord, type RecordOf, type SyncRecord } from '@steady/domain/records/record';
+import type { SyncRecord } from '@steady/domain/records/record';
 import type { Database, Execute } from '../database/database';
 import { createEmitter } from '../observable';
 import { hasAccountRecords } from '../session/data-loss';
-import {
-  decodeRow,
-  selectRows,
-  selectRowsByKey,
-  upsertRecords,
-  type RecordRow,
-} from './record-rows';
-import { createUnreadableRecords, isUnreadableRow } from './unreadable-records';
+import { createLocalReader } from './local-reader';
+import { decodeRow, selectRowsByKey, upsertRecords, type RecordRow } from './record-rows';
+import { createUnreadableRecords } from './unreadable-records';
 
 export interface RecordChange {
   ownerId: string;
@@ -23,20 +16,6 @@ export interface RecordChange {
   /** Empty if the owner's records were erased. */
   writtenRecords: SyncRecord[];
   source: 'edit' | 'sync';
-}
-
-const ABOVE_EVERY_SORT_KEY = '~';
-const NO_LIMIT = -1;
-
-/** A row whose JSON is damaged passes, so that it is still reported. */
-function buildFilter(hint: RecordRange['filterHint']) {
-  if (!hint) return { condition: 'true', parameters: [] };
-  const { field, value } = hint;
-  const comparison = value === undefined ? 'IS NOT NULL' : '= ?';
-  return {
-    condition: `iif(json_valid(data), data ->> ? ${comparison}, true)`,
-    parameters: value === undefined ? [field] : [field, value],
-  };
 }
 
 export type RecordStore = ReturnType<typeof createRecordStore>;
@@ -60,42 +39,8 @@ export function createRecordStore(
     });
   }
 
-  function parseRows<Name extends EntityName>(
-    ownerId: string,
-    rows: RecordRow[],
-  ): RecordOf<Name>[] {
-    return rows.flatMap((row) => {
-      const record = decodeRow(row);
-      const parsed = record && parseRecord<Name>(record);
-      if (!parsed && isUnreadableRow(row)) unreadable.reportRow(ownerId, row);
-      return parsed ?? [];
-    });
-  }
-
   function createReader(ownerId: string): RecordReader {
-    return {
-      async list(entity, { from = MIN_LIVE_SORT_KEY, before, order, limit, filterHint } = {}) {
-        const filter = buildFilter(filterHint);
-        const rows = await selectRows(
-          database.execute,
-          `WHERE owner_id = ? AND entity = ? AND sort_key >= ? AND sort_key < ? AND ${filter.condition}
-           ORDER BY sort_key ${order === 'desc' ? 'DESC' : 'ASC'} LIMIT ?`,
-          [
-            ownerId,
-            entity,
-            from,
-            before ?? ABOVE_EVERY_SORT_KEY,
-            ...filter.parameters,
-            limit ?? NO_LIMIT,
-          ],
-        );
-        return parseRows(ownerId, rows);
-      },
-      async get(entity, id) {
-        const rows = await selectRowsByKey(database.execute, ownerId, [{ entity, id }]);
-        return parseRows<typeof entity>(ownerId, rows)[0] ?? null;
-      },
-    };
+    return createLocalReader(database, ownerId, (row) => unreadable.reportRow(ownerId, row));
   }
 
   /** An edit of a record that only the server still has would replace its other fields with defaults. */

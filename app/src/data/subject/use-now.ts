@@ -1,4 +1,4 @@
-import { getValueAt } from '@steady/domain/schedule/timeline';
+import { getLatestValue } from '@steady/domain/schedule/timeline';
 import { MINUTE_MS } from '@steady/domain/time/clock';
 import { getLocalDate } from '@steady/domain/time/zone';
 import { useEffect, useMemo, useState } from 'react';
@@ -34,6 +34,6 @@ export function useNow(intervalMs = MINUTE_MS): number {
 /** The current minute, with the subject's zone and date. Stamp a write with `clock.now()` instead. */
 export function useSubjectTime(): { now: number; zone: string; today: string } {
   const now = useNow();
-  const zone = getValueAt(useZones(), Infinity);
+  const zone = getLatestValue(useZones());
   return useMemo(() => ({ now, zone, today: getLocalDate(now, zone) }), [now, zone]);
 }

@@ -1,4 +1,4 @@
-import { getValueAt } from '@steady/domain/schedule/timeline';
+import { getLatestValue } from '@steady/domain/schedule/timeline';
 import { useEffect } from 'react';
 import { useWorkspace } from '../../data/session/session-context';
 import { useSubject } from '../../data/subject/subject';
@@ -11,7 +11,7 @@ export function ActivityCounter() {
   const { system } = useDevice();
   const workspace = useWorkspace();
   const { ownerId } = useSubject();
-  const zone = getValueAt(useZones(), Infinity);
+  const zone = getLatestValue(useZones());
 
   useEffect(() => {
     function handleVisit(): void {

@@ -1,11 +1,11 @@
 import type { Alert } from '@steady/domain/alerts/alert';
 import { ApiError } from '@steady/domain/api/errors';
+import { findActiveLinks } from '../../access/active-links';
 import type { CareLinkRow } from '../../access/care-links-table';
 import { requireFullAccess } from '../../access/resolve-access';
 import type { RequestContext } from '../../api/handler';
 import { getPersonLockKey } from '../../records/people';
 import type { Queries, Transaction } from '../../store/store';
-import { findActiveLinks } from '../links';
 import { alertsTable, deliveriesTable, type AlertRow } from '../tables';
 
 /** The links that received one of `alertIds` and may still read it. */

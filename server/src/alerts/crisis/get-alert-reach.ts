@@ -1,6 +1,6 @@
+import { findActiveLinks } from '../../access/active-links';
 import { requireFullAccess } from '../../access/resolve-access';
 import type { Handler } from '../../api/handler';
-import { findActiveLinks } from '../links';
 import { findReachProblem } from './reach';
 
 export const getAlertReach: Handler<'getAlertReach'> = async ({ ownerId }, context) => {

@@ -1,7 +1,7 @@
 import { ALERT_OPEN_DURATION_MS } from '@steady/domain/alerts/alert';
+import { findActiveLinks } from '../../access/active-links';
 import type { Handler } from '../../api/handler';
 import { loadDisplayNames } from '../../records/display-names';
-import { findActiveLinks } from '../links';
 import { alertsTable, deliveriesTable } from '../tables';
 
 export const listOpenAlerts: Handler<'listOpenAlerts'> = async (

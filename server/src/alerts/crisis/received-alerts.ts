@@ -1,6 +1,6 @@
 import { ApiError } from '@steady/domain/api/errors';
+import { findActiveLinks } from '../../access/active-links';
 import type { Queries } from '../../store/store';
-import { findActiveLinks } from '../links';
 import { alertsTable, deliveriesTable } from '../tables';
 
 /** Throws `notFound` unless the alert went to the caregiver over a link that still permits it. */

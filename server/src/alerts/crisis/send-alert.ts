@@ -1,9 +1,9 @@
 import type { Alert } from '@steady/domain/alerts/alert';
+import { findActiveLinks } from '../../access/active-links';
 import type { Handler } from '../../api/handler';
 import { enqueueJob } from '../../jobs/define-job';
 import type { Transaction } from '../../store/store';
 import { queueForCaregiver } from '../inbox/queue-message';
-import { findActiveLinks } from '../links';
 import { alertsTable, deliveriesTable } from '../tables';
 import { buildAlertMessage, REPEAT_DELAY_MS, repeatAlertPush } from './alert-messages';
 import { changeAlert, findAlertedLinks } from './change-alert';

@@ -1,5 +1,5 @@
+import { requireOwnLink } from '../../access/active-links';
 import type { Handler } from '../../api/handler';
-import { requireOwnLink } from '../links';
 import { doseWatchesTable } from '../tables';
 
 export const getDoseWatch: Handler<'getDoseWatch'> = async ({ linkId }, { store, accountId }) => {

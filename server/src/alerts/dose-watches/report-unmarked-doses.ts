@@ -1,14 +1,14 @@
 import { getDoseStatus, loadDoseOccurrences } from '@steady/domain/health/dose-occurrences';
-import { getValueAt } from '@steady/domain/schedule/timeline';
+import { getLatestValue } from '@steady/domain/schedule/timeline';
 import { SECOND_MS } from '@steady/domain/time/clock';
 import { getPeriodEndingOn } from '@steady/domain/time/local-date';
 import { getLocalDate } from '@steady/domain/time/zone';
+import { findActiveLinks } from '../../access/active-links';
 import { enqueueJob, type Job } from '../../jobs/define-job';
 import { createRecordReader } from '../../records/find-records';
 import { getPersonLockKey } from '../../records/people';
 import type { Queries, Transaction } from '../../store/store';
 import { queueForCaregiver } from '../inbox/queue-message';
-import { findActiveLinks } from '../links';
 import { loadZones } from '../load-zones';
 import { doseWatchesTable, type DoseWatchRow } from '../tables';
 
@@ -21,7 +21,7 @@ async function listNewlyMissedTimes(
   now: number,
 ) {
   const zones = await loadZones(queries, recipientId);
-  const period = getPeriodEndingOn(getLocalDate(now, getValueAt(zones, Infinity)), 2);
+  const period = getPeriodEndingOn(getLocalDate(now, getLatestValue(zones)), 2);
   const doses = await loadDoseOccurrences(createRecordReader(queries, recipientId), zones, period);
   const missed = doses.filter(
     (dose) =>

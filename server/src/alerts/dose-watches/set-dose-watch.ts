@@ -1,7 +1,7 @@
 import { ApiError } from '@steady/domain/api/errors';
+import { findActiveLinks } from '../../access/active-links';
 import { notifyWithGuardians } from '../../access/guardians';
 import type { Handler } from '../../api/handler';
-import { findActiveLinks } from '../links';
 import { doseWatchesTable } from '../tables';
 
 export const setDoseWatch: Handler<'setDoseWatch'> = (

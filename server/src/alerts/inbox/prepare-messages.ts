@@ -1,12 +1,12 @@
 import type { WordedMessage } from '@steady/domain/api/alerts';
 import type { Preferences } from '@steady/domain/entities/person';
 import type { Language } from '@steady/domain/fields';
-import { getValueAt } from '@steady/domain/schedule/timeline';
+import { getLatestValue } from '@steady/domain/schedule/timeline';
 import { getLocalDate, getWallTime } from '@steady/domain/time/zone';
+import { findActiveLinks, hasLinkPermission } from '../../access/active-links';
 import type { ServerContext } from '../../context';
 import { loadDisplayNames } from '../../records/display-names';
 import { loadPreferences } from '../../records/find-records';
-import { findActiveLinks, hasLinkPermission } from '../links';
 import { loadZones } from '../load-zones';
 import type { MessageRow } from '../tables';
 import { MESSAGE_RULES } from './message-kinds';
@@ -55,7 +55,7 @@ export async function prepareMessages(
     const link = links.find(({ id }) => id === linkId);
     if (!link || (permission && !hasLinkPermission(link, permission))) return [];
 
-    const time = formatInstant(at, clock.now(), language, getValueAt(zones, Infinity));
+    const time = formatInstant(at, clock.now(), language, getLatestValue(zones));
     const [title, body] = MESSAGE_TEXTS[language][kind](getName(actorId), time);
     const { isUrgent } = MESSAGE_RULES[kind];
     const worded = { title, body, isUrgent, payload: { messageId, receiverId, path } };

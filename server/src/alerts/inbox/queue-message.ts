@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { MINUTE_MS } from '@steady/domain/time/clock';
+import { findActiveLinks } from '../../access/active-links';
 import type { CareLinkRow } from '../../access/care-links-table';
 import { enqueueJob } from '../../jobs/define-job';
 import type { Transaction } from '../../store/store';
-import { findActiveLinks } from '../links';
 import { enqueuePushes } from '../push/push-jobs';
 import { messagesTable, type MessageRow } from '../tables';
 import { emailMessage } from './email-message';

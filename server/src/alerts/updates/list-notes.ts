@@ -1,6 +1,6 @@
+import { requireOwnLink } from '../../access/active-links';
 import type { Handler } from '../../api/handler';
 import { loadDisplayNames } from '../../records/display-names';
-import { requireOwnLink } from '../links';
 import { notesTable } from '../tables';
 
 const MAX_NOTE_COUNT = 200;

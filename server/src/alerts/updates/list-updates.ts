@@ -8,10 +8,11 @@ import {
 import type { Update } from '@steady/domain/alerts/update';
 import type { ViewTopic } from '@steady/domain/circle/view-topics';
 import type { RecordReader } from '@steady/domain/records/reader';
-import { getValueAt } from '@steady/domain/schedule/timeline';
+import { getLatestValue } from '@steady/domain/schedule/timeline';
 import { MINUTE_MS } from '@steady/domain/time/clock';
 import { getPeriodEndingOn } from '@steady/domain/time/local-date';
 import { getLocalDate, resolveWallTime } from '@steady/domain/time/zone';
+import { findActiveLinks, hasLinkPermission } from '../../access/active-links';
 import type { CareLinkRow } from '../../access/care-links-table';
 import { recordView } from '../../access/link-views';
 import { getLinkAccess, resolveReaderId } from '../../access/resolve-access';
@@ -19,7 +20,6 @@ import type { Handler } from '../../api/handler';
 import { createRecordReader } from '../../records/find-records';
 import { requirePerson } from '../../records/people';
 import type { Queries } from '../../store/store';
-import { findActiveLinks, hasLinkPermission } from '../links';
 import { loadZones } from '../load-zones';
 import { alertsTable, deliveriesTable, notesTable } from '../tables';
 
@@ -78,7 +78,7 @@ async function loadNoteUpdates(
 async function loadUpdates(queries: Queries, link: CareLinkRow, now: number): Promise<Update[]> {
   const ownerId = link.recipientId;
   const zones = await loadZones(queries, ownerId);
-  const zone = getValueAt(zones, Infinity);
+  const zone = getLatestValue(zones);
   const period = getPeriodEndingOn(getLocalDate(now, zone), DAY_COUNT);
   const since = resolveWallTime(period.firstDate, '00:00', zone);
   const query: UpdateQuery = {

@@ -1,10 +1,10 @@
 import { MINUTE_MS } from '@steady/domain/time/clock';
+import { requireOwnLink } from '../../access/active-links';
 import { notifyWithGuardians } from '../../access/guardians';
 import { consumeAttempt } from '../../accounts/rate-limit';
 import type { Handler } from '../../api/handler';
 import { getPersonLockKey } from '../../records/people';
 import { queueForCaregiver, queueForRecipient } from '../inbox/queue-message';
-import { requireOwnLink } from '../links';
 import { notesTable } from '../tables';
 
 /** Each note notifies its receiver. */

@@ -1,8 +1,8 @@
 import { hasAnyPermission } from '@steady/domain/access/access';
 import type { Permission } from '@steady/domain/access/permissions';
 import { ApiError } from '@steady/domain/api/errors';
-import { careLinksTable, type CareLinkRow } from '../access/care-links-table';
-import { getLinkAccess, resolveAccess } from '../access/resolve-access';
+import { careLinksTable, type CareLinkRow } from './care-links-table';
+import { getLinkAccess, resolveAccess } from './resolve-access';
 import type { Filter, Queries } from '../store/store';
 
 /** A guardian has every permission. */
