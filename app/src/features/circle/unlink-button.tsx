@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useWorkspace } from '../../data/session/session-context';
 import { useViewer } from '../../data/subject/viewer';
 import { Button } from '../../ui/button';
-import { Sheet } from '../../ui/sheet';
+import { ConfirmSheet } from '../../ui/confirm-sheet';
 import { Text } from '../../ui/text';
 import { queueLinkRevocation } from './reduce-access';
 
@@ -39,14 +39,15 @@ export function UnlinkButton({ linkId, name, side }: UnlinkButtonProps) {
         onPress={() => setIsConfirming(true)}
       />
       {isConfirming && (
-        <Sheet
+        <ConfirmSheet
           title={t('circle.unlink.title', { name })}
-          closeLabel={t('circle.unlink.keep')}
-          onClose={() => setIsConfirming(false)}
+          confirmLabel={t('circle.unlink.confirm')}
+          cancelLabel={t('circle.unlink.keep')}
+          onConfirm={revokeLink}
+          onCancel={() => setIsConfirming(false)}
         >
           <Text>{t(`circle.unlink.${side}`, { name })}</Text>
-          <Button variant="primary" label={t('circle.unlink.confirm')} onPress={revokeLink} />
-        </Sheet>
+        </ConfirmSheet>
       )}
     </>
   );

@@ -2,9 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { getReadValue } from '../../data/queries/read';
 import { useRecord } from '../../data/queries/use-records';
-import { EmptyState } from '../../ui/empty-state';
-import { ReadView } from '../../ui/read-view';
-import { Screen } from '../../ui/screen';
+import { MissingRecordScreen } from '../../ui/missing-record-screen';
 import { CheckInEditor } from './check-in-editor';
 
 function StoredCheckIn({ entryId }: { entryId: string }) {
@@ -13,16 +11,14 @@ function StoredCheckIn({ entryId }: { entryId: string }) {
   const entry = getReadValue(read);
   if (entry) return <CheckInEditor entry={entry} />;
   return (
-    <Screen title={t('emotions.checkIn.editTitle')}>
-      <ReadView read={read}>
-        {() => (
-          <EmptyState
-            title={t('emotions.checkIn.missingTitle')}
-            text={t('emotions.checkIn.missingText')}
-          />
-        )}
-      </ReadView>
-    </Screen>
+    <MissingRecordScreen
+      title={t('emotions.checkIn.editTitle')}
+      read={read}
+      emptyState={{
+        title: t('emotions.checkIn.missingTitle'),
+        text: t('emotions.checkIn.missingText'),
+      }}
+    />
   );
 }
 

@@ -11,9 +11,7 @@ import { useZones } from '../../data/subject/subject-provider';
 import { useSubjectTime } from '../../data/subject/use-now';
 import { useDevice } from '../../device/device-context';
 import { Button } from '../../ui/button';
-import { EmptyState } from '../../ui/empty-state';
-import { ReadView } from '../../ui/read-view';
-import { Screen } from '../../ui/screen';
+import { MissingRecordScreen } from '../../ui/missing-record-screen';
 import { useTapLock } from '../../ui/use-tap-lock';
 import { useSetStepMark } from '../routines/use-set-step-mark';
 import { FinishedView } from './finished-view';
@@ -93,11 +91,12 @@ function RunLoader({
     return <RunView run={read.value} initialStepId={stepId ?? resumedStepId} />;
   }
   return (
-    <Screen title={t('today.stepByStep')} kind="focus">
-      <ReadView read={read}>
-        {() => <EmptyState title={t('routines.goneTitle')} text={t('routines.goneText')} />}
-      </ReadView>
-    </Screen>
+    <MissingRecordScreen
+      title={t('today.stepByStep')}
+      kind="focus"
+      read={read}
+      emptyState={{ title: t('routines.goneTitle'), text: t('routines.goneText') }}
+    />
   );
 }
 

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../device/device-context';
 import { Button, type ButtonProps } from '../../ui/button';
-import { Sheet } from '../../ui/sheet';
+import { ConfirmSheet } from '../../ui/confirm-sheet';
 import { Text } from '../../ui/text';
 import { formatMedicationTitle, joinDetails } from './describe-medication';
 import { useDayFormatter } from './use-day-formatter';
@@ -33,17 +33,17 @@ export function TakenButton({
         onPress={() => (isEarlyMark(dose, clock.now()) ? setIsConfirming(true) : markTaken())}
       />
       {isConfirming && (
-        <Sheet
+        <ConfirmSheet
           title={t('health.dose.earlyTitle')}
-          closeLabel={t('common.cancel')}
-          onClose={() => setIsConfirming(false)}
+          confirmLabel={t('health.dose.earlyConfirm')}
+          onConfirm={markTaken}
+          onCancel={() => setIsConfirming(false)}
         >
           <Text>
             {joinDetails(formatMedicationTitle(dose.medication), formatDayAndTime(dose.dueAt))}
           </Text>
           <Text>{t('health.dose.earlyText')}</Text>
-          <Button variant="primary" label={t('health.dose.earlyConfirm')} onPress={markTaken} />
-        </Sheet>
+        </ConfirmSheet>
       )}
     </>
   );

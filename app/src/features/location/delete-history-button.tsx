@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { useWorkspace } from '../../data/session/session-context';
 import { useDevice } from '../../device/device-context';
 import { Button } from '../../ui/button';
+import { ConfirmSheet } from '../../ui/confirm-sheet';
 import { useShowMessage } from '../../ui/messages';
-import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
 import { recordLocationEvent } from './location-history';
 
@@ -32,14 +32,15 @@ export function DeleteHistoryButton() {
         onPress={() => setIsConfirming(true)}
       />
       {isConfirming && (
-        <Sheet
+        <ConfirmSheet
+          isDestructive
           title={t('location.deletion.title')}
-          closeLabel={t('common.cancel')}
-          onClose={() => setIsConfirming(false)}
+          confirmLabel={t('location.deletion.confirm')}
+          onConfirm={deleteHistory}
+          onCancel={() => setIsConfirming(false)}
         >
           <Text>{t('location.deletion.text')}</Text>
-          <Button variant="help" label={t('location.deletion.confirm')} onPress={deleteHistory} />
-        </Sheet>
+        </ConfirmSheet>
       )}
     </>
   );

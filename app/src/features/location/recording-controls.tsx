@@ -7,10 +7,10 @@ import { useWorkspace } from '../../data/session/session-context';
 import { useSyncStatus, useUnsentRecords } from '../../data/sync/use-sync-state';
 import { useDevice } from '../../device/device-context';
 import { Button } from '../../ui/button';
+import { ConfirmSheet } from '../../ui/confirm-sheet';
 import { ToggleField } from '../../ui/fields/toggle-field';
 import { Panel } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
-import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
 import { recordLocationEvent, type RecordingMode } from './location-history';
 import { recordingProblemValue } from './use-recording-mode';
@@ -20,12 +20,16 @@ function DisclosureSheet({ onAgree, onClose }: { onAgree: () => unknown; onClose
   const { t } = useTranslation();
   const { recordsInBackground } = useDevice().location;
   return (
-    <Sheet title={t('location.disclosure.title')} closeLabel={t('common.cancel')} onClose={onClose}>
+    <ConfirmSheet
+      title={t('location.disclosure.title')}
+      confirmLabel={t('location.disclosure.agree')}
+      onConfirm={onAgree}
+      onCancel={onClose}
+    >
       <Text>{t(`location.disclosure.${recordsInBackground ? 'background' : 'foreground'}`)}</Text>
       <Text>{t('location.disclosure.sharing')}</Text>
       <Text>{t('location.disclosure.control')}</Text>
-      <Button variant="primary" label={t('location.disclosure.agree')} onPress={onAgree} />
-    </Sheet>
+    </ConfirmSheet>
   );
 }
 

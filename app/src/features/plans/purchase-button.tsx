@@ -5,9 +5,9 @@ import type { BillingService } from '../../data/billing/billing-service';
 import { useWorkspace } from '../../data/session/session-context';
 import { useViewer } from '../../data/subject/viewer';
 import { Button, type ButtonProps } from '../../ui/button';
+import { ConfirmSheet } from '../../ui/confirm-sheet';
 import { useShowMessage } from '../../ui/messages';
 import { Notice } from '../../ui/notice';
-import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
 import { useOfferingText } from './use-offering-text';
 
@@ -43,16 +43,16 @@ export function PurchaseButton({
     <>
       <Button {...buttonProps} onPress={() => setIsConfirming(true)} />
       {isConfirming && (
-        <Sheet title={name} closeLabel={t('common.cancel')} onClose={() => setIsConfirming(false)}>
+        <ConfirmSheet
+          title={name}
+          confirmLabel={t('plans.purchase.confirm')}
+          onConfirm={purchaseOffering}
+          onCancel={() => setIsConfirming(false)}
+        >
           <Text>{price}</Text>
           {!!warning && <Text>{warning}</Text>}
           <Notice tone="tint" title={billing.paymentNotice[language]} />
-          <Button
-            variant="primary"
-            label={t('plans.purchase.confirm')}
-            onPress={purchaseOffering}
-          />
-        </Sheet>
+        </ConfirmSheet>
       )}
     </>
   );

@@ -7,11 +7,10 @@ import { useTranslation } from 'react-i18next';
 import { useSubject } from '../../data/subject/subject';
 import { useZones } from '../../data/subject/subject-provider';
 import { useSubjectTime } from '../../data/subject/use-now';
-import { Button } from '../../ui/button';
+import { ConfirmSheet } from '../../ui/confirm-sheet';
 import { Section } from '../../ui/layout';
 import { List, ListRow } from '../../ui/list';
 import { useShowMessage } from '../../ui/messages';
-import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
 
 export function HistorySection() {
@@ -43,19 +42,16 @@ export function HistorySection() {
         />
       </List>
       {isConfirming && (
-        <Sheet
+        <ConfirmSheet
+          isDestructive
           title={t('routines.history.eraseQuestion')}
-          closeLabel={t('common.cancel')}
-          onClose={() => setIsConfirming(false)}
+          confirmLabel={t('routines.history.eraseConfirm')}
+          onConfirm={eraseHistory}
+          onCancel={() => setIsConfirming(false)}
         >
           <Text>{t('routines.history.eraseEffect')}</Text>
           <Text variant="strong">{t('routines.history.eraseKeeps')}</Text>
-          <Button
-            variant="help"
-            label={t('routines.history.eraseConfirm')}
-            onPress={eraseHistory}
-          />
-        </Sheet>
+        </ConfirmSheet>
       )}
     </Section>
   );

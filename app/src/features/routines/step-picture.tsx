@@ -1,7 +1,5 @@
 import type { PictureRef } from '@steady/domain/fields';
-import { View } from 'react-native';
-import { Text } from '../../ui/text';
-import { RADIUS, useTheme } from '../../ui/theme/theme';
+import { TextBadge } from '../../ui/text-badge';
 import { Picture } from '../pictures/picture';
 
 interface StepPictureProps {
@@ -12,23 +10,6 @@ interface StepPictureProps {
 }
 
 export function StepPicture({ picture, stepIndex, size = 40 }: StepPictureProps) {
-  const { colors } = useTheme();
   if (picture || stepIndex === null) return <Picture picture={picture ?? 'memo'} size={size} />;
-  return (
-    <View
-      aria-hidden
-      style={{
-        width: size,
-        height: size,
-        alignItems: 'center',
-        justifyContent: 'center',
-        borderRadius: RADIUS.pill,
-        backgroundColor: colors.ground,
-      }}
-    >
-      <Text variant="strong" color="primary" style={{ fontSize: size / 2, lineHeight: size * 0.7 }}>
-        {stepIndex + 1}
-      </Text>
-    </View>
-  );
+  return <TextBadge variant="subtle" text={String(stepIndex + 1)} size={size} />;
 }

@@ -6,8 +6,8 @@ import { useSubject } from '../../../data/subject/subject';
 import { useSubjectTime } from '../../../data/subject/use-now';
 import { useDevice } from '../../../device/device-context';
 import { Button } from '../../../ui/button';
+import { ConfirmSheet } from '../../../ui/confirm-sheet';
 import { useShowMessage } from '../../../ui/messages';
-import { Sheet } from '../../../ui/sheet';
 import { Text } from '../../../ui/text';
 
 /** With a null `medication`, erases the history of all of them. */
@@ -39,18 +39,19 @@ export function EraseHistoryButton({
         onPress={() => setIsConfirming(true)}
       />
       {isConfirming && (
-        <Sheet
+        <ConfirmSheet
+          isDestructive
           title={
             medication
               ? t('health.history.eraseOneTitle', { name: medication.name })
               : t('health.history.eraseAllTitle')
           }
-          closeLabel={t('common.cancel')}
-          onClose={() => setIsConfirming(false)}
+          confirmLabel={t('health.history.eraseConfirm')}
+          onConfirm={eraseHistory}
+          onCancel={() => setIsConfirming(false)}
         >
           <Text>{t('health.history.eraseText')}</Text>
-          <Button variant="help" label={t('health.history.eraseConfirm')} onPress={eraseHistory} />
-        </Sheet>
+        </ConfirmSheet>
       )}
     </>
   );

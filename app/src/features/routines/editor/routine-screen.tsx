@@ -6,9 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { getReadValue } from '../../../data/queries/read';
 import { useRecordQuery } from '../../../data/queries/use-records';
 import { useFormatter } from '../../../i18n/use-formatter';
-import { EmptyState } from '../../../ui/empty-state';
 import { List, ListRow } from '../../../ui/list';
-import { ReadView } from '../../../ui/read-view';
+import { MissingRecordScreen } from '../../../ui/missing-record-screen';
 import { Screen } from '../../../ui/screen';
 import { useCanWrite } from '../../health/use-can-write';
 import { describeRoutine, describeStep } from '../describe-routine';
@@ -53,10 +52,10 @@ export function RoutineScreen() {
   }
   if (saved) return <ReadOnlyRoutine saved={saved} />;
   return (
-    <Screen title={t('routines.title')}>
-      <ReadView read={routineId || canEdit ? read : { status: 'notShared' }}>
-        {() => <EmptyState title={t('routines.goneTitle')} text={t('routines.goneText')} />}
-      </ReadView>
-    </Screen>
+    <MissingRecordScreen
+      title={t('routines.title')}
+      read={routineId || canEdit ? read : { status: 'notShared' }}
+      emptyState={{ title: t('routines.goneTitle'), text: t('routines.goneText') }}
+    />
   );
 }

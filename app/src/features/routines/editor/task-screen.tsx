@@ -13,11 +13,10 @@ import { useSubject } from '../../../data/subject/subject';
 import { useSubjectTime } from '../../../data/subject/use-now';
 import { useDevice } from '../../../device/device-context';
 import { Button } from '../../../ui/button';
-import { EmptyState } from '../../../ui/empty-state';
 import { DateField } from '../../../ui/fields/date-field';
 import { useShowMessage } from '../../../ui/messages';
+import { MissingRecordScreen } from '../../../ui/missing-record-screen';
 import { navigateBack } from '../../../ui/navigation';
-import { ReadView } from '../../../ui/read-view';
 import { Screen } from '../../../ui/screen';
 import { DraftNotice } from '../../forms/draft-notice';
 import { useDraftForm } from '../../forms/use-draft-form';
@@ -85,10 +84,10 @@ export function TaskScreen() {
   const read = useRecord('oneOffTask', taskId);
   if (read.status === 'ready' && read.value) return <TaskEditor saved={read.value} />;
   return (
-    <Screen title={t('today.task.editTitle')}>
-      <ReadView read={read}>
-        {() => <EmptyState title={t('today.task.goneTitle')} text={t('today.task.goneText')} />}
-      </ReadView>
-    </Screen>
+    <MissingRecordScreen
+      title={t('today.task.editTitle')}
+      read={read}
+      emptyState={{ title: t('today.task.goneTitle'), text: t('today.task.goneText') }}
+    />
   );
 }
