@@ -5,6 +5,7 @@ import { buildTaskEdit, toTaskDraft } from '@steady/domain/routines/task-draft';
 import { loadTodayRecords } from '@steady/domain/routines/today';
 import { getPeriodEndingOn, listDates } from '@steady/domain/time/local-date';
 import { beforeEach, describe, expect, test } from 'vitest';
+import { buildDailyMedicationEdit } from '../support/reminder-edits';
 import { FRIDAY, launchRoutineClient, SATURDAY, THURSDAY, ZONES } from '../support/routine-client';
 
 let client;
@@ -105,6 +106,23 @@ describe('midnight', () => {
     await client.createRoutine(LATE_ROUTINE);
     client.setLocalTime(SATURDAY, '00:41');
     expect(await client.describeToday()).toMatchObject({ pending: [], overdue: [] });
+  });
+
+  test.each([
+    ['00:31', ['23:30 Examplol']],
+    ['05:31', []],
+  ])("at %s, last night's unmarked doses are %j", async (time, expectedDoses) => {
+    await client.writeEdits([buildDailyMedicationEdit(['23:30'])]);
+    client.setLocalTime(FRIDAY, time);
+    expect((await client.describeToday()).overdue).toEqual(expectedDoses);
+  });
+
+  test("a dose within tonight's shift is listed before midnight", async () => {
+    await client.createRoutine(NIGHT_SHIFT);
+    await client.writeEdits([buildDailyMedicationEdit(['03:00', '08:00'])]);
+    client.setLocalTime(THURSDAY, '21:00');
+    const { pending } = await client.describeToday();
+    expect(pending).toEqual(['02:00 Meal break', '03:00 Examplol', '06:30 Go home']);
   });
 
   test('a night shift of 22:00, 02:00 and 06:30 runs in order', async () => {

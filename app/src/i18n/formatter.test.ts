@@ -16,4 +16,12 @@ describe('formatDueTime', () => {
   ])('at %s in %s gives "%s"', (isoTime, zone, expectedText) => {
     expect(formatDueTime(dose, { now: Date.parse(isoTime), zone })).toBe(expectedText);
   });
+
+  test('names the city in Spanish', () => {
+    const spanish = createFormatter(getI18n('es'), { ...SETTINGS, regionCode: 'ES' });
+    const current = { now: dose.dueAt, zone: 'Europe/Madrid' };
+    expect(spanish.formatDueTime({ ...dose, zone: 'Atlantic/Canary' }, current)).toBe(
+      '10 jun, 22:30, hora de Canarias',
+    );
+  });
 });

@@ -1,7 +1,8 @@
 import { addDays } from '@steady/domain/time/local-date';
-import { getLocalDate, getWallTime, getZoneCity } from '@steady/domain/time/zone';
+import { getLocalDate, getWallTime } from '@steady/domain/time/zone';
 import type { i18n as I18n } from 'i18next';
 import type { LocaleSettings } from '../device/system/types';
+import { getZoneCity } from './zone-city';
 
 const DATE_STYLES = {
   full: { weekday: 'long', day: 'numeric', month: 'long', year: 'numeric' },
@@ -52,7 +53,10 @@ export function createFormatter({ language, t }: I18n, settings: LocaleSettings)
     current: { now: number; zone: string },
   ): string {
     if (getWallTime(dueAt, zone) !== getWallTime(dueAt, current.zone)) {
-      return t('common.timeInZone', { time: formatDateTime(dueAt, zone), city: getZoneCity(zone) });
+      return t('common.timeInZone', {
+        time: formatDateTime(dueAt, zone),
+        city: getZoneCity(zone, language),
+      });
     }
     const date = getLocalDate(dueAt, zone);
     const today = getLocalDate(current.now, zone);

@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { PERMISSIONS, permissionSchema } from '../access/permissions';
 import { inviteCodeSchema } from '../circle/invite-code';
 import { VIEW_TOPICS } from '../circle/view-topics';
-import { idSchema, instantSchema } from '../fields';
+import { idSchema, instantSchema, timeZoneSchema } from '../fields';
 import { writeConditionFields, writeOutcomeSchema } from './conditional-write';
 import { defineEndpoints, emptySchema } from './endpoint';
 import { subjectInputSchema } from './records';
@@ -131,6 +131,19 @@ export const circleEndpoints = defineEndpoints({
     output: z.object({
       people: z.array(linkedPersonSchema),
       requests: z.array(linkInputSchema.extend({ createdAt: instantSchema })),
+    }),
+  },
+  listUnmarkedDoses: {
+    path: '/api/circle/unmarked-doses',
+    summary: 'Read the latest unmarked dose time of each person whose doses the account may mark',
+    input: emptySchema,
+    output: z.object({
+      people: z.array(
+        z.object({
+          ownerId: idSchema,
+          dose: z.object({ dueAt: instantSchema, zone: timeZoneSchema }).nullable(),
+        }),
+      ),
     }),
   },
   getLinkedPerson: {

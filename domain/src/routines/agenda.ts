@@ -11,6 +11,8 @@ export interface AgendaItem {
   /** It stays current until at least this instant: a long step's end, or a snooze's. */
   endsAt: number | null;
   markedAt: number | null;
+  /** Keeps yesterday's item on the agenda although it is overdue. */
+  isCarriedOver?: boolean;
 }
 
 export interface Agenda<Item> {
@@ -48,6 +50,7 @@ export function isStepPending(step: PlannedStep, now: number): boolean {
 function isOnAgenda(item: AgendaItem, { now, today, midnight }: AgendaTime): boolean {
   return (
     item.date === today ||
+    item.isCarriedOver === true ||
     getGroup(item, now) === 'pending' ||
     Math.max(item.dueAt ?? 0, item.markedAt ?? 0) >= midnight
   );

@@ -5,6 +5,7 @@ import {
   type Appointment,
 } from '../health/appointments';
 import { loadDoseOccurrences, type DoseOccurrence } from '../health/dose-occurrences';
+import { isRecentUnmarkedDose } from '../health/unmarked-doses';
 import type { RecordReader } from '../records/reader';
 import type { Timeline } from '../schedule/timeline';
 import { addDays } from '../time/local-date';
@@ -20,16 +21,18 @@ export interface TodayRecords {
   hasRoutines: boolean;
 }
 
-/** After travel west, a dose dated tomorrow may already have come due on the previous clock. */
-async function loadTodayDoses(
-  reader: RecordReader,
+/**
+ * A dose dated tomorrow belongs on Today if it falls within tonight's shift, or if it came due on
+ * the previous clock before travel west moved the date back.
+ */
+function selectTodayDoses(
+  doses: DoseOccurrence[],
+  plan: DayPlan,
   zones: Timeline<string>,
-  today: string,
-): Promise<DoseOccurrence[]> {
-  const zoneChangedAt = Math.max(...zones.map(({ from }) => from));
-  const period = { firstDate: addDays(today, -1), lastDate: addDays(today, 1) };
-  const doses = await loadDoseOccurrences(reader, zones, period);
-  return doses.filter(({ date, dueAt }) => date <= today || dueAt <= zoneChangedAt);
+): DoseOccurrence[] {
+  const stepTimes = plan.steps.flatMap(({ dueAt, isResting }) => (isResting ? [] : (dueAt ?? [])));
+  const latestDueAt = Math.max(...stepTimes, ...zones.map(({ from }) => from));
+  return doses.filter(({ date, dueAt }) => date <= plan.date || dueAt <= latestDueAt);
 }
 
 /** Every read is bounded by date, so its cost does not depend on the length of the history. */
@@ -38,13 +41,19 @@ export async function loadTodayRecords(
   zones: Timeline<string>,
   today: string,
 ): Promise<TodayRecords> {
+  const dosePeriod = { firstDate: addDays(today, -1), lastDate: addDays(today, 1) };
   const [plan, doses, appointments, routines] = await Promise.all([
     loadDayPlan(reader, zones, today),
-    loadTodayDoses(reader, zones, today),
+    loadDoseOccurrences(reader, zones, dosePeriod),
     loadNextAppointments(reader, today),
     reader.list('routine', { limit: 1 }),
   ]);
-  return { plan, doses, appointments, hasRoutines: routines.length > 0 };
+  return {
+    plan,
+    doses: selectTodayDoses(doses, plan, zones),
+    appointments,
+    hasRoutines: routines.length > 0,
+  };
 }
 
 export type TodayItem = AgendaItem &
@@ -84,7 +93,8 @@ export function buildTodayAgenda(
       .map((step): TodayItem => ({ ...toAgendaItem(step), kind: 'step', step })),
     ...doses.map((dose): TodayItem => {
       const { id, date, dueAt, snoozedUntil: endsAt, mark } = dose;
-      return { id, date, dueAt, endsAt, markedAt: mark?.at ?? null, kind: 'dose', dose };
+      const timing = { date, dueAt, endsAt, markedAt: mark?.at ?? null };
+      return { ...timing, id, isCarriedOver: isRecentUnmarkedDose(dose, now), kind: 'dose', dose };
     }),
     ...todayAppointments.map((appointment): TodayItem => {
       const timing = { date: today, dueAt: appointment.start, endsAt: now, markedAt: null };

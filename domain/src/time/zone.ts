@@ -32,11 +32,6 @@ export function getWallTime(instant: number, zone: string): string {
   return formatWallIso(instant, zone).slice(-'HH:mm:ss.sssZ'.length, -':ss.sssZ'.length);
 }
 
-/** The last part of an IANA name: `America/Mexico_City` gives "Mexico City". */
-export function getZoneCity(zone: string): string {
-  return zone.slice(zone.lastIndexOf('/') + 1).replaceAll('_', ' ');
-}
-
 export function isTimeZone(zone: string): boolean {
   if (zone === '' || NON_IANA_ABBREVIATION.test(zone)) return false;
   try {

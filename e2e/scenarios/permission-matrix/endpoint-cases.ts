@@ -119,6 +119,10 @@ export const OWNER_ENDPOINTS = {
     allowed: LINKED,
     hasData: (output, ownerId) => JSON.stringify(output).includes(ownerId),
   },
+  listUnmarkedDoses: {
+    allowed: ['guardian', 'allPermissions', 'recordDoses'],
+    hasData: ({ people }, ownerId) => people.some((person) => person.ownerId === ownerId),
+  },
   getLinkedPerson: { allowed: LINKED, hasData: ({ person, authors }) => person ?? authors.length },
   getSeatUsage: { allowed: FULL_ACCESS },
 };

@@ -8,6 +8,7 @@ import { grantPermissions } from './grant-permissions';
 import { purgeInvites } from './invites';
 import { listLinkViews } from './list-link-views';
 import { listLinkedPeople } from './list-linked-people';
+import { listUnmarkedDoses } from './list-unmarked-doses';
 import { requestLink } from './request-link';
 import { revokeLink } from './revoke-link';
 import { revokePermission } from './revoke-permission';
@@ -27,6 +28,7 @@ export const circle = {
     syncLinks,
     listLinkViews,
     listLinkedPeople,
+    listUnmarkedDoses,
     getLinkedPerson,
   },
   jobs: [purgeInvites],

@@ -3,6 +3,7 @@ import { useSubject } from '../../data/subject/subject';
 import { TwoColumns } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
 import { RecentUpdates } from '../alerts/recent-updates';
+import { UnmarkedDoses } from '../health/doses/unmarked-doses';
 import { DashboardSections } from '../insights/dashboard-sections';
 import { DashboardLinks } from './dashboard-links';
 import { useLinkedPerson } from './linked-person-context';
@@ -22,7 +23,12 @@ export function DashboardScreen() {
   return (
     <Screen width="full" title={name} subtitle={subtitle}>
       <TwoColumns
-        first={<DashboardSections />}
+        first={
+          <>
+            <UnmarkedDoses />
+            <DashboardSections />
+          </>
+        }
         second={
           <>
             <DashboardLinks name={name} />

@@ -3,14 +3,17 @@ import { foldText } from '@steady/domain/fold-text';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useFormatter } from '../../i18n/use-formatter';
 import { Avatar } from '../../ui/avatar';
 import { TextBox } from '../../ui/fields/text-field';
 import { List, ListRow } from '../../ui/list';
 import { Text } from '../../ui/text';
 import { useAnnouncement } from '../../ui/use-announcement';
 import { useOpenAlerts } from '../alerts/use-open-alerts';
+import { joinDetails } from '../health/describe-medication';
 import { formatPersonPath } from './person-path';
 import { useFormatAge } from './use-format-age';
+import { useUnmarkedDoses } from './use-unmarked-doses';
 
 /** A shorter list fits on a phone's screen. */
 const MIN_PEOPLE_FOR_SEARCH = 8;
@@ -18,6 +21,8 @@ const MIN_PEOPLE_FOR_SEARCH = 8;
 export function PeopleList({ people }: { people: LinkedPerson[] }) {
   const { t, i18n } = useTranslation();
   const formatAge = useFormatAge();
+  const { formatInstantTime } = useFormatter();
+  const unmarkedDoses = useUnmarkedDoses();
   const [query, setQuery] = useState('');
   const alertingIds = new Set(useOpenAlerts().map(({ ownerId }) => ownerId));
   const getRank = ({ id }: LinkedPerson) => (alertingIds.has(id) ? 0 : 1);
@@ -30,6 +35,12 @@ export function PeopleList({ people }: { people: LinkedPerson[] }) {
     if (alertingIds.has(id)) return t('circle.people.openAlert');
     if (lastSyncAt === null) return t('circle.caregivers.linked');
     return t('circle.people.lastNews', { age: formatAge(lastSyncAt) });
+  }
+
+  function describeUnmarkedDose({ id }: LinkedPerson): string | undefined {
+    const dose = unmarkedDoses.get(id);
+    if (!dose) return undefined;
+    return t('circle.people.unmarkedDose', { time: formatInstantTime(dose.dueAt, dose.zone) });
   }
 
   return (
@@ -53,7 +64,7 @@ export function PeopleList({ people }: { people: LinkedPerson[] }) {
               key={person.id}
               leading={<Avatar name={person.name} />}
               title={person.name}
-              detail={describeStatus(person)}
+              detail={joinDetails(describeUnmarkedDose(person), describeStatus(person))}
               onPress={() => router.push(formatPersonPath({ ownerId: person.id }))}
             />
           ))}

@@ -7,7 +7,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleMinus from 'lucide-react-native/icons/circle-minus';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useNow } from '../../data/subject/use-now';
+import { useSubjectTime } from '../../data/subject/use-now';
 import { useFormatter } from '../../i18n/use-formatter';
 import { Button } from '../../ui/button';
 import { Icon } from '../../ui/icon';
@@ -34,20 +34,23 @@ function DosePicture({ dose: { mark, medication } }: { dose: DoseOccurrence }) {
 
 interface DoseRowProps {
   dose: DoseOccurrence;
-  /** In the history, "taken now" would be wrong, so the row only opens the dose. */
-  hidesActions?: boolean;
+  /** The history has day headings, and no buttons because "taken now" would be wrong there. */
+  isInHistory?: boolean;
 }
 
 /** One dose inside a `List`. Pressing it opens the dose, which has every action. */
-export function DoseRow({ dose, hidesActions }: DoseRowProps) {
+export function DoseRow({ dose, isInHistory }: DoseRowProps) {
   const { t } = useTranslation();
-  const now = useNow();
+  const { now, zone } = useSubjectTime();
+  const { formatDueTime, formatInstantTime } = useFormatter();
   const openRoute = useOpenHealthRoute();
   const { canMark, canSnooze, tapLockStyle, setMark, markNow, snoozeDose } = useDoseActions();
-  const time = useFormatter().formatInstantTime(dose.dueAt, dose.zone);
+  const time = isInHistory
+    ? formatInstantTime(dose.dueAt, dose.zone)
+    : formatDueTime(dose, { now, zone });
   const statusText = useDoseStatusText(dose, now);
   const status = getDoseStatus(dose, now);
-  const hasActions = canMark && !hidesActions;
+  const hasActions = canMark && !isInHistory;
 
   const getButtonProps = (label: string) => ({
     label,

@@ -4,7 +4,6 @@ import {
   type DoseGap,
   type RecentZoneChange,
 } from '@steady/domain/health/zone-change';
-import { getZoneCity } from '@steady/domain/time/zone';
 import Globe from 'lucide-react-native/icons/globe';
 import { useTranslation } from 'react-i18next';
 import { useLocalValue } from '../../data/local-values/use-local-value';
@@ -13,6 +12,7 @@ import { useSubject } from '../../data/subject/subject';
 import { useZones } from '../../data/subject/subject-provider';
 import { useNow } from '../../data/subject/use-now';
 import { useFormatter } from '../../i18n/use-formatter';
+import { getZoneCity } from '../../i18n/zone-city';
 import { Button } from '../../ui/button';
 import { Notice } from '../../ui/notice';
 import { ReadView } from '../../ui/read-view';
@@ -24,13 +24,13 @@ function ZoneChangeDetails({
   change: RecentZoneChange;
   onDismiss: () => void;
 }) {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const { formatDuration, formatDateTime } = useFormatter();
   const zones = useZones();
   const read = useRecordQuery(['doseGaps', zones], (reader) => loadDoseGaps(reader, zones, change));
 
   const shiftText = t(change.shiftMin > 0 ? 'health.zone.forward' : 'health.zone.back', {
-    city: getZoneCity(change.zone),
+    city: getZoneCity(change.zone, i18n.language),
     duration: formatDuration(Math.abs(change.shiftMin)),
   });
   const describeGap = ({ nextDose, gapMin, usualGapMin }: DoseGap) =>

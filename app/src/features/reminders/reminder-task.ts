@@ -1,6 +1,6 @@
 import { syncProfiles } from '../../data/profiles/sync-profiles';
 import type { SessionManager } from '../../data/session/session-manager';
-import { recordZoneChanges } from '../../data/session/record-zone-change';
+import { recordOnlineZone, recordZoneChanges } from '../../data/session/record-zone-change';
 import type { Device } from '../../device/device';
 
 /** Loaded on demand, which keeps the planner out of the first screen's script. */
@@ -13,10 +13,11 @@ async function renewReminders(device: Device, sessionManager: SessionManager): P
   await recordZoneChanges(workspace, device);
   // The system can end the task at any moment, so the plan does not wait for the network.
   await updateReminders('all');
-  await workspace.sync.syncNow();
+  const status = await workspace.sync.syncNow();
   // Offline, the list of profiles stays as it is.
   await syncProfiles(workspace).catch(() => undefined);
   await updateReminders('changes');
+  if (status === 'synced') await recordOnlineZone(workspace, device);
 }
 
 async function releaseDevice(device: Device): Promise<void> {

@@ -29,6 +29,7 @@ export const circle = {
     emptyText: 'Ask the person you support to open Circle and create an invite code.',
     search: 'Search',
     openAlert: 'Open alert',
+    unmarkedDose: '{{time}} dose not marked',
     noMatch: 'Nobody has that name. Check the spelling.',
     lastNews: 'Last news {{age}}',
     waiting: 'Waiting for an answer',
@@ -152,6 +153,7 @@ export const circle = {
   },
   dashboard: {
     more: 'More about {{name}}',
+    unmarkedDoses: 'Doses not marked',
     insights: 'Insights',
   },
 };

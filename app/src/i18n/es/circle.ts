@@ -32,6 +32,7 @@ export const circle: Translation<typeof en.circle> = {
     emptyText: 'Pide a la persona a la que apoyas que abra Círculo y cree un código de invitación.',
     search: 'Buscar',
     openAlert: 'Alerta abierta',
+    unmarkedDose: 'Dosis sin marcar: {{time}}',
     noMatch: 'Nadie tiene ese nombre. Revisa cómo está escrito.',
     lastNews: 'Últimas noticias: {{age}}',
     waiting: 'Esperando respuesta',
@@ -159,6 +160,7 @@ export const circle: Translation<typeof en.circle> = {
   },
   dashboard: {
     more: 'Más sobre {{name}}',
+    unmarkedDoses: 'Dosis sin marcar',
     insights: 'Tendencias',
   },
 };

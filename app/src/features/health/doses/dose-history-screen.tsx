@@ -39,7 +39,7 @@ function DosesByDay({ doses }: { doses: DoseOccurrence[] }) {
     <Section key={date} title={formatDay(date)}>
       <List>
         {dayDoses.map((dose) => (
-          <DoseRow key={dose.id} dose={dose} hidesActions />
+          <DoseRow key={dose.id} dose={dose} isInHistory />
         ))}
       </List>
     </Section>
