@@ -2,9 +2,10 @@ import { recordZoneChange } from '@steady/app/data/session/record-zone-change';
 import { managedOwnerIdsValue } from '@steady/app/data/session/workspace';
 import { reminderHoldValue } from '@steady/app/features/reminders/reminder-hold';
 import { reminderStatusValue } from '@steady/app/features/reminders/reminder-status';
-import { buildRunId } from '@steady/domain/routines/adjustments';
+import { buildAdjustmentEdit } from '@steady/domain/routines/adjustments';
 import { buildWallTime } from '@steady/domain/time/wall-time';
 import { beforeEach, describe, expect, test } from 'vitest';
+import { buildAppointmentEdit } from '../support/health-edits';
 import {
   buildDailyMedicationEdit,
   buildDailyRoutineEdits,
@@ -13,25 +14,8 @@ import {
 import { launchOfflinePhone } from '../support/reminder-phone';
 
 const MORNING = buildDailyRoutineEdits({ Shower: '08:00', Breakfast: '08:30' });
-
-function buildAdjustmentEdit(fields) {
-  const run = { routineId: 'morning', date: '2027-06-10' };
-  return { entity: 'routineAdjustment', id: buildRunId(run), data: { ...run, ...fields } };
-}
-
-function buildAppointmentEdit(fields) {
-  const start = Date.parse('2027-09-01T15:00+02:00');
-  const data = {
-    title: 'Dentist',
-    date: '2027-09-01',
-    start,
-    place: '',
-    notes: '',
-    reminderMin: 60,
-    ...fields,
-  };
-  return { entity: 'appointment', id: 'dentist', data };
-}
+const MORNING_RUN = { routineId: 'morning', date: '2027-06-10' };
+const SEPTEMBER_APPOINTMENT = { date: '2027-09-01', start: Date.parse('2027-09-01T15:00+02:00') };
 
 describe.each(['ios', 'android'])('on %s', (platform) => {
   let phone;
@@ -75,7 +59,7 @@ describe.each(['ios', 'android'])('on %s', (platform) => {
 
   test('running late moves only that day', async () => {
     const delays = [{ at: phone.device.clock.now(), delayMin: 15 }];
-    await phone.saveEdits([...MORNING, buildAdjustmentEdit({ delays })]);
+    await phone.saveEdits([...MORNING, buildAdjustmentEdit(MORNING_RUN, { delays })]);
     expect(phone.listShownUntil('06-11 08:20')).toEqual([
       '06-10 08:15 Shower',
       '06-10 08:45 Breakfast',
@@ -85,7 +69,7 @@ describe.each(['ios', 'android'])('on %s', (platform) => {
 
   test('a rested routine is silent for that day only', async () => {
     await phone.saveEdits(MORNING);
-    await phone.saveEdits([buildAdjustmentEdit({ isResting: true })]);
+    await phone.saveEdits([buildAdjustmentEdit(MORNING_RUN, { isResting: true })]);
     expect(phone.listShownUntil('06-11 08:20')).toEqual(['06-11 08:00 Shower']);
   });
 
@@ -128,7 +112,9 @@ describe.each(['ios', 'android'])('on %s', (platform) => {
     ['that lasts all day', { start: null, reminderMin: 1440 }, '08-31 09:00 Dentist'],
     ['marked "Only me"', { onlyMe: true }, '09-01 14:00 Appointment'],
   ])('an appointment %s has one reminder', async (_name, fields, expected) => {
-    await phone.saveEdits([buildAppointmentEdit(fields)]);
+    await phone.saveEdits([
+      buildAppointmentEdit('dentist', { ...SEPTEMBER_APPOINTMENT, ...fields }),
+    ]);
     expect(phone.listShownUntil('09-02 00:00')).toEqual([expected]);
   });
 

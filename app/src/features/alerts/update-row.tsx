@@ -23,7 +23,7 @@ const ICONS = {
   note: StickyNote,
 };
 
-function wordUpdate(
+function describeUpdate(
   update: Update,
   t: TFunction,
   getName: (personId: string) => string,
@@ -63,7 +63,7 @@ export function UpdateRow({ update }: { update: Update }) {
   const { t } = useTranslation();
   const formatMoment = useFormatMoment();
   const { viewAs } = useSubject();
-  const [title, detail] = wordUpdate(update, t, usePersonName());
+  const [title, detail] = describeUpdate(update, t, usePersonName());
   const time = formatMoment(update.at);
   // After a note's own words, the time would read as part of them.
   const isNote = update.kind === 'note';

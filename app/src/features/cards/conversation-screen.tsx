@@ -2,7 +2,7 @@ import { normalizeText } from '@steady/domain/fields';
 import { useTranslation } from 'react-i18next';
 import { useLocalValue } from '../../data/local-values/use-local-value';
 import { Button } from '../../ui/button';
-import { SegmentedTabs } from '../../ui/fields/choice-field';
+import { SegmentedTabs } from '../../ui/fields/segmented-tabs';
 import { TextField } from '../../ui/fields/text-field';
 import { Column, Panel, Section } from '../../ui/layout';
 import { Screen } from '../../ui/screen';

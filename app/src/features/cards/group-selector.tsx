@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { Button } from '../../ui/button';
-import { SegmentedTabs } from '../../ui/fields/choice-field';
+import { SegmentedTabs } from '../../ui/fields/segmented-tabs';
 import { Row } from '../../ui/layout';
 import { useTheme } from '../../ui/theme/theme';
 import { GroupSheet } from './group-sheet';

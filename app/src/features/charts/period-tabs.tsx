@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { SegmentedTabs } from '../../ui/fields/choice-field';
+import { SegmentedTabs } from '../../ui/fields/segmented-tabs';
 
 export const DEFAULT_DAY_COUNT = 7;
 

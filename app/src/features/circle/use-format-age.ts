@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useSubjectTime } from '../../data/subject/use-now';
 import { useFormatter } from '../../i18n/use-formatter';
 
-/** Words a past instant: "5 minutes ago" within the hour, and its day and time after that. */
+/** Formats a past instant: "5 minutes ago" within the hour, and its day and time after that. */
 export function useFormatAge(): (instant: number) => string {
   const { t } = useTranslation();
   const { now, zone, today } = useSubjectTime();

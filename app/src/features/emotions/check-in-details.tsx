@@ -3,7 +3,7 @@ import { findTag } from '@steady/domain/tags';
 import Clock from 'lucide-react-native/icons/clock';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../ui/button';
-import { Chip } from '../../ui/fields/choice-field';
+import { Chip } from '../../ui/fields/chip';
 import { DateField } from '../../ui/fields/date-field';
 import { FieldFrame, type FieldProps } from '../../ui/fields/field';
 import { TagsField } from '../../ui/fields/tags-field';

@@ -1,7 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useSubject } from '../../data/subject/subject';
-import { SegmentedTabs } from '../../ui/fields/choice-field';
+import { SegmentedTabs } from '../../ui/fields/segmented-tabs';
 import { DoseConflictPanels } from '../family/dose-conflicts';
 import { AppointmentsTab } from './appointments/appointments-tab';
 import { LogTab } from './log/log-tab';

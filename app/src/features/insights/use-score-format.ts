@@ -4,7 +4,7 @@ import { useViewer } from '../../data/subject/viewer';
 import { NO_VALUE_LABEL } from '../charts/chart-day';
 import type { OccurrenceKind } from './use-occurrences';
 
-/** Words a score. A viewer who has hidden percentages gets the counts alone. */
+/** Formats a score. A viewer who has hidden percentages gets the counts alone. */
 export function useScoreFormat(kind: OccurrenceKind) {
   const { t } = useTranslation();
   const { showPercentages } = useViewer().preferences;

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { useViewer } from '../../data/subject/viewer';
-import { SegmentedTabs } from '../../ui/fields/choice-field';
+import { SegmentedTabs } from '../../ui/fields/segmented-tabs';
 import { TextField } from '../../ui/fields/text-field';
 import { Column } from '../../ui/layout';
 import { Sheet } from '../../ui/sheet';

@@ -16,8 +16,8 @@ import type { Device } from '../../device/device';
 import type { NotificationRequest } from '../../device/notifications/types';
 import { createFormatter } from '../../i18n/formatter';
 import { getI18n } from '../../i18n/i18n';
+import { describeReminders } from './describe-reminders';
 import { reminderHoldValue } from './reminder-hold';
-import { wordReminders } from './word-reminders';
 
 export const REMINDER_ID_PREFIX = 'reminder.';
 
@@ -65,7 +65,7 @@ function toScheduleRequest(
 
 function buildReminderRequest(notification: PlannedNotification, owner: Owner): ScheduleRequest {
   const content = {
-    ...wordReminders(notification.reminders, owner),
+    ...describeReminders(notification.reminders, owner),
     channel: owner.channel,
     isTimeSensitive: notification.reminders[0].kind === 'dose',
     payload: buildReminderPayload(notification),

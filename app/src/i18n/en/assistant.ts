@@ -18,7 +18,6 @@ export const assistant = {
   callAlba: 'Call Alba',
   waiting: 'Alba is answering…',
   you: 'You',
-  said: '{{name}}: {{text}}',
   remaining: '{{remainingCount}} of {{limit}} messages left today',
   historyOffline: 'You can read this chat. Alba needs a connection to answer.',
   crisisTitle: 'You can get help from a person',

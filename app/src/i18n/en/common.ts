@@ -3,7 +3,6 @@ export const common = {
   back: 'Back',
   cancel: 'Cancel',
   close: 'Close',
-  delete: 'Delete',
   dismiss: 'OK',
   edit: 'Edit',
   moveDown: 'Move down',

@@ -22,7 +22,6 @@ export const assistant: Translation<typeof en.assistant> = {
   callAlba: 'Llamar a Alba',
   waiting: 'Alba está respondiendo…',
   you: 'Tú',
-  said: '{{name}}: {{text}}',
   remaining: 'Hoy te quedan {{remainingCount}} de {{limit}} mensajes',
   historyOffline: 'Puedes leer este chat. Alba necesita conexión para responder.',
   crisisTitle: 'Puedes pedir ayuda a una persona',

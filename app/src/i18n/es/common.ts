@@ -6,7 +6,6 @@ export const common: Translation<typeof en.common> = {
   back: 'Atrás',
   cancel: 'Cancelar',
   close: 'Cerrar',
-  delete: 'Eliminar',
   dismiss: 'Aceptar',
   edit: 'Editar',
   moveDown: 'Bajar',

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../button';
 import { Column, Row } from '../layout';
 import { useTheme } from '../theme/theme';
-import { Chip } from './choice-field';
+import { Chip } from './chip';
 import { FieldFrame, type FieldProps } from './field';
 import { TextBox } from './text-field';
 

@@ -10,7 +10,7 @@ import { useZones } from '../../../data/subject/subject-provider';
 import { useSubjectTime } from '../../../data/subject/use-now';
 import { useViewer } from '../../../data/subject/viewer';
 import { useFormatter } from '../../../i18n/use-formatter';
-import { SegmentedTabs } from '../../../ui/fields/choice-field';
+import { SegmentedTabs } from '../../../ui/fields/segmented-tabs';
 import { Column } from '../../../ui/layout';
 import { List, ListRow } from '../../../ui/list';
 import { Notice } from '../../../ui/notice';
