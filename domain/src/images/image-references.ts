@@ -3,7 +3,7 @@ import { ENTITY_NAMES, getEntity } from '../entities/registry';
 import type { RecordReader } from '../records/reader';
 import { parseRecord, type SyncRecord } from '../records/record';
 
-export const IMAGE_ENTITIES = ENTITY_NAMES.filter((name) => 'getImageIds' in getEntity(name));
+const IMAGE_ENTITIES = ENTITY_NAMES.filter((name) => 'getImageIds' in getEntity(name));
 
 export function referencesImage(record: SyncRecord): boolean {
   const entity = IMAGE_ENTITIES.find((name) => name === record.entity);
