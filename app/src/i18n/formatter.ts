@@ -14,6 +14,7 @@ const DATE_STYLES = {
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
 type DateStyle = keyof typeof DATE_STYLES;
+type WeekdayStyle = 'weekday' | 'shortWeekday';
 const REFERENCE_SUNDAY = '2023-01-01';
 
 export type Formatter = ReturnType<typeof createFormatter>;
@@ -22,6 +23,7 @@ export type Formatter = ReturnType<typeof createFormatter>;
 export function createFormatter({ language, t }: I18n, settings: LocaleSettings) {
   const { uses24HourClock, firstWeekday, regionCode } = settings;
   const locale = regionCode ? `${language}-${regionCode}` : language;
+  const orderedWeekdays = Array.from({ length: 7 }, (_, index) => (firstWeekday + index) % 7);
   const formats = new Map<string, Intl.DateTimeFormat>();
 
   function formatUtc(isoText: string, name: string, options: Intl.DateTimeFormatOptions): string {
@@ -33,6 +35,8 @@ export function createFormatter({ language, t }: I18n, settings: LocaleSettings)
 
   const formatDate = (date: string, style: DateStyle = 'long') =>
     formatUtc(date, style, DATE_STYLES[style]);
+  const formatWeekday = (weekday: number, style: WeekdayStyle = 'weekday') =>
+    formatDate(addDays(REFERENCE_SUNDAY, weekday), style);
   const formatTime = (time: string) =>
     formatUtc(`${REFERENCE_SUNDAY}T${time}:00Z`, 'time', {
       hour: 'numeric',
@@ -69,14 +73,18 @@ export function createFormatter({ language, t }: I18n, settings: LocaleSettings)
     locale,
     uses24HourClock,
     /** 0 to 6 in the order in which the locale shows a week. */
-    orderedWeekdays: Array.from({ length: 7 }, (_, index) => (firstWeekday + index) % 7),
+    orderedWeekdays,
     formatDate,
     formatTime,
     formatInstantTime,
     formatDateTime,
     formatDueTime,
-    formatWeekday: (weekday: number, style: 'weekday' | 'shortWeekday' = 'weekday') =>
-      formatDate(addDays(REFERENCE_SUNDAY, weekday), style),
+    formatWeekday,
+    formatWeekdays: (weekdays: readonly number[], style?: WeekdayStyle) =>
+      orderedWeekdays
+        .filter((weekday) => weekdays.includes(weekday))
+        .map((weekday) => formatWeekday(weekday, style))
+        .join(', '),
     formatDuration: (minuteCount: number): string => {
       const hours = t('common.hours', { count: Math.floor(minuteCount / 60) });
       const minutes = t('common.minutes', { count: minuteCount % 60 });

@@ -11,6 +11,7 @@ import { useTranslation } from 'react-i18next';
 import { getReadValue } from '../../data/queries/read';
 import { useSubject } from '../../data/subject/subject';
 import { useQueuedCommands, useSyncStatus } from '../../data/sync/use-sync-state';
+import { joinDetails } from '../../i18n/join-details';
 import { Button } from '../../ui/button';
 import { List, ListRow } from '../../ui/list';
 import { Notice } from '../../ui/notice';
@@ -111,7 +112,7 @@ function DeliveryRow({ name, isReachable, seenAt, response, respondedAt }: Alert
       <ListRow
         icon={MessageCircle}
         title={name}
-        detail={`${answer} · ${formatMoment(respondedAt)}`}
+        detail={joinDetails(answer, formatMoment(respondedAt))}
       />
     );
   }
@@ -120,7 +121,7 @@ function DeliveryRow({ name, isReachable, seenAt, response, respondedAt }: Alert
       <ListRow
         icon={Eye}
         title={name}
-        detail={`${t('alerts.states.seen')} · ${formatMoment(seenAt)}`}
+        detail={joinDetails(t('alerts.states.seen'), formatMoment(seenAt))}
       />
     );
   }

@@ -8,6 +8,7 @@ import { useRemoteQuery } from '../../data/queries/use-remote-query';
 import { useWorkspace } from '../../data/session/session-context';
 import { useSubject } from '../../data/subject/subject';
 import { useDevice } from '../../device/device-context';
+import { joinDetails } from '../../i18n/join-details';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { TextField } from '../../ui/fields/text-field';
@@ -74,7 +75,7 @@ export function NotesScreen() {
         keyExtractor: ({ id }) => id,
         renderItem: ({ item }) => (
           <Panel gap={4} tone={item.authorId === personId ? 'tint' : 'surface'}>
-            <Text variant="label">{`${item.authorName} · ${formatMoment(item.at)}`}</Text>
+            <Text variant="label">{joinDetails(item.authorName, formatMoment(item.at))}</Text>
             <Text selectable>{item.text}</Text>
           </Panel>
         ),

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { getReadValue } from '../../data/queries/read';
 import { useRemoteQuery } from '../../data/queries/use-remote-query';
+import { joinDetails } from '../../i18n/join-details';
 import { Button } from '../../ui/button';
 import { Column, Panel } from '../../ui/layout';
 import { Text } from '../../ui/text';
@@ -24,7 +25,7 @@ function OpenAlertPanel({ id, ownerName: name, need, pressedAt, response }: Rece
         <Text variant="heading" headingLevel={2}>
           {title}
         </Text>
-        <Text variant="secondary">{need ? `${t(`alerts.needs.${need}`)} · ${time}` : time}</Text>
+        <Text variant="secondary">{joinDetails(need && t(`alerts.needs.${need}`), time)}</Text>
         {response && (
           <Text variant="secondary">
             {t('alerts.received.answered', { answer: t(`alerts.responses.${response}`) })}

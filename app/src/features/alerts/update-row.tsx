@@ -9,6 +9,7 @@ import Pill from 'lucide-react-native/icons/pill';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
 import { useTranslation } from 'react-i18next';
 import { useSubject } from '../../data/subject/subject';
+import { joinDetails } from '../../i18n/join-details';
 import { ListRow } from '../../ui/list';
 import { usePersonName } from '../circle/use-person-name';
 import { describeIntensity } from '../emotions/describe-entry';
@@ -71,8 +72,8 @@ export function UpdateRow({ update }: { update: Update }) {
   return (
     <ListRow
       icon={ICONS[update.kind]}
-      title={isNote ? `${title} · ${time}` : title}
-      detail={isNote ? detail : `${detail} · ${time}`}
+      title={isNote ? joinDetails(title, time) : title}
+      detail={isNote ? detail : joinDetails(detail, time)}
       onPress={canOpen ? () => router.push(`/alerts/${update.id}`) : undefined}
     />
   );

@@ -2,6 +2,7 @@ import { buildImportEdits, type SeriesPlan } from '@steady/domain/calendar/plan-
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSubject } from '../../data/subject/subject';
+import { joinDetails } from '../../i18n/join-details';
 import { Button } from '../../ui/button';
 import { ToggleField } from '../../ui/fields/toggle-field';
 import { Panel, Row } from '../../ui/layout';
@@ -10,7 +11,6 @@ import { navigateBack } from '../../ui/navigation';
 import { Notice } from '../../ui/notice';
 import { ListScreen } from '../../ui/screen';
 import { Text } from '../../ui/text';
-import { joinDetails } from '../health/describe-medication';
 import { useDayFormatter } from '../health/use-day-formatter';
 import type { ImportPreview } from './use-import-preview';
 

@@ -7,6 +7,7 @@ import Play from 'lucide-react-native/icons/play';
 import Square from 'lucide-react-native/icons/square';
 import { useTranslation } from 'react-i18next';
 import { getI18n } from '../../i18n/i18n';
+import { joinDetails } from '../../i18n/join-details';
 import { Button } from '../../ui/button';
 import { Icon } from '../../ui/icon';
 import { Column, Row } from '../../ui/layout';
@@ -23,7 +24,7 @@ function describeSettings({ voice, pitch, rate }: VoiceSettings, t: TFunction): 
   const accent = countryCode && t(`crisis.countries.${countryCode}`);
   const pitchText = t(pitch < 1 ? 'calls.voices.lower' : 'calls.voices.higher');
   const rateText = t(rate < 1 ? 'calls.voices.slower' : 'calls.voices.faster');
-  return [accent, pitch !== 1 && `${pitchText} · ${rateText}`].filter(Boolean).join('\n');
+  return [accent, pitch !== 1 && joinDetails(pitchText, rateText)].filter(Boolean).join('\n');
 }
 
 interface VoiceRowProps {

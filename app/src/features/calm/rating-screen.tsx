@@ -6,6 +6,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSubject } from '../../data/subject/subject';
 import { useZones } from '../../data/subject/subject-provider';
+import { joinDetails } from '../../i18n/join-details';
 import { Button } from '../../ui/button';
 import { Column } from '../../ui/layout';
 import { useShowMessage } from '../../ui/messages';
@@ -38,7 +39,7 @@ type RatingButtonProps = (typeof RATINGS)[number] & { onPress: () => Promise<voi
 function RatingButton({ rating, word, picture, onPress }: RatingButtonProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const label = `${rating} · ${t(`calm.rating.words.${word}`)}`;
+  const label = joinDetails(String(rating), t(`calm.rating.words.${word}`));
   return (
     <Touchable
       label={label}

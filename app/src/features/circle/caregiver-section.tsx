@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
+import { joinDetails } from '../../i18n/join-details';
 import { Avatar } from '../../ui/avatar';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
@@ -23,7 +24,7 @@ function CaregiverRow({ link }: { link: CaregiverLink }) {
       detail={
         link.isGuardian
           ? t('circle.caregivers.guardian')
-          : `${t('circle.caregivers.linked')} · ${summary}`
+          : joinDetails(t('circle.caregivers.linked'), summary)
       }
       onPress={() => router.push(`/circle/${link.id}`)}
     />

@@ -1,5 +1,6 @@
 import type { EmotionEntry, Intensity } from '@steady/domain/entities/emotions';
 import type { TFunction } from 'i18next';
+import { joinDetails } from '../../i18n/join-details';
 
 const INTENSITY_NAMES = {
   1: 'veryMild',
@@ -21,7 +22,7 @@ export function describeIntensity(value: number, t: TFunction): string {
 
 export function describeEmotion({ emotion, intensity }: EmotionEntry, t: TFunction): string {
   const name = t(`emotions.names.${emotion}`);
-  return intensity === null ? name : `${name} · ${describeIntensity(intensity, t)}`;
+  return intensity === null ? name : joinDetails(name, describeIntensity(intensity, t));
 }
 
 /** One line for each optional answer that was given. */

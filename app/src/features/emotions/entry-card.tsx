@@ -1,4 +1,3 @@
-import { canWriteEntity } from '@steady/domain/access/access';
 import type { RecordOf } from '@steady/domain/records/record';
 import { getValueAt } from '@steady/domain/schedule/timeline';
 import { router } from 'expo-router';
@@ -6,6 +5,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
 import { useSubject } from '../../data/subject/subject';
 import { useZones } from '../../data/subject/subject-provider';
+import { useCanWrite } from '../../data/subject/use-can-write';
 import { useFormatter } from '../../i18n/use-formatter';
 import { Icon } from '../../ui/icon';
 import { Column, Panel, Row } from '../../ui/layout';
@@ -17,7 +17,8 @@ import { EMOTION_PICTURES } from './emotion-pictures';
 
 export function EntryCard({ entry }: { entry: RecordOf<'emotionEntry'> }) {
   const { t } = useTranslation();
-  const { access, basePath } = useSubject();
+  const { basePath } = useSubject();
+  const canEdit = useCanWrite('emotionEntry');
   const { formatDateTime } = useFormatter();
   const zone = getValueAt(useZones(), entry.at);
   const details = listEntryDetails(entry, t);
@@ -29,7 +30,7 @@ export function EntryCard({ entry }: { entry: RecordOf<'emotionEntry'> }) {
         title={describeEmotion(entry, t)}
         detail={formatDateTime(entry.at, zone, 'long')}
         leading={<Picture picture={EMOTION_PICTURES[entry.emotion]} size={40} />}
-        onPress={canWriteEntity(access, 'emotionEntry') ? openEditor : undefined}
+        onPress={canEdit ? openEditor : undefined}
       />
       {(details.length > 0 || entry.onlyMe) && (
         <Column gap={4} style={{ paddingBottom: 12 }}>

@@ -1,4 +1,3 @@
-import { canWriteEntity } from '@steady/domain/access/access';
 import { toRecordRange } from '@steady/domain/records/range';
 import { getPeriodEndingOn } from '@steady/domain/time/local-date';
 import { router } from 'expo-router';
@@ -8,7 +7,9 @@ import { useTranslation } from 'react-i18next';
 import { getReadValue } from '../../data/queries/read';
 import { useRecords } from '../../data/queries/use-records';
 import { useSubject } from '../../data/subject/subject';
+import { useCanWrite } from '../../data/subject/use-can-write';
 import { useSubjectTime } from '../../data/subject/use-now';
+import { joinDetails } from '../../i18n/join-details';
 import { useFormatter } from '../../i18n/use-formatter';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
@@ -23,7 +24,7 @@ import { PeriodPager } from './period-pager';
 export function HistoryScreen() {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
-  const { access, basePath } = useSubject();
+  const { basePath } = useSubject();
   const person = useLinkedPerson();
   const { today } = useSubjectTime();
   const [dayCount, setDayCount] = useState(DEFAULT_DAY_COUNT);
@@ -31,7 +32,7 @@ export function HistoryScreen() {
   const period = getPeriodEndingOn(lastDate ?? today, dayCount);
   const read = useRecords('emotionEntry', { ...toRecordRange(period), order: 'desc' });
   const entries = getReadValue(read);
-  const canEdit = canWriteEntity(access, 'emotionEntry');
+  const canEdit = useCanWrite('emotionEntry');
   const dateRange = `${formatDate(period.firstDate, 'short')} – ${formatDate(period.lastDate, 'medium')}`;
 
   function startCheckIn(): void {
@@ -42,7 +43,7 @@ export function HistoryScreen() {
   return (
     <ListScreen
       title={t('emotions.history.title')}
-      subtitle={person ? `${person.name} · ${dateRange}` : dateRange}
+      subtitle={joinDetails(person?.name, dateRange)}
       footer={
         canEdit && (
           <Button

@@ -10,6 +10,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Read } from '../../data/queries/read';
+import { joinDetails } from '../../i18n/join-details';
 import { Button } from '../../ui/button';
 import { List, ListRow } from '../../ui/list';
 import { Sheet } from '../../ui/sheet';
@@ -31,7 +32,10 @@ function filterEntries(entries: EmotionEntry[], filter: EmotionFilter): EmotionE
 
 function describeMean({ mean, entryCount }: MeanIntensity, t: TFunction): string {
   if (mean === null) return t('insights.intensity.empty');
-  return `${describeIntensity(mean, t)} · ${t('insights.intensity.basis', { count: entryCount })}`;
+  return joinDetails(
+    describeIntensity(mean, t),
+    t('insights.intensity.basis', { count: entryCount }),
+  );
 }
 
 interface EmotionPickerProps {

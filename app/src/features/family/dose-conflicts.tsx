@@ -4,11 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { getReadValue } from '../../data/queries/read';
 import { useRecord, useRecords } from '../../data/queries/use-records';
 import { useSubjectTime } from '../../data/subject/use-now';
+import { joinDetails } from '../../i18n/join-details';
 import { useFormatter } from '../../i18n/use-formatter';
 import { Column, Panel } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { usePersonName } from '../circle/use-person-name';
-import { formatMedicationTitle, joinDetails } from '../health/describe-medication';
+import { formatMedicationTitle } from '../health/describe-medication';
 
 /** An offline device can take days to report its mark. */
 const RECENT_DAY_COUNT = 7;

@@ -1,8 +1,8 @@
 import type { Appointment } from '@steady/domain/health/appointments';
 import { useTranslation } from 'react-i18next';
+import { joinDetails } from '../../i18n/join-details';
 import { ListRow } from '../../ui/list';
 import { Picture } from '../pictures/picture';
-import { joinDetails } from './describe-medication';
 import { useOpenHealthRoute } from './health-routes';
 import { useDayFormatter } from './use-day-formatter';
 

@@ -2,27 +2,17 @@ import type { Medication } from '@steady/domain/health/medication-schedule';
 import type { Score } from '@steady/domain/schedule/score';
 import type { TFunction } from 'i18next';
 import type { Formatter } from '../../i18n/formatter';
-
-export function joinDetails(...details: (string | false | null | undefined)[]): string {
-  return details.filter(Boolean).join(' · ');
-}
+import { joinDetails } from '../../i18n/join-details';
 
 export function formatMedicationTitle({ name, dose }: Medication): string {
   // A no-break space keeps an amount on the same line as its unit.
   return dose ? `${name}, ${dose.replace(/(\d) /g, '$1\u00A0')}` : name;
 }
 
-export function formatWeekdays(days: number[], formatter: Formatter): string {
-  return formatter.orderedWeekdays
-    .filter((weekday) => days.includes(weekday))
-    .map((weekday) => formatter.formatWeekday(weekday))
-    .join(', ');
-}
-
 function describeFrequency({ frequency }: Medication, t: TFunction, formatter: Formatter): string {
   switch (frequency.kind) {
     case 'weekdays':
-      return formatWeekdays(frequency.days, formatter);
+      return formatter.formatWeekdays(frequency.days);
     case 'interval':
       return t('health.medication.everyDays', { count: frequency.everyDays });
     default:

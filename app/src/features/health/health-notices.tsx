@@ -3,12 +3,12 @@ import { needsRefill } from '@steady/domain/health/supply';
 import PillBottle from 'lucide-react-native/icons/pill-bottle';
 import { useTranslation } from 'react-i18next';
 import { getReadValue } from '../../data/queries/read';
+import { useCanWrite } from '../../data/subject/use-can-write';
 import { useSubjectTime } from '../../data/subject/use-now';
 import { Button } from '../../ui/button';
 import { Notice } from '../../ui/notice';
 import { useOpenHealthRoute } from './health-routes';
 import { useMedications } from './medications/use-medications';
-import { useCanWrite } from './use-can-write';
 import { ZoneChangeNotice } from './zone-change-notice';
 
 function RefillNotices() {

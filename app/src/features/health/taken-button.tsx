@@ -3,10 +3,11 @@ import type { DoseOccurrence } from '@steady/domain/health/dose-occurrences';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../device/device-context';
+import { joinDetails } from '../../i18n/join-details';
 import { Button, type ButtonProps } from '../../ui/button';
 import { ConfirmSheet } from '../../ui/confirm-sheet';
 import { Text } from '../../ui/text';
-import { formatMedicationTitle, joinDetails } from './describe-medication';
+import { formatMedicationTitle } from './describe-medication';
 import { useDayFormatter } from './use-day-formatter';
 import { useDoseActions } from './use-dose-actions';
 

@@ -1,8 +1,8 @@
 import { getDoseStatus, type DoseOccurrence } from '@steady/domain/health/dose-occurrences';
 import { getLocalDate } from '@steady/domain/time/zone';
 import { useTranslation } from 'react-i18next';
+import { joinDetails } from '../../i18n/join-details';
 import { useFormatter } from '../../i18n/use-formatter';
-import { joinDetails } from './describe-medication';
 import { useMarkAuthor } from './use-mark-author';
 
 /** The state of a dose in words, with when and by whom it was marked. Empty while it is upcoming. */

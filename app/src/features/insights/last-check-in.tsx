@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useRecords } from '../../data/queries/use-records';
 import { useSubject } from '../../data/subject/subject';
+import { joinDetails } from '../../i18n/join-details';
 import { ListRow } from '../../ui/list';
 import { describeEmotion } from '../emotions/describe-entry';
 import { EMOTION_PICTURES } from '../emotions/emotion-pictures';
@@ -21,7 +22,7 @@ export function LastCheckIn() {
           title={t('insights.dashboard.lastCheckIn')}
           detail={
             entry
-              ? `${describeEmotion(entry, t)} · ${formatInstant(entry.at)}`
+              ? joinDetails(describeEmotion(entry, t), formatInstant(entry.at))
               : t('insights.dashboard.noCheckIn')
           }
           leading={

@@ -1,6 +1,7 @@
 import type { Score } from '@steady/domain/schedule/score';
 import { useTranslation } from 'react-i18next';
 import { useViewer } from '../../data/subject/viewer';
+import { joinDetails } from '../../i18n/join-details';
 import { NO_VALUE_LABEL } from '../charts/chart-day';
 import type { OccurrenceKind } from './use-occurrences';
 
@@ -21,7 +22,7 @@ export function useScoreFormat(kind: OccurrenceKind) {
 
   function describeScore(score: Score): string {
     const hasPercent = showPercentages && score.percent !== null;
-    return hasPercent ? `${formatFigure(score)} · ${describeCounts(score)}` : describeCounts(score);
+    return joinDetails(hasPercent && formatFigure(score), describeCounts(score));
   }
 
   const maxLabel = showPercentages ? t('insights.percent', { percent: 100 }) : t('insights.all');

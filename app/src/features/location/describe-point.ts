@@ -1,6 +1,7 @@
 import type { LocationPoint } from '@steady/domain/entities/location';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@steady/domain/time/clock';
 import type { TFunction } from 'i18next';
+import { joinDetails } from '../../i18n/join-details';
 
 export function describeDistance(meters: number, t: TFunction): string {
   return meters < 1000
@@ -21,5 +22,5 @@ export function describePoint({ at, accuracyM }: LocationPoint, now: number, t: 
     accuracyM === null
       ? t('location.unknownAccuracy')
       : t('location.accuracy', { distance: describeDistance(accuracyM, t) });
-  return `${describeAge(now - at, t)} · ${accuracy}`;
+  return joinDetails(describeAge(now - at, t), accuracy);
 }

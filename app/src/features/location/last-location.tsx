@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useRecords } from '../../data/queries/use-records';
 import { useSubject } from '../../data/subject/subject';
 import { useNow } from '../../data/subject/use-now';
+import { joinDetails } from '../../i18n/join-details';
 import { ListRow } from '../../ui/list';
 import { DashboardRow } from '../insights/dashboard-row';
 import { useInstantFormat } from '../insights/use-instant-format';
@@ -25,7 +26,7 @@ export function LastLocation() {
             title={t('location.lastKnown')}
             detail={
               point
-                ? `${formatInstant(point.at)} · ${describePoint(point, now, t)}`
+                ? joinDetails(formatInstant(point.at), describePoint(point, now, t))
                 : t('location.noRecentPoint')
             }
             leading={<Picture picture="round-pushpin" size={32} />}

@@ -1,4 +1,3 @@
-import { canWriteEntity } from '@steady/domain/access/access';
 import { listSections, type SupportDetails } from '@steady/domain/profile/support-details';
 import { router } from 'expo-router';
 import IdCard from 'lucide-react-native/icons/id-card';
@@ -6,6 +5,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSubject } from '../../data/subject/subject';
+import { useCanWrite } from '../../data/subject/use-can-write';
 import { Button } from '../../ui/button';
 import { Panel, Section, TwoColumns } from '../../ui/layout';
 import { ReadView } from '../../ui/read-view';
@@ -31,7 +31,7 @@ interface ProfileSectionProps {
 
 function ProfileSection({ name, isEmpty, children }: ProfileSectionProps) {
   const { t } = useTranslation();
-  const canEdit = canWriteEntity(useSubject().access, 'profile');
+  const canEdit = useCanWrite('profile');
   return (
     <Section title={t(`profile.sections.${name}.title`)}>
       {isEmpty ? (

@@ -1,14 +1,14 @@
 import { getStartTime, type SavedRoutine } from '@steady/domain/routines/saved-routine';
 import type { TFunction } from 'i18next';
 import type { Formatter } from '../../i18n/formatter';
-import { joinDetails } from '../health/describe-medication';
+import { joinDetails } from '../../i18n/join-details';
 
 export function describeDays(days: readonly number[], t: TFunction, formatter: Formatter): string {
   const orderedDays = formatter.orderedWeekdays.filter((day) => days.includes(day));
   if (orderedDays.length === 0) return t('routines.editor.scheduleKinds.onDemand');
   if (orderedDays.length === 7) return t('routines.everyDay');
   if (orderedDays.join() === '1,2,3,4,5') return t('routines.mondayToFriday');
-  return orderedDays.map((day) => formatter.formatWeekday(day, 'shortWeekday')).join(', ');
+  return formatter.formatWeekdays(days, 'shortWeekday');
 }
 
 export function describeRoutine(saved: SavedRoutine, t: TFunction, formatter: Formatter): string {

@@ -9,6 +9,7 @@ import {
   useUnreadableRecords,
   useUnsentRecords,
 } from '../../data/sync/use-sync-state';
+import { joinDetails } from '../../i18n/join-details';
 import { useFormatter } from '../../i18n/use-formatter';
 import { Button } from '../../ui/button';
 import { Section } from '../../ui/layout';
@@ -30,7 +31,7 @@ function RejectedChanges({ unsent }: { unsent: UnsentRecord[] }) {
       <ListRow
         key={[ownerId, entity, id].join()}
         title={caption ?? t('sync.unnamedChange')}
-        detail={`${formatDateTime(updatedAt, zone)} · ${t(`sync.reasons.${syncState}`)}`}
+        detail={joinDetails(formatDateTime(updatedAt, zone), t(`sync.reasons.${syncState}`))}
       />
     ),
   );

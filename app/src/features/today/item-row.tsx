@@ -2,10 +2,10 @@ import { getStepStatus, type PlannedStep } from '@steady/domain/routines/planned
 import type { TodayItem } from '@steady/domain/routines/today';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { joinDetails } from '../../i18n/join-details';
 import { Button } from '../../ui/button';
 import { ListRow } from '../../ui/list';
 import { AppointmentRow } from '../health/appointment-row';
-import { joinDetails } from '../health/describe-medication';
 import { DoseRow } from '../health/dose-row';
 import { getFollowPath } from '../routines/follow-path';
 import { StepPicture } from '../routines/step-picture';

@@ -4,6 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getReadValue } from '../../../data/queries/read';
 import { useRecords } from '../../../data/queries/use-records';
+import { useCanWrite } from '../../../data/subject/use-can-write';
 import { useSubjectTime } from '../../../data/subject/use-now';
 import { Button } from '../../../ui/button';
 import { EmptyState } from '../../../ui/empty-state';
@@ -16,7 +17,6 @@ import { Picture } from '../../pictures/picture';
 import { AddButton } from '../add-button';
 import { AppointmentRow } from '../appointment-row';
 import { useOpenHealthRoute } from '../health-routes';
-import { useCanWrite } from '../use-can-write';
 
 function NoAppointments({ showsPast }: { showsPast: boolean }) {
   const { t } = useTranslation();

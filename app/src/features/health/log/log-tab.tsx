@@ -3,6 +3,8 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { memo, useDeferredValue, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getReadValue } from '../../../data/queries/read';
+import { useCanWrite } from '../../../data/subject/use-can-write';
+import { joinDetails } from '../../../i18n/join-details';
 import { Button } from '../../../ui/button';
 import { EmptyState } from '../../../ui/empty-state';
 import { TextField } from '../../../ui/fields/text-field';
@@ -13,9 +15,7 @@ import { Text } from '../../../ui/text';
 import { useLinkedPerson } from '../../circle/linked-person-context';
 import { Picture } from '../../pictures/picture';
 import { AddButton } from '../add-button';
-import { joinDetails } from '../describe-medication';
 import { useOpenHealthRoute } from '../health-routes';
-import { useCanWrite } from '../use-can-write';
 import { useDayFormatter } from '../use-day-formatter';
 import { useLogEntries } from './use-log-entries';
 

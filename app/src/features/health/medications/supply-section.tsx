@@ -4,6 +4,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import PillBottle from 'lucide-react-native/icons/pill-bottle';
 import { useTranslation } from 'react-i18next';
 import { useSubject } from '../../../data/subject/subject';
+import { useCanWrite } from '../../../data/subject/use-can-write';
 import { useDevice } from '../../../device/device-context';
 import { Button } from '../../../ui/button';
 import { NumberField } from '../../../ui/fields/number-field';
@@ -11,7 +12,6 @@ import { Section } from '../../../ui/layout';
 import { List, ListRow } from '../../../ui/list';
 import { Sheet } from '../../../ui/sheet';
 import { useAppForm } from '../../forms/use-app-form';
-import { useCanWrite } from '../use-can-write';
 
 const refillSchema = healthEntities.medicationSupply.schema.pick({ unitCount: true });
 

@@ -1,7 +1,8 @@
 import type { AppointmentPack } from '@steady/domain/health/appointment-pack';
 import type { Appointment } from '@steady/domain/health/appointments';
 import { countTriggers } from '@steady/domain/insights/emotion-statistics';
-import { describeSchedule, joinDetails } from '../../health/describe-medication';
+import { joinDetails } from '../../../i18n/join-details';
+import { describeSchedule } from '../../health/describe-medication';
 import { renderEmotionChart } from './emotion-chart';
 import { html, type Html } from './html';
 import { renderHeader, renderItems, type PrintContext, type PrintDocument } from './page';

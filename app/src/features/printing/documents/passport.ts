@@ -1,7 +1,7 @@
 import type { PictureRef } from '@steady/domain/fields';
 import type { DetailSection } from '@steady/domain/profile/support-details';
+import { joinDetails } from '../../../i18n/join-details';
 import { PALETTES } from '../../../ui/theme/palettes';
-import { joinDetails } from '../../health/describe-medication';
 import { html, type Html } from './html';
 import {
   renderHeader,

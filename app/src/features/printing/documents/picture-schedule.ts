@@ -1,5 +1,5 @@
 import type { SavedRoutine } from '@steady/domain/routines/saved-routine';
-import { formatWeekdays, joinDetails } from '../../health/describe-medication';
+import { joinDetails } from '../../../i18n/join-details';
 import { html } from './html';
 import { renderHeader, renderPicture, type PrintContext, type PrintDocument } from './page';
 
@@ -49,7 +49,7 @@ const STYLE = html`<style>
 
 function describeDays(days: number[], { t, formatter }: PrintContext): string {
   if (days.length === formatter.orderedWeekdays.length) return t('health.frequency.daily');
-  return formatWeekdays(days, formatter);
+  return formatter.formatWeekdays(days);
 }
 
 export async function renderPictureSchedule(

@@ -3,13 +3,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSubject } from '../../../data/subject/subject';
 import { useSubjectTime } from '../../../data/subject/use-now';
+import { joinDetails } from '../../../i18n/join-details';
 import { useFormatter } from '../../../i18n/use-formatter';
 import { Button } from '../../../ui/button';
 import { Column, Panel, Row, type PanelTone } from '../../../ui/layout';
 import { useShowMessage } from '../../../ui/messages';
 import { Text } from '../../../ui/text';
 import { usePersonName } from '../../circle/use-person-name';
-import { joinDetails } from '../../health/describe-medication';
 import { describeChange } from './describe-change';
 
 interface ChangePanelProps {

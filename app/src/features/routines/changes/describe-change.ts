@@ -4,7 +4,7 @@ import { isSameValue } from '@steady/domain/routines/changed-fields';
 import type { RoutineChange } from '@steady/domain/routines/routine-changes';
 import type { TFunction } from 'i18next';
 import type { Formatter } from '../../../i18n/formatter';
-import { joinDetails } from '../../health/describe-medication';
+import { joinDetails } from '../../../i18n/join-details';
 import { describeDays } from '../describe-routine';
 
 /** One line for each thing that `change` did, in the words of the editor's fields. */

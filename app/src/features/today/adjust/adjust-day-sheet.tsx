@@ -5,6 +5,7 @@ import { useRecordQuery } from '../../../data/queries/use-records';
 import { useSubject } from '../../../data/subject/subject';
 import { useZones } from '../../../data/subject/subject-provider';
 import { useSubjectTime } from '../../../data/subject/use-now';
+import { joinDetails } from '../../../i18n/join-details';
 import { ToggleField } from '../../../ui/fields/toggle-field';
 import { Panel } from '../../../ui/layout';
 import { List } from '../../../ui/list';
@@ -59,7 +60,7 @@ export function AdjustDaySheet({ date, onClose }: { date: string; onClose: () =>
             {listRuns(plan).map((run) => (
               <Panel key={run.id} gap={8} role="group" aria-label={run.name}>
                 <Text variant="label" headingLevel={3}>
-                  {run.date < date ? `${run.name} · ${t('common.yesterday')}` : run.name}
+                  {joinDetails(run.name, run.date < date && t('common.yesterday'))}
                 </Text>
                 <ToggleField
                   label={t(isToday ? 'today.adjust.notToday' : 'today.adjust.notThisDay')}

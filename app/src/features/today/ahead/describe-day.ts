@@ -3,7 +3,8 @@ import type { Difference, UpcomingDay } from '@steady/domain/routines/week-ahead
 import { getWallTime } from '@steady/domain/time/zone';
 import type { TFunction } from 'i18next';
 import type { Formatter } from '../../../i18n/formatter';
-import { formatMedicationTitle, joinDetails } from '../../health/describe-medication';
+import { joinDetails } from '../../../i18n/join-details';
+import { formatMedicationTitle } from '../../health/describe-medication';
 import { describeStep } from '../../routines/describe-routine';
 
 export interface DayEntry {
