@@ -1,6 +1,12 @@
 import { expect, test } from 'vitest';
 import * as z from 'zod';
-import { defineOpenObject, defineRequiredText, localDateSchema, normalizeText } from './fields';
+import {
+  defineOpenObject,
+  defineRequiredText,
+  localDateSchema,
+  normalizeText,
+  truncateText,
+} from './fields';
 
 test.each([
   ['outer spaces', '  tea ', 'tea'],
@@ -27,4 +33,13 @@ test('an open object keeps unknown fields', () => {
 
 test.each(['2027-02-29', '0001-01-01', '2027-13-01'])('rejects the date %s', (date) => {
   expect(localDateSchema.safeParse(date).success).toBe(false);
+});
+
+test.each([
+  ['keeps text that fits', 'abcde', 'abcde'],
+  ['counts the ellipsis', 'abcdef', 'abcd…'],
+  ['leaves no space before the ellipsis', 'abc def', 'abc…'],
+  ['splits no surrogate pair', 'abc😀def', 'abc…'],
+])('truncateText %s', (_name, text, expected) => {
+  expect(truncateText(text, 5)).toBe(expected);
 });

@@ -21,6 +21,11 @@ export function normalizeText(text: string): string {
     .trim();
 }
 
+/** The result's length, with its ellipsis, is at most `maxLength`. */
+export function truncateText(text: string, maxLength: number): string {
+  return text.length <= maxLength ? text : `${normalizeText(text.slice(0, maxLength - 1))}…`;
+}
+
 export function defineText(maxLength: number) {
   return z.string().overwrite(normalizeText).max(maxLength);
 }

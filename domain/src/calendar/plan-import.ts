@@ -1,6 +1,6 @@
 import { APPOINTMENT_LIMITS } from '../entities/health';
 import type { EntityData } from '../entities/registry';
-import { normalizeText } from '../fields';
+import { truncateText } from '../fields';
 import { groupBy } from '../group-by';
 import { DEFAULT_REMINDER_MIN, type Appointment } from '../health/appointments';
 import type { RecordEdit } from '../records/edits';
@@ -45,10 +45,6 @@ export function getImportPeriod(today: string, includesPast: boolean): Period {
   };
 }
 
-function shortenText(text: string, maxLength: number): string {
-  return text.length > maxLength ? normalizeText(`${text.slice(0, maxLength - 1)}…`) : text;
-}
-
 /** The file decides title, time and place. What the user added to `stored` is kept. */
 function mergeOccurrence(
   occurrence: CalendarOccurrence,
@@ -56,7 +52,7 @@ function mergeOccurrence(
   seriesId: string,
 ): AppointmentData {
   const { date, start, durationMin } = occurrence;
-  const fileNotes = shortenText(occurrence.notes, APPOINTMENT_LIMITS.notes);
+  const fileNotes = truncateText(occurrence.notes, APPOINTMENT_LIMITS.notes);
   const hasOwnNotes = !!stored?.notes && hashText(stored.notes) !== stored.importedNotesHash;
   const reminderMin = occurrence.reminderMin ?? (start === null ? 0 : DEFAULT_REMINDER_MIN);
   return {
@@ -66,8 +62,8 @@ function mergeOccurrence(
     onlyMe: occurrence.isPrivate,
     seriesId,
     ...stored,
-    title: shortenText(occurrence.title, APPOINTMENT_LIMITS.title),
-    place: shortenText(occurrence.place, APPOINTMENT_LIMITS.place),
+    title: truncateText(occurrence.title, APPOINTMENT_LIMITS.title),
+    place: truncateText(occurrence.place, APPOINTMENT_LIMITS.place),
     notes: hasOwnNotes ? stored.notes : fileNotes,
     importedNotesHash: hasOwnNotes || !fileNotes ? null : hashText(fileNotes),
     date,

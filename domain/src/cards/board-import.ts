@@ -3,7 +3,7 @@ import {
   MAX_GROUP_NAME_LENGTH,
   MAX_SPOKEN_TEXT_LENGTH,
 } from '../entities/cards';
-import { normalizeText, type PictureRef } from '../fields';
+import { truncateText, type PictureRef } from '../fields';
 import type { Board, BoardCard } from '../formats/open-board';
 import type { RecordEdit } from '../records/edits';
 import { CARD_COLOR_NAMES, CARD_COLORS } from './card-colors';
@@ -21,10 +21,6 @@ export interface BoardImportPlan {
   /** Boards that are skipped, because a group has the same name and card texts. */
   duplicateCount: number;
   shortenedCount: number;
-}
-
-function truncateText(text: string, maxLength: number): string {
-  return text.length <= maxLength ? text : `${normalizeText(text.slice(0, maxLength - 1))}…`;
 }
 
 function formatContentKey({ name, cards }: { name: string; cards: { text: string }[] }): string {

@@ -1,12 +1,11 @@
 import type { RecordReader } from '../records/reader';
 import type { Timeline } from '../schedule/timeline';
-import { addDays } from '../time/local-date';
+import { addDays, DAYS_PER_WEEK } from '../time/local-date';
 import { listDoses, loadDoseRecords, type DoseOccurrence } from './dose-occurrences';
 import type { Medication } from './medication-schedule';
 
 /** A gap below this share of the new schedule's shortest gap is reported. */
 const SHORT_GAP_RATIO = 0.75;
-const DAYS_PER_WEEK = 7;
 
 export interface ScheduleChange {
   medicationId: string;

@@ -11,7 +11,6 @@ const planSchema = z.object({
 });
 /** What a person has bought. It may have expired. */
 export type Plan = z.infer<typeof planSchema>;
-export type Tier = Plan['tier'];
 
 export const entitlementSchema = planSchema.extend({
   /** The name of the Family owner, if the tier comes from a seat. */

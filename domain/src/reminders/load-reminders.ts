@@ -11,13 +11,13 @@ import { MISSED_AFTER_MS } from '../schedule/occurrence';
 import { buildZoneTimeline, getLatestValue } from '../schedule/timeline';
 import { MINUTE_MS } from '../time/clock';
 import { addDays, type Period } from '../time/local-date';
+import { MINUTES_PER_DAY } from '../time/wall-time';
 import { getLocalDate, getWallTime, resolveWallTime } from '../time/zone';
 import type { PlanWindow } from './build-triggers';
 import type { ReminderSchedule } from './plan-reminders';
 import type { Reminder } from './reminder';
 
 const ALL_DAY_REMINDER_TIME = '09:00';
-const MINUTES_PER_DAY = 24 * 60;
 
 type OwnerReminder = Omit<Reminder, 'ownerId'>;
 

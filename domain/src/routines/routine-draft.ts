@@ -1,14 +1,13 @@
 import * as z from 'zod';
 import { activitySchema, routineEntities } from '../entities/routines';
 import { idSchema, wallTimeSchema } from '../fields';
-import { addMinutes, getMinuteOfDay } from '../time/wall-time';
+import { addMinutes, getMinuteOfDay, MINUTES_PER_DAY } from '../time/wall-time';
 import { getStartTime, type SavedRoutine } from './saved-routine';
 import { computeDayOffsets, MAX_DAY_OFFSET } from './step-order';
 
 /** At clock times on chosen days, at any time on chosen days, or whenever the user starts it. */
 export const SCHEDULE_KINDS = ['timed', 'anyTime', 'onDemand'] as const;
 const MAX_STEP_COUNT = 50;
-const MINUTES_PER_DAY = 24 * 60;
 
 /** `time` is what was typed. It is kept while the routine is untimed, and empty means no time. */
 const stepDraftSchema = activitySchema.extend({ id: idSchema, time: z.string().trim() });

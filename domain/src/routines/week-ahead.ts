@@ -4,12 +4,10 @@ import type { RecordReader } from '../records/reader';
 import { buildOccurrenceId } from '../schedule/occurrence';
 import { getLatestValue, type Timeline } from '../schedule/timeline';
 import { DAY_MS } from '../time/clock';
-import { addDays, listDates, type Period } from '../time/local-date';
+import { addDays, DAYS_PER_WEEK, listDates, type Period } from '../time/local-date';
 import { getWallTime, resolveWallTime } from '../time/zone';
 import type { PlannedStep } from './planned-step';
 import { loadPlannedSteps } from './step-occurrences';
-
-const DAYS_PER_WEEK = 7;
 
 /** How a step or dose differs from usual, which is the same weekday one week earlier. */
 export type Difference =

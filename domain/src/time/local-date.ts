@@ -1,5 +1,7 @@
 import { DAY_MS } from './clock';
 
+export const DAYS_PER_WEEK = 7;
+
 // Dates are `YYYY-MM-DD` strings. Their arithmetic runs in UTC, where every day has 24 hours.
 
 export function addDays(date: string, dayCount: number): string {

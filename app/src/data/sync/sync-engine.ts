@@ -28,8 +28,6 @@ function getFailureStatus(error: unknown): SyncStatus {
   return code === 'offline' || code === 'timeout' ? 'offline' : 'failed';
 }
 
-export type SyncEngine = ReturnType<typeof createSyncEngine>;
-
 export function createSyncEngine(options: SyncEngineOptions) {
   const status = createObservable<SyncStatus>('starting');
   /** From 0 to 1 while history arrives in several pages; otherwise null. */

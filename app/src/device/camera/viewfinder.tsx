@@ -1,9 +1,8 @@
 import { Camera, CameraView } from 'expo-camera';
 import { File } from 'expo-file-system';
 import { useEffect, useRef, useState } from 'react';
+import { JPEG_QUALITY } from '../photos/encoding';
 import type { CameraProps, TakePhoto } from './types';
-
-const JPEG_QUALITY = 0.85;
 
 export function Viewfinder({ onStateChange }: CameraProps) {
   const view = useRef<CameraView>(null);

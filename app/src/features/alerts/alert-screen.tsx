@@ -13,7 +13,7 @@ import { useWorkspace } from '../../data/session/session-context';
 import { Button } from '../../ui/button';
 import { Panel, Row, Section } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
-import { ReadView } from '../../ui/read-view';
+import { ReadGate } from '../../ui/read-gate';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { TARGET_SIZE, useTheme } from '../../ui/theme/theme';
@@ -104,10 +104,9 @@ export function AlertScreen() {
   const { t } = useTranslation();
   const { alertId } = useLocalSearchParams<{ alertId: string }>();
   const read = useRemoteQuery('readAlert', { id: alertId });
-  if (read.status === 'ready') return <AlertDetails alert={read.value} />;
   return (
-    <Screen title={t('alerts.updates.crisis')}>
-      <ReadView read={read}>{() => null}</ReadView>
-    </Screen>
+    <ReadGate title={t('alerts.updates.crisis')} read={read}>
+      {(alert) => <AlertDetails alert={alert} />}
+    </ReadGate>
   );
 }

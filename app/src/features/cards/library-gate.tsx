@@ -1,7 +1,6 @@
 import type { CardLibrary } from '@steady/domain/cards/card-library';
 import type { ReactNode } from 'react';
-import { ReadView } from '../../ui/read-view';
-import { Screen } from '../../ui/screen';
+import { ReadGate } from '../../ui/read-gate';
 import { useCardLibrary } from './use-card-library';
 
 interface LibraryGateProps {
@@ -13,10 +12,9 @@ interface LibraryGateProps {
 /** Holds back an editing screen until the stored cards are read, so a failed read overwrites none. */
 export function LibraryGate({ title, children }: LibraryGateProps) {
   const { read } = useCardLibrary();
-  if (read.status === 'ready') return children(read.value);
   return (
-    <Screen title={title}>
-      <ReadView read={read}>{children}</ReadView>
-    </Screen>
+    <ReadGate title={title} read={read}>
+      {children}
+    </ReadGate>
   );
 }

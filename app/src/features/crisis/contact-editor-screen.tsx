@@ -12,7 +12,7 @@ import { navigateBack } from '../../ui/navigation';
 import { Screen } from '../../ui/screen';
 import { DraftNotice } from '../forms/draft-notice';
 import { useDraftForm } from '../forms/use-draft-form';
-import { WithSupportDetails } from '../profile/with-support-details';
+import { SupportDetailsGate } from '../profile/support-details-gate';
 
 const contactFormSchema = supportEntities.crisisContact.schema.omit({ order: true });
 
@@ -79,8 +79,8 @@ export function ContactEditorScreen() {
   const { id } = useLocalSearchParams<{ id?: string }>();
   const title = t(id ? 'crisis.contacts.edit' : 'crisis.contacts.add');
   return (
-    <WithSupportDetails title={title}>
+    <SupportDetailsGate title={title}>
       {({ contacts }) => <ContactForm title={title} contactId={id} contacts={contacts} />}
-    </WithSupportDetails>
+    </SupportDetailsGate>
   );
 }

@@ -20,8 +20,8 @@ import { Picture } from '../pictures/picture';
 import { HiddenInSimpleMode } from '../simple-mode/hidden-in-simple-mode';
 import { ReadAloudButton } from '../speech/read-aloud-button';
 import { DetailSections } from './detail-sections';
+import { SupportDetailsGate } from './support-details-gate';
 import { useSaveProfile } from './use-support-details';
-import { WithSupportDetails } from './with-support-details';
 
 function FieldsSheet({ details, onClose }: { details: SupportDetails; onClose: () => void }) {
   const { t } = useTranslation();
@@ -125,8 +125,8 @@ function AboutMeCard({ details }: { details: SupportDetails }) {
 export function AboutMeScreen() {
   const { t } = useTranslation();
   return (
-    <WithSupportDetails title={t('profile.aboutMe.title')}>
+    <SupportDetailsGate title={t('profile.aboutMe.title')}>
       {(details) => <AboutMeCard details={details} />}
-    </WithSupportDetails>
+    </SupportDetailsGate>
   );
 }

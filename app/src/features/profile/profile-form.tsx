@@ -10,8 +10,8 @@ import { Screen } from '../../ui/screen';
 import { DraftNotice } from '../forms/draft-notice';
 import type { AppForm } from '../forms/use-app-form';
 import { useDraftForm } from '../forms/use-draft-form';
+import { SupportDetailsGate } from './support-details-gate';
 import { useSaveProfile } from './use-support-details';
-import { WithSupportDetails } from './with-support-details';
 
 type EditableField = Exclude<keyof Profile, 'aboutMeFields'>;
 type TextFieldName = keyof typeof IS_MULTILINE;
@@ -106,8 +106,8 @@ function LoadedProfileForm({
 /** A screen that edits some of the profile's fields. */
 export function ProfileForm(props: ProfileFormProps) {
   return (
-    <WithSupportDetails title={props.title}>
+    <SupportDetailsGate title={props.title}>
       {({ profile }) => <LoadedProfileForm {...props} profile={profile} />}
-    </WithSupportDetails>
+    </SupportDetailsGate>
   );
 }

@@ -1,7 +1,7 @@
+import { MINUTES_PER_DAY } from '@steady/domain/time/wall-time';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../../i18n/use-formatter';
 
-const MINUTES_PER_DAY = 24 * 60;
 const TIMED_REMINDERS = [0, 15, 30, 60, 120, MINUTES_PER_DAY];
 const ALL_DAY_REMINDERS = [0, MINUTES_PER_DAY, 7 * MINUTES_PER_DAY];
 
