@@ -1,5 +1,6 @@
 import { DAY_MS } from '../time/clock';
 import { addDays, type Period } from '../time/local-date';
+import { yieldToEventLoop } from '../time/yield-to-event-loop';
 import { getLocalDate, resolveWallTime } from '../time/zone';
 import { getText, listChildren, parseCalendars, type Component } from './components';
 import { toWallDate } from './date-values';
@@ -36,6 +37,7 @@ export interface CalendarContents {
 
 /** Two zones' clocks differ by at most 26 hours. */
 const ZONE_MARGIN_MS = 2 * DAY_MS;
+const OCCURRENCES_PER_BATCH = 1000;
 
 type Dated = Pick<CalendarOccurrence, 'date' | 'start'>;
 
@@ -44,12 +46,12 @@ export function compareOccurrences(a: Dated, b: Dated): number {
   return (a.start ?? 0) - (b.start ?? 0);
 }
 
-/** Reads the occurrences that start in `period`, as dated in `zone`. Throws a `CalendarError`. */
-export function readCalendarSeries(
+/** Yields after each batch of occurrences, where a caller may pause. */
+function* readInBatches(
   source: string | Uint8Array,
   period: Period,
   zone: string,
-): CalendarContents {
+): Generator<void, CalendarContents> {
   const periodStart = resolveWallTime(period.firstDate, '00:00', zone);
   const periodEnd = resolveWallTime(addDays(period.lastDate, 1), '00:00', zone);
   const range = { fromWallMs: periodStart - ZONE_MARGIN_MS, toWallMs: periodEnd + ZONE_MARGIN_MS };
@@ -106,6 +108,36 @@ export function readCalendarSeries(
   }
 
   const events = mapReadable(parseCalendars(source), readEvents).flat();
-  const series = mapReadable(groupEvents(events), readSeries);
+  const series: CalendarSeries[] = [];
+  let batchEnd = 0;
+  for (const eventSeries of groupEvents(events)) {
+    series.push(...mapReadable([eventSeries], readSeries));
+    if (occurrenceCount - batchEnd < OCCURRENCES_PER_BATCH) continue;
+    batchEnd = occurrenceCount;
+    yield;
+  }
   return { series, unreadableCount };
+}
+
+type ReadParameters = Parameters<typeof readInBatches>;
+
+/** Reads the occurrences that start in `period`, as dated in `zone`. Throws a `CalendarError`. */
+export function readCalendarSeries(...parameters: ReadParameters): CalendarContents {
+  const batches = readInBatches(...parameters);
+  for (;;) {
+    const { done, value } = batches.next();
+    if (done) return value;
+  }
+}
+
+/** `readCalendarSeries` for a screen, which stays responsive meanwhile. */
+export async function readCalendarSeriesAsync(
+  ...parameters: ReadParameters
+): Promise<CalendarContents> {
+  const batches = readInBatches(...parameters);
+  for (;;) {
+    const { done, value } = batches.next();
+    await yieldToEventLoop();
+    if (done) return value;
+  }
 }

@@ -1,6 +1,6 @@
 import { MAX_CALENDAR_BYTES } from '@steady/domain/calendar/limits';
 import { getImportPeriod, planImport, type SeriesPlan } from '@steady/domain/calendar/plan-import';
-import { readCalendarSeries } from '@steady/domain/calendar/read-series';
+import { readCalendarSeriesAsync } from '@steady/domain/calendar/read-series';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSubject } from '../../data/subject/subject';
@@ -30,7 +30,7 @@ export function useImportPreview() {
     showMessage(null);
     const stored = await reader.list('appointment');
     const period = getImportPeriod(today, includesPast);
-    const { series, unreadableCount } = readCalendarSeries(file.bytes, period, zone);
+    const { series, unreadableCount } = await readCalendarSeriesAsync(file.bytes, period, zone);
     const plans = planImport(series, stored, { period, defaultTitle: t('calendarFiles.untitled') });
     setPreview({ file, includesPast, plans, unreadableCount });
   }
