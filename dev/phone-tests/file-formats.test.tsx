@@ -1,8 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { VITAMIN_EDIT } from '../testing/routine-edits';
-import { createTestAccount } from '../testing/test-account';
-import { createPhone, pressButton, renderApp } from './phone-app';
+import { pressButton, renderSignedInApp } from './phone-app';
 import { server } from './server';
 
 // The formats' rules are tested elsewhere. These run their libraries without Node's extra built-ins.
@@ -18,14 +17,6 @@ const WEEKLY_EVENT = [
   'END:VCALENDAR',
 ].join('\r\n');
 
-async function openRoute(path, edits = []) {
-  const phone = createPhone(server);
-  const account = await createTestAccount(server);
-  await account.writeEdits(edits);
-  await renderApp(phone, { account, path });
-  return phone;
-}
-
 async function exportFile({ files }, buttonName) {
   await pressButton(buttonName);
   await waitFor(() => expect(files.sharedFiles).toHaveLength(1));
@@ -33,7 +24,7 @@ async function exportFile({ files }, buttonName) {
 }
 
 test('a recurring event is imported and exported', async () => {
-  const phone = await openRoute('/health/calendar-files');
+  const phone = await renderSignedInApp(server, { path: '/health/calendar-files' });
   phone.files.filesToPick.push({ name: 'a.ics', bytes: new TextEncoder().encode(WEEKLY_EVENT) });
   await pressButton('Choose a calendar file');
   await pressButton('Import 3 appointments');
@@ -46,7 +37,7 @@ test('a recurring event is imported and exported', async () => {
 });
 
 test('an exported board package is read back', async () => {
-  const phone = await openRoute('/cards/files');
+  const phone = await renderSignedInApp(server, { path: '/cards/files' });
   phone.files.filesToPick.push(await exportFile(phone, 'Export cards'));
 
   await pressButton('Choose a file');
@@ -55,7 +46,7 @@ test('an exported board package is read back', async () => {
 });
 
 test('a data export is read back', async () => {
-  const phone = await openRoute('/settings/data', [VITAMIN_EDIT]);
+  const phone = await renderSignedInApp(server, { path: '/settings/data', edits: [VITAMIN_EDIT] });
   phone.files.filesToPick.push(await exportFile(phone, 'Export my data'));
 
   await pressButton('Choose an export file');

@@ -1,18 +1,11 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
-import { createTestAccount } from '../testing/test-account';
-import { createPhone, pressButton, renderApp } from './phone-app';
+import { pressButton, renderSignedInApp } from './phone-app';
 import { server } from './server';
 
 const pasteText = async (label, text) => userEvent.paste(await screen.findByLabelText(label), text);
 
-async function openPhone(path) {
-  const phone = createPhone(server);
-  await renderApp(phone, { account: await createTestAccount(server), path });
-  return phone;
-}
-
 test('an as-needed medication shows when it was last taken', async () => {
-  await openPhone('/health');
+  await renderSignedInApp(server, { path: '/health' });
   await pressButton('Add medication');
   await pasteText('Name', 'Examplol');
   await userEvent.press(screen.getByRole('radio', { name: 'As needed' }));
@@ -27,7 +20,7 @@ test('an as-needed medication shows when it was last taken', async () => {
 });
 
 test('a deleted appointment comes back with Undo', async () => {
-  await openPhone('/health?tab=appointments');
+  await renderSignedInApp(server, { path: '/health?tab=appointments' });
   await pressButton('Add appointment');
   await pasteText('Title', 'Dentist');
   await pasteText('Time', '3 pm');
@@ -42,7 +35,7 @@ test('a deleted appointment comes back with Undo', async () => {
 });
 
 test('Save as PDF hands the document to the share sheet', async () => {
-  const { files } = await openPhone('/print/cards');
+  const { files } = await renderSignedInApp(server, { path: '/print/cards' });
 
   await pressButton('Save as PDF');
 

@@ -6,7 +6,7 @@ import { getMockContext } from 'expo-router/testing-library';
 import { Platform } from 'react-native';
 import { createLocalBilling } from '../app/local-billing';
 import { createFakeDevice } from '../device/fake-device';
-import { createTestApiClient } from '../testing/test-account';
+import { createTestAccount, createTestApiClient } from '../testing/test-account';
 
 export const ROUTES_DIRECTORY = join(__dirname, '../../app/src/app');
 
@@ -29,6 +29,15 @@ export async function renderApp(device, { account, path = '/' } = {}) {
     createBilling: createLocalBilling(device.network),
   };
   return render(<AppRoot dependencies={dependencies} context={routes} location={path} />);
+}
+
+/** Renders the app for a new account whose records are `edits`. Resolves to its phone. */
+export async function renderSignedInApp(server, { preferences, edits = [], path } = {}) {
+  const account = await createTestAccount(server, preferences);
+  await account.writeEdits(edits);
+  const phone = createPhone(server);
+  await renderApp(phone, { account, path });
+  return phone;
 }
 
 export async function pressButton(name) {

@@ -1,18 +1,9 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { buildRoutineEdits, LAUNDRY, MORNING, VITAMIN_EDIT } from '../testing/routine-edits';
-import { createTestAccount } from '../testing/test-account';
-import { createPhone, pressButton, renderApp } from './phone-app';
+import { pressButton, renderSignedInApp } from './phone-app';
 import { server } from './server';
 
 const fillField = async (label, text) => userEvent.paste(await screen.findByLabelText(label), text);
-
-async function openApp({ preferences, edits = [], path } = {}) {
-  const account = await createTestAccount(server, preferences);
-  await account.writeEdits(edits);
-  const phone = createPhone(server);
-  await renderApp(phone, { account, path });
-  return phone;
-}
 
 async function resumeAt(phone, isoTime) {
   await server.setTime(isoTime);
@@ -20,7 +11,7 @@ async function resumeAt(phone, isoTime) {
 }
 
 test('a new routine is on Today, and its reminders fire with the app closed', async () => {
-  const { notifications } = await openApp();
+  const { notifications } = await renderSignedInApp(server);
   await pressButton('Create routine');
   await fillField('Routine name', 'Morning');
   await fillField('What to do', 'Brush teeth');
@@ -44,7 +35,7 @@ test('a new routine is on Today, and its reminders fire with the app closed', as
 
 test("backgrounded on Monday night and resumed on Tuesday, Today has Tuesday's steps", async () => {
   const routine = { name: 'Tuesdays', days: [2], steps: [{ title: 'Swim', time: '09:00' }] };
-  const phone = await openApp({ edits: buildRoutineEdits(routine) });
+  const phone = await renderSignedInApp(server, { edits: buildRoutineEdits(routine) });
   await screen.findByText('Nothing is planned today');
   await resumeAt(phone, '2027-06-14T20:00:00Z');
   await screen.findByText(/^Monday/);
@@ -59,26 +50,32 @@ test.each([
   ['nowAndNext', 2],
   ['oneAtATime', 1],
 ])('the daily structure %s shows %i of 3 steps', async (dayStructure, expectedCount) => {
-  await openApp({ preferences: { dayStructure }, edits: buildRoutineEdits(MORNING) });
+  await renderSignedInApp(server, {
+    preferences: { dayStructure },
+    edits: buildRoutineEdits(MORNING),
+  });
   expect(await screen.findAllByRole('button', { name: /^Done: / })).toHaveLength(expectedCount);
 });
 
 test('one thing at a time still shows a dose that is due', async () => {
   const edits = [...buildRoutineEdits(MORNING), VITAMIN_EDIT];
-  const phone = await openApp({ preferences: { dayStructure: 'oneAtATime' }, edits });
+  const phone = await renderSignedInApp(server, {
+    preferences: { dayStructure: 'oneAtATime' },
+    edits,
+  });
   await screen.findByText('Get dressed');
   await resumeAt(phone, '2027-06-10T06:21:00Z');
   expect(await screen.findByRole('button', { name: /^Taken: Vitamin D/ })).toBeOnTheScreen();
 });
 
 test('hiding Feelings removes the check-in from Today', async () => {
-  await openApp({ preferences: { hiddenFeatures: ['emotions'] } });
+  await renderSignedInApp(server, { preferences: { hiddenFeatures: ['emotions'] } });
   await screen.findByText('No routine yet');
   expect(screen.queryByText('How do I feel?')).toBeNull();
 });
 
 test('a low-energy day leaves the essential step', async () => {
-  await openApp({ edits: buildRoutineEdits(MORNING) });
+  await renderSignedInApp(server, { edits: buildRoutineEdits(MORNING) });
   await pressButton(/^Change today/);
   await userEvent.press(await screen.findByRole('switch', { name: 'Low-energy day' }));
   await pressButton('Close');
@@ -86,7 +83,7 @@ test('a low-energy day leaves the essential step', async () => {
 });
 
 test('a duplicate is a second routine with steps of its own', async () => {
-  await openApp({ edits: buildRoutineEdits(LAUNDRY), path: '/routines' });
+  await renderSignedInApp(server, { edits: buildRoutineEdits(LAUNDRY), path: '/routines' });
   await pressButton('Laundry, 3 steps');
   await pressButton(/^Duplicate/);
   await screen.findByText('New routine');
@@ -101,7 +98,7 @@ describe('step by step', () => {
   const listSpokenTexts = ({ speech }) => speech.audibleUtterances.map(({ text }) => text);
 
   async function followUntilNotice(preferences) {
-    const phone = await openApp({ preferences, edits, path: '/routines' });
+    const phone = await renderSignedInApp(server, { preferences, edits, path: '/routines' });
     await pressButton('Start: Laundry');
     await screen.findByText('Then: Start the machine');
     await resumeAt(phone, '2027-06-10T05:09:00Z');

@@ -1,17 +1,14 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { createLocalBilling } from '../app/local-billing';
 import { createTestAccount } from '../testing/test-account';
-import { createPhone, pressButton, renderApp } from './phone-app';
+import { createPhone, pressButton, renderApp, renderSignedInApp } from './phone-app';
 import { server } from './server';
 
 const CONTACT = { name: 'Mum', phone: '+44 (0)7700 900123', order: 0 };
 
-async function openSignedIn(path, preferences) {
-  const phone = createPhone(server);
-  const account = await createTestAccount(server, preferences);
-  await account.writeEdits([{ entity: 'crisisContact', id: 'mum', data: CONTACT }]);
-  await renderApp(phone, { account, path });
-  return phone;
+function renderWithContact(path, preferences) {
+  const edits = [{ entity: 'crisisContact', id: 'mum', data: CONTACT }];
+  return renderSignedInApp(server, { preferences, edits, path });
 }
 
 async function startPremiumCall(phone) {
@@ -25,7 +22,7 @@ test.each([
   [true, 2],
   [false, 0],
 ])('with haptics %s, two grounding steps play %i taps', async (haptics, expectedCount) => {
-  const phone = await openSignedIn('/calm/grounding', { haptics });
+  const phone = await renderWithContact('/calm/grounding', { haptics });
   await pressButton('Done');
   expect(phone.haptics.tapCount).toBe(expectedCount);
 });
@@ -46,14 +43,14 @@ test.each([
   ['type', 'Text: Mum'],
   ['cards', 'Show a help card'],
 ])('the preference to %s puts "%s" first on Crisis', async (commStyle, expectedName) => {
-  await openSignedIn('/crisis', { commStyle });
+  await renderWithContact('/crisis', { commStyle });
   await screen.findByText('Mum');
   const [firstButton] = screen.getAllByRole('button', { name: /: Mum$|help card$/ });
   expect(firstButton).toHaveAccessibleName(expectedName);
 });
 
 test('Text opens the messaging app with prepared words', async () => {
-  const phone = await openSignedIn('/crisis');
+  const phone = await renderWithContact('/crisis');
   await pressButton('Text: Mum');
   expect(decodeURIComponent(phone.links.openedUrls[0])).toMatch(
     'sms:+447700900123?body=I need help.',
@@ -61,7 +58,7 @@ test('Text opens the messaging app with prepared words', async () => {
 });
 
 test('a device that cannot call shows the number to dial', async () => {
-  const phone = await openSignedIn('/crisis');
+  const phone = await renderWithContact('/crisis');
   phone.links.hasTelephony = false;
   await pressButton('Call: Mum');
   expect(await screen.findByRole('alert')).toHaveTextContent(CONTACT.phone, { exact: false });
@@ -79,12 +76,12 @@ test('the emergency number works when storage does not', async () => {
 });
 
 test('the voice picker says how many voices the device has', async () => {
-  await openSignedIn('/settings/voice');
+  await renderWithContact('/settings/voice');
   expect(await screen.findByText('This device has 2 Spanish voices')).toBeOnTheScreen();
 });
 
 test('starting a call on the free plan shows the upgrade sheet', async () => {
-  await openSignedIn('/assistant/call');
+  await renderWithContact('/assistant/call');
   await pressButton('Start call');
   expect(await screen.findByRole('button', { name: 'See plans' })).toBeOnTheScreen();
 });
@@ -117,6 +114,6 @@ test('a denied microphone links to the system settings', async () => {
 });
 
 test('with sound off, the call screen warns that a call makes sound', async () => {
-  await openSignedIn('/assistant/call', { sound: false });
+  await renderWithContact('/assistant/call', { sound: false });
   expect(await screen.findByText('A call makes sound')).toBeOnTheScreen();
 });

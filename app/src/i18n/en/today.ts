@@ -81,7 +81,6 @@ export const today = {
   },
   follow: {
     position: '{{name}} · step {{number}} of {{total}}',
-    progress: '{{done}} of {{total}} steps finished',
     timeLeft: 'About {{duration}} left',
     timeEnded: 'The timer has ended. You can take more time.',
     then: 'Then: {{title}}',

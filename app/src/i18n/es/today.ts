@@ -84,7 +84,6 @@ export const today: Translation<typeof en.today> = {
   },
   follow: {
     position: '{{name}} · paso {{number}} de {{total}}',
-    progress: '{{done}} de {{total}} pasos terminados',
     timeLeft: 'Tiempo que queda: {{duration}}',
     timeEnded: 'El tiempo terminó. Puedes tomarte más tiempo.',
     then: 'Después: {{title}}',
