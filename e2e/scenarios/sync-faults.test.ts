@@ -98,6 +98,7 @@ test.each([YEAR_MS, -YEAR_MS])('travel takes effect with the clock %i ms off', a
 
 test('the return home is recorded although the app was killed just after recording the trip', async () => {
   const { device } = phone;
+  await recordZoneChange(phone.workspace, account.id, device);
   // Closing the database fails every later statement, as a kill does.
   phone.records.subscribe(phone.database.close);
   device.system.settings.zone = 'Asia/Tokyo';
