@@ -65,7 +65,11 @@ export const recordEndpoints = defineEndpoints({
   readRecords: {
     path: '/api/records/read',
     summary: "Read a linked person's records; null if they are not shared",
-    input: subjectInputSchema.extend({ entity: entityNameSchema, range: recordRangeSchema }),
+    input: subjectInputSchema.extend({
+      entity: entityNameSchema,
+      range: recordRangeSchema,
+      id: idSchema.optional(),
+    }),
     output: z.object({ records: z.array(syncRecordSchema).nullable() }),
   },
   writeRecords: {

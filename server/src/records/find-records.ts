@@ -31,11 +31,11 @@ export async function findRecordsInRange(
   queries: Queries,
   ownerId: string,
   entity: EntityName,
-  { from = MIN_LIVE_SORT_KEY, before, order, limit }: RecordRange,
+  { from = MIN_LIVE_SORT_KEY, before, order, limit, id }: RecordRange & { id?: string },
 ): Promise<SyncRecord[]> {
   const rows = await queries.find(
     recordsTable,
-    { ownerId, entity, sortKey: { gte: from, lt: before } },
+    { ownerId, entity, sortKey: { gte: from, lt: before }, ...(id && { id }) },
     { orderBy: 'sortKey', order, limit },
   );
   return rows.map(toSyncRecord);

@@ -11,7 +11,7 @@ export const MAX_RECORDS_PER_READ = 20_000;
 
 export const readRecords: Handler<'readRecords'> = async (input, context) => {
   const { store, accountId } = context;
-  const { ownerId, entity } = input;
+  const { ownerId, entity, id } = input;
   const access = await resolveReadAccess(store, accountId, input);
   if (!canReadEntity(access, entity)) return { records: null };
   const topic = findEntityTopic(entity);
@@ -21,7 +21,7 @@ export const readRecords: Handler<'readRecords'> = async (input, context) => {
 
   // "Only me" records must not use up the limit: a short page would reveal that they exist.
   for (let limit = visibleLimit; ; limit *= 2) {
-    const found = await findRecordsInRange(store, ownerId, entity, { ...range, limit });
+    const found = await findRecordsInRange(store, ownerId, entity, { ...range, limit, id });
     const records = found
       .filter(({ data }) => canReadRecord(access, { entity, data }))
       .slice(0, visibleLimit);

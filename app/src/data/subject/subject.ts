@@ -2,7 +2,9 @@ import type { Access } from '@steady/domain/access/access';
 import type { Permission } from '@steady/domain/access/permissions';
 import { ApiError } from '@steady/domain/api/errors';
 import type { SubjectInput } from '@steady/domain/api/records';
+import type { EntityName } from '@steady/domain/entities/registry';
 import type { RecordEdit } from '@steady/domain/records/edits';
+import type { RecordRange } from '@steady/domain/records/range';
 import type { RecordReader } from '@steady/domain/records/reader';
 import { parseRecords } from '@steady/domain/records/record';
 import { createRequiredContext } from '../../required-context';
@@ -42,11 +44,15 @@ export function createLinkedSubject(
 ): Subject {
   const { ownerId, viewAs, permissions, basePath } = link;
 
-  const listRecords: RecordReader['list'] = async (entity, range = {}) => {
-    const { records } = await callApi('readRecords', { ownerId, viewAs, entity, range });
+  async function readRecords<Name extends EntityName>(
+    entity: Name,
+    range: RecordRange = {},
+    id?: string,
+  ) {
+    const { records } = await callApi('readRecords', { ownerId, viewAs, entity, range, id });
     if (!records) throw new NotSharedError(`Entity ${entity} is not shared`);
-    return parseRecords(records);
-  };
+    return parseRecords<Name>(records);
+  }
 
   return {
     kind: 'linked',
@@ -55,9 +61,8 @@ export function createLinkedSubject(
     access: { kind: 'limited', permissions },
     basePath,
     reader: {
-      list: listRecords,
-      get: async (entity, id) =>
-        (await listRecords(entity)).find((record) => record.id === id) ?? null,
+      list: readRecords,
+      get: async (entity, id) => (await readRecords(entity, {}, id))[0] ?? null,
     },
     async writeEdits(edits) {
       if (viewAs) throw new ApiError('forbidden', 'A subject with viewAs is read-only');

@@ -14,7 +14,7 @@ import { Screen } from '../../ui/screen';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
 import { useAppForm } from '../forms/use-app-form';
-import { LockedScreen } from '../simple-mode/simple-mode-gate';
+import { UnlockScreen } from '../simple-mode/unlock-screen';
 import { useEmergencySettings } from './use-emergency-settings';
 
 interface CustomNumberSheetProps {
@@ -110,5 +110,5 @@ export function CountryScreen() {
   const { isSimpleMode } = useViewer();
   const { isLoading, emergencyNumber, hasTraveled } = useEmergencySettings();
   if (isSimpleMode && isLoading) return null;
-  return isSimpleMode && emergencyNumber && !hasTraveled ? <LockedScreen /> : <CountryList />;
+  return isSimpleMode && emergencyNumber && !hasTraveled ? <UnlockScreen /> : <CountryList />;
 }

@@ -2,9 +2,7 @@ import type { ComponentType, ReactNode } from 'react';
 import { useViewer } from '../../data/subject/viewer';
 import { createLazyScreen } from '../../ui/lazy-screen';
 
-export const LockedScreen = createLazyScreen(
-  async () => (await import('../lazy-exports')).UnlockScreen,
-);
+const LockedScreen = createLazyScreen(async () => (await import('../lazy-exports')).UnlockScreen);
 const TodayScreen = createLazyScreen(
   async () => (await import('../lazy-exports')).SimpleTodayScreen,
 );
