@@ -50,11 +50,3 @@ test('listing images reads only the chat messages that have one', async () => {
     recordCount: 1,
   });
 });
-
-test('a read by id returns that record alone', async () => {
-  const owner = await createTestAccount(server);
-  const data = { name: 'Mum', phone: '555', order: 0 };
-  await owner.writeEdits(['a', 'b'].map((id) => ({ entity: 'crisisContact', id, data })));
-  const input = { ownerId: owner.id, entity: 'crisisContact', range: {}, id: 'b' };
-  expect((await owner.callApi('readRecords', input)).records).toMatchObject([{ id: 'b' }]);
-});

@@ -166,3 +166,11 @@ test('after a restore a device uploads what the server lost, even if others have
   expect(await listNames(tablet)).toEqual(['Lost', 'New 1', 'New 2']);
   expect(await listNames(phone)).toEqual(['Lost', 'New 1', 'New 2']);
 });
+
+test('a read by id returns that record alone', async () => {
+  const owner = await createTestAccount(server);
+  const data = { name: 'Mum', phone: '555', order: 0 };
+  await owner.writeEdits(['a', 'b'].map((id) => ({ entity: 'crisisContact', id, data })));
+  const input = { ownerId: owner.id, entity: 'crisisContact', range: {}, id: 'b' };
+  expect((await owner.callApi('readRecords', input)).records).toMatchObject([{ id: 'b' }]);
+});

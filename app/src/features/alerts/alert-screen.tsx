@@ -17,7 +17,7 @@ import { ReadGate } from '../../ui/read-gate';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { TARGET_SIZE, useTheme } from '../../ui/theme/theme';
-import { useFormatMoment } from './use-format-moment';
+import { useFormatMoment } from '../../i18n/use-format-moment';
 import { WhatHelps } from './what-helps';
 
 const LATE_AFTER_MS = 2 * MINUTE_MS;

@@ -18,7 +18,7 @@ import { Notice } from '../../ui/notice';
 import { Text } from '../../ui/text';
 import { useAnnouncement } from '../../ui/use-announcement';
 import { findAlertCommand, type AlertEndpoint, type OwnAlert } from './own-alert';
-import { useFormatMoment } from './use-format-moment';
+import { useFormatMoment } from '../../i18n/use-format-moment';
 
 const UNSENT_REASONS = {
   starting: 'sending',

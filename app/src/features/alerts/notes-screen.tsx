@@ -18,7 +18,7 @@ import { ListScreen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { useLinkedPerson } from '../circle/linked-person-context';
 import { useDraftForm } from '../forms/use-draft-form';
-import { useFormatMoment } from './use-format-moment';
+import { useFormatMoment } from '../../i18n/use-format-moment';
 
 const noteFormSchema = z.object({ text: noteTextSchema });
 

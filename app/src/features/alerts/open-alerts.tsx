@@ -10,7 +10,7 @@ import { Text } from '../../ui/text';
 import { useAnnouncement } from '../../ui/use-announcement';
 import { PermissionNotice } from '../reminders/permission-notice';
 import { ReachNotice } from './reach-notice';
-import { useFormatMoment } from './use-format-moment';
+import { useFormatMoment } from '../../i18n/use-format-moment';
 import { useOpenAlerts } from './use-open-alerts';
 
 function OpenAlertPanel({ id, ownerName: name, need, pressedAt, response }: ReceivedAlert) {

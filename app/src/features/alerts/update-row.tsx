@@ -13,7 +13,7 @@ import { joinDetails } from '../../i18n/join-details';
 import { ListRow } from '../../ui/list';
 import { usePersonName } from '../circle/use-person-name';
 import { describeIntensity } from '../emotions/describe-entry';
-import { useFormatMoment } from './use-format-moment';
+import { useFormatMoment } from '../../i18n/use-format-moment';
 
 const ICONS = {
   routine: ListChecks,

@@ -8,12 +8,12 @@ import { describeEmotion } from '../emotions/describe-entry';
 import { EMOTION_PICTURES } from '../emotions/emotion-pictures';
 import { Picture } from '../pictures/picture';
 import { DashboardRow } from './dashboard-row';
-import { useInstantFormat } from './use-instant-format';
+import { useFormatMoment } from '../../i18n/use-format-moment';
 
 export function LastCheckIn() {
   const { t } = useTranslation();
   const { basePath } = useSubject();
-  const formatInstant = useInstantFormat();
+  const formatInstant = useFormatMoment();
   const read = useRecords('emotionEntry', { order: 'desc', limit: 1 });
   return (
     <DashboardRow title={t('insights.dashboard.emotions')} read={read}>

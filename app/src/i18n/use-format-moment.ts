@@ -1,15 +1,19 @@
+import { getValueAt } from '@steady/domain/schedule/timeline';
 import { addDays } from '@steady/domain/time/local-date';
 import { getLocalDate } from '@steady/domain/time/zone';
 import { useTranslation } from 'react-i18next';
-import { useSubjectTime } from '../../data/subject/use-now';
-import { useFormatter } from '../../i18n/use-formatter';
+import { useZones } from '../data/subject/subject-provider';
+import { useSubjectTime } from '../data/subject/use-now';
+import { useFormatter } from './use-formatter';
 
 /** Returns a function that formats an instant in the subject's zone, with its day unless that is today. */
 export function useFormatMoment(): (instant: number) => string {
   const { t } = useTranslation();
   const { formatInstantTime, formatDateTime } = useFormatter();
-  const { zone, today } = useSubjectTime();
+  const { today } = useSubjectTime();
+  const zones = useZones();
   return (instant) => {
+    const zone = getValueAt(zones, instant);
     const date = getLocalDate(instant, zone);
     const time = formatInstantTime(instant, zone);
     if (date === today) return time;
