@@ -34,7 +34,7 @@ export function ProgressRing({ fraction, size, color = 'primary', children }: Pr
       }}
     >
       <View aria-hidden style={StyleSheet.absoluteFill}>
-        <Svg width={size} height={size}>
+        <Svg width={size} height={size} viewBox={`0 0 ${size} ${size}`}>
           <Circle {...circle} fill={colors.surface} stroke={colors[TRACK_COLORS[color]]} />
           {fraction > 0 && (
             <Circle
