@@ -243,3 +243,16 @@ test("one child's quiet mode does not hold a sibling's reminders", async () => {
 
   expect(phone.listShownUntil('06-10 09:00')).toEqual(['06-10 08:00 Mía: Ducha']);
 });
+
+test("a device's report without the server's proof removes no guardian", async () => {
+  const claimed = {
+    id: benLinkId,
+    status: 'revoked',
+    permissions: [],
+    updatedAt: server.clock.now(),
+  };
+  await ana.callApi('syncLinks', { knownLinks: [claimed] });
+  expect(await server.store.find(careLinksTable, { id: benLinkId })).toMatchObject([
+    { status: 'active' },
+  ]);
+});

@@ -21,6 +21,8 @@ const linkStateSchema = z.object({
   status: z.enum(['pending', 'active', 'revoked']),
   permissions: permissionsSchema,
   updatedAt: instantSchema,
+  /** Issued by the server for a revoked link. It replaces the password that removes a guardian. */
+  revocationProof: idSchema.optional(),
 });
 export type LinkState = z.infer<typeof linkStateSchema>;
 

@@ -2,6 +2,7 @@ import type { CaregiverLink, LinkState } from '@steady/domain/api/circle';
 import { expandPermissions } from '@steady/domain/circle/permission-sets';
 import { careLinksTable, type CareLinkRow } from '../access/care-links-table';
 import { listManagedProfileIds } from '../access/managed-profiles';
+import { computeKeyedHash } from '../accounts/keyed-hash';
 import { accountsTable } from '../accounts/tables';
 import type { Handler, RequestContext } from '../api/handler';
 import { reapplyGuardianRemoval } from '../family/guardian-links';
@@ -10,8 +11,18 @@ import type { Queries } from '../store/store';
 import { endLink, reduceLinkAccess } from './link-changes';
 import { changeLink } from './require-link';
 
-function toLinkState({ id, status, permissions, updatedAt }: CareLinkRow): LinkState {
-  return { id, status, permissions: expandPermissions(permissions), updatedAt };
+function computeRevocationProof(tokenSecret: string, linkId: string): string {
+  return computeKeyedHash(tokenSecret, 'revokedLink', linkId);
+}
+
+function toLinkState(
+  { id, status, permissions, updatedAt }: CareLinkRow,
+  tokenSecret: string,
+): LinkState {
+  const state = { id, status, permissions: expandPermissions(permissions), updatedAt };
+  return status === 'revoked'
+    ? { ...state, revocationProof: computeRevocationProof(tokenSecret, id) }
+    : state;
 }
 
 async function findAccountLinks(queries: Queries, accountId: string) {
@@ -33,8 +44,10 @@ async function reapplyRevocations(
   known: LinkState,
 ): Promise<boolean> {
   if (link.status === 'revoked') return false;
-  if (link.isGuardian)
-    return known.status === 'revoked' && reapplyGuardianRemoval(context, link.id);
+  if (link.isGuardian) {
+    const isProven = known.revocationProof === computeRevocationProof(context.tokenSecret, link.id);
+    return isProven && reapplyGuardianRemoval(context, link.id);
+  }
   if (known.status === 'revoked') {
     await changeLink(context, link.id, 'either', endLink);
     return true;
@@ -49,7 +62,7 @@ async function reapplyRevocations(
   return true;
 }
 
-async function describeCaregivers(queries: Queries, links: CareLinkRow[]) {
+async function describeCaregivers(queries: Queries, links: CareLinkRow[], tokenSecret: string) {
   const caregiverIds = links.map(({ caregiverId }) => caregiverId);
   const getName = await loadDisplayNames(queries, caregiverIds);
   const accounts = await queries.find(accountsTable, { id: { in: caregiverIds } });
@@ -57,7 +70,7 @@ async function describeCaregivers(queries: Queries, links: CareLinkRow[]) {
     const { recipientId, caregiverId, status, isGuardian } = link;
     const account = status === 'revoked' ? null : accounts.find(({ id }) => id === caregiverId);
     return {
-      ...toLinkState(link),
+      ...toLinkState(link, tokenSecret),
       recipientId,
       caregiverId,
       isGuardian,
@@ -69,7 +82,7 @@ async function describeCaregivers(queries: Queries, links: CareLinkRow[]) {
 }
 
 export const syncLinks: Handler<'syncLinks'> = async ({ knownLinks }, context) => {
-  const { store, accountId } = context;
+  const { store, accountId, tokenSecret } = context;
   const knownById = new Map(knownLinks.map((known) => [known.id, known]));
   const stored = await findAccountLinks(store, accountId);
   let isStale = false;
@@ -80,7 +93,7 @@ export const syncLinks: Handler<'syncLinks'> = async ({ knownLinks }, context) =
 
   const current = isStale ? await findAccountLinks(store, accountId) : stored;
   return {
-    caregiverLinks: await describeCaregivers(store, current.asRecipient),
-    recipientLinks: current.asCaregiver.map(toLinkState),
+    caregiverLinks: await describeCaregivers(store, current.asRecipient, tokenSecret),
+    recipientLinks: current.asCaregiver.map((link) => toLinkState(link, tokenSecret)),
   };
 };

@@ -13,11 +13,12 @@ export const knownLinksValue: LocalValue<KnownLinks | null> = {
 
 function listLinkStates(known: KnownLinks | null): LinkState[] {
   const links = known ? [...known.caregiverLinks, ...known.recipientLinks] : [];
-  return links.map(({ id, status, permissions, updatedAt }) => ({
+  return links.map(({ id, status, permissions, updatedAt, revocationProof }) => ({
     id,
     status,
     permissions,
     updatedAt,
+    revocationProof,
   }));
 }
 
