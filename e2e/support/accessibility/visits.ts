@@ -22,6 +22,7 @@ export const SIGNED_IN_VISITS = [
   defineVisit('/ahead'),
   defineVisit('/follow/morning'),
   defineVisit('/follow/evening?stepId=evening-3', 'today.done'),
+  defineVisit('/follow/evening?stepId=evening-3'),
   defineVisit('/tasks/new'),
   defineVisit('/tasks/parcel', 'pictures.choose'),
   defineVisit('/routines'),
