@@ -1,6 +1,6 @@
 import type { Plan } from './entitlement';
 
-export const FREE_CAREGIVER_LIMIT = 1;
+const FREE_CAREGIVER_LIMIT = 1;
 export const PREMIUM_CAREGIVER_LIMIT = 2;
 export const FAMILY_SEAT_COUNT = 5;
 

@@ -1,1 +1,3 @@
-export { UnlockedScreen as default } from '../../features/simple-mode/unlocked-screen';
+import { UnlockedScreen } from '../../features/simple-mode/unlocked-screen';
+
+export default UnlockedScreen;
