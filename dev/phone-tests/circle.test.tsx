@@ -1,4 +1,5 @@
 import { screen, userEvent } from '@testing-library/react-native';
+import { VITAMIN_EDIT } from '../testing/routine-edits';
 import { createTestAccount } from '../testing/test-account';
 import { createPhone, pressButton, renderApp } from './phone-app';
 import { server } from './server';
@@ -38,6 +39,19 @@ describe('a support worker', () => {
     await userEvent.type(screen.getByLabelText('Search'), 'alv');
     expect(listRowLabels()).toEqual([expect.stringMatching(/^Álvaro/)]);
   });
+});
+
+test("a dose marked on the dashboard is confirmed with its owner's name", async () => {
+  const worker = await createTestAccount(server, { role: 'caregiver' });
+  const eva = await createLinkedRecipient(worker, 'Eva', ['recordDoses']);
+  await eva.writeEdits([VITAMIN_EDIT]);
+  await server.setTime('2027-06-10T08:25+02:00');
+  await renderApp(createPhone(server), { account: worker });
+
+  await pressButton(/^Eva, 0?8:20 dose not marked/);
+  await pressButton(/^Taken: Vitamin D/);
+
+  expect(await screen.findByText('Eva · Vitamin D is marked as taken.')).toBeOnTheScreen();
 });
 
 test('leaving with an unticked permission says that it is not saved yet', async () => {

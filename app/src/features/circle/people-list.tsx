@@ -31,8 +31,7 @@ export function PeopleList({ people }: { people: LinkedPerson[] }) {
     .sort((a, b) => getRank(a) - getRank(b) || a.name.localeCompare(b.name, i18n.language));
   useAnnouncement(matches.length === 0 ? t('circle.people.noMatch') : undefined);
 
-  function describeStatus({ id, lastSyncAt }: LinkedPerson): string {
-    if (alertingIds.has(id)) return t('circle.people.openAlert');
+  function describeLastSync({ lastSyncAt }: LinkedPerson): string {
     if (lastSyncAt === null) return t('circle.caregivers.linked');
     return t('circle.people.lastNews', { age: formatAge(lastSyncAt) });
   }
@@ -41,6 +40,11 @@ export function PeopleList({ people }: { people: LinkedPerson[] }) {
     const dose = unmarkedDoses.get(id);
     if (!dose) return undefined;
     return t('circle.people.unmarkedDose', { time: formatInstantTime(dose.dueAt, dose.zone) });
+  }
+
+  function describePerson(person: LinkedPerson): string {
+    if (alertingIds.has(person.id)) return t('circle.people.openAlert');
+    return joinDetails(describeUnmarkedDose(person), describeLastSync(person));
   }
 
   return (
@@ -64,7 +68,7 @@ export function PeopleList({ people }: { people: LinkedPerson[] }) {
               key={person.id}
               leading={<Avatar name={person.name} />}
               title={person.name}
-              detail={joinDetails(describeUnmarkedDose(person), describeStatus(person))}
+              detail={describePerson(person)}
               onPress={() => router.push(formatPersonPath({ ownerId: person.id }))}
             />
           ))}

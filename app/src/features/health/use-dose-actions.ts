@@ -12,9 +12,12 @@ import { getLocalDate } from '@steady/domain/time/zone';
 import { useTranslation } from 'react-i18next';
 import { useSubject } from '../../data/subject/subject';
 import { useZones } from '../../data/subject/subject-provider';
+import { useViewer } from '../../data/subject/viewer';
 import { useDevice } from '../../device/device-context';
+import { joinDetails } from '../../i18n/join-details';
 import { useShowMessage } from '../../ui/messages';
 import { useTapLock } from '../../ui/use-tap-lock';
+import { useLinkedPerson } from '../circle/linked-person-context';
 
 type MarkTarget = Pick<
   DoseOccurrence,
@@ -24,7 +27,11 @@ type MarkTarget = Pick<
 /** Every write to a dose, each with its message and Undo. */
 export function useDoseActions() {
   const { t } = useTranslation();
-  const { access, viewAs, writeEdits } = useSubject();
+  const { kind, access, viewAs, writeEdits } = useSubject();
+  const linkedName = useLinkedPerson()?.name;
+  const { displayName } = useViewer().preferences;
+  // The message stays on screen when a caregiver opens another person.
+  const ownerName = kind === 'managed' ? displayName : linkedName;
   const { clock, system } = useDevice();
   const zones = useZones();
   const showMessage = useShowMessage();
@@ -34,7 +41,10 @@ export function useDoseActions() {
     await writeEdits([buildDoseMarkEdit(dose, mark)]);
     lockTaps();
     showMessage({
-      text: t(`health.dose.saved.${mark?.status ?? 'cleared'}`, { name: dose.medication.name }),
+      text: joinDetails(
+        ownerName,
+        t(`health.dose.saved.${mark?.status ?? 'cleared'}`, { name: dose.medication.name }),
+      ),
       onUndo: () => writeEdits([buildDoseMarkEdit(dose.mark ?? dose, dose.mark)]),
     });
   }
