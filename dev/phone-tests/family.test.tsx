@@ -113,6 +113,7 @@ test('a dose is marked with the PIN, and the device stays locked', async () => {
 });
 
 test("a tap on the guardian's reminder stays in the child's profile", async () => {
+  await waitFor(async () => expect(await phone.notifications.listScheduledIds()).not.toEqual([]));
   await server.setTime('2027-06-10T08:21+02:00');
   const reminder = phone.notifications.listHistory().find(({ title }) => title.startsWith('Ana'));
   await act(async () => phone.notifications.tapNotification(reminder));
