@@ -1,5 +1,5 @@
 import { listConditions, type Condition } from '@steady/server/store/conditions';
-import type { Queries, Table } from '@steady/server/store/store';
+import type { Queries, RowTuple, Table } from '@steady/server/store/store';
 
 /** Rows by table name, then by primary key. In a transaction's overlay, null marks a removal. */
 export type TableRows = Map<string, Map<string, object | null>>;
@@ -24,6 +24,11 @@ function meetsCondition(row: object, { column, operator, value }: Condition): bo
 
 function getRowKey<Row>(table: Table<Row>, row: Row): string {
   return JSON.stringify(table.primaryKey.map((column) => row[column]));
+}
+
+function toTupleValue(value: unknown): unknown {
+  const isJson = typeof value === 'object' && value !== null && !(value instanceof Uint8Array);
+  return isJson ? JSON.stringify(value) : value;
 }
 
 /** Reads `committed` through `overlay`, and writes to `overlay` alone. */
@@ -53,13 +58,20 @@ export function createMemoryQueries(committed: TableRows, overlay: TableRows): Q
     return Promise.resolve();
   }
 
+  const find: Queries['find'] = (table, filter, { orderBy, order, limit } = {}) => {
+    const rows = selectRows(table, filter);
+    if (orderBy)
+      rows.sort((a, b) => Number(a[orderBy] > b[orderBy]) - Number(a[orderBy] < b[orderBy]));
+    if (order === 'desc') rows.reverse();
+    return Promise.resolve(structuredClone(rows.slice(0, limit)));
+  };
+
   return {
-    find(table, filter, { orderBy, order, limit } = {}) {
-      const rows = selectRows(table, filter);
-      if (orderBy)
-        rows.sort((a, b) => Number(a[orderBy] > b[orderBy]) - Number(a[orderBy] < b[orderBy]));
-      if (order === 'desc') rows.reverse();
-      return Promise.resolve(structuredClone(rows.slice(0, limit)));
+    find,
+    async findTuples(table, columns, filter, options) {
+      const rows = await find(table, filter, options);
+      const tuples = rows.map((row) => columns.map((column) => toTupleValue(row[column])));
+      return tuples as RowTuple<(typeof rows)[number], typeof columns>[];
     },
     put: (table, rows) => writeRows(table, rows, (row) => row),
     update: (table, filter, patch) =>

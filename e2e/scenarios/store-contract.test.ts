@@ -1,6 +1,7 @@
 import { HAS_POSTGRES, openTestBackend } from '@steady/dev/testing/test-backend';
 import { careLinksTable } from '@steady/server/access/care-links-table';
 import { rateLimitsTable as table } from '@steady/server/accounts/tables';
+import { recordsTable } from '@steady/server/records/tables';
 import { removeInBatches } from '@steady/server/store/remove-in-batches';
 import { afterAll, beforeAll, beforeEach, describe, expect, test, vi } from 'vitest';
 
@@ -62,6 +63,23 @@ for (const name of ['in-memory', 'PostgreSQL']) {
       await store.put(careLinksTable, links.slice(0, 2));
       await store.put(careLinksTable, links.slice(2));
       expect(await store.find(careLinksTable, {}, { orderBy: 'id' })).toEqual(links);
+    });
+
+    test('findTuples returns the named columns, with JSON as text', async () => {
+      const stamp = { version: 1, sortKey: '', updatedAt: 2 ** 42, updatedBy: 'a', deviceId: 'a' };
+      const buildRecord = (id, data) => ({ ownerId: 'a', entity: 'card', id, data, ...stamp });
+      await store.put(recordsTable, [buildRecord('a', { text: 'Sí' }), buildRecord('b', null)]);
+      expect(
+        await store.findTuples(
+          recordsTable,
+          ['data', 'updatedAt'],
+          { ownerId: 'a' },
+          { orderBy: 'id' },
+        ),
+      ).toEqual([
+        ['{"text":"Sí"}', 2 ** 42],
+        [null, 2 ** 42],
+      ]);
     });
 
     test('statements that start together run in order', async () => {

@@ -36,6 +36,8 @@ export interface Server {
 
 const MAX_SOCKET_MESSAGE_BYTES = 2048;
 const MIN_COMPRESSED_BYTES = 8192;
+/** Holds a compressed pull page. Each further chunk costs a thread pool task and a socket write. */
+const GZIP_CHUNK_BYTES = 128 * 1024;
 const PREFLIGHT_CACHE_SECONDS = 7200;
 /** How long a client may take to send a request. The app allows an image upload 60 s. */
 const REQUEST_TIMEOUT_MS = 90_000;
@@ -85,7 +87,7 @@ export async function createServer(options: ServerOptions): Promise<Server> {
   await app.register(fastifyCompress, {
     encodings: ['gzip'],
     threshold: MIN_COMPRESSED_BYTES,
-    zlibOptions: { level: 1 },
+    zlibOptions: { level: 1, chunkSize: GZIP_CHUNK_BYTES },
     globalDecompression: false,
   });
   await app.register(fastifyWebsocket, {

@@ -5,7 +5,6 @@ import { queueForCaregiver, queueForRecipient } from '../alerts/inbox/queue-mess
 import { applyEdits } from '../records/apply-edits';
 import { createRecordReader } from '../records/find-records';
 import type { WriteOrigin } from '../records/record-write';
-import { recordsTable } from '../records/tables';
 import type { Queries, Transaction } from '../store/store';
 
 type ConflictEdit = Extract<RecordEdit, { entity: 'doseConflict' }>;
@@ -28,23 +27,17 @@ function buildConflictEdit(pushed: SyncRecord, stored: SyncRecord): ConflictEdit
 }
 
 /**
- * The pushed dose marks that meet someone else's mark which the device had not pulled by
- * `knownVersion`. Call it before `changes` are saved.
+ * The pushed dose marks that meet someone else's mark in `unseenRecords`, the stored records that
+ * the device had not pulled. Call it before `changes` are saved.
  */
 export async function findDoseConflicts(
   queries: Queries,
   ownerId: string,
   changes: SyncRecord[],
-  knownVersion: number,
+  unseenRecords: SyncRecord[],
 ): Promise<ConflictEdit[]> {
   const pushedMarks = changes.filter(({ entity }) => entity === 'doseRecord');
-  if (pushedMarks.length === 0) return [];
-  const unseenMarks = await queries.find(recordsTable, {
-    ownerId,
-    entity: 'doseRecord',
-    id: { in: pushedMarks.map(({ id }) => id) },
-    version: { gt: knownVersion },
-  });
+  const unseenMarks = unseenRecords.filter(({ entity }) => entity === 'doseRecord');
 
   const conflicts: ConflictEdit[] = [];
   for (const stored of unseenMarks) {

@@ -1,5 +1,6 @@
 import pg from 'pg';
 import { enforceResponseTimeout, RESPONSE_TIMEOUT_MS } from './response-timeout';
+import { DEFAULT_PARSERS } from './type-parsers';
 
 /** A responsive PostgreSQL cancels the statement first, which keeps the connection. */
 const STATEMENT_TIMEOUT_MS = RESPONSE_TIMEOUT_MS - 500;
@@ -7,12 +8,9 @@ const STATEMENT_TIMEOUT_MS = RESPONSE_TIMEOUT_MS - 500;
 const IDLE_TRANSACTION_TIMEOUT_MS = 10_000;
 
 export function createPool(databaseUrl: string, options: pg.PoolConfig = {}): pg.Pool {
-  const types = new pg.TypeOverrides();
-  // Every bigint column holds an instant or a counter, both far below 2^53.
-  types.setTypeParser(pg.types.builtins.INT8, Number);
   const pool = new pg.Pool({
     connectionString: databaseUrl,
-    types,
+    types: DEFAULT_PARSERS,
     connectionTimeoutMillis: RESPONSE_TIMEOUT_MS,
     statement_timeout: STATEMENT_TIMEOUT_MS,
     idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,

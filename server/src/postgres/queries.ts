@@ -1,6 +1,6 @@
 import pg from 'pg';
 import { listConditions } from '../store/conditions';
-import type { Queries } from '../store/store';
+import type { FindOptions, Queries, RowTuple } from '../store/store';
 import type { RunStatement, Statement } from './statements';
 
 type Row = Record<string, unknown>;
@@ -29,7 +29,11 @@ function encodeValue(value: unknown = null): unknown {
   return value !== null && getSqlType(value) === 'json' ? JSON.stringify(value) : value;
 }
 
-function addFilter(command: string, filter: object, values: unknown[] = []): Required<Statement> {
+function addFilter(
+  command: string,
+  filter: object,
+  values: unknown[] = [],
+): Statement & { values: unknown[] } {
   const conditions = listConditions(filter);
   const clauses = conditions.map(({ column, operator, value }) => {
     if (operator === 'in') return `${quoteName(column)} = any(${bindValue(values, value)})`;
@@ -62,14 +66,30 @@ function buildUpsert(tableName: string, primaryKey: readonly string[], rows: Row
   return { text, values };
 }
 
+function buildSelect<TableRow>(
+  selectList: string,
+  tableName: string,
+  filter: object,
+  { orderBy, order, limit }: FindOptions<TableRow> = {},
+): Statement {
+  const statement = addFilter(`select ${selectList} from ${quoteName(tableName)}`, filter);
+  const direction = order === 'desc' ? 'desc' : 'asc';
+  if (orderBy) statement.text += ` order by ${quoteName(orderBy)} ${direction}`;
+  if (limit !== undefined) statement.text += ` limit ${bindValue(statement.values, limit)}`;
+  return statement;
+}
+
 export function createQueries(run: RunStatement): Queries {
   return {
-    async find(table, filter, { orderBy, order, limit } = {}) {
-      const statement = addFilter(`select * from ${quoteName(table.name)}`, filter);
-      const direction = order === 'desc' ? 'desc' : 'asc';
-      if (orderBy) statement.text += ` order by ${quoteName(orderBy)} ${direction}`;
-      if (limit !== undefined) statement.text += ` limit ${bindValue(statement.values, limit)}`;
-      return (await run(statement)) as NonNullable<typeof table.rowType>[];
+    async find(table, filter, options) {
+      const rows = await run(buildSelect('*', table.name, filter, options));
+      return rows as NonNullable<typeof table.rowType>[];
+    },
+
+    async findTuples(table, columns, filter, options) {
+      const statement = buildSelect(columns.map(quoteName).join(), table.name, filter, options);
+      const tuples = await run({ ...statement, returnsTuples: true });
+      return tuples as RowTuple<NonNullable<typeof table.rowType>, typeof columns>[];
     },
 
     async put(table, rows) {

@@ -1,8 +1,9 @@
 import { PAGE_VERSION_SPAN, type SyncOutput } from '@steady/domain/api/records';
 import { toInstantSortKey } from '@steady/domain/entities/define-entity';
+import { RECORD_TUPLE_FIELDS } from '@steady/domain/records/record-tuple';
 import { DAY_MS } from '@steady/domain/time/clock';
-import type { Queries } from '../store/store';
-import { recordsTable, toSyncRecord, type PersonRow } from './tables';
+import type { Filter, Queries } from '../store/store';
+import { recordsTable, type PersonRow, type RecordRow } from './tables';
 
 const MIN_PAGE_RECORD_COUNT = PAGE_VERSION_SPAN / 2;
 const RECENT_WINDOW_MS = 4 * DAY_MS;
@@ -15,21 +16,22 @@ export async function pullPage(
   afterVersion: number,
   now: number,
 ): Promise<Pick<SyncOutput, 'records' | 'cursor'>> {
+  const findRows = (filter: Filter<RecordRow>, limit?: number) =>
+    queries.findTuples(recordsTable, RECORD_TUPLE_FIELDS, { ownerId, ...filter }, { limit });
   const rows = [];
   let version = Math.min(afterVersion, latestVersion);
   // A span of versions bounds each query's work under any plan, which ORDER BY with LIMIT does not.
   // Edits and purges leave gaps, so a page can take several spans.
   while (version < latestVersion && rows.length < MIN_PAGE_RECORD_COUNT) {
     const span = { gt: version, lte: Math.min(version + PAGE_VERSION_SPAN, latestVersion) };
-    rows.push(...(await queries.find(recordsTable, { ownerId, version: span })));
+    rows.push(...(await findRows({ version: span })));
     version = span.lte;
   }
 
   if (afterVersion === 0 && version < latestVersion) {
     // The first page also carries what Today needs, so it is right before the history arrives.
     const sortKey = { gte: toInstantSortKey(now - RECENT_WINDOW_MS) };
-    const filter = { ownerId, sortKey, version: { gt: version } };
-    rows.push(...(await queries.find(recordsTable, filter, { limit: MAX_RECENT_RECORD_COUNT })));
+    rows.push(...(await findRows({ sortKey, version: { gt: version } }, MAX_RECENT_RECORD_COUNT)));
   }
-  return { records: rows.map(toSyncRecord), cursor: { version, checkpoint } };
+  return { records: rows, cursor: { version, checkpoint } };
 }

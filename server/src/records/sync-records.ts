@@ -38,7 +38,8 @@ async function pushChanges(
     ]);
     const knownVersion = cursor?.version ?? 0;
     const { writes, ...answers } = classifyChanges(changes, stored, knownVersion, now);
-    const conflicts = await findDoseConflicts(transaction, ownerId, changes, knownVersion);
+    const unseenRecords = stored.filter(({ version }) => version > knownVersion);
+    const conflicts = await findDoseConflicts(transaction, ownerId, changes, unseenRecords);
     const owner = await saveRecords(
       transaction,
       origin,

@@ -31,12 +31,26 @@ export interface FindOptions<Row> {
   limit?: number;
 }
 
+type TupleValue<Value> = Value extends Uint8Array ? Value : Value extends object ? string : Value;
+
+/** The values of `Columns`, with each JSON column as its text. */
+export type RowTuple<Row, Columns extends readonly Column<Row>[]> = {
+  -readonly [Index in keyof Columns]: TupleValue<Row[Columns[Index]]>;
+};
+
 export interface Queries {
   find: <Row>(
     table: Table<Row>,
     filter: NoInfer<Filter<Row>>,
     options?: NoInfer<FindOptions<Row>>,
   ) => Promise<Row[]>;
+  /** For bulk reads: like `find`, but it builds no row objects and parses no JSON. */
+  findTuples: <Row, const Columns extends readonly Column<Row>[]>(
+    table: Table<Row>,
+    columns: Columns,
+    filter: NoInfer<Filter<Row>>,
+    options?: NoInfer<FindOptions<Row>>,
+  ) => Promise<RowTuple<Row, Columns>[]>;
   /** Inserts, or replaces by primary key. */
   put: <Row>(table: Table<Row>, rows: NoInfer<readonly Row[]>) => Promise<void>;
   /** Changes existing rows only, so it cannot bring back a row that was just removed. */

@@ -34,8 +34,8 @@ export function createImageSync(
   let nextRecheckAt = 0;
 
   // A comparison reads every card and chat message, so a change with no image starts none.
-  records.subscribe(({ ownerId, writtenRecords }) => {
-    if (syncedOwnerIds.has(ownerId) && writtenRecords.some(referencesImage)) {
+  records.subscribe(({ ownerId, listWrittenRecords }) => {
+    if (syncedOwnerIds.has(ownerId) && listWrittenRecords().some(referencesImage)) {
       syncedOwnerIds.delete(ownerId);
     }
   });

@@ -1,4 +1,9 @@
-import { recordDataSchema, type RecordKey, type SyncRecord } from '@steady/domain/records/record';
+import type { RecordKey, SyncRecord } from '@steady/domain/records/record';
+import {
+  decodeRecordTuple,
+  encodeRecordTuple,
+  type RecordTuple,
+} from '@steady/domain/records/record-tuple';
 import type { SqlValue } from '../../device/databases/types';
 import type { Execute } from '../database/database';
 
@@ -6,13 +11,8 @@ export type RecordRow = Omit<SyncRecord, 'data'> & { data: string | null; syncSt
 
 /** Null if the row's JSON is damaged. */
 export function decodeRow(row: RecordRow): SyncRecord | null {
-  const { entity, id, updatedAt, updatedBy, deviceId, sortKey } = row;
-  try {
-    const data = row.data === null ? null : recordDataSchema.parse(JSON.parse(row.data));
-    return { entity, id, data, updatedAt, updatedBy, deviceId, sortKey };
-  } catch {
-    return null;
-  }
+  const { entity, id, data, updatedAt, updatedBy, deviceId, sortKey } = row;
+  return decodeRecordTuple([entity, id, data, updatedAt, updatedBy, deviceId, sortKey]);
 }
 
 export function selectRows(
@@ -55,22 +55,13 @@ export function selectRowsByKey(
 }
 
 /** Stores each record unless the stored one is newer. One statement: each call has a high fixed cost. */
-export async function upsertRecords(
+export async function upsertTuples(
   execute: Execute,
   ownerId: string,
-  records: SyncRecord[],
+  tuples: RecordTuple[],
   syncState: 'pending' | 'synced',
 ): Promise<void> {
-  if (records.length === 0) return;
-  const rows = records.map((record) => [
-    record.entity,
-    record.id,
-    record.data,
-    record.updatedAt,
-    record.updatedBy,
-    record.deviceId,
-    record.sortKey,
-  ]);
+  if (tuples.length === 0) return;
   await execute(
     `INSERT INTO records
        (owner_id, entity, id, data, updated_at, updated_by, device_id, sort_key, sync_state)
@@ -81,6 +72,15 @@ export async function upsertRecords(
        data = excluded.data, updated_at = excluded.updated_at, updated_by = excluded.updated_by,
        device_id = excluded.device_id, sort_key = excluded.sort_key, sync_state = excluded.sync_state
      WHERE (excluded.updated_at, excluded.device_id) >= (updated_at, device_id)`,
-    [ownerId, syncState, JSON.stringify(rows)],
+    [ownerId, syncState, JSON.stringify(tuples)],
   );
+}
+
+export function upsertRecords(
+  execute: Execute,
+  ownerId: string,
+  records: SyncRecord[],
+  syncState: 'pending' | 'synced',
+): Promise<void> {
+  return upsertTuples(execute, ownerId, records.map(encodeRecordTuple), syncState);
 }

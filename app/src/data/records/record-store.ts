@@ -3,6 +3,7 @@ import { SINGLETON_ID } from '@steady/domain/entities/define-entity';
 import { buildRecords, type EditAuthor, type UncheckedEdit } from '@steady/domain/records/edits';
 import type { RecordReader } from '@steady/domain/records/reader';
 import type { SyncRecord } from '@steady/domain/records/record';
+import { decodeRecordTuple, type RecordTuple } from '@steady/domain/records/record-tuple';
 import type { Database, Execute } from '../database/database';
 import { createEmitter } from '../observable';
 import { hasAccountRecords } from '../session/data-loss';
@@ -14,7 +15,7 @@ export interface RecordChange {
   ownerId: string;
   entities: Set<string>;
   /** Empty if the owner's records were erased. */
-  writtenRecords: SyncRecord[];
+  listWrittenRecords: () => SyncRecord[];
   source: 'edit' | 'sync';
 }
 
@@ -34,8 +35,19 @@ export function createRecordStore(
     emit({
       ownerId,
       entities: new Set(records.map(({ entity }) => entity)),
-      writtenRecords: records,
+      listWrittenRecords: () => records,
       source,
+    });
+  }
+
+  /** Parses the `data` of `tuples` only if a subscriber lists the records. */
+  function announcePull(ownerId: string, tuples: RecordTuple[]) {
+    if (tuples.length === 0) return;
+    emit({
+      ownerId,
+      entities: new Set(tuples.map(([entity]) => entity)),
+      listWrittenRecords: () => tuples.flatMap((tuple) => decodeRecordTuple(tuple) ?? []),
+      source: 'sync',
     });
   }
 
@@ -96,10 +108,18 @@ export function createRecordStore(
     emit({
       ownerId,
       entities: new Set(rows.map(({ entity }) => entity)),
-      writtenRecords: [],
+      listWrittenRecords: () => [],
       source: 'sync',
     });
   }
 
-  return { subscribe, announceChange, createReader, writeEdits, eraseOwner, unreadable };
+  return {
+    subscribe,
+    announceChange,
+    announcePull,
+    createReader,
+    writeEdits,
+    eraseOwner,
+    unreadable,
+  };
 }

@@ -1,9 +1,10 @@
 import { getErrorCode } from '@steady/domain/api/errors';
 import { isSameCursor, type SyncCursor, type SyncOutput } from '@steady/domain/api/records';
 import type { SyncRecord } from '@steady/domain/records/record';
+import { encodeRecordTuple } from '@steady/domain/records/record-tuple';
 import type { CallApi } from '../api/api-client';
 import type { Database } from '../database/database';
-import { upsertRecords } from '../records/record-rows';
+import { upsertTuples } from '../records/record-rows';
 import type { RecordStore } from '../records/record-store';
 import type { BatchLimit } from './batch-limit';
 import type { CommandQueue } from './command-queue';
@@ -67,12 +68,12 @@ export async function syncOwner(
         await execute("UPDATE records SET sync_state = 'pending' WHERE owner_id = ?", [ownerId]);
       }
       const restampedRecords = await settleBatch(execute, ownerId, sent, page);
-      await upsertRecords(execute, ownerId, page.records, 'synced');
+      await upsertTuples(execute, ownerId, page.records, 'synced');
       const { version, checkpoint } = page.cursor;
       await execute('REPLACE INTO sync_cursors VALUES (?, ?, ?)', [ownerId, version, checkpoint]);
       return restampedRecords;
     });
-    records.announceChange(ownerId, [...page.records, ...restamped], 'sync');
+    records.announcePull(ownerId, [...page.records, ...restamped.map(encodeRecordTuple)]);
   }
 
   /** Stores `firstPage` and every page after it. Resolves to the last cursor. */
