@@ -58,9 +58,14 @@ function canSeeAlerts(model: Model, accountId: string, ownerId: string): boolean
   return !listFinalRevocations(model, link, 'crisisAlerts').some(({ isDelivered }) => isDelivered);
 }
 
+/** A pull holds each record's data as JSON text, in which the quotes are escaped. */
+export function findEditIndexes(body: string): number[] {
+  return [...body.matchAll(/"editIndex\\?":(\d+)/g)].map(([, index]) => Number(index));
+}
+
 /** Searches the text of a response, so it covers every endpoint and every field. */
 export function findLeaksInResponse(model: Model, accountId: string, body: string): string[] {
-  const editIndexes = [...body.matchAll(/"editIndex":(\d+)/g)].map(([, index]) => Number(index));
+  const editIndexes = findEditIndexes(body);
   const alertIds: string[] = body.match(/alert-\d+/g) ?? [];
   return [
     ...model.edits
