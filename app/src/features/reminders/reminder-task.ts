@@ -2,14 +2,12 @@ import { syncProfiles } from '../../data/profiles/sync-profiles';
 import type { SessionManager } from '../../data/session/session-manager';
 import { recordOnlineZone, recordZoneChanges } from '../../data/session/record-zone-change';
 import type { Device } from '../../device/device';
-
-/** Loaded on demand, which keeps the planner out of the first screen's script. */
-const importUpdater = () => import('../lazy-exports');
+import { clearNotifications, createReminderUpdater } from './update-reminders';
 
 async function renewReminders(device: Device, sessionManager: SessionManager): Promise<void> {
   const { workspace, session, hasStorage } = await sessionManager.openWorkspace();
   if (!session || !hasStorage) return;
-  const updateReminders = (await importUpdater()).createReminderUpdater(workspace, device);
+  const updateReminders = createReminderUpdater(workspace, device);
   await recordZoneChanges(workspace, device);
   // The system can end the task at any moment, so the plan does not wait for the network.
   await updateReminders('all');
@@ -21,7 +19,7 @@ async function renewReminders(device: Device, sessionManager: SessionManager): P
 }
 
 async function releaseDevice(device: Device): Promise<void> {
-  await Promise.all([(await importUpdater()).clearNotifications(device), device.push.unregister()]);
+  await Promise.all([clearNotifications(device), device.push.unregister()]);
 }
 
 /** The work on reminders that needs no screen: the background top-up, and clearing at sign-out. */
