@@ -1,4 +1,5 @@
 import { createTestAccount } from '@steady/dev/testing/test-account';
+import { reloadApp } from '../support/app-activity';
 import { addCaregiver, listInboxTitles, listNotificationEmails } from '../support/alerts';
 import { expect, goOffline, readNotifications, test } from '../support/fixtures';
 import { tapNotification } from '../support/tap-notification';
@@ -68,7 +69,7 @@ test('an alert pressed offline survives a reload and goes on reconnection', asyn
 
   await pressButton(page, 'Alert my caregivers');
   await expect(page.getByText("You're offline. It will go when you connect.")).toBeVisible();
-  await page.reload();
+  await reloadApp(page);
   await expect(page.getByText('Your alert is not sent yet')).toBeVisible();
   await page.context().setOffline(false);
 

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { renderNote } from '@steady/dev/assistant/render-note';
 import { createTestAccount } from '@steady/dev/testing/test-account';
 import { createRecordReader } from '@steady/server/records/find-records';
+import { reloadApp } from '../support/app-activity';
 import { expect, goOffline, test } from '../support/fixtures';
 
 const getMessageBox = (page) => page.getByRole('textbox', { name: 'Message to Alba' });
@@ -125,7 +126,7 @@ test('offline: the history and the draft stay, and a retry is answered', async (
   await expect(getAnswers(page)).toHaveCount(1);
   await getMessageBox(page).fill('How do I say no?');
   await goOffline(page);
-  await page.reload();
+  await reloadApp(page);
   await expect(getAnswers(page)).toContainText('I am Alba');
 
   await pressButton(page, 'Send');

@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { createCameraPhoto } from '@steady/dev/testing/test-photos';
 import { readOpenBoard } from '@steady/domain/formats/open-board';
+import { reloadApp } from '../support/app-activity';
 import { chooseFile } from '../support/choose-file';
 import { expect, goOffline, test } from '../support/fixtures';
 
@@ -16,7 +17,7 @@ function chooseBoard(page, board) {
 test('offline: a board is previewed, imported, exported and undone', async ({ openApp }) => {
   const page = await openApp({ path: '/cards/files' });
   await goOffline(page);
-  await page.reload();
+  await reloadApp(page);
 
   await chooseBoard(page, {
     name: 'Lunch',

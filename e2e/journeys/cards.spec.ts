@@ -1,5 +1,6 @@
 import { createTestAccount } from '@steady/dev/testing/test-account';
 import { createCameraPhoto, inspectImage } from '@steady/dev/testing/test-photos';
+import { reloadApp } from '../support/app-activity';
 import { chooseFile } from '../support/choose-file';
 import { expect, goOffline, test } from '../support/fixtures';
 
@@ -8,7 +9,7 @@ const closeCard = (page) => getButton(page.getByRole('dialog'), 'Back').click();
 
 async function restartOffline(page) {
   await goOffline(page);
-  await page.reload();
+  await reloadApp(page);
 }
 
 test('offline: a card is made, put first, deleted and brought back', async ({
@@ -54,7 +55,7 @@ test('offline: typed text fits a small screen, flips and is remembered', async (
   await expect(getButton(page, 'Flip to face me')).toBeVisible();
 
   await closeCard(page);
-  await page.reload();
+  await reloadApp(page);
   await expect(getButton(page, text)).toBeVisible();
 });
 

@@ -1,4 +1,5 @@
 import { createTestAccount } from '@steady/dev/testing/test-account';
+import { reloadApp } from '../support/app-activity';
 import { expect, goOffline, test } from '../support/fixtures';
 import { linkAccounts } from '../support/links';
 
@@ -94,7 +95,7 @@ test('circle: a reduction made offline says that it is not yet in effect, then a
   await goOffline(samPage);
   await removeEmotionsPermission(samPage);
   await expect(getButton(samPage, 'Change permissions')).toBeVisible();
-  await samPage.reload();
+  await reloadApp(samPage);
   await expect(samPage.getByText('Not yet in effect')).toBeVisible();
   await expect(alexPage.getByText(/Anxious/).first()).toBeVisible();
   await samPage.context().setOffline(false);

@@ -1,4 +1,5 @@
 import { createTestAccount, insertCareLink } from '@steady/dev/testing/test-account';
+import { reloadApp } from '../support/app-activity';
 import { expect, goOffline, test } from '../support/fixtures';
 
 async function openOffline(openApp, path, account) {
@@ -47,7 +48,7 @@ test('offline: a new plan and contact are on Crisis after a cold start', async (
   await page.getByRole('button', { name: 'Save contact' }).click();
   await page.getByRole('button', { name: 'Text: Mum' }).waitFor();
 
-  await page.reload();
+  await reloadApp(page);
 
   await expect(page.getByText('Put on my headphones')).toBeVisible();
   await expect(page.getByText('07700 900123')).toBeVisible();

@@ -1,4 +1,5 @@
 import { createTestAccount } from '@steady/dev/testing/test-account';
+import { reloadApp } from '../support/app-activity';
 import { expect, goOffline, test } from '../support/fixtures';
 import { buildCheckInEdit } from '../support/insight-records';
 
@@ -8,7 +9,7 @@ test('offline: a check-in takes four taps from Today and joins the chart', async
 }) => {
   const page = await openApp({ account: await createTestAccount(server) });
   await goOffline(page);
-  await page.reload();
+  await reloadApp(page);
 
   await page.getByRole('button', { name: 'How do I feel?' }).click();
   await page.getByRole('radio', { name: 'Happy' }).click();

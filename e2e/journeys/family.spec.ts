@@ -3,6 +3,7 @@ import { readEmailedCode } from '@steady/dev/testing/emailed-code';
 import { buildRoutineEdits, VITAMIN_EDIT } from '@steady/dev/testing/routine-edits';
 import { createTestAccount } from '@steady/dev/testing/test-account';
 import { createTestProfile } from '@steady/dev/testing/test-profile';
+import { reloadApp, waitForAppIdle } from '../support/app-activity';
 import { createFamily } from '../support/family';
 import { expect, goOffline, test } from '../support/fixtures';
 import { linkAccounts } from '../support/links';
@@ -22,6 +23,7 @@ async function switchPerson(page, name) {
   await getButton(page, /Cambiar de persona|Change person/).click();
   await page.getByRole('radio', { name }).click();
   await expect(getButton(page, new RegExp(`^${name}, C`))).toBeVisible();
+  await waitForAppIdle(page);
 }
 
 async function openFromMore(page, name) {
@@ -83,7 +85,7 @@ test('family: two children share a tablet, a second parent gives a dose, and one
     await switchPerson(tablet, 'Mía');
     await expect(getHeading(tablet, 'Ducharse')).toBeVisible();
     await goOffline(tablet);
-    await tablet.reload();
+    await reloadApp(tablet);
 
     for (const [name, steps] of Object.entries(STEPS)) {
       await switchPerson(tablet, name);
@@ -165,6 +167,7 @@ test('simple mode: links, the history and a restart all stay behind the PIN', as
   await getButton(page, 'Start for Leo').click();
   await typePin(page, PIN + PIN);
   await expect(getHeading(page, 'No steps now')).toBeVisible();
+  await waitForAppIdle(page);
 
   await page.goBack();
   await expect(page).toHaveURL('/health');

@@ -1,4 +1,5 @@
 import { createTestAccount, insertCareLink } from '@steady/dev/testing/test-account';
+import { reloadApp } from '../support/app-activity';
 import { expect, test } from '../support/fixtures';
 import { buildLocationEventEdit, buildPointEdit } from '../support/insight-records';
 
@@ -43,7 +44,7 @@ test('check 6: an hour with location off adds no point', async ({
   await page.getByRole('switch', { name: 'Record my location' }).click();
   await expect(indicator).toBeHidden();
   await advanceTimeTo('2027-06-10T06:25:00Z');
-  await page.reload();
+  await reloadApp(page);
 
   await expect(points).toHaveText([/1 hour ago/, /1 hour ago/]);
 });

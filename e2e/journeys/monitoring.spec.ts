@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { text } from 'node:stream/consumers';
+import { reloadApp } from '../support/app-activity';
 import { test as base, expect } from '../support/fixtures';
 
 const PLANTED_TEXT = 'Examplol 20 mg\n    at Examplol (40.41678:3:70379)';
@@ -47,7 +48,7 @@ test('a crash report holds no health text, coordinates or address', async ({
 base('a crashed screen offers a retry and Get help', async ({ openApp }) => {
   const page = await openApp({ serviceWorkers: 'block' });
   await page.route('**/lazy-exports-*.js', (route) => route.abort());
-  await page.reload();
+  await reloadApp(page);
   await page.getByRole('button', { name: 'Sign in' }).click();
   await expect(page.getByRole('heading', { name: 'This screen did not open' })).toBeVisible();
   await expect(page.getByRole('button', { name: 'Get help' })).toBeVisible();

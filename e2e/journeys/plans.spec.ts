@@ -1,5 +1,6 @@
 import { grantPlan } from '@steady/dev/billing/grant-plan';
 import { createTestAccount } from '@steady/dev/testing/test-account';
+import { reloadApp } from '../support/app-activity';
 import { expect, goOffline, test } from '../support/fixtures';
 import { linkAccounts, requestLink } from '../support/links';
 
@@ -63,10 +64,10 @@ test('plans: the cached entitlement lasts offline until it expires', async ({
   await expect(page.getByText('Restored. You have Premium.')).toBeVisible();
 
   await goOffline(page);
-  await page.reload();
+  await reloadApp(page);
   await expect(getCurrentPlan(page)).toContainText('Premium');
   await page.clock.setSystemTime('2027-07-11T05:00:00Z');
-  await page.reload();
+  await reloadApp(page);
 
   await expect(getCurrentPlan(page)).toContainText('Free');
 });

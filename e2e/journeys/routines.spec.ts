@@ -1,5 +1,6 @@
 import { buildRoutineEdits, LAUNDRY, MORNING } from '@steady/dev/testing/routine-edits';
 import { createTestAccount, insertCareLink } from '@steady/dev/testing/test-account';
+import { reloadApp } from '../support/app-activity';
 import { expect, goOffline, readNotifications, test } from '../support/fixtures';
 import { signUp } from '../support/sign-up';
 
@@ -59,7 +60,7 @@ test('edit offline, reload offline, reconnect: a second device shows it', async 
   await findField(phone, 'What to do').fill('Porridge');
   await findButton(phone, 'Save routine').click();
   await expect(findHeading(phone, 'Porridge')).toBeVisible();
-  await phone.reload();
+  await reloadApp(phone);
   await expect(findHeading(phone, 'Porridge')).toBeVisible();
   await expect(findHeading(tablet, 'Get dressed')).toBeVisible();
 
@@ -86,7 +87,7 @@ test('a rejected routine shows each error beside its field and keeps its draft',
     'This is too long. Use 80 characters or fewer.',
     'This time is not clear. Type it like 8:30 or 20:30.',
   ]);
-  await page.reload();
+  await reloadApp(page);
   await expect(findButton(page, /^Step 2: a{81},/)).toBeVisible();
 });
 
@@ -117,7 +118,7 @@ test('Running late moves the steps and their reminders', async ({
   await findButton(page, '+30 minutes: Morning').click();
 
   await expect(findButton(page, /^Brush teeth, 0?9:00/)).toBeVisible();
-  await page.reload();
+  await reloadApp(page);
   await expect(findHeading(page, 'Get dressed')).toBeVisible();
   await advanceTimeTo('2027-06-10T06:29:57Z');
   await expect.poll(() => readTitles(page)).toEqual(['Get dressed']);
@@ -141,7 +142,7 @@ test('a plan followed step by step resumes after the app closes', async ({
   const continueButton = findButton(page, 'Continue: Laundry, Start the machine');
   await expect(continueButton).toBeVisible();
 
-  await page.reload();
+  await reloadApp(page);
   await continueButton.click();
 
   await expect(findHeading(page, 'Laundry · step 2 of 3')).toBeVisible();

@@ -45,3 +45,9 @@ export async function waitForAppIdle(page) {
     await sleep(QUIET_PERIOD_MS);
   }
 }
+
+/** Local values are shown before they are stored, and a test can reload within those milliseconds. */
+export async function reloadApp(page) {
+  await waitForAppIdle(page);
+  await page.reload();
+}
