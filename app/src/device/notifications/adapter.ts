@@ -5,6 +5,7 @@ import * as Expo from 'expo-notifications';
 import { defineTask } from 'expo-task-manager';
 import { Linking, Platform } from 'react-native';
 import { toChannelInput, toContentInput, toTriggerInput } from './expo-requests';
+import { decodePayload } from './payload-encoding';
 import type { DeliveredNotification, Notifications, PermissionStatus } from './types';
 
 const TASK_NAME = 'renew-reminders';
@@ -20,7 +21,7 @@ const shownMessageIds = new Set<unknown>();
 
 /** An inbox message can arrive both by remote push and over the socket. False for the second. */
 function claimMessage({ request }: Expo.Notification): boolean {
-  const messageId = request.content.data?.messageId;
+  const messageId = decodePayload(request.content.data)?.messageId;
   if (shownMessageIds.has(messageId)) return false;
   if (messageId) shownMessageIds.add(messageId);
   return true;
@@ -56,7 +57,7 @@ function toDelivered({ request, date }: Expo.Notification): DeliveredNotificatio
     id: request.identifier,
     // `date` is in seconds on iOS and in milliseconds on Android.
     deliveredAt: Math.round(isAndroid ? date : date * SECOND_MS),
-    payload: request.content.data,
+    payload: decodePayload(request.content.data),
   };
 }
 

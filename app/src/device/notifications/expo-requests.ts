@@ -8,6 +8,7 @@ import {
   type NotificationContentInput,
   type SchedulableNotificationTriggerInput,
 } from 'expo-notifications';
+import { encodePayload } from './payload-encoding';
 import type { NotificationRequest } from './types';
 
 export function toChannelInput(channel: Channel, name: string): NotificationChannelInput {
@@ -25,8 +26,11 @@ export function toContentInput(request: NotificationRequest): NotificationConten
   return {
     title: request.title,
     body: request.body,
-    data: request.payload,
+    data: encodePayload(request.payload),
     sound: isAudibleChannel(request.channel),
+    // On Android, content with neither a sound nor a vibration pattern is posted as silent, which
+    // has no banner. This pattern does not vibrate.
+    ...(request.channel === 'quietReminders' && { vibrate: [0] }),
     interruptionLevel: request.isTimeSensitive ? 'timeSensitive' : 'active',
   };
 }

@@ -1,5 +1,10 @@
 import Constants from 'expo-constants';
-import { getExpoPushTokenAsync, unregisterForNotificationsAsync } from 'expo-notifications';
+import {
+  getExpoPushTokenAsync,
+  setAutoServerRegistrationEnabledAsync,
+  unregisterForNotificationsAsync,
+} from 'expo-notifications';
+import { Platform } from 'react-native';
 import type { Push } from './types';
 
 const easConfig = (Constants.easConfig ?? Constants.expoConfig?.extra?.eas) as
@@ -9,6 +14,10 @@ const projectId = easConfig?.projectId;
 export const push: Push = {
   getToken: async () => (projectId ? (await getExpoPushTokenAsync({ projectId })).data : null),
   async unregister() {
-    if (projectId) await unregisterForNotificationsAsync();
+    if (!projectId) return;
+    // FCM replaces a deleted token, and auto-registration would bind the new one to the same Expo
+    // token. On iOS this call rejects: it passes null to a non-optional native parameter.
+    if (Platform.OS === 'android') await setAutoServerRegistrationEnabledAsync(false);
+    await unregisterForNotificationsAsync();
   },
 };
