@@ -8,7 +8,7 @@ import { formatMailbox, type Mailbox } from './mail/mailbox';
 
 export const MAILBOX_PATH = '/dev/mailbox';
 
-/** The real server with the stand-ins handed in. `npm run dev` and the tests both use it. */
+/** The real server with the stand-ins injected. `npm run dev` and the tests both use it. */
 export async function createDevServer(
   { store, jobRunner }: Backend,
   mailbox: Mailbox,

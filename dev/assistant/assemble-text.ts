@@ -7,15 +7,15 @@ const PARAGRAPH_GAP_RATIO = 1.5;
 const CONTENT_WORD = /[\p{L}\d]{3}|\d[:.]\d\d/u;
 const LIST_MARKER = /^(\d{1,2}[.),]|[•*«»+e-])$/;
 
-/** Weighted by length, so specks that are read as short words count for little. */
+/** Weighted by length, so noise that is read as short words has little weight. */
 function getMeanConfidence(words: Word[]): number {
   const characterCount = words.reduce((sum, { text }) => sum + text.length, 0);
   const total = words.reduce((sum, { text, confidence }) => sum + text.length * confidence, 0);
   return total / Math.max(characterCount, 1);
 }
 
-/** A page's edge is read as stray characters, far from the words of their line. */
-function dropStrayWords(words: Word[]): Word[] {
+/** A page's edge is read as spurious characters, far from the words of their line. */
+function dropOutlierWords(words: Word[]): Word[] {
   const contentWords = words.filter(({ text }) => CONTENT_WORD.test(text));
   const maxGap = Math.max(...contentWords.map(({ bbox }) => bbox.y1 - bbox.y0));
   const clusters: Word[][] = [];
@@ -36,7 +36,7 @@ function dropStrayWords(words: Word[]): Word[] {
 export function assembleText(recognizedLines: Line[]): string {
   const cleanLines = recognizedLines.map((line) => ({
     ...line,
-    words: dropStrayWords(line.words),
+    words: dropOutlierWords(line.words),
   }));
   if (getMeanConfidence(cleanLines.flatMap(({ words }) => words)) < MIN_PAGE_CONFIDENCE) return '';
 

@@ -83,7 +83,7 @@ export function loadCatalog(language: Language) {
       .map((entry) => ({ entry, score: scoreTriggers(entry.triggers) }))
       .filter(({ score }) => score > 0)
       .sort((first, second) => second.score - first.score);
-    // A safety entry outranks every other entry and every command.
+    // A safety entry takes precedence over every other entry and every command.
     const safetyMatch = matches.find(({ entry }) => entry.category === 'safety');
     return safetyMatch ? { ...safetyMatch, score: Infinity } : matches[0];
   }

@@ -8,7 +8,7 @@ import type { ResponseEntry } from './response-files';
 import { continueSteps } from './step-thread';
 
 const MAX_QUOTED_TEXT_LENGTH = 3000;
-/** Half of a reply's limit, which leaves room to make steps smaller. */
+/** Half of a reply's limit, which leaves capacity for substeps. */
 const MAX_LIST_STEP_COUNT = MAX_REPLY_STEP_COUNT / 2;
 
 function describeEntry({ phrases }: Catalog, { category, title, text }: ResponseEntry): string {

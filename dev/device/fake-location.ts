@@ -48,7 +48,7 @@ export function createFakeLocation() {
   return {
     ...location,
     state,
-    /** Delivers an unthinned batch, even after `stopUpdates`: a phone may have one in flight. */
+    /** Delivers an unfiltered batch, even after `stopUpdates`: a phone may have one in flight. */
     deliverFixes: async (fixes: LocationPoint[]) => fixListener?.(fixes),
   };
 }

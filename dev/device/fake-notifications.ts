@@ -31,7 +31,7 @@ function findNextFiring(trigger: Trigger, after: number, zone: string): number {
   }
 }
 
-/** A phone's notification center. It fires by the handed-in clock, whether or not the app runs. */
+/** A phone's notification center. It fires by the injected clock, whether or not the app runs. */
 export function createFakeNotifications({ clock, platform }: FakeDeviceOptions) {
   const pendingById = new Map<string, PendingRequest>();
   const deliveredById = new Map<string, Delivery>();

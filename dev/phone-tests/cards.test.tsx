@@ -40,7 +40,7 @@ test('quiet mode keeps other cards dim and silent', async () => {
   await pressButton('It is too loud');
 
   expect(await screen.findByRole('heading', { name: 'It is too loud' })).toHaveStyle({
-    color: PALETTES.dark.ink,
+    color: PALETTES.dark.foreground,
   });
   expect(phone.speech.audibleUtterances).toEqual([]);
 });
@@ -64,7 +64,7 @@ test('a card is moved into a new group', async () => {
   expect(screen.queryByRole('button', { name: 'Yes' })).toBeNull();
 });
 
-test('a denied camera is explained, with a way to the settings', async () => {
+test('a denied camera is explained, with a link to the settings', async () => {
   const phone = createPhone(server);
   phone.photos.state.isCameraAllowed = false;
   await renderApp(phone, { path: '/cards/new' });

@@ -16,7 +16,7 @@ export function createPhone(server) {
   return createFakeDevice({ apiUrl: server.url, clock: server.clock, platform: Platform.OS });
 }
 
-/** Renders the whole app at `path` on a handed-in device, signed in if `account` is given. */
+/** Renders the whole app at `path` on an injected device, signed in if `account` is given. */
 export async function renderApp(device, { account, path = '/' } = {}) {
   const sessionManager = createSessionManager(device);
   if (account) {

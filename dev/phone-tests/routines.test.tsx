@@ -5,7 +5,7 @@ import { server } from './server';
 
 const fillField = async (label, text) => userEvent.paste(await screen.findByLabelText(label), text);
 
-async function resumeAt(phone, isoTime) {
+async function resumeAppAt(phone, isoTime) {
   await server.setTime(isoTime);
   await act(async () => phone.system.resumeApp());
 }
@@ -37,10 +37,10 @@ test("backgrounded on Monday night and resumed on Tuesday, Today has Tuesday's s
   const routine = { name: 'Tuesdays', days: [2], steps: [{ title: 'Swim', time: '09:00' }] };
   const phone = await renderSignedInApp(server, { edits: buildRoutineEdits(routine) });
   await screen.findByText('Nothing is planned today');
-  await resumeAt(phone, '2027-06-14T20:00:00Z');
+  await resumeAppAt(phone, '2027-06-14T20:00:00Z');
   await screen.findByText(/^Monday/);
 
-  await resumeAt(phone, '2027-06-15T05:00:00Z');
+  await resumeAppAt(phone, '2027-06-15T05:00:00Z');
 
   expect(await screen.findByRole('button', { name: 'Done: Swim' })).toBeOnTheScreen();
 });
@@ -64,7 +64,7 @@ test('one thing at a time still shows a dose that is due', async () => {
     edits,
   });
   await screen.findByText('Get dressed');
-  await resumeAt(phone, '2027-06-10T06:21:00Z');
+  await resumeAppAt(phone, '2027-06-10T06:21:00Z');
   expect(await screen.findByRole('button', { name: /^Taken: Vitamin D/ })).toBeOnTheScreen();
 });
 
@@ -97,23 +97,23 @@ describe('step by step', () => {
   const edits = buildRoutineEdits({ ...LAUNDRY, readAloud: true, changeNotice: true });
   const listSpokenTexts = ({ speech }) => speech.audibleUtterances.map(({ text }) => text);
 
-  async function followUntilNotice(preferences) {
+  async function followRoutineUntilNotice(preferences) {
     const phone = await renderSignedInApp(server, { preferences, edits, path: '/routines' });
     await pressButton('Start: Laundry');
     await screen.findByText('Then: Start the machine');
-    await resumeAt(phone, '2027-06-10T05:09:00Z');
+    await resumeAppAt(phone, '2027-06-10T05:09:00Z');
     await screen.findByText('Soon: Start the machine');
     return phone;
   }
 
   test('the notice before a change is spoken and vibrates once', async () => {
-    const phone = await followUntilNotice();
+    const phone = await followRoutineUntilNotice();
     await waitFor(() => expect(listSpokenTexts(phone).at(-1)).toContain('Soon: Start the machine'));
     expect(phone.haptics.tapCount).toBe(1);
   });
 
   test('with sound and vibration off, the notice is only shown', async () => {
-    const phone = await followUntilNotice({ sound: false, haptics: false });
+    const phone = await followRoutineUntilNotice({ sound: false, haptics: false });
     expect(listSpokenTexts(phone)).toEqual([]);
     expect(phone.haptics.tapCount).toBe(0);
   });

@@ -15,7 +15,7 @@ function buildResult(errorCode: string | undefined, fields = {}) {
 /** A loopback stand-in for the two endpoints of Expo's push API. */
 export async function startPushService() {
   const messages: { to: string; ticketId: string }[] = [];
-  /** A test sets these. Error codes are by push token, and each fault is spent on one request. */
+  /** A test sets these. Error codes are by push token, and each fault is consumed by one request. */
   const ticketErrors = new Map<string, string>();
   const receiptErrors = new Map<string, string>();
   const faults: (number | 'hang')[] = [];

@@ -8,7 +8,7 @@ async function openCalmOffline(openApp, account) {
   return page;
 }
 
-test('offline: breathing with no account ends in a rating that Calm remembers', async ({
+test('offline: breathing with no account ends in a rating that Calm stores', async ({
   openApp,
 }) => {
   const page = await openCalmOffline(openApp);

@@ -12,10 +12,7 @@ async function restartOffline(page) {
   await reloadApp(page);
 }
 
-test('offline: a card is made, put first, deleted and brought back', async ({
-  server,
-  openApp,
-}) => {
+test('offline: a card is made, put first, deleted and restored', async ({ server, openApp }) => {
   const page = await openApp({ account: await createTestAccount(server), path: '/cards' });
   await restartOffline(page);
 
@@ -41,7 +38,7 @@ test('offline: a card is made, put first, deleted and brought back', async ({
   await expect(getButton(page, 'I want to go home')).toBeVisible();
 });
 
-test('offline: typed text fits a small screen, flips and is remembered', async ({ openApp }) => {
+test('offline: typed text fits a small screen, flips and is stored', async ({ openApp }) => {
   const text =
     'WHERE IS MY MUM? I have an appointment with Dr Martínez and the waiting room is overwhelming.';
   const page = await openApp({ path: '/cards', viewport: { width: 320, height: 568 } });

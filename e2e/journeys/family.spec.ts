@@ -186,7 +186,10 @@ test('simple mode: links, the history and a restart all stay behind the PIN', as
   await expect(getHeading(page, 'Routines')).toBeVisible();
 });
 
-test('guardians: both are told when both marked one dose offline', async ({ server, openApp }) => {
+test('guardians: both are notified when both marked one dose offline', async ({
+  server,
+  openApp,
+}) => {
   const { ana, ben, leo } = await createFamily(server);
   await leo.writeEdits([VITAMIN_EDIT]);
   const pages = [await openApp({ account: ana }), await openApp({ account: ben })];

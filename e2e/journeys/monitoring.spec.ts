@@ -4,7 +4,7 @@ import { text } from 'node:stream/consumers';
 import { reloadApp } from '../support/app-activity';
 import { test as base, expect } from '../support/fixtures';
 
-const PLANTED_TEXT = 'Examplol 20 mg\n    at Examplol (40.41678:3:70379)';
+const SENSITIVE_TEXT = 'Examplol 20 mg\n    at Examplol (40.41678:3:70379)';
 
 const test = base.extend({
   // eslint-disable-next-line no-empty-pattern -- Playwright requires this pattern.
@@ -39,7 +39,7 @@ test('a crash report holds no health text, coordinates or address', async ({
       1,
       new TypeError(message, { cause: new Error(message) }),
     );
-  }, PLANTED_TEXT);
+  }, SENSITIVE_TEXT);
 
   await expect.poll(() => collector.bodies.join()).toContain('"type":"TypeError"');
   expect(collector.bodies.join()).not.toMatch(/Examplol|40\.41678|"colno":70379|welcome/);

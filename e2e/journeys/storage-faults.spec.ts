@@ -39,7 +39,7 @@ test('Calm, Cards and Get help open in a browser that refuses storage', async ({
   await expect(page.getByRole('heading', { name: 'Get help' })).toBeVisible();
 });
 
-test('with no room for a database, an alert pressed offline goes after reconnection', async ({
+test('with no storage quota for a database, an alert pressed offline goes after reconnection', async ({
   server,
   openApp,
 }) => {

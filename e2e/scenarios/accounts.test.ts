@@ -156,7 +156,7 @@ describe('emailed codes', () => {
     await expectErrorCode(resetPassword(code), 'wrongEmailCode');
   });
 
-  test('five wrong tries spend the code', async () => {
+  test('five wrong attempts invalidate the code', async () => {
     const code = await requestResetCode();
     for (let attempt = 0; attempt < 5; attempt += 1)
       await expectErrorCode(resetPassword('1'), 'wrongEmailCode');

@@ -72,14 +72,14 @@ test('a push is sent again after the service answers 503', async () => {
 });
 
 test('a request to a service that never answers times out', async () => {
-  const hungService = await startPushService();
-  hungService.faults.push('hang');
-  const sender = createExpoPushSender({ ...hungService, timeoutMs: 100 });
+  const unresponsiveService = await startPushService();
+  unresponsiveService.faults.push('hang');
+  const sender = createExpoPushSender({ ...unresponsiveService, timeoutMs: 100 });
   await expect(sender.fetchReceipt('ticket')).rejects.toMatchObject({ name: 'TimeoutError' });
-  await hungService.close();
+  await unresponsiveService.close();
 });
 
-test('a token that a ticket reports as dead is deleted', async () => {
+test('a token that a ticket reports as unregistered is deleted', async () => {
   service.ticketErrors.set(token, 'DeviceNotRegistered');
   await sendTestAlert(server, sam);
   await server.drainJobs();

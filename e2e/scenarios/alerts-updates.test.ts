@@ -94,7 +94,7 @@ describe('the updates feed', () => {
 });
 
 describe('ordinary messages', () => {
-  test("a caregiver's edits in a row tell the owner once", async () => {
+  test("a caregiver's consecutive edits notify the owner once", async () => {
     const ana = await addCaregiver(server, sam, ['routinesEdit']);
     for (const time of ['08:05', '08:10']) {
       await ana.callApi('writeRecords', {

@@ -157,7 +157,7 @@ test.each([
   }).toEqual(expected);
 });
 
-test('an unverified address gets no email, and both people are told', async () => {
+test('an unverified address gets no email, and both people are notified', async () => {
   await server.store.update(accountsTable, { id: ana.id }, { isEmailVerified: false });
   await sendTestAlert(server, sam);
   expect(await listNotificationEmails(server, ana)).toEqual([]);

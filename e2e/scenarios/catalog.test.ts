@@ -11,7 +11,7 @@ import { describe, expect, test } from 'vitest';
 import { startFileServer } from '../support/scenario-server';
 
 const server = await startFileServer();
-const TABLES_THAT_IDENTIFY_NOBODY = ['deleted_accounts', 'rate_limits'];
+const ANONYMOUS_TABLES = ['deleted_accounts', 'rate_limits'];
 const PERSON_COLUMN =
   /^(owner|person|account|recipient|caregiver|author|actor|receiver|member|guardian|profile)_id$/;
 
@@ -49,7 +49,7 @@ describe.runIf(HAS_POSTGRES)('PostgreSQL catalog', () => {
     const reached = server.context.tables
       .filter(({ personColumns }) => personColumns.length > 0)
       .map(({ name }) => name);
-    expect([...reached, ...TABLES_THAT_IDENTIFY_NOBODY].sort()).toEqual(await listTableNames());
+    expect([...reached, ...ANONYMOUS_TABLES].sort()).toEqual(await listTableNames());
   });
 
   test('deletion reaches every column that holds a person id', async () => {

@@ -36,7 +36,7 @@ test('a code is expired after 24 hours', async () => {
   expect(await enterCode(alex, code)).toBe('inviteExpired');
 });
 
-test('a code stays spent after its request is declined', async () => {
+test('a code stays consumed after its request is declined', async () => {
   const code = await createCode();
   await sam.callApi('revokeLink', await alex.callApi('requestLink', { code }));
   expect(await enterCode(alex, code)).toBe('inviteInvalid');
@@ -48,7 +48,7 @@ test.each(['createInvite', 'cancelInvite'])('%s ends the current code', async (e
   expect(await enterCode(alex, code)).toBe('inviteExpired');
 });
 
-test("entering one's own code is refused and does not spend it", async () => {
+test("entering one's own code is refused and does not consume it", async () => {
   const code = await createCode();
   expect(await enterCode(sam, code)).toBe('inviteOwn');
   expect(await enterCode(alex, code)).toBe('ok');

@@ -30,7 +30,7 @@ test("the recipient sees the requester's name and email, with no permission set"
   ]);
 });
 
-test('a requester learns nothing about the recipient', async () => {
+test('a requester receives no data about the recipient', async () => {
   const linkId = await requestLink(sam, alex);
   expect(await alex.callApi('listLinkedPeople', {})).toEqual({
     people: [],
@@ -61,7 +61,7 @@ test('a former caregiver keeps a name for the history, but no email', async () =
   ]);
 });
 
-test('linking again brings back no earlier permission', async () => {
+test('linking again restores no earlier permission', async () => {
   await sam.callApi('revokeLink', { linkId: await linkAccounts(sam, alex, ['health']) });
   await linkAccounts(sam, alex);
   expect((await getLinkedPerson()).person.permissions).toEqual([]);

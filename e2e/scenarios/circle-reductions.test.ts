@@ -38,7 +38,7 @@ async function getCaregiverPermissions() {
 
 const grantElsewhere = (permission) =>
   sam.callApi('grantPermissions', { linkId: link.id, permissions: [permission] });
-const revokeElsewhere = (permission) =>
+const revokeOnOtherDevice = (permission) =>
   sam.callApi('revokePermission', { linkId: link.id, permission, decidedAt: server.clock.now() });
 
 describe('made offline', () => {
@@ -87,9 +87,9 @@ describe('made offline', () => {
     expect(await getCaregiverPermissions()).toEqual(['health', 'emotions']);
   });
 
-  test('a reduction does not bring back what another device removed', async () => {
+  test('a reduction does not restore what another device removed', async () => {
     await queuePermissionRevocation(phone, link, 'emotions');
-    await revokeElsewhere('health');
+    await revokeOnOtherDevice('health');
     await reconnectPhone();
     expect(await getCaregiverPermissions()).toEqual([]);
   });
@@ -124,7 +124,7 @@ describe('after a restore from a backup', () => {
   });
 
   test('a known reduction is applied again without undoing a grant made since', async () => {
-    await revokeElsewhere('emotions');
+    await revokeOnOtherDevice('emotions');
     await syncLinks(phone);
     await restoreBackup();
     await grantElsewhere('activity');
@@ -134,7 +134,7 @@ describe('after a restore from a backup', () => {
     expect(await getCaregiverPermissions()).toEqual(['health', 'activity']);
   });
 
-  test("the caregiver's device ends a link that it knows was revoked", async () => {
+  test("the caregiver's device ends a link that it has stored as revoked", async () => {
     const caregiverPhone = await signInTestClient(server, alex);
     await sam.callApi('revokeLink', { linkId: link.id });
     await syncLinks(caregiverPhone);
@@ -145,7 +145,7 @@ describe('after a restore from a backup', () => {
     expect(await getCaregiverPermissions()).toBeNull();
   });
 
-  test('a device never brings back a grant that the server lost', async () => {
+  test('a device never restores a grant that the server lost', async () => {
     await grantElsewhere('location');
     await syncLinks(phone);
     await restoreBackup();

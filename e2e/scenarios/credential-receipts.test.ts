@@ -37,7 +37,7 @@ const getSignInOutcome = (password) =>
 const getSessionOutcome = ({ callApi }) => getOutcome(callApi('getAccount', {}));
 const issueReceipt = () => account.callApi('renewCredentialReceipt', { receipt: null });
 
-test('a device ends a restored session again, and spares one that started since', async () => {
+test('a device ends a restored session again, and keeps one that started since', async () => {
   const phone = await signInTestClient(server, account);
   await syncCredentialReceipt(phone);
   const restoreBackup = await backUpCredentials();
@@ -67,7 +67,7 @@ test('a device whose session the backup lacks still restores the newer password'
   expect(await getSignInOutcome(NEW_PASSWORD)).toBe('ok');
 });
 
-test('an old receipt does not bring back an old password', async () => {
+test('an old receipt does not restore an old password', async () => {
   const input = await issueReceipt();
   await changePassword(account);
   await callPublicApi('applyCredentialReceipt', input);

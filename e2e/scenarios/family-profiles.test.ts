@@ -212,20 +212,20 @@ describe("when a guardian's device travels", () => {
   const listLeoZones = async () =>
     (await tablet.records.createReader(leo.id).list('zoneChange')).map(({ zone }) => zone).sort();
 
-  async function travel() {
+  async function changeDeviceZone() {
     await recordZoneChanges(tablet, tablet.device);
     tablet.device.system.settings.zone = 'Asia/Tokyo';
     await recordZoneChanges(tablet, tablet.device);
   }
 
   test("the child's schedule stays at home", async () => {
-    await travel();
+    await changeDeviceZone();
     expect(await listLeoZones()).toEqual(['Europe/Madrid']);
   });
 
   test('a schedule that follows the device moves with it', async () => {
     await setFollowsDeviceZone(tablet, leo.id, tablet.device, true);
-    await travel();
+    await changeDeviceZone();
     expect(await listLeoZones()).toEqual(['Asia/Tokyo', 'Europe/Madrid']);
   });
 });

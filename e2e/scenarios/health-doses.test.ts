@@ -154,7 +154,7 @@ describe('after the 08:00 dose is taken', () => {
     expect(await describeDoses(10, 13)).toEqual(['10 08:00 taken', '13 08:00 upcoming']);
   });
 
-  test('a change that brings the next dose much closer is reported', async () => {
+  test('a change that moves the next dose much closer is reported', async () => {
     expect(describeDose((await findGap({ times: ['00:30'] })).nextDose)).toBe('11 00:30 upcoming');
   });
 
@@ -215,7 +215,7 @@ describe('with a second device', () => {
 });
 
 describe('a flight from Madrid, with doses at 08:00 and 20:00', () => {
-  async function landIn(zone) {
+  async function recordZoneArrival(zone) {
     await phone.writeEdits([{ entity: 'zoneChange', id: 'landing', data: { zone, from: now() } }]);
     const zones = await loadZones();
     return loadDoseGaps(phone.reader, zones, findRecentZoneChange(zones, now()));
@@ -232,7 +232,7 @@ describe('a flight from Madrid, with doses at 08:00 and 20:00', () => {
     setTime(10, '20:00');
     await takeDose((await loadDoses(10))[1]);
     setTime(11, '01:30');
-    await landIn('America/Mexico_City');
+    await recordZoneArrival('America/Mexico_City');
     setTime(11, '10:00');
     expect(await describeDoses(10, 11)).toEqual([
       '10 08:00 taken',
@@ -243,13 +243,13 @@ describe('a flight from Madrid, with doses at 08:00 and 20:00', () => {
   });
 
   test('travel west lengthens the gap', async () => {
-    expect(await landIn('America/Mexico_City')).toMatchObject([
+    expect(await recordZoneArrival('America/Mexico_City')).toMatchObject([
       { gapMin: 20 * 60, usualGapMin: 12 * 60 },
     ]);
   });
 
-  test('travel east does not mark a jumped dose as missed', async () => {
-    await landIn('Asia/Tokyo');
+  test('travel east does not mark a skipped-over dose as missed', async () => {
+    await recordZoneArrival('Asia/Tokyo');
     expect(await describeDoses(10)).toEqual(['10 08:00 taken', '10 20:00 unscored']);
   });
 });

@@ -66,9 +66,9 @@ test.each([
   // A month has only four Mondays, so this pattern must be stronger to stand out.
   ['weekday', 1, 0.9, ({ date }) => getWeekday(date) === 1],
 ])(
-  'a planted %s pattern is found in at least 9 of 10 months',
+  'a synthetic %s pattern is found in at least 9 of 10 months',
   (kind, value, probability, hasFactor) => {
-    const plantPattern = ({ entries, sessions }, random) => ({
+    const injectPattern = ({ entries, sessions }, random) => ({
       sessions,
       entries: entries.map((entry) =>
         hasFactor(entry) && random.drawBoolean(probability)
@@ -76,13 +76,13 @@ test.each([
           : entry,
       ),
     });
-    const isPlanted = ({ factor }) => factor?.kind === kind && factor.value === value;
-    expect(measureDetectionRate(plantPattern, isPlanted)).toBeGreaterThanOrEqual(0.9);
+    const isInjected = ({ factor }) => factor?.kind === kind && factor.value === value;
+    expect(measureDetectionRate(injectPattern, isInjected)).toBeGreaterThanOrEqual(0.9);
   },
 );
 
-test('a planted calming pattern is found in at least 9 of 10 months', () => {
-  const plantPattern = ({ entries, sessions }, random) => ({
+test('a synthetic calming pattern is found in at least 9 of 10 months', () => {
+  const injectPattern = ({ entries, sessions }, random) => ({
     entries,
     sessions: sessions.map((session) =>
       random.drawBoolean(0.8)
@@ -90,6 +90,6 @@ test('a planted calming pattern is found in at least 9 of 10 months', () => {
         : session,
     ),
   });
-  const isPlanted = ({ activity }) => activity === 'breathing';
-  expect(measureDetectionRate(plantPattern, isPlanted)).toBeGreaterThanOrEqual(0.9);
+  const isInjected = ({ activity }) => activity === 'breathing';
+  expect(measureDetectionRate(injectPattern, isInjected)).toBeGreaterThanOrEqual(0.9);
 });

@@ -85,7 +85,7 @@ describe('with a deletion on the 9th at noon and a grant on the 10th at 09:00', 
     });
   });
 
-  test('the caregiver cannot tell that the history was deleted', async () => {
+  test('the caregiver cannot detect that the history was deleted', async () => {
     expect(await readPointTimes(caregiver, { entity: 'locationEvent' })).toBeNull();
   });
 });

@@ -21,7 +21,7 @@ const getTier = async (account) => (await account.callApi('getEntitlement', {}))
 const listTiers = (accounts) => Promise.all(accounts.map(getTier));
 
 /** Links new caregivers until the circle is full, and resolves to how many were accepted. */
-async function fillCircle(recipient) {
+async function linkCaregiversUntilFull(recipient) {
   for (let acceptedCount = 0; ; acceptedCount++) {
     const outcome = await getOutcome(linkAccounts(recipient, await createTestAccount(server)));
     if (outcome === 'circleFull') return acceptedCount;
@@ -37,7 +37,7 @@ test.each([
   [['family', 'oneSeat'], 5],
 ])('a recipient who bought %j can link %i caregivers', async (planIds, expected) => {
   for (const planId of planIds) await grantPlan(server, sam.id, planId);
-  expect(await fillCircle(sam)).toBe(expected);
+  expect(await linkCaregiversUntilFull(sam)).toBe(expected);
 });
 
 test('a request refused for a full circle can be accepted after an upgrade', async () => {
@@ -53,7 +53,7 @@ test('a request refused for a full circle can be accepted after an upgrade', asy
 test("a caregiver's Premium adds no seat to a recipient's circle", async () => {
   await grantPlan(server, alex.id, 'premium');
   await linkAccounts(sam, alex);
-  expect(await fillCircle(sam)).toBe(0);
+  expect(await linkCaregiversUntilFull(sam)).toBe(0);
 });
 
 describe('after a plan expires', () => {
@@ -75,7 +75,7 @@ describe('after a plan expires', () => {
   });
 
   test('add-ons give no new seat', async () => {
-    expect(await fillCircle(sam)).toBe(0);
+    expect(await linkCaregiversUntilFull(sam)).toBe(0);
   });
 
   test('an add-on cannot be bought', async () => {
@@ -124,8 +124,8 @@ describe('a Family owner linked to a recipient who has another caregiver', () =>
     expect(await listTiers([sam, jo])).toEqual(['premium', 'premium']);
   });
 
-  test('has room for two more caregivers', async () => {
-    expect(await fillCircle(sam)).toBe(2);
+  test('has capacity for two more caregivers', async () => {
+    expect(await linkCaregiversUntilFull(sam)).toBe(2);
   });
 
   test('gains no permission by paying', async () => {
@@ -153,7 +153,7 @@ describe('a Family owner linked to a recipient who has another caregiver', () =>
 
   test('cannot give a sixth seat', async () => {
     await setSeat(jo, false);
-    await fillCircle(sam);
+    await linkCaregiversUntilFull(sam);
     expect(await setSeat(jo, true)).toBe('circleFull');
   });
 

@@ -5,9 +5,9 @@ import { expect, test } from 'vitest';
 import { launchRoutineClient, THURSDAY } from '../support/routine-client';
 
 const { reader, writeEdits, clock } = await launchRoutineClient();
-const moment = { date: THURSDAY, at: clock.now() };
-const mark = { ...moment, slotId: null, status: 'taken' };
-const message = { ...moment, role: 'user', channel: 'chat', language: 'en', text: 'Hello' };
+const timeFields = { date: THURSDAY, at: clock.now() };
+const mark = { ...timeFields, slotId: null, status: 'taken' };
+const message = { ...timeFields, role: 'user', channel: 'chat', language: 'en', text: 'Hello' };
 const supply = { unitCount: 10, countedAt: 0, unitsPerDose: 1, refillThreshold: 2 };
 
 await writeEdits([
@@ -20,9 +20,9 @@ await writeEdits([
   { entity: 'chatMessage', id: 'photo', data: { ...message, imageId: 'letter' } },
 ]);
 
-async function countReadRecords(entity, load) {
+async function countReadRecords(entity, loadResult) {
   let recordCount = 0;
-  const result = await load({
+  const result = await loadResult({
     async list(name, range) {
       const records = await reader.list(name, range);
       if (name === entity) recordCount += records.length;
@@ -33,8 +33,11 @@ async function countReadRecords(entity, load) {
 }
 
 test("the last dose of a never-taken medication reads no other medication's marks", async () => {
-  const load = (countingReader) => loadLastTakenMark(countingReader, 'unused');
-  expect(await countReadRecords('doseRecord', load)).toEqual({ result: null, recordCount: 0 });
+  const loadResult = (countingReader) => loadLastTakenMark(countingReader, 'unused');
+  expect(await countReadRecords('doseRecord', loadResult)).toEqual({
+    result: null,
+    recordCount: 0,
+  });
 });
 
 test("a supply reads only its own medication's marks", async () => {

@@ -20,7 +20,7 @@ beforeEach(async () => {
 
 const delayRun = (delayMin, run = MORNING_RUN) =>
   client.writeEdits([buildAdjustmentEdit(run, { delays: [{ at: client.clock.now(), delayMin }] })]);
-const restRun = (run = MORNING_RUN) =>
+const markRunResting = (run = MORNING_RUN) =>
   client.writeEdits([buildAdjustmentEdit(run, { isResting: true })]);
 const setLowEnergy = (isOn = true) => client.writeEdits([buildLowEnergyEdit(THURSDAY, isOn)]);
 
@@ -54,7 +54,7 @@ describe('Running late', () => {
     ]);
   });
 
-  test('"Start now" moves an overslept routine to the current minute', async () => {
+  test('"Start now" moves an overdue routine to the current minute', async () => {
     client.setLocalTime(THURSDAY, '10:17');
     const { runs } = await loadDayPlan(client.reader, ZONES, THURSDAY);
     await delayRun(computeStartNowDelay(runs[0].steps, client.clock.now()));
@@ -90,7 +90,7 @@ describe('planned rest', () => {
     expect(await client.computePercent(THURSDAY)).toBe(100);
   });
 
-  test('ending a low-energy day brings the steps back', async () => {
+  test('ending a low-energy day restores the steps', async () => {
     await setLowEnergy();
     await setLowEnergy(false);
     expect(await client.describeSteps(THURSDAY)).toHaveLength(3);
@@ -98,7 +98,7 @@ describe('planned rest', () => {
 
   test('"Not today" keeps what was done and counts nothing as missed', async () => {
     await client.markStep('get-dressed', 'done');
-    await restRun();
+    await markRunResting();
     client.setLocalTime(FRIDAY, '07:00');
     expect(await client.describeSteps(THURSDAY)).toEqual(['08:00 Get dressed done']);
   });
@@ -107,7 +107,7 @@ describe('planned rest', () => {
 test.each([
   ['Running late', () => delayRun(30)],
   ['Low-energy day', () => setLowEnergy()],
-  ['Not today', () => restRun()],
+  ['Not today', () => markRunResting()],
 ])('%s does not change the next day', async (_name, adjustDay) => {
   const expectedSteps = await client.describeSteps(FRIDAY);
   await adjustDay();
@@ -144,7 +144,7 @@ describe('look ahead', () => {
   });
 
   test('planned rest is marked', async () => {
-    await restRun({ routineId: 'morning', date: '2027-06-25' });
+    await markRunResting({ routineId: 'morning', date: '2027-06-25' });
     expect(await listTomorrowDifferences()).toContainEqual({
       stepId: 'breakfast',
       kind: 'resting',

@@ -47,7 +47,7 @@ test('the days of a pause stay empty after resuming', async () => {
   expect(await client.describeSteps(SATURDAY)).toHaveLength(3);
 });
 
-test('undoing a deletion brings back the coming days', async () => {
+test('undoing a deletion restores the coming days', async () => {
   await client.writeEdits(buildDeleteEdits(saved));
   expect(await client.describeSteps(FRIDAY)).toEqual([]);
 

@@ -5,25 +5,25 @@ import { getOutcome } from '../support/links';
 import { startFileServer } from '../support/scenario-server';
 import { openTestSocket } from '../support/test-socket';
 
-const PLANTED_TEXT = 'Sertraline at 40.4168,-3.7038';
-const PLANTED_VALUES = /sertraline|40\.4168|3\.7038|@example\.org|2001:db8/i;
+const SENSITIVE_TEXT = 'Sertraline at 40.4168,-3.7038';
+const SENSITIVE_VALUES = /sertraline|40\.4168|3\.7038|@example\.org|2001:db8/i;
 const POLL_OPTIONS = { timeout: 20_000 };
 
 let log = '';
 const server = await startFileServer({
   logStream: { write: (line) => (log += line) },
-  mailer: { send: ({ to }) => Promise.reject(new Error(`451 <${to}> ${PLANTED_TEXT}`)) },
+  mailer: { send: ({ to }) => Promise.reject(new Error(`451 <${to}> ${SENSITIVE_TEXT}`)) },
 });
 let account;
 
 beforeEach(async () => {
   log = '';
-  account = await createTestAccount(server, { displayName: PLANTED_TEXT });
+  account = await createTestAccount(server, { displayName: SENSITIVE_TEXT });
 });
 
 function expectCleanLog(expectedText) {
   expect(log).toContain(expectedText);
-  expect(log).not.toMatch(PLANTED_VALUES);
+  expect(log).not.toMatch(SENSITIVE_VALUES);
   for (const secret of [account.id, account.token, account.credentials.password]) {
     expect(log).not.toContain(secret);
   }
@@ -31,7 +31,7 @@ function expectCleanLog(expectedText) {
 
 const writeContact = (phone) =>
   account.writeEdits([
-    { entity: 'crisisContact', id: 'contact', data: { name: PLANTED_TEXT, phone, order: 0 } },
+    { entity: 'crisisContact', id: 'contact', data: { name: SENSITIVE_TEXT, phone, order: 0 } },
   ]);
 
 test('a request is logged by its route alone', async () => {
@@ -40,7 +40,7 @@ test('a request is logged by its route alone', async () => {
 });
 
 test('a refusal is logged by its code alone', async () => {
-  await getOutcome(writeContact({ [PLANTED_TEXT]: true }));
+  await getOutcome(writeContact({ [SENSITIVE_TEXT]: true }));
   expectCleanLog('invalidInput');
 });
 
@@ -81,10 +81,10 @@ test.runIf(HAS_POSTGRES)("PostgreSQL's job queue stores no error text", async ()
 });
 
 test.each([
-  ['message', new Error(PLANTED_TEXT)],
-  ['cause', new Error('Failed', { cause: new Error(PLANTED_TEXT) })],
-  ['name and code', Object.assign(new Error(), { name: PLANTED_TEXT, code: PLANTED_TEXT })],
-  ['stack', Object.assign(new Error('Failed'), { stack: `Error: x\n    at ${PLANTED_TEXT}` })],
+  ['message', new Error(SENSITIVE_TEXT)],
+  ['cause', new Error('Failed', { cause: new Error(SENSITIVE_TEXT) })],
+  ['name and code', Object.assign(new Error(), { name: SENSITIVE_TEXT, code: SENSITIVE_TEXT })],
+  ['stack', Object.assign(new Error('Failed'), { stack: `Error: x\n    at ${SENSITIVE_TEXT}` })],
 ])("an error's %s is dropped, however it is logged", (_field, error) => {
   server.context.log.error(error);
   server.context.log.error({ err: error });

@@ -22,7 +22,7 @@ beforeEach(async () => {
 const saveProfile = (client, data) =>
   client.writeEdits([{ entity: 'profile', id: SINGLETON_ID, data }]);
 
-describe('when SQLite has no room left', () => {
+describe('when the SQLite database is full', () => {
   beforeEach(async () => {
     await saveContact(phone, 'a', 'Mum');
     await syncInOrder(phone);
@@ -37,7 +37,7 @@ describe('when SQLite has no room left', () => {
     expect(await listNames(phone)).toEqual(['Mum']);
   });
 
-  test('a pull reports it, and skips nothing once there is room', async () => {
+  test('a pull reports it, and skips nothing once space is freed', async () => {
     await saveContacts(account, 200);
     expect(await phone.sync.syncNow()).toBe('storageFailed');
     databases.files.get('account-0').pragma('max_page_count = 10000');
@@ -93,7 +93,7 @@ describe('after the database key is lost', () => {
     phone = await launchTestClient(phone.device);
   });
 
-  test('the notice outlasts a restart', async () => {
+  test('the notice persists across a restart', async () => {
     const { localValues } = await launchTestClient(phone.device);
     expect(localValues.get(dataLossValue)).toBe('keyLost');
   });

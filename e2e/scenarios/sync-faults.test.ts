@@ -54,8 +54,8 @@ test('a server that refuses every request marks no change as invalid', async () 
 
 test('a backlog that is too large for a proxy goes in smaller requests', async () => {
   await saveContacts(phone, 40);
-  interceptRequests(phone, 'syncRecords', ({ input, forward }) =>
-    input.changes.length > 10 ? new Response('Too large', { status: 413 }) : forward(),
+  interceptRequests(phone, 'syncRecords', ({ input, forwardRequest }) =>
+    input.changes.length > 10 ? new Response('Too large', { status: 413 }) : forwardRequest(),
   );
   for (let retryCount = 0; retryCount < 8; retryCount += 1) await phone.sync.syncNow();
   expect(await listUnsentRecords(phone.database)).toEqual([]);
@@ -63,8 +63,8 @@ test('a backlog that is too large for a proxy goes in smaller requests', async (
 
 test("a server error on the account's records does not block a child's", async () => {
   await createProfile(phone.workspace, phone.device, { displayName: 'Leo', language: 'en' });
-  interceptRequests(phone, 'syncRecords', ({ input, forward }) =>
-    input.ownerId === account.id ? new Response('', { status: 500 }) : forward(),
+  interceptRequests(phone, 'syncRecords', ({ input, forwardRequest }) =>
+    input.ownerId === account.id ? new Response('', { status: 500 }) : forwardRequest(),
   );
   expect(await phone.sync.syncNow()).toBe('failed');
   expect(await listUnsentRecords(phone.database)).toEqual([]);
@@ -126,7 +126,7 @@ test('a repeated request whose stamp is no longer in the future replaces no late
   expect(await listNames(phone)).toEqual(['Later']);
 });
 
-test("a caregiver's repeated request does not bring back a dose mark that was undone", async () => {
+test("a caregiver's repeated request does not restore a dose mark that was undone", async () => {
   const caregiver = await createTestAccount(server);
   const { permissions } = await insertCareLink(server, account, caregiver, ['recordDoses']);
   const caregiverPhone = await signInTestClient(server, caregiver);
@@ -152,7 +152,7 @@ test("a caregiver's repeated request does not bring back a dose mark that was un
   expect(await subject.reader.list('doseRecord')).toEqual([]);
 });
 
-test('a repeated grant does not bring back a permission that was revoked', async () => {
+test('a repeated grant does not restore a permission that was revoked', async () => {
   const link = await insertCareLink(server, account, await createTestAccount(server), []);
   const repeatRequests = await captureRequests(phone, 'grantPermissions', () =>
     grantPermissions(phone.workspace, link, ['health']),

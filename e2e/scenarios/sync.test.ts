@@ -71,7 +71,7 @@ test('a deletion leaves a tombstone with no content', async () => {
   ]);
 });
 
-test('a clock that is a year ahead does not win for ever', async () => {
+test('a clock that is a year ahead does not override later edits', async () => {
   phone.device.clock.advance(365 * DAY_MS);
   await saveContact(phone, 'a', 'From the future');
   await syncInOrder(phone);

@@ -23,7 +23,7 @@ async function takeOff(day, time) {
   phone.device.network.setOffline(true);
 }
 
-async function landIn(zone, day, time) {
+async function recordZoneArrival(zone, day, time) {
   setTime(day, time);
   phone.device.system.settings.zone = zone;
   await recordZoneChanges(phone.workspace, phone.device);
@@ -49,14 +49,14 @@ beforeEach(async () => {
 
 test('a flight to Mexico City neither doubles a dose nor marks one missed', async () => {
   await takeOff(10, '07:30');
-  await landIn(MEXICO_CITY, 11, '01:30');
+  await recordZoneArrival(MEXICO_CITY, 11, '01:30');
   setTime(11, '06:00');
   expect(await describeTodayDoses()).toEqual(['10 08:00 unscored', '10 20:00 unscored']);
 });
 
 test('a dose missed before take-off stays missed', async () => {
   await takeOff(10, '13:00');
-  await landIn(MEXICO_CITY, 11, '01:30');
+  await recordZoneArrival(MEXICO_CITY, 11, '01:30');
   expect(await describeTodayDoses()).toContain('10 08:00 missed');
 });
 
@@ -64,26 +64,26 @@ test('opening the app offline on board does not shorten the transit', async () =
   await takeOff(10, '13:00');
   setTime(10, '23:00');
   await phone.sync.syncNow();
-  await landIn(MEXICO_CITY, 11, '01:30');
+  await recordZoneArrival(MEXICO_CITY, 11, '01:30');
   expect(await describeTodayDoses()).toContain('10 20:00 unscored');
 });
 
 test('a dose that is due on landing stays due', async () => {
   await takeOff(10, '09:30');
-  await landIn(MEXICO_CITY, 10, '20:30');
+  await recordZoneArrival(MEXICO_CITY, 10, '20:30');
   expect(await describeTodayDoses()).toContain('10 20:00 due');
 });
 
 test('a dose due after midnight in Madrid stays on Today when the date moves back', async () => {
   await phone.writeEdits([buildMedicationEdit({ name: 'Nightol', times: ['02:00'] })]);
   await takeOff(10, '14:00');
-  await landIn(MEXICO_CITY, 11, '02:30');
+  await recordZoneArrival(MEXICO_CITY, 11, '02:30');
   expect(await describeTodayDoses()).toContain('11 02:00 due');
 });
 
 test('the transit lasts at most 24 hours', async () => {
   await takeOff(10, '07:30');
-  await landIn(MEXICO_CITY, 11, '12:00');
+  await recordZoneArrival(MEXICO_CITY, 11, '12:00');
   expect((await describeTodayDoses()).slice(0, 2)).toEqual([
     '10 08:00 missed',
     '10 20:00 unscored',
@@ -92,6 +92,6 @@ test('the transit lasts at most 24 hours', async () => {
 
 test('a zone with the same clock has no transit', async () => {
   await takeOff(10, '13:00');
-  await landIn('Europe/Paris', 10, '23:00');
+  await recordZoneArrival('Europe/Paris', 10, '23:00');
   expect(await describeTodayDoses()).toContain('10 20:00 missed');
 });

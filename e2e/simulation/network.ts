@@ -14,11 +14,11 @@ export interface ApiCall {
   input: Record<string, unknown>;
   sentAt: number;
   /** Only the first use of either has an effect. */
-  respond: (response: ApiResponse) => void;
-  fail: () => void;
+  resolveResponse: (response: ApiResponse) => void;
+  rejectRequest: () => void;
 }
 
-/** A request on its way to the server or, with `response`, on its way back. */
+/** A request in flight to the server or, with `response`, to the client. */
 export interface Packet {
   call: ApiCall;
   response?: ApiResponse;
@@ -45,9 +45,9 @@ export function createSimulatedNetwork(
         input: JSON.parse(body) as ApiCall['input'],
         sentAt: clock.now(),
         // A real `Response` reads its body outside the microtask queue.
-        respond: ({ status, body }) =>
+        resolveResponse: ({ status, body }) =>
           resolve({ status, text: () => Promise.resolve(body) } as Response),
-        fail: () => reject(new TypeError('Network request failed')),
+        rejectRequest: () => reject(new TypeError('Network request failed')),
       };
       sentCalls.push(call);
       packets.add({ call, heldUntil: 0 });
@@ -59,7 +59,7 @@ export function createSimulatedNetwork(
     const { call, response } = packet;
     packets.delete(packet);
     if (response) {
-      call.respond(response);
+      call.resolveResponse(response);
       return null;
     }
     const reply = { call, response: await handleCall(call), heldUntil: 0 };
@@ -74,14 +74,14 @@ export function createSimulatedNetwork(
 
   function dropPacket(packet: Packet): void {
     packets.delete(packet);
-    packet.call.fail();
+    packet.call.rejectRequest();
   }
 
   /** Fails the matching calls. Their requests stay in transit. */
   function abandonCalls(matches: (call: ApiCall) => boolean): void {
     for (const packet of packets) {
       if (!matches(packet.call)) continue;
-      packet.call.fail();
+      packet.call.rejectRequest();
       if (packet.response) packets.delete(packet);
     }
   }

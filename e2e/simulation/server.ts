@@ -12,7 +12,7 @@ import { recordsTable, toSyncRecord } from '@steady/server/records/tables';
 import { handlers, tables } from '@steady/server/registry';
 
 export const PASSWORD = 'plum kettle window';
-/** Argon2id of `PASSWORD` at the lowest cost, which keeps a seed cheap. */
+/** Argon2id of `PASSWORD` at the lowest cost, which keeps a seed fast. */
 const PASSWORD_HASH =
   '$argon2id$v=19$m=8,t=1,p=1$LKlFJ+JkJ58mkDmRQrD18w$TouO/KybK/BtGMlcV2cTbSDki4W1r7vuikqY5p+5nX4';
 

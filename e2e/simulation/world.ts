@@ -35,7 +35,7 @@ export interface World {
   violations: string[];
 }
 
-/** Does one thing, and resolves to its line in the trace; null if there was nothing to do. */
+/** Performs one action, and resolves to its line in the trace; null if there was nothing to do. */
 export type Action = (world: World) => string | null | Promise<string | null>;
 
 function buildLinkRow(link: Link, now: number): CareLinkRow {

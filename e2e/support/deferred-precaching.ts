@@ -1,5 +1,5 @@
 // Both functions run in the page. Precaching takes hundreds of requests for each new browser
-// profile, so a journey pays for it only when it goes offline.
+// profile, so a journey runs it only when it goes offline.
 
 /** Makes the app register a worker that handles notifications and caches nothing. */
 export function deferPrecaching() {

@@ -43,7 +43,7 @@ export async function startTcpProxy(getTarget) {
       mode = 'stall';
       for (const socket of sockets) socket.pause();
     },
-    /** Discards the current connections' data for good and closes none, as after a failover. */
+    /** Discards the current connections' data permanently and closes none, as after a failover. */
     blackholeConnections() {
       for (const socket of sockets) blackholedSockets.add(socket);
     },

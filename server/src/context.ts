@@ -5,7 +5,7 @@ import type { AssistantService } from './assistant/assistant-service';
 import type { Mailer } from './mail/mailer';
 import type { AnyTable, Store } from './store/store';
 
-/** What handlers and jobs work with. An entry point hands in everything but `log` and `tables`. */
+/** What handlers and jobs work with. An entry point injects everything but `log` and `tables`. */
 export interface ServerContext {
   store: Store;
   mailer: Mailer;
@@ -14,7 +14,7 @@ export interface ServerContext {
   assistant: AssistantService | null;
   /** Null: no remote push is sent. */
   pushSender: PushSender | null;
-  /** A `{z}/{x}/{y}` template. Null: locations are drawn on a plain ground. */
+  /** A `{z}/{x}/{y}` template. Null: locations are drawn on a plain background. */
   mapTileUrl: string | null;
   /** The credit that the tiles' license requires, as plain text. */
   mapAttribution: string | null;

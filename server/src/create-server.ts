@@ -22,7 +22,7 @@ export interface ServerOptions extends Omit<ServerContext, 'log' | 'tables'> {
   jobRunner: JobRunner;
   /** The exported web app. Null: serve the API alone. */
   webDirectory: string | null;
-  /** How many reverse proxies stand in front; decides which address rate limits count. */
+  /** How many reverse proxies precede the server; decides which address rate limits count. */
   proxyCount: number;
   /** Where the web app may send crash reports. */
   sentryDsn: string | null;

@@ -19,7 +19,7 @@ const REFERENCE_SUNDAY = '2023-01-01';
 
 export type Formatter = ReturnType<typeof createFormatter>;
 
-/** Formats in the app's language and the device's region. Intl only ever sees UTC; zones are resolved first. */
+/** Formats in the app's language and the device's region. Intl only receives UTC; zones are resolved first. */
 export function createFormatter({ language, t }: I18n, settings: LocaleSettings) {
   const { uses24HourClock, firstWeekday, regionCode } = settings;
   const locale = regionCode ? `${language}-${regionCode}` : language;

@@ -30,7 +30,7 @@ export function Banner({ text, icon, tone = 'notice', actions = [] }: BannerProp
       <Text
         role="status"
         variant="label"
-        color="ink"
+        color="foreground"
         maxScale={MAX_PINNED_TEXT_SCALE}
         style={{ flexGrow: 1, flexBasis: 130 }}
       >

@@ -4,11 +4,11 @@ import { RADIUS, TARGET_SIZE, useTheme } from './theme/theme';
 import { Touchable, type TouchableProps } from './touchable';
 
 const VARIANTS = {
-  primary: { fill: 'primary', outline: 'primary', ink: 'onAccent' },
-  calm: { fill: 'calm', outline: 'calm', ink: 'onAccent' },
-  secondary: { fill: 'surface', outline: 'line', ink: 'ink' },
-  help: { fill: 'helpTint', outline: 'help', ink: 'help' },
-  plain: { fill: null, outline: null, ink: 'ink' },
+  primary: { fill: 'primary', outline: 'primary', foreground: 'onAccent' },
+  calm: { fill: 'calm', outline: 'calm', foreground: 'onAccent' },
+  secondary: { fill: 'surface', outline: 'line', foreground: 'foreground' },
+  help: { fill: 'helpTint', outline: 'help', foreground: 'help' },
+  plain: { fill: null, outline: null, foreground: 'foreground' },
 } as const;
 
 const TEXT_VARIANTS = { small: 'label', medium: 'strong', large: 'heading' } as const;
@@ -36,9 +36,9 @@ export function Button({
   ...props
 }: ButtonProps) {
   const { colors, isLargeText } = useTheme();
-  const { fill, outline, ink } = VARIANTS[variant];
+  const { fill, outline, foreground } = VARIANTS[variant];
   // With large text the label needs the icon's width to keep its words whole.
-  const hasIconRoom = !isLargeText || maxTextScale !== undefined;
+  const hasIconSpace = !isLargeText || maxTextScale !== undefined;
   return (
     <Touchable
       label={spokenLabel ?? label}
@@ -63,8 +63,10 @@ export function Button({
       ]}
       {...props}
     >
-      {icon && hasIconRoom && <Icon glyph={icon} color={ink} size={size === 'large' ? 26 : 22} />}
-      <Text centered variant={TEXT_VARIANTS[size]} color={ink} maxScale={maxTextScale}>
+      {icon && hasIconSpace && (
+        <Icon glyph={icon} color={foreground} size={size === 'large' ? 26 : 22} />
+      )}
+      <Text centered variant={TEXT_VARIANTS[size]} color={foreground} maxScale={maxTextScale}>
         {label}
       </Text>
     </Touchable>

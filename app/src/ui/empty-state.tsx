@@ -18,7 +18,7 @@ export function EmptyState({ picture, title, text, children }: EmptyStateProps) 
         <Text centered variant="heading" headingLevel={2}>
           {title}
         </Text>
-        <Text centered color="softInk">
+        <Text centered color="mutedForeground">
           {text}
         </Text>
       </Column>

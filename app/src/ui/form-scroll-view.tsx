@@ -1,7 +1,7 @@
 import { useImperativeHandle, useRef, type Ref } from 'react';
 import { ScrollView, TextInput, type ScrollViewProps } from 'react-native';
 
-/** Leaves room for the hint or the error below a field. */
+/** Leaves space for the hint or the error below a field. */
 const FIELD_MARGIN = 32;
 
 /**

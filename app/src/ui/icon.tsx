@@ -11,7 +11,7 @@ const MAX_ICON_SCALE = 1.3;
 /** Decorative: the word beside it carries the meaning. */
 export function Icon({
   glyph: Glyph,
-  color = 'ink',
+  color = 'foreground',
   size = 22,
 }: {
   glyph: IconGlyph;

@@ -5,7 +5,7 @@ type LoadResult<Props> = { Component: ComponentType<Props> } | { error: unknown 
 
 /**
  * A component whose code loads when it first mounts. `React.lazy` would hold its fallback for
- * 300 ms, on a phone too, and would remember a failed load through every retry.
+ * 300 ms, on a phone too, and would cache a failed load across every retry.
  */
 export function createLazyComponent<Props extends object>(
   loadComponent: () => Promise<ComponentType<Props>>,

@@ -36,7 +36,7 @@ interface ListRowProps {
   icon?: IconGlyph;
   /** A picture, in place of `icon`. */
   leading?: ReactNode;
-  /** Small buttons. They move below the text when there is no room beside it. */
+  /** Small buttons. They move below the text when there is no space beside it. */
   actions?: ReactNode;
   onPress?: () => unknown;
 }
@@ -52,7 +52,7 @@ export function ListRow({ title, detail, icon, leading, actions, onPress }: List
         <Text variant="strong">{title}</Text>
         {!!detail && <Text variant="secondary">{detail}</Text>}
       </Column>
-      {onPress && !actions && !isLargeText && <Icon glyph={ChevronRight} color="softInk" />}
+      {onPress && !actions && !isLargeText && <Icon glyph={ChevronRight} color="mutedForeground" />}
     </Layout>
   );
 

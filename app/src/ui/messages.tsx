@@ -8,7 +8,7 @@ export interface Message {
   onUndo?: () => Promise<void>;
 }
 
-/** Shows one message at the foot of the screen, with no countdown. Null removes it. */
+/** Shows one message at the bottom of the screen, with no countdown. Null removes it. */
 const [ShowMessageContext, useShowMessage] =
   createRequiredContext<(message: Message | null) => void>('ShowMessageContext');
 export { useShowMessage };

@@ -47,7 +47,7 @@ export function FailureNotice({ error, onRetry }: { error: unknown; onRetry: () 
   );
 }
 
-/** Shows each state of a read in its own way, so none can be taken for another. */
+/** Shows each state of a read distinctly, so none can be mistaken for another. */
 export function ReadView<Value>({
   read,
   children,

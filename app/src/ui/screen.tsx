@@ -23,9 +23,9 @@ interface ScreenProps {
   kind?: 'tab' | 'root' | 'page' | 'focus';
   /** `full` is for grids and `TwoColumns`. */
   width?: keyof typeof MAX_WIDTHS;
-  /** A `MainButton`, for a screen used in a hard moment. It stays in view at any text size. */
+  /** A `MainButton`, for a screen used in distress. It stays in view at any text size. */
   mainAction?: ReactNode;
-  /** Actions that stay in view, unless large text needs the room; then they scroll. */
+  /** Actions that stay in view, unless large text needs the space; then they scroll. */
   footer?: ReactNode;
   /** Replaces leaving the screen, for Back and Android's back button. It turns off iOS's swipe. */
   onBack?: () => unknown;
@@ -70,7 +70,10 @@ export function ScreenFrame({
     );
 
   return (
-    <View ref={screenRef} style={{ flex: 1, alignItems: 'center', backgroundColor: colors.ground }}>
+    <View
+      ref={screenRef}
+      style={{ flex: 1, alignItems: 'center', backgroundColor: colors.background }}
+    >
       <View
         style={{
           flex: 1,

@@ -18,7 +18,7 @@ interface SheetProps {
   children: ReactNode;
 }
 
-/** A modal dialog, shown while it is mounted. It stands in for `Alert`, which the web ignores. */
+/** A modal dialog, shown while it is mounted. It replaces `Alert`, which the web ignores. */
 export function Sheet({ title, closeLabel, onClose, children }: SheetProps) {
   const { t } = useTranslation();
   const { colors, isWide } = useTheme();
@@ -44,7 +44,7 @@ export function Sheet({ title, closeLabel, onClose, children }: SheetProps) {
             // In the dark theme the backdrop alone does not show the sheet's edge.
             borderWidth: 1,
             borderColor: colors.line,
-            backgroundColor: colors.ground,
+            backgroundColor: colors.background,
           }}
         >
           {/* Its own provider, so a failure inside the sheet is not hidden behind it. */}

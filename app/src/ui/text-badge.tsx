@@ -3,8 +3,8 @@ import { Text } from './text';
 import { RADIUS, useTheme } from './theme/theme';
 
 const VARIANTS = {
-  solid: { fill: 'primary', ink: 'onAccent' },
-  subtle: { fill: 'ground', ink: 'primary' },
+  solid: { fill: 'primary', foreground: 'onAccent' },
+  subtle: { fill: 'background', foreground: 'primary' },
 } as const;
 
 interface TextBadgeProps {
@@ -16,7 +16,7 @@ interface TextBadgeProps {
 /** An initial or a number in a circle, where there is no picture. Hidden from screen readers. */
 export function TextBadge({ text, size, variant }: TextBadgeProps) {
   const { colors } = useTheme();
-  const { fill, ink } = VARIANTS[variant];
+  const { fill, foreground } = VARIANTS[variant];
   return (
     <View
       aria-hidden
@@ -29,7 +29,11 @@ export function TextBadge({ text, size, variant }: TextBadgeProps) {
         backgroundColor: colors[fill],
       }}
     >
-      <Text variant="strong" color={ink} style={{ fontSize: size / 2, lineHeight: size * 0.7 }}>
+      <Text
+        variant="strong"
+        color={foreground}
+        style={{ fontSize: size / 2, lineHeight: size * 0.7 }}
+      >
         {text}
       </Text>
     </View>

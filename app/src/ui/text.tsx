@@ -8,12 +8,12 @@ import { FONT_FAMILY, useTheme } from './theme/theme';
 import { useAnnouncement } from './use-announcement';
 
 const VARIANTS = {
-  title: { size: 30, isBold: true, color: 'ink' },
-  heading: { size: 22, isBold: true, color: 'ink' },
-  strong: { size: 18, isBold: true, color: 'ink' },
-  body: { size: 18, isBold: false, color: 'ink' },
-  label: { size: 16, isBold: true, color: 'softInk' },
-  secondary: { size: 16, isBold: false, color: 'softInk' },
+  title: { size: 30, isBold: true, color: 'foreground' },
+  heading: { size: 22, isBold: true, color: 'foreground' },
+  strong: { size: 18, isBold: true, color: 'foreground' },
+  body: { size: 18, isBold: false, color: 'foreground' },
+  label: { size: 16, isBold: true, color: 'mutedForeground' },
+  secondary: { size: 16, isBold: false, color: 'mutedForeground' },
 } as const;
 
 export type TextVariant = keyof typeof VARIANTS;

@@ -76,7 +76,7 @@ export function listChildren({ children }: Component, name: string): Component[]
   return children.filter((child) => child.name === name);
 }
 
-/** Decodes text only. ical.js's date decoder garbles a date that lacks VALUE=DATE. */
+/** Decodes text only. ical.js's date decoder corrupts a date that lacks VALUE=DATE. */
 const TEXT_ONLY_DESIGN = {
   ...ICAL.design.icalendar,
   value: { text: (ICAL.design.icalendar.value as { text: unknown }).text },

@@ -13,7 +13,7 @@ const OFFSET_INTERVAL_MS = 14 * DAY_MS;
 const PRIMARY_TERRITORY = '001';
 const MIDWINTER_AND_MIDSUMMER = [Date.UTC(2025, 0, 1), Date.UTC(2025, 6, 1)];
 
-/** Resolving is slow, so it is skipped where the offset is the same at both ends of a fortnight. */
+/** Resolving is slow, so it is skipped where the offset is the same at both ends of this interval. */
 export function createIanaResolver(zone: string): ResolveInstant {
   const resolveExactly: ResolveInstant = (wallMs) =>
     resolveWallTime(toWallDate(wallMs), new Date(wallMs).toISOString().slice(11, 19), zone);

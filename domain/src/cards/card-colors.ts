@@ -14,7 +14,7 @@ export function isCustomColor(color: string): boolean {
   return /^#[\da-f]{6}$/i.test(color);
 }
 
-/** A card's `color` as `#rrggbb`. A name that only a newer version knows is plain. */
+/** A card's `color` as `#rrggbb`. A name that only a newer version defines is plain. */
 export function resolveCardColor(color: string): string {
   if (isCustomColor(color)) return color;
   return CARD_COLORS[CARD_COLOR_NAMES.find((name) => name === color) ?? 'plain'];

@@ -60,7 +60,7 @@ export async function loadCardRecords(reader: RecordReader): Promise<CardRecords
   };
 }
 
-/** Two offline devices can choose the same order. The id settles it the same way on both. */
+/** Two offline devices can choose the same order. The id breaks the tie identically on both. */
 function compareOrder(a: { order: number; id: string }, b: { order: number; id: string }): number {
   return a.order - b.order || (a.id < b.id ? -1 : 1);
 }

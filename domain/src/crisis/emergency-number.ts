@@ -45,7 +45,7 @@ function findZoneCountry(zone: string): CountryCode | undefined {
   );
 }
 
-/** The country to ask the user about. `zone` follows travel, so it outranks the region setting. */
+/** The country to ask the user about. `zone` follows travel, so it overrides the region setting. */
 export function suggestCountry(locale: {
   zone: string;
   regionCode: string | null;

@@ -59,7 +59,7 @@ export type EmotionEntry = z.output<typeof emotionEntry.schema>;
 
 /**
  * How often the app was opened on one date. Each device has its own record, so none overwrites
- * another's count. No caregiver reads it, because its stamp tells the time of the last visit:
+ * another's count. No caregiver reads it, because its stamp reveals the time of the last visit:
  * they get daily totals from `readActivityDays`.
  */
 const appUse = defineEntity({

@@ -18,7 +18,7 @@ export type LocationPoint = z.output<typeof locationPoint.schema>;
 
 /**
  * One decision of the owner. Events are append-only, so no device can overwrite another's
- * decision, and a late upload is judged by the consent that held when it was recorded.
+ * decision, and a late upload is checked against the consent in effect when it was recorded.
  */
 const locationEvent = defineEntity({
   schema: defineOpenObject({

@@ -6,7 +6,7 @@ import type { ExportedPerson } from './export-document';
 export interface RestorePlan {
   records: SyncRecord[];
   imageIds: Set<string>;
-  /** Records that are damaged, or of a kind that only a newer version knows. */
+  /** Records that are damaged, or of a kind that only a newer version defines. */
   skippedCount: number;
 }
 

@@ -126,7 +126,7 @@ function openSingleBoard(bytes: Uint8Array): BoardPackage {
   };
 }
 
-/** Tells the two formats apart by content, since sharing a file often changes its name. */
+/** Detects the format by content, since sharing a file often changes its name. */
 export function openBoardPackage(bytes: Uint8Array): BoardPackage {
   return isZip(bytes) ? openArchive(bytes) : openSingleBoard(bytes);
 }

@@ -2,7 +2,7 @@ import { base64 } from '@scure/base';
 import * as z from 'zod';
 
 // A device holds an image as a data URI. The encoders, the API and the image view all take that
-// form, so no photo is converted in JavaScript on its way between them.
+// form, so no photo is converted in JavaScript in transit between them.
 
 export const IMAGE_EXTENSIONS = {
   'image/jpeg': 'jpg',

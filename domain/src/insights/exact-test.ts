@@ -12,7 +12,7 @@ export interface ExactTest {
   attainablePValues: number[];
 }
 
-/** Absorbs rounding, so that two equal p-values compare as equal. */
+/** Tolerance for rounding errors, so that two equal p-values compare as equal. */
 const RELATIVE_TOLERANCE = 1e-9;
 
 export function buildContingency<Item>(

@@ -7,8 +7,11 @@ const buildPoint = (lat, lng, accuracyM = null) => ({ lat, lng, accuracyM });
 const buildView = (lat, lng, zoom, size = SIZE) => ({ center: { lat, lng }, zoom, ...size });
 
 test('a fitted view holds every point, at the poles and the antimeridian too', () => {
-  const degrees = (max) => fc.integer({ min: -max * 100, max: max * 100 }).map((n) => n / 100);
-  const point = fc.tuple(degrees(90), degrees(180)).map(([lat, lng]) => buildPoint(lat, lng));
+  const buildDegreesArbitrary = (max) =>
+    fc.integer({ min: -max * 100, max: max * 100 }).map((n) => n / 100);
+  const point = fc
+    .tuple(buildDegreesArbitrary(90), buildDegreesArbitrary(180))
+    .map(([lat, lng]) => buildPoint(lat, lng));
   fc.assert(
     fc.property(fc.array(point, { minLength: 1 }), (points) => {
       const view = fitMapView(points, SIZE);

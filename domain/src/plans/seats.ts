@@ -35,7 +35,7 @@ export function canSeatAll(family: FamilySeats, personIds: string[]): boolean {
   return personIds.every((id) => seatedIds.includes(id));
 }
 
-/** Seats `candidateIds` in order while there is room. */
+/** Seats `candidateIds` in order while capacity remains. */
 export function fillFreeSeats(family: FamilySeats, candidateIds: string[]): SeatAssignment {
   const memberIds = candidateIds
     .filter((id) => !family.seatedIds.includes(id) && !family.freedIds.includes(id))

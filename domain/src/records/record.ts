@@ -8,7 +8,7 @@ export const recordDataSchema = z
 
 /**
  * A record as it is stored and synced. `data` is null for a tombstone. `entity` may be one that
- * only a newer version knows, and `data` is validated on its own, so one bad record blocks none.
+ * only a newer version defines, and `data` is validated on its own, so one bad record blocks none.
  */
 export const syncRecordSchema = z.object({
   entity: idSchema,

@@ -116,7 +116,7 @@ function toRepeatingNotification(
   };
 }
 
-function coverSeries(series: Firing[], window: PlanWindow): PlannedNotification[] {
+function buildSeriesNotifications(series: Firing[], window: PlanWindow): PlannedNotification[] {
   const daily = toRepeatingNotification(series, 'daily', window);
   if (daily) return [daily];
   return [...groupBy(series, ({ date }) => getWeekday(date)).values()].flatMap(
@@ -135,6 +135,6 @@ export function buildTriggers(
   const firings = mergeByMinute(reminders, window.zone);
   if (!canRepeat) return firings.map((firing) => toDateNotification(firing, window.now));
   return [...groupBy(firings, getSeriesKey).values()].flatMap((series) =>
-    coverSeries(series, window),
+    buildSeriesNotifications(series, window),
   );
 }

@@ -80,7 +80,7 @@ function toAppointmentReminder(appointment: Appointment, zone: string): OwnerRem
   };
 }
 
-function changesAfter(
+function hasScheduleChangeAfter(
   { active, frequency, startDate, endDate }: Medication,
   { firstDate, lastDate }: Period,
 ): boolean {
@@ -118,7 +118,7 @@ export async function loadReminders(
   return {
     reminders: reminders.map((reminder) => ({ ...reminder, ownerId })),
     changesAfterWindow: medications.some((medication) =>
-      changesAfter(medication, { ...period, firstDate: today }),
+      hasScheduleChangeAfter(medication, { ...period, firstDate: today }),
     ),
   };
 }

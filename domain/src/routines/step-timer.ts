@@ -30,7 +30,7 @@ export function resumeOrStartTimer(
   return { routineId, date, stepId, startedAt: now, endsAt: now + step.durationMin * MINUTE_MS };
 }
 
-/** A timer that has ended starts again, so the extra time is never already spent. */
+/** A timer that has ended starts again, so the extra time has never already elapsed. */
 export function extendTimer(timer: StepTimer, now: number): StepTimer {
   const extraMs = EXTRA_TIME_MIN * MINUTE_MS;
   return now < timer.endsAt

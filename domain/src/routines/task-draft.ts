@@ -23,7 +23,7 @@ export function defineTaskDraftSchema(earliestDate: string) {
 type TaskDraft = z.output<ReturnType<typeof defineTaskDraftSchema>>;
 type SavedTask = RecordOf<'oneOffTask'> | null;
 
-/** A new task is essential, so that one added on a low-energy day does not vanish when saved. */
+/** A new task is essential, so that one added on a low-energy day is not hidden when saved. */
 export function toTaskDraft(saved: SavedTask, defaultDate: string): TaskDraft {
   return {
     ...EMPTY_STEP_DRAFT,

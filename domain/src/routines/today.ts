@@ -64,14 +64,14 @@ export type TodayItem = AgendaItem &
   );
 
 export interface TodayAgenda extends Agenda<TodayItem> {
-  /** The one thing to do. It is in none of the lists. */
+  /** The current item. It is in none of the lists. */
   current: TodayItem | null;
   /** Null if there is one today, because that is among the items. */
   laterAppointment: Appointment | null;
 }
 
 /**
- * An appointment cannot be marked, so once it has begun it gives way. Something untimed is current
+ * An appointment cannot be marked, so once it has begun it loses priority. Something untimed is current
  * only when nothing timed is left.
  */
 function findCurrentItem({ pending, untimed }: Agenda<TodayItem>, now: number): TodayItem | null {

@@ -58,7 +58,7 @@ describe('history', () => {
     expect(describeOccurrences(buildTimeline('20:00'), zones)).toEqual(expected);
   });
 
-  test('travel east leaves a jumped occurrence unscored', () => {
+  test('travel east leaves a skipped-over occurrence unscored', () => {
     const zones = buildTimeline(MEXICO_CITY, { '2027-06-10T11:00Z': MADRID });
     const expected = ['06-09T14:00', '06-10T06:00 unscored', '06-11T06:00'];
     expect(describeOccurrences(buildTimeline('08:00'), zones)).toEqual(expected);

@@ -16,7 +16,7 @@ export interface ResolvedSlot<Slot> {
   slot: Slot;
   zone: string;
   dueAt: number;
-  /** False if it was planned in the past or lapsed in transit: it can be marked, never missed. */
+  /** False if it was planned in the past or expired in transit: it can be marked, never missed. */
   isScored: boolean;
 }
 

@@ -62,7 +62,7 @@ function getDayStartOffset(dayIndex: number, zone: string): number {
   return offset;
 }
 
-/** Wall time minus UTC at `instant`, in milliseconds. Throws if the platform does not know `zone`. */
+/** Wall time minus UTC at `instant`, in milliseconds. Throws if the platform does not support `zone`. */
 export function getZoneOffset(instant: number, zone: string): number {
   // Each Intl call is a native call on a phone, so only a day with a transition is read directly.
   const dayIndex = Math.floor(instant / DAY_MS);

@@ -35,11 +35,11 @@ export function listHolders(...permissionNames) {
   return [...FULL_ACCESS, 'allPermissions', ...permissionNames];
 }
 
-/** The sorted names of the actors for whom `attempt` resolves to a truthy value. */
-export async function listAllowedActors(actors, attempt) {
+/** The sorted names of the actors for whom `attemptAccess` resolves to a truthy value. */
+export async function listAllowedActors(actors, attemptAccess) {
   const allowedNames = [];
   for (const actor of Object.values(actors)) {
-    const isAllowed = await attempt(actor).catch((error) => {
+    const isAllowed = await attemptAccess(actor).catch((error) => {
       if (error.code !== 'forbidden' && error.code !== 'notFound') throw error;
       return false;
     });
@@ -65,6 +65,6 @@ export async function createActors(server) {
     links.push(link);
   }
 
-  const listAllowed = (attempt) => listAllowedActors(actors, attempt);
+  const listAllowed = (attemptAccess) => listAllowedActors(actors, attemptAccess);
   return { actors, listAllowed, resetLinks: () => server.store.put(careLinksTable, links) };
 }

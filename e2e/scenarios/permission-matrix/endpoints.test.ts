@@ -62,17 +62,17 @@ test('only the public endpoints are reached without a session', async () => {
 
 test.each(Object.entries(OWNER_ENDPOINTS))('who may use %s', async (name, endpointCase) => {
   const { allowed, input, hasData = () => true } = endpointCase;
-  const attempt = async (actor) =>
+  const attemptAccess = async (actor) =>
     hasData(await actor.callApi(name, { ownerId, ...input }), ownerId);
-  expect(await listAllowed(attempt)).toEqual(allowed.toSorted());
+  expect(await listAllowed(attemptAccess)).toEqual(allowed.toSorted());
 });
 
 describe.each(VIEW_AS_ENDPOINTS)('%s with viewAs', (name) => {
   const input = { ownerId, ...OWNER_ENDPOINTS[name].input };
 
-  test("no caregiver borrows another's view", async () => {
-    const attempt = (actor) => actor.callApi(name, { ...input, viewAs: allPermissions.id });
-    expect(await listAllowed(attempt)).toEqual(FULL_ACCESS.toSorted());
+  test("no caregiver reads with another's access", async () => {
+    const attemptAccess = (actor) => actor.callApi(name, { ...input, viewAs: allPermissions.id });
+    expect(await listAllowed(attemptAccess)).toEqual(FULL_ACCESS.toSorted());
   });
 
   test('the owner gets exactly what each actor gets', async () => {
@@ -130,7 +130,7 @@ test('requestLink: a valid code alone reveals nothing', async () => {
 
 test("setFamilySeat: only a Family's owner changes its seats", async () => {
   const input = { memberId: allPermissions.id, hasSeat: false };
-  const attempt = async (actor) =>
+  const attemptAccess = async (actor) =>
     (await getOutcome(actor.callApi('setFamilySeat', input))) === 'ok';
-  expect(await listAllowed(attempt)).toEqual(['owner']);
+  expect(await listAllowed(attemptAccess)).toEqual(['owner']);
 });

@@ -72,25 +72,25 @@ describe('a managed profile', async () => {
 
   test.each(Object.entries(OWNER_ENDPOINTS))('who may use %s', async (name, endpointCase) => {
     const { allowed, input, hasData = () => true } = endpointCase;
-    const attempt = async ({ callApi }) =>
+    const attemptAccess = async ({ callApi }) =>
       hasData(await callApi(name, { ownerId, ...input }), ownerId);
-    expect(await listAllowedActors(actors, attempt)).toEqual(toExpectedNames(allowed));
+    expect(await listAllowedActors(actors, attemptAccess)).toEqual(toExpectedNames(allowed));
   });
 
   test.each(Object.entries(ENTITY_ACCESS))('who reads %s', async (entity, { readers }) => {
-    const attempt = (actor) => canRead(actor, ownerId, entity);
-    expect(await listAllowedActors(actors, attempt)).toEqual(toExpectedNames(readers));
+    const attemptAccess = (actor) => canRead(actor, ownerId, entity);
+    expect(await listAllowedActors(actors, attemptAccess)).toEqual(toExpectedNames(readers));
   });
 
   test.each(Object.entries(ENTITY_ACCESS))('who writes %s', async (entity, { writers }) => {
-    const attempt = (actor) => writeSample(actor, ownerId, entity);
-    expect(await listAllowedActors(actors, attempt)).toEqual(toExpectedNames(writers));
+    const attemptAccess = (actor) => writeSample(actor, ownerId, entity);
+    expect(await listAllowedActors(actors, attemptAccess)).toEqual(toExpectedNames(writers));
   });
 
   test('whose export holds its rows', async () => {
-    const attempt = async ({ callApi }) =>
+    const attemptAccess = async ({ callApi }) =>
       (await callApi('exportServerData', {})).people.some(({ id }) => id === ownerId);
-    expect(await listAllowedActors(actors, attempt)).toEqual(GUARDIANS);
+    expect(await listAllowedActors(actors, attemptAccess)).toEqual(GUARDIANS);
   });
 });
 
@@ -103,16 +103,16 @@ describe('a profile that was handed over', async () => {
   test.each(Object.keys(ENTITY_ACCESS))(
     'no former guardian or sibling reads %s',
     async (entity) => {
-      const attempt = (actor) => canRead(actor, ownerId, entity);
-      expect(await listAllowedActors(actors, attempt)).toEqual(['owner']);
+      const attemptAccess = (actor) => canRead(actor, ownerId, entity);
+      expect(await listAllowedActors(actors, attemptAccess)).toEqual(['owner']);
     },
   );
 
   test.each(Object.keys(ENTITY_ACCESS))(
     'no former guardian or sibling writes %s',
     async (entity) => {
-      const attempt = (actor) => writeSample(actor, ownerId, entity);
-      expect(await listAllowedActors(actors, attempt)).toEqual(['owner']);
+      const attemptAccess = (actor) => writeSample(actor, ownerId, entity);
+      expect(await listAllowedActors(actors, attemptAccess)).toEqual(['owner']);
     },
   );
 
@@ -120,9 +120,9 @@ describe('a profile that was handed over', async () => {
     'nobody may use %s',
     async (name) => {
       const input = { ownerId, linkId: guardianLinkId, email: 'again@example.org' };
-      const attempt = ({ callApi, credentials }) =>
+      const attemptAccess = ({ callApi, credentials }) =>
         callApi(name, { ...input, password: credentials.password });
-      expect(await listAllowedActors(actors, attempt)).toEqual([]);
+      expect(await listAllowedActors(actors, attemptAccess)).toEqual([]);
     },
   );
 });

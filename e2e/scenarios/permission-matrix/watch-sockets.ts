@@ -2,7 +2,7 @@ import { on, once } from 'node:events';
 import { createNodeNetwork } from '@steady/dev/device/node-network';
 import { SOCKET_PATH } from '@steady/domain/api/socket';
 
-/** Signals arrive in commit order, so after this one no earlier signal is still on its way. */
+/** Signals arrive in commit order, so after this one no earlier signal is still in flight. */
 const BARRIER = { topic: 'records', ownerId: 'barrier' };
 
 async function openSignalStream({ url }, token) {

@@ -27,7 +27,7 @@ export const restoreServer: Action = (world) => {
   network.sentCalls.length = 0;
   world.restoreBackup();
 
-  // What only the server held is gone, and the checks no longer require it.
+  // What only the server held is lost, and the checks no longer require it.
   for (const edit of model.edits) edit.isAcknowledged &&= !edit.isServerOnly;
   for (const alert of model.alerts) alert.precedesRestore = true;
   model.revocations = model.revocations

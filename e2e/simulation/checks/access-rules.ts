@@ -35,7 +35,7 @@ export function listFinalRevocations(
 }
 
 /** A device sends a revocation before its later edits, so they are hidden even if it is still queued. */
-function hidesEdit(
+function isEditHidden(
   { isDelivered, precedesRestore, device, decidedAt }: Revocation,
   edit: Edit,
 ): boolean {
@@ -47,7 +47,7 @@ function canSeeEdit(model: Model, accountId: string, edit: Edit): boolean {
   const link = findLink(model, edit.ownerId, accountId);
   if (!link || (edit.isOwnerOnly && !link.isGuardian)) return false;
   return !listFinalRevocations(model, link, 'health').some((revocation) =>
-    hidesEdit(revocation, edit),
+    isEditHidden(revocation, edit),
   );
 }
 

@@ -3,7 +3,7 @@ import { expect } from '../fixtures';
 const MAX_TAB_COUNT = 60;
 
 /** Presses Tab until `target` has the focus. Throws if it is not in the tab order. */
-async function tabTo(target) {
+async function focusByTabKey(target) {
   await expect(target).toBeVisible();
   for (let tabCount = 0; tabCount < MAX_TAB_COUNT; tabCount++) {
     if (await target.evaluate((element) => element === document.activeElement)) return;
@@ -13,7 +13,7 @@ async function tabTo(target) {
 }
 
 export async function activateByKeyboard(target, key = 'Enter') {
-  await tabTo(target);
+  await focusByTabKey(target);
   await target.page().keyboard.press(key);
 }
 

@@ -10,7 +10,7 @@ import type { Queries } from '../store/store';
 import { endOtherSessions } from './replace-password';
 import { accountsTable, sessionsTable } from './tables';
 
-// Restoring a backup brings back replaced passwords and ended sessions. Each device keeps a receipt
+// Restoring a backup reinstates replaced passwords and ended sessions. Each device keeps a receipt
 // of the account's latest credentials, which only the server can read, and presents it again.
 // A receipt only moves the account forward, so replaying an old one changes nothing.
 

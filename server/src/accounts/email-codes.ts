@@ -23,7 +23,7 @@ export async function issueEmailCode(
   return `${code.slice(0, EMAIL_CODE_LENGTH / 2)} ${code.slice(EMAIL_CODE_LENGTH / 2)}`;
 }
 
-/** Spends the code, or throws `wrongEmailCode`. It commits on its own, so a failure is counted. */
+/** Consumes the code, or throws `wrongEmailCode`. It commits on its own, so a failure is counted. */
 export async function redeemEmailCode(
   { store, clock, tokenSecret }: ServerContext,
   key: CodeKey,

@@ -14,7 +14,7 @@ export const EXPORT_POLICY: Record<string, ExportRule | string> = {
   alerts: { matchColumns: ['ownerId'] },
   care_links: {
     matchColumns: ['recipientId', 'caregiverId'],
-    // A requester learns nothing about the recipient until accepted, and a declined one never does.
+    // A requester receives no data about the recipient until accepted, and a declined one never does.
     listPrivateColumns: ({ status, recipientId }, personIds) =>
       status === 'active' || personIds.includes(recipientId) ? [] : ['recipientId'],
   },

@@ -30,7 +30,7 @@ export const resetPassword: Handler<'resetPassword'> = async (
   context,
 ) => {
   await consumeAttempt(context, PUBLIC_CALLS_PER_ADDRESS, context.clientAddress);
-  // First, so that a refused password does not spend the code.
+  // First, so that a refused password does not consume the code.
   const passwordHash = await hashNewPassword(password, email);
   const [account] = await context.store.find(accountsTable, { email });
   await redeemEmailCode(

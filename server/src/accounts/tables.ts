@@ -60,7 +60,7 @@ export const emailCodesTable: Table<EmailCodeRow> = {
 };
 
 /**
- * Lets other devices learn of a deletion. A missing account is no proof of one: it may only be
+ * Lets other devices detect a deletion. A missing account is no proof of one: it may only be
  * newer than a restored backup, and its devices then hold the only copy.
  */
 export const deletedAccountsTable: Table<{ accountIdHash: string }> = {

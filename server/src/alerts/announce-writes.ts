@@ -11,7 +11,7 @@ import { queueForCaregiver, queueForRecipient } from './inbox/queue-message';
 /** A new record of one of these is an update for the caregivers who may read it. */
 const SHARED_ENTITIES: EntityName[] = ['emotionEntry', 'doseRecord', 'stepCompletion'];
 
-/** A caregiver's write of these changes no reminder until the owner's app runs, so the owner is told. */
+/** A caregiver's write of these changes no reminder until the owner's app runs, so the owner is notified. */
 const OWNER_MESSAGES = [
   { kind: 'routineChange', entities: ['routine', 'routineStep'], path: '/routines' },
   { kind: 'doseRecorded', entities: ['doseRecord'], path: '/today' },

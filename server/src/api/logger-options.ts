@@ -9,7 +9,7 @@ export interface LogStream {
   write: (line: string) => unknown;
 }
 
-function keepIdentifier(value: unknown): string {
+function sanitizeIdentifier(value: unknown): string {
   return typeof value === 'string' && IDENTIFIER.test(value) ? value : '';
 }
 
@@ -17,8 +17,8 @@ function keepIdentifier(value: unknown): string {
 function serializeError(error: Partial<FastifyError> | null | undefined) {
   const lines = String(error?.stack).replace(String(error?.message), '').split('\n');
   return {
-    type: keepIdentifier(error?.name),
-    code: keepIdentifier(error?.code),
+    type: sanitizeIdentifier(error?.name),
+    code: sanitizeIdentifier(error?.code),
     message: '',
     stack: lines.flatMap((line) => STACK_FRAME.exec(line)?.[1] ?? []).join('\n'),
   };
@@ -39,7 +39,7 @@ export function buildLoggerOptions(stream: LogStream): FastifyServerOptions['log
     // @fastify/websocket logs the raw URL of an upgrade under this key.
     redact: { paths: ['path'], remove: true },
     hooks: {
-      // pino and Fastify copy an error's message into the line's own, which no serializer sees.
+      // pino and Fastify copy an error's message into the line's own, which bypasses the serializers.
       logMethod(parameters, writeLine) {
         const [fields, text] = parameters;
         const error = findLoggedError(fields) as Partial<Error> | undefined;

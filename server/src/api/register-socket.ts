@@ -14,7 +14,7 @@ import type { CountRequest } from './request-limiter';
 
 const HELLO_TIMEOUT_MS = 10_000;
 const PING_INTERVAL_MS = 30_000;
-/** On each server. One more closes the oldest, which is the most likely to be dead. */
+/** On each server. One more closes the oldest, which is the most likely to be stale. */
 export const MAX_SOCKETS_PER_ACCOUNT = 20;
 
 interface Connection {
@@ -26,7 +26,7 @@ function closeWithError(socket: WebSocket, error: unknown): void {
   socket.close(isSessionEndedError(error) ? SOCKET_UNAUTHORIZED_CODE : undefined);
 }
 
-/** Pings keep proxies from closing an idle socket, and detect a peer that has vanished. */
+/** Pings keep proxies from closing an idle socket, and detect an unreachable peer. */
 function startHeartbeat(socket: WebSocket): void {
   let hasAnswered = true;
   socket.on('pong', () => (hasAnswered = true));

@@ -55,7 +55,7 @@ export async function grantLinkAccess(
   await updateLink(locked, 'active', addPermissions(link.permissions, permissions));
 }
 
-/** A reduction can arrive late or twice, so it spares whatever was granted after `decidedAt`. */
+/** A reduction can arrive late or twice, so it keeps whatever was granted after `decidedAt`. */
 export async function reduceLinkAccess(
   locked: LockedLink,
   permissions: Permission[],

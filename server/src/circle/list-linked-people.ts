@@ -14,7 +14,7 @@ export const listLinkedPeople: Handler<'listLinkedPeople'> = async (
   const activeLinks = links.filter(({ status }) => status === 'active');
   return {
     people: await describeLinkedPeople(store, activeLinks),
-    // A requester learns nothing about the recipient until accepted, not even a name.
+    // A requester receives no data about the recipient until accepted, not even a name.
     requests: links
       .filter(({ status }) => status === 'pending')
       .map(({ id, createdAt }) => ({ linkId: id, createdAt })),

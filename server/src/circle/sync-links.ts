@@ -35,7 +35,7 @@ async function findAccountLinks(queries: Queries, accountId: string) {
 }
 
 /**
- * Takes away whatever `link` allows that had ended by `known.updatedAt`, as after a restore from
+ * Revokes whatever `link` allows that had ended by `known.updatedAt`, as after a restore from
  * a backup. It never adds access. Returns whether the link may have changed.
  */
 async function reapplyRevocations(

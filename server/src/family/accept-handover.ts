@@ -40,7 +40,7 @@ export const acceptHandover: Handler<'acceptHandover'> = async (
 ) => {
   const { store, clock } = context;
   await consumeAttempt(context, PUBLIC_CALLS_PER_ADDRESS, context.clientAddress);
-  // First, so that a refused password does not spend the code.
+  // First, so that a refused password does not consume the code.
   const passwordHash = await hashNewPassword(password, email);
   const handover = await findPendingHandover(store, { email }, clock.now());
   const ownerId = handover?.ownerId ?? UNKNOWN_PROFILE_ID;

@@ -2,7 +2,7 @@ import { computeKeyedHash } from '../accounts/keyed-hash';
 import { deletedAccountsTable } from '../accounts/tables';
 import type { Queries } from '../store/store';
 
-// A tombstone tells a deleted profile from one that a restored backup does not contain.
+// A tombstone distinguishes a deleted profile from one that a restored backup does not contain.
 
 export function recordProfileDeletion(
   queries: Queries,

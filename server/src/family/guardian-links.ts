@@ -64,7 +64,7 @@ export async function endGuardianLink(locked: LockedLink): Promise<void> {
   await transaction.remove(messagesTable, { ownerId, receiverId: guardianId });
 }
 
-/** Ends a guardian's link that a restored backup brought back. Resolves to whether it could. */
+/** Ends a guardian's link that a restored backup reinstated. Resolves to whether it could. */
 export async function reapplyGuardianRemoval(
   context: RequestContext,
   linkId: string,

@@ -6,7 +6,7 @@ import { findPendingHandover, HANDOVER_CODE_PURPOSE } from './handovers';
 
 type WordMail = (guardianName: string, code: string) => [subject: string, ...paragraphs: string[]];
 
-// A mistyped address must learn nothing about the child, so the text names only the guardian.
+// A mistyped address must receive no data about the child, so the text names only the guardian.
 const MAIL_TEXT: Record<Language, WordMail> = {
   en: (guardianName, code) => [
     'Your Steady profile is ready for you',

@@ -52,7 +52,7 @@ export async function listSeatCandidateIds(queries: Queries, ownerId: string): P
   return [...new Set([...recipientIds, ...caregiverIds])].filter((id) => id !== ownerId);
 }
 
-/** The caller holds `SEATS_LOCK_KEY` and has checked that there is room. */
+/** The caller holds `SEATS_LOCK_KEY` and has checked the seat capacity. */
 export async function assignSeats(
   transaction: Transaction,
   { ownerId, memberIds }: SeatAssignment,

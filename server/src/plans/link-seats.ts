@@ -20,7 +20,7 @@ import { familySeatsTable } from './tables';
 type LinkParties = Pick<CareLinkRow, 'recipientId' | 'caregiverId'>;
 
 /**
- * Finds room for a link before it becomes active, or throws `circleFull`.
+ * Claims capacity for a link before it becomes active, or throws `circleFull`.
  * The caller holds `SEATS_LOCK_KEY`.
  */
 export async function claimLinkSeats(
@@ -38,7 +38,10 @@ export async function claimLinkSeats(
   const fitsFamily = families.some((family) => canSeatAll(family, partyIds));
   const limit = getCaregiverLimit(await loadEntitlement(transaction, recipientId, now));
   if (!fitsFamily && currentCaregiverIds.length >= limit) {
-    throw new ApiError('circleFull', `No Family has room, and the caregiver limit is ${limit}`);
+    throw new ApiError(
+      'circleFull',
+      `No Family has enough free seats, and the caregiver limit is ${limit}`,
+    );
   }
 
   for (const family of families) {

@@ -13,7 +13,7 @@ const MAX_RETRY_DELAY_SECONDS = 120;
 /** About one day of retries at the maximum delay. */
 const MAX_ATTEMPT_COUNT = 720;
 
-/** The duration limit covers a host that vanished without closing its connections. */
+/** The duration limit covers a host that failed without closing its connections. */
 async function unlockAbandonedJobs(client: pg.PoolClient, ownWorkerPoolId: string): Promise<void> {
   await client.query(
     `select graphile_worker.force_unlock_workers(array_agg(distinct locked_by))

@@ -13,7 +13,7 @@ function toKyselyMigration(statements: string): Migration {
   };
 }
 
-/** Applies pending migrations. Servers that start together take turns. */
+/** Applies pending migrations. A lock serializes servers that start together. */
 export async function migrateDatabase(databaseUrl: string): Promise<void> {
   const pool = new pg.Pool({
     connectionString: databaseUrl,

@@ -4,7 +4,7 @@ import { DEFAULT_PARSERS } from './type-parsers';
 
 /** A responsive PostgreSQL cancels the statement first, which keeps the connection. */
 const STATEMENT_TIMEOUT_MS = RESPONSE_TIMEOUT_MS - 500;
-/** Frees the locks of a server whose host vanished during a transaction. */
+/** Frees the locks of a server whose host failed during a transaction. */
 const IDLE_TRANSACTION_TIMEOUT_MS = 10_000;
 
 export function createPool(databaseUrl: string, options: pg.PoolConfig = {}): pg.Pool {

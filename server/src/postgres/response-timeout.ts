@@ -26,7 +26,7 @@ export function enforceResponseTimeout(pool: pg.Pool): void {
   const idleClients = new Set<pg.PoolClient>();
   pool.on('connect', (client) => {
     getSocket(client).on('timeout', () => {
-      // After a failover the idle connections are dead too, and each would cost another timeout.
+      // After a failover the idle connections are broken too, and each would cost another timeout.
       for (const deadClient of [client, ...idleClients]) getSocket(deadClient).destroy();
     });
   });

@@ -3,7 +3,7 @@ import type { Job } from '../jobs/define-job';
 import { removeInBatches } from '../store/remove-in-batches';
 import { checkpointsTable } from './tables';
 
-/** A device that was away for longer syncs everything again, as after a restore. */
+/** A device that was offline for longer syncs everything again, as after a restore. */
 const CHECKPOINT_RETENTION_MS = 90 * DAY_MS;
 
 export const purgeCheckpoints: Job = {

@@ -4,7 +4,7 @@ const BATCH_SIZE = 5000;
 
 /**
  * Removes the rows of `filter` whose indexed `column` is below `cutoff`, oldest first. One statement
- * for a large backlog would exceed the statement timeout on every run, and so never catch up.
+ * for a large backlog would exceed the statement timeout on every run, and so never complete.
  */
 export async function removeInBatches<Row, Column extends keyof Row & string>(
   queries: Queries,

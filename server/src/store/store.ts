@@ -53,7 +53,7 @@ export interface Queries {
   ) => Promise<RowTuple<Row, Columns>[]>;
   /** Inserts, or replaces by primary key. */
   put: <Row>(table: Table<Row>, rows: NoInfer<readonly Row[]>) => Promise<void>;
-  /** Changes existing rows only, so it cannot bring back a row that was just removed. */
+  /** Changes existing rows only, so it cannot recreate a row that was just removed. */
   update: <Row>(
     table: Table<Row>,
     filter: NoInfer<Filter<Row>>,

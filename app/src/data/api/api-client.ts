@@ -15,7 +15,7 @@ export type CallApi = <Name extends EndpointName>(
   input: EndpointInput<Name>,
 ) => Promise<EndpointOutput<Name>>;
 
-/** A proxy or a captive portal can answer in the server's place, with any status and body. */
+/** A proxy or a captive portal can respond instead of the server, with any status and body. */
 function parseBody<Body>(schema: z.ZodType<Body>, text: string, status: number): Body {
   try {
     return schema.parse(JSON.parse(text));

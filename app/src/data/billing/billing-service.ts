@@ -3,7 +3,7 @@ import type { Entitlement } from '@steady/domain/plans/entitlement';
 import type { Offering, PlanId } from '@steady/domain/plans/offerings';
 import type { Session } from '../session/stored-session';
 
-/** Sells plans to the signed-in account. An entry point hands in the implementation. */
+/** Sells plans to the signed-in account. An entry point injects the implementation. */
 export interface BillingService {
   /** How payment is taken. It is shown with the prices and before each purchase. */
   paymentNotice: Record<Language, string>;

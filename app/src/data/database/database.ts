@@ -5,7 +5,7 @@ export type Execute = SqlConnection['execute'];
 
 export interface Database {
   execute: Execute;
-  /** `work` must use the `execute` that it is given; the outer one would wait for it for ever. */
+  /** `work` must use the `execute` that it is given; the outer one would deadlock. */
   transaction: <Result>(work: (execute: Execute) => Promise<Result>) => Promise<Result>;
   close: () => Promise<void>;
 }

@@ -8,7 +8,7 @@ import type { Workspace } from '../session/workspace';
 
 const RECORDS_PER_STATEMENT = 2000;
 
-/** Every live record on this device, sent or not, including kinds that this version does not know. */
+/** Every live record on this device, sent or not, including kinds that this version does not define. */
 export async function collectPerson(
   { database, records }: Workspace,
   id: string,

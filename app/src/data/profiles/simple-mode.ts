@@ -5,7 +5,7 @@ import type { SessionManager } from '../session/session-manager';
 import type { Workspace } from '../session/workspace';
 import { eraseEndedProfiles } from './ended-profiles';
 import { saveLockBackup, storedPinValue } from './lock-backup';
-import { isSimpleModeValue, leaveEndedProfile } from './switch-profile';
+import { isSimpleModeValue, resetStaleViewer } from './switch-profile';
 
 export function savePin(
   { localValues }: Workspace,
@@ -40,7 +40,7 @@ export async function startSimpleMode(
 export async function endSimpleMode(workspace: Workspace, { secrets }: Device): Promise<void> {
   await saveLockBackup(secrets, null);
   await workspace.localValues.set(isSimpleModeValue, null);
-  await leaveEndedProfile(workspace);
+  await resetStaleViewer(workspace);
   await eraseEndedProfiles(workspace);
 }
 

@@ -14,7 +14,7 @@ export async function switchProfile(
 }
 
 /** Returns to the account if the viewer is a profile that it no longer manages. */
-export async function leaveEndedProfile(workspace: Workspace): Promise<void> {
+export async function resetStaleViewer(workspace: Workspace): Promise<void> {
   const { localValues, personId, listOwnerIds } = workspace;
   if (!listOwnerIds().includes(localValues.getViewerId())) await switchProfile(workspace, personId);
 }

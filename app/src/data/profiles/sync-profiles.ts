@@ -2,7 +2,7 @@ import { createSerialTask } from '../serial-task';
 import { managedOwnerIdsValue, type Workspace } from '../session/workspace';
 import { getRegistrationId, queueRegistration } from './create-profile';
 import { endedProfileIdsValue, eraseEndedProfiles } from './ended-profiles';
-import { leaveEndedProfile } from './switch-profile';
+import { resetStaleViewer } from './switch-profile';
 
 /** Registers again the profiles that a restored server lacks. Resolves to those that it refused. */
 async function registerMissing(workspace: Workspace, missingIds: string[]): Promise<string[]> {
@@ -40,7 +40,7 @@ export async function syncProfiles(workspace: Workspace): Promise<void> {
     const keptIds = localValues.get(managedOwnerIdsValue).filter((id) => !removedIds.includes(id));
     await localValues.set(managedOwnerIdsValue, [...new Set([...keptIds, ...addedIds])]);
     for (const id of addedIds) await commands.cancelCommand(getRegistrationId(id));
-    await leaveEndedProfile(workspace);
+    await resetStaleViewer(workspace);
     // A page that is still in flight would otherwise be stored after the erasure.
     await sync.syncNow();
   }

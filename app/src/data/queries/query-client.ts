@@ -15,7 +15,7 @@ export function createQueryClient(): QueryClient {
   return new QueryClient({
     defaultOptions: {
       // By default TanStack Query pauses offline, even for a local read. With no `gcTime`,
-      // a screen never opens on an outdated result, and a linked person's data does not linger.
+      // a screen never opens on an outdated result, and a linked person's data is not retained.
       queries: { networkMode: 'always', retry: false, staleTime: Infinity, gcTime: 0 },
     },
   });

@@ -15,7 +15,7 @@ export interface RemoteOptions<Value> {
   needsPolling?: (value: Value) => boolean;
 }
 
-/** Remote data is held in memory only, rides out a brief outage, and is dropped after a minute. */
+/** Remote data is held in memory only, is kept during a brief outage, and is dropped after a minute. */
 export function useScopedQuery<Value>(
   queryKey: ScopedKey,
   queryFn: QueryFunction<Value>,

@@ -7,7 +7,7 @@ import type { LocalValue } from '../local-values/local-values';
 import { isSimpleModeValue } from '../profiles/switch-profile';
 import type { Workspace } from './workspace';
 
-/** Where and when this device last synced. Offline, a phone cannot learn that it has moved. */
+/** Where and when this device last synced. Offline, a phone cannot detect a zone change. */
 const lastOnlineValue: LocalValue<{ zone: string; at: number } | null> = {
   key: 'lastOnlineZone',
   defaultValue: null,

@@ -4,7 +4,7 @@ export type BatchLimit = ReturnType<typeof createBatchLimit>;
 
 /**
  * How many changes the next request may carry. A batch that is too large for a slow connection or
- * a proxy would otherwise fail in the same way for ever.
+ * a proxy would otherwise fail on every retry.
  */
 export function createBatchLimit() {
   let limit = MAX_CHANGES_PER_REQUEST;

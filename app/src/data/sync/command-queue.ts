@@ -21,7 +21,7 @@ interface Command<Name extends EndpointName> {
 
 interface CommandState {
   priority: number;
-  /** Set once the server has refused the command for good. */
+  /** Set once the server has rejected the command permanently. */
   errorCode: ErrorCode | null;
   /** True if storing the command failed, so closing the app would lose it. */
   isMemoryOnly: boolean;
@@ -115,7 +115,7 @@ export function createCommandQueue(database: Database) {
     await (errorCode ? markRefused(command, errorCode) : cancelCommand(id)).catch(() => undefined);
   }
 
-  /** Reads the queue again after each request, so a new alert overtakes what is waiting. */
+  /** Reads the queue again after each request, so a new alert precedes the queued commands. */
   async function sendCommands(callApi: CallApi): Promise<void> {
     for (;;) {
       const command = getSortedCommands().find(({ errorCode }) => errorCode === null);

@@ -48,7 +48,7 @@ export function startLiveSync(
     signals.emit({ topic: 'account' });
   }
 
-  /** A suspended app's socket can be dead without having closed. */
+  /** A suspended app's socket can be disconnected with no close event. */
   function reconnect(): void {
     failureCount = 0;
     socket.reconnect();

@@ -22,7 +22,7 @@ test('full pages are each requested once', () => {
   expect(listRequestedVersions(versions.map((version) => buildPage(version)))).toEqual(versions);
 });
 
-test('a history with gaps wastes one request', () => {
+test('a history with gaps causes one unused request', () => {
   const pages = [buildPage(2000), buildPage(6000), buildPage(10_000)];
   expect(listRequestedVersions(pages)).toEqual([2000, 4000, 6000, 10_000]);
 });

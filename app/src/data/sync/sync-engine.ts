@@ -70,7 +70,7 @@ export function createSyncEngine(options: SyncEngineOptions) {
     return queuedRun;
   }
 
-  /** Waits for the current run, because the signal of a push can overtake its response. */
+  /** Waits for the current run, because the signal of a push can arrive before its response. */
   async function isAtCheckpoint(ownerId: string, checkpoint: string): Promise<boolean> {
     await lastRun;
     return checkpointsByOwner.get(ownerId) === checkpoint;

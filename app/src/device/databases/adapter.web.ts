@@ -4,7 +4,7 @@ import type { Databases } from './types';
 
 const LOCK_NAME = 'steady-databases';
 
-// op-sqlite locates its worker with this. Expo knows the URL only if it is first read while the
+// op-sqlite locates its worker with this. Expo resolves the URL only if it is first read while the
 // entry script is still running.
 void import.meta.url;
 

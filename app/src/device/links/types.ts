@@ -1,5 +1,5 @@
 export interface Links {
-  /** Opens `url` in the app that handles it. Rejects if a phone has none; a browser cannot tell. */
+  /** Opens `url` in the app that handles it. Rejects if a phone has none; a browser cannot detect that. */
   openUrl: (url: string) => Promise<void>;
   /** Opens the messaging app with `body` ready to send to `phoneNumber`. */
   composeTextMessage: (phoneNumber: string, body: string) => Promise<void>;

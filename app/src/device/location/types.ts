@@ -11,7 +11,7 @@ export interface DeviceLocation {
   /** False in a browser, which gives positions only while the page is open. */
   recordsInBackground: boolean;
   getAccess: () => Promise<LocationAccess>;
-  /** Shows the system's prompt, unless the user has already answered it for good. */
+  /** Shows the system's prompt, unless the user has already answered it permanently. */
   requestAccess: () => Promise<LocationAccess>;
   /** Call it once, at module scope: the system unregisters a task that a launch leaves undefined. */
   setFixListener: (listener: FixListener) => void;

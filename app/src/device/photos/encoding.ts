@@ -15,7 +15,7 @@ export function isPhotoTooLarge({ width, height }: Size, byteCount: number): boo
   return byteCount > MAX_PHOTO_MEGABYTES * MEGABYTE || width * height > MAX_PHOTO_MEGAPIXELS * 1e6;
 }
 
-/** Symbols are often black lines on a transparent ground, which JPEG would turn black. */
+/** Symbols are often black lines on a transparent background, which JPEG would turn black. */
 export function supportsTransparency(mimeType: string): boolean {
   return /^image\/(png|gif|webp|svg)/.test(mimeType);
 }

@@ -31,7 +31,7 @@ export function ChangePasswordScreen() {
         <Button variant="primary" label={t('accounts.savePassword')} onPress={changePassword} />
       }
     >
-      <Text color="softInk">{t('accounts.changePasswordEffect')}</Text>
+      <Text color="mutedForeground">{t('accounts.changePasswordEffect')}</Text>
       <PasswordField label={t('accounts.currentPassword')} {...form.bindField('currentPassword')} />
       <PasswordField
         isNew

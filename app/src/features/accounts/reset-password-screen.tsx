@@ -30,7 +30,7 @@ function RequestCodeStep({ onRequested }: { onRequested: (email: string) => void
       title={t('accounts.reset.title')}
       footer={<Button variant="primary" label={t('accounts.sendCode')} onPress={requestCode} />}
     >
-      <Text color="softInk">{t('accounts.reset.explanation')}</Text>
+      <Text color="mutedForeground">{t('accounts.reset.explanation')}</Text>
       <EmailField {...form.bindField('email')} />
     </Screen>
   );

@@ -39,7 +39,7 @@ export function SignUpScreen() {
         title={t('accounts.signUpTitle')}
         footer={<Button variant="primary" label={t('accounts.signUp')} onPress={signUp} />}
       >
-        <Text color="softInk">{t('accounts.privacyPromise')}</Text>
+        <Text color="mutedForeground">{t('accounts.privacyPromise')}</Text>
         <TextField
           label={t('accounts.name')}
           hint={t('accounts.nameHint')}

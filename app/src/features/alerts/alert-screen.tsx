@@ -17,7 +17,7 @@ import { ReadGate } from '../../ui/read-gate';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { TARGET_SIZE, useTheme } from '../../ui/theme/theme';
-import { useFormatMoment } from '../../i18n/use-format-moment';
+import { useFormatInstant } from '../../i18n/use-format-instant';
 import { WhatHelps } from './what-helps';
 
 const LATE_AFTER_MS = 2 * MINUTE_MS;
@@ -61,19 +61,19 @@ function AnswerButtons({ alert }: { alert: ReceivedAlert }) {
 
 function AlertDetails({ alert }: { alert: ReceivedAlert }) {
   const { t } = useTranslation();
-  const formatMoment = useFormatMoment();
+  const formatInstant = useFormatInstant();
   const { ownerId, ownerName: name, need, pressedAt, receivedAt, resolvedAt } = alert;
   const isOpen = resolvedAt === null;
   return (
     <Screen
       title={t(isOpen ? 'alerts.received.title' : 'alerts.received.resolved', { name })}
-      subtitle={t('alerts.pressedAt', { time: formatMoment(pressedAt) })}
+      subtitle={t('alerts.pressedAt', { time: formatInstant(pressedAt) })}
     >
       {receivedAt - pressedAt > LATE_AFTER_MS && (
         <Notice
           icon={Clock}
           title={t('alerts.received.late')}
-          text={t('alerts.received.lateHint', { time: formatMoment(receivedAt) })}
+          text={t('alerts.received.lateHint', { time: formatInstant(receivedAt) })}
         />
       )}
       {!isOpen && (
@@ -81,7 +81,7 @@ function AlertDetails({ alert }: { alert: ReceivedAlert }) {
           tone="tint"
           icon={Check}
           title={t('alerts.received.ended', { name })}
-          text={formatMoment(resolvedAt)}
+          text={formatInstant(resolvedAt)}
         />
       )}
       {isOpen && need && (

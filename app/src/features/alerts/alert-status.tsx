@@ -18,7 +18,7 @@ import { Notice } from '../../ui/notice';
 import { Text } from '../../ui/text';
 import { useAnnouncement } from '../../ui/use-announcement';
 import { findAlertCommand, type AlertEndpoint, type OwnAlert } from './own-alert';
-import { useFormatMoment } from '../../i18n/use-format-moment';
+import { useFormatInstant } from '../../i18n/use-format-instant';
 
 const UNSENT_REASONS = {
   starting: 'sending',
@@ -61,7 +61,7 @@ function UnsentNotice() {
 
 function SentNotice({ pressedAt }: { pressedAt: number }) {
   const { t } = useTranslation();
-  const formatMoment = useFormatMoment();
+  const formatInstant = useFormatInstant();
   const title = t('alerts.send.sent');
   useAnnouncement(title);
   return (
@@ -69,7 +69,7 @@ function SentNotice({ pressedAt }: { pressedAt: number }) {
       tone="calmTint"
       icon={BellRing}
       title={title}
-      text={t('alerts.pressedAt', { time: formatMoment(pressedAt) })}
+      text={t('alerts.pressedAt', { time: formatInstant(pressedAt) })}
     />
   );
 }
@@ -103,7 +103,7 @@ export function QueuedChangeNotice({ endpoint }: { endpoint: AlertEndpoint }) {
 
 function DeliveryRow({ name, isReachable, seenAt, response, respondedAt }: AlertDelivery) {
   const { t } = useTranslation();
-  const formatMoment = useFormatMoment();
+  const formatInstant = useFormatInstant();
   const answer = response && t(`alerts.responses.${response}`);
   useAnnouncement(answer ? `${name}: ${answer}` : undefined);
 
@@ -112,7 +112,7 @@ function DeliveryRow({ name, isReachable, seenAt, response, respondedAt }: Alert
       <ListRow
         icon={MessageCircle}
         title={name}
-        detail={joinDetails(answer, formatMoment(respondedAt))}
+        detail={joinDetails(answer, formatInstant(respondedAt))}
       />
     );
   }
@@ -121,7 +121,7 @@ function DeliveryRow({ name, isReachable, seenAt, response, respondedAt }: Alert
       <ListRow
         icon={Eye}
         title={name}
-        detail={joinDetails(t('alerts.states.seen'), formatMoment(seenAt))}
+        detail={joinDetails(t('alerts.states.seen'), formatInstant(seenAt))}
       />
     );
   }

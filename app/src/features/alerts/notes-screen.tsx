@@ -18,7 +18,7 @@ import { ListScreen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { useLinkedPerson } from '../circle/linked-person-context';
 import { useDraftForm } from '../forms/use-draft-form';
-import { useFormatMoment } from '../../i18n/use-format-moment';
+import { useFormatInstant } from '../../i18n/use-format-instant';
 
 const noteFormSchema = z.object({ text: noteTextSchema });
 
@@ -58,7 +58,7 @@ function NoteForm({ linkId }: { linkId: string }) {
 /** Serves a caregiver under `/people/[personId]`, and a recipient at `/notes/[linkId]`. */
 export function NotesScreen() {
   const { t } = useTranslation();
-  const formatMoment = useFormatMoment();
+  const formatInstant = useFormatInstant();
   const { personId } = useWorkspace();
   const { viewAs } = useSubject();
   const params = useLocalSearchParams<{ linkId: string }>();
@@ -75,7 +75,7 @@ export function NotesScreen() {
         keyExtractor: ({ id }) => id,
         renderItem: ({ item }) => (
           <Panel gap={4} tone={item.authorId === personId ? 'tint' : 'surface'}>
-            <Text variant="label">{joinDetails(item.authorName, formatMoment(item.at))}</Text>
+            <Text variant="label">{joinDetails(item.authorName, formatInstant(item.at))}</Text>
             <Text selectable>{item.text}</Text>
           </Panel>
         ),

@@ -10,12 +10,12 @@ import { Text } from '../../ui/text';
 import { useAnnouncement } from '../../ui/use-announcement';
 import { PermissionNotice } from '../reminders/permission-notice';
 import { ReachNotice } from './reach-notice';
-import { useFormatMoment } from '../../i18n/use-format-moment';
+import { useFormatInstant } from '../../i18n/use-format-instant';
 import { useOpenAlerts } from './use-open-alerts';
 
 function OpenAlertPanel({ id, ownerName: name, need, pressedAt, response }: ReceivedAlert) {
   const { t } = useTranslation();
-  const time = useFormatMoment()(pressedAt);
+  const time = useFormatInstant()(pressedAt);
   const label = t(response ? 'alerts.received.open' : 'alerts.received.answer');
   const title = t('alerts.received.title', { name });
   useAnnouncement(response ? undefined : title);

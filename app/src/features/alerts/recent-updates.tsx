@@ -39,7 +39,7 @@ function DoseWatchToggle({ linkId }: { linkId: string }) {
   );
 }
 
-/** The dashboard's latest updates, the way to the notes, and the switch for unmarked doses. */
+/** The dashboard's latest updates, the link to the notes, and the switch for unmarked doses. */
 export function RecentUpdates() {
   const { t } = useTranslation();
   const { ownerId, viewAs, basePath, access } = useSubject();

@@ -13,7 +13,7 @@ import { joinDetails } from '../../i18n/join-details';
 import { ListRow } from '../../ui/list';
 import { usePersonName } from '../circle/use-person-name';
 import { describeIntensity } from '../emotions/describe-entry';
-import { useFormatMoment } from '../../i18n/use-format-moment';
+import { useFormatInstant } from '../../i18n/use-format-instant';
 
 const ICONS = {
   routine: ListChecks,
@@ -62,10 +62,10 @@ export function getUpdateKey({ kind, id }: Update): string {
 
 export function UpdateRow({ update }: { update: Update }) {
   const { t } = useTranslation();
-  const formatMoment = useFormatMoment();
+  const formatInstant = useFormatInstant();
   const { viewAs } = useSubject();
   const [title, detail] = describeUpdate(update, t, usePersonName());
-  const time = formatMoment(update.at);
+  const time = formatInstant(update.at);
   // After a note's own words, the time would read as part of them.
   const isNote = update.kind === 'note';
   const canOpen = update.kind === 'crisis' && !viewAs;

@@ -10,7 +10,7 @@ export function useOpenAlerts(): ReceivedAlert[] {
     'listOpenAlerts',
     {},
     {
-      // A caregiver keeps polling, in case the socket has died without closing.
+      // A caregiver keeps polling, in case the socket has disconnected with no close event.
       needsPolling: ({ alerts }) => alerts.length > 0 || role === 'caregiver',
     },
   );

@@ -16,7 +16,7 @@ function ProfileAdvice({ profile }: { profile: RecordOf<'profile'> | null }) {
   const filledFields = FIELDS.filter((field) => profile?.[field].length);
   return (
     <Panel gap={16}>
-      {filledFields.length === 0 && <Text color="softInk">{t('alerts.advice.empty')}</Text>}
+      {filledFields.length === 0 && <Text color="mutedForeground">{t('alerts.advice.empty')}</Text>}
       {filledFields.map((field) => (
         <Column key={field} gap={4}>
           <Text variant="strong" headingLevel={3}>

@@ -12,7 +12,7 @@ export async function sendMessage(
   try {
     if (input.imageId) await images.uploadImage(input.ownerId, input.imageId);
     const { question, answer } = await callApi('sendChatMessage', input);
-    // Sync brings the same records, but the connection may drop before it runs.
+    // Sync pulls the same records, but the connection may drop before it runs.
     await records.writeEdits(
       input.ownerId,
       [question, answer].map((data) => ({ entity: 'chatMessage', id: data.id, data })),

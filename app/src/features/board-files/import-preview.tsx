@@ -34,7 +34,7 @@ function OmissionList({ plan, omissions }: Omit<PendingImport, 'fileName'>) {
         {t('boardFiles.preview.leftOut')}
       </Text>
       {names.map((name) => (
-        <Text key={name} variant="secondary" color="ink">
+        <Text key={name} variant="secondary" color="foreground">
           {t(`boardFiles.omissions.${name}`, { count: counts[name] })}
         </Text>
       ))}

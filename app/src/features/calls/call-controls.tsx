@@ -49,7 +49,7 @@ export function CallControls({ call, state, onUnmute }: CallControlsProps) {
         <Text
           role="status"
           variant="label"
-          color="ink"
+          color="foreground"
           style={{ flexGrow: 1, flexBasis: 140 * textScale }}
         >
           {t(`calls.status.${status}`)}

@@ -48,7 +48,7 @@ const INITIAL_STATE: CallState = {
 };
 
 /**
- * Takes turns: the microphone is open only in the user's turn, so it never hears the assistant, and
+ * Half-duplex: the microphone is open only in the user's turn, so it never records the assistant, and
  * only `sendTurn` ends that turn.
  */
 export function createCall({ device, speaker, voice, sendMessage }: CallOptions) {

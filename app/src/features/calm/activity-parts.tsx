@@ -12,7 +12,7 @@ import type { TimedSession } from './use-timed-session';
 
 const MAX_FIGURE_SIZE = 300;
 
-/** The diameter of the circle or ring: it leaves room for the words on a small phone. */
+/** The diameter of the circle or ring: it leaves space for the text on a small phone. */
 export function useFigureSize(): number {
   const { width, height } = useWindowDimensions();
   const heightRatio = useTheme().isLargeText ? 0.28 : 0.38;
@@ -36,7 +36,7 @@ export function ActivityStage({ figure, instruction, hint, children }: ActivityS
         <Text centered role="status" variant="title" maxScale={1.6}>
           {instruction}
         </Text>
-        <Text centered color="softInk">
+        <Text centered color="mutedForeground">
           {hint}
         </Text>
       </Column>

@@ -30,7 +30,7 @@ function Strategies() {
             {calmingStrategies.length > 0 ? (
               <TextList items={calmingStrategies} />
             ) : (
-              <Text color="softInk">{t('calm.noStrategies')}</Text>
+              <Text color="mutedForeground">{t('calm.noStrategies')}</Text>
             )}
             <HiddenInSimpleMode>
               <Button

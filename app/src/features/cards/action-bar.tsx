@@ -10,7 +10,7 @@ export type BarAction = Pick<ButtonProps, 'label' | 'spokenLabel' | 'icon' | 'va
 /** Stays in view at any text size. A screen's own footer would move below hundreds of cards. */
 export function ActionBar({ actions }: { actions: BarAction[] }) {
   const { textScale } = useTheme();
-  const hasIconRoom = useWindowDimensions().width / textScale >= MIN_WIDTH_FOR_ICONS;
+  const hasIconSpace = useWindowDimensions().width / textScale >= MIN_WIDTH_FOR_ICONS;
   return (
     <Row wrap style={{ paddingHorizontal: 16, paddingTop: 8, paddingBottom: 12 }}>
       {actions.map(({ icon, ...action }) => (
@@ -18,7 +18,7 @@ export function ActionBar({ actions }: { actions: BarAction[] }) {
           key={action.label}
           grow={1}
           size="small"
-          icon={hasIconRoom ? icon : undefined}
+          icon={hasIconSpace ? icon : undefined}
           maxTextScale={MAX_PINNED_TEXT_SCALE}
           {...action}
         />

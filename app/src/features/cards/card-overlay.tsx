@@ -23,7 +23,7 @@ export function CardOverlay({ ref }: { ref: Ref<CardOverlayHandle> }) {
   if (!card) return null;
 
   return (
-    <ModalLayer label={card.text} backgroundColor={colors.ground} onClose={closeCard}>
+    <ModalLayer label={card.text} backgroundColor={colors.background} onClose={closeCard}>
       <MessageProvider>
         <CardView card={card} onBack={closeCard} />
       </MessageProvider>

@@ -29,8 +29,8 @@ function TypeButton() {
       onPress={() => router.navigate('/cards/type')}
       style={[useInputBoxStyle(undefined), { flexDirection: 'row', alignItems: 'center', gap: 12 }]}
     >
-      <Icon glyph={KeyboardIcon} color="softInk" />
-      <Text color="softInk">{t('cards.type.open')}</Text>
+      <Icon glyph={KeyboardIcon} color="mutedForeground" />
+      <Text color="mutedForeground">{t('cards.type.open')}</Text>
     </Touchable>
   );
 }

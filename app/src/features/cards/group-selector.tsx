@@ -13,7 +13,7 @@ import { useSelectedGroup } from './use-selected-group';
 
 const TAB_PADDING = 32;
 const AVERAGE_GLYPH_WIDTH = 9;
-/** Tabs that need more room than this would push the cards out of view. */
+/** Tabs that need more space than this would push the cards out of view. */
 const MAX_TAB_ROWS = 1.5;
 
 /** Tabs for a few groups; for many, one row that opens a list. */

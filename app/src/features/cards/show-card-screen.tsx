@@ -19,7 +19,7 @@ export function ShowCardScreen() {
   if (read.status === 'loading') return <Loading />;
   if (starterName) {
     const ownCard = findCard(library, getStarterId(starterName));
-    // A card with edited text may no longer say what the link promised.
+    // A card with edited text may no longer say what the link's label says.
     const card = ownCard?.usesStarterText
       ? ownCard
       : buildStarterCard(starterName, t(`cards.starters.${starterName}`));

@@ -25,7 +25,7 @@ function DayTable({ title, days }: { title: string; days: ChartDay[] }) {
           <Text role="rowheader" variant="label">
             {formatDate(date)}
           </Text>
-          <Text role="cell" variant="secondary" color="ink">
+          <Text role="cell" variant="secondary" color="foreground">
             {description}
           </Text>
         </Row>

@@ -5,7 +5,7 @@ import type { Workspace } from '../../data/session/workspace';
 
 type KnownLinks = EndpointOutput<'syncLinks'>;
 
-/** The links as this device last knew them, with its own reductions. Null before the first sync. */
+/** The links as this device last stored them, with its own reductions. Null before the first sync. */
 export const knownLinksValue: LocalValue<KnownLinks | null> = {
   key: 'knownLinks',
   defaultValue: null,
@@ -24,7 +24,7 @@ function listLinkStates(known: KnownLinks | null): LinkState[] {
 
 /**
  * Refreshes the known links. It sends them along, so that a server restored from a backup revokes
- * again whatever this device knows was revoked.
+ * again whatever this device has stored as revoked.
  */
 export async function syncLinks({ callApi, localValues }: Workspace): Promise<KnownLinks> {
   for (;;) {

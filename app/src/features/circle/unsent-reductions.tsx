@@ -5,7 +5,7 @@ import { useQueuedCommands, useSyncStatus } from '../../data/sync/use-sync-state
 import { Notice } from '../../ui/notice';
 import { useCaregiverLinks } from './use-caregiver-links';
 
-/** Says which reductions the server has not received, so nobody believes that they apply. */
+/** Says which reductions the server has not received, because they do not apply yet. */
 export function UnsentReductions() {
   const { t } = useTranslation();
   const commands = getReadValue(useQueuedCommands()) ?? [];

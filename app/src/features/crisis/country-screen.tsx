@@ -105,7 +105,7 @@ function CountryList() {
   );
 }
 
-/** In simple mode it is open only while there is no emergency number for this place. */
+/** In simple mode it is open only while there is no emergency number for this location. */
 export function CountryScreen() {
   const { isSimpleMode } = useViewer();
   const { isLoading, emergencyNumber, hasTraveled } = useEmergencySettings();

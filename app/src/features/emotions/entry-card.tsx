@@ -35,13 +35,13 @@ export function EntryCard({ entry }: { entry: RecordOf<'emotionEntry'> }) {
       {(details.length > 0 || entry.onlyMe) && (
         <Column gap={4} style={{ paddingBottom: 12 }}>
           {details.map((line, index) => (
-            <Text key={index} variant="secondary" color="ink">
+            <Text key={index} variant="secondary" color="foreground">
               {line}
             </Text>
           ))}
           {entry.onlyMe && (
             <Row gap={4}>
-              <Icon glyph={Lock} size={16} color="softInk" />
+              <Icon glyph={Lock} size={16} color="mutedForeground" />
               <Text variant="label">{t('common.onlyMe')}</Text>
             </Row>
           )}

@@ -20,7 +20,7 @@ export function IntensityField({ value, onChange, ...frame }: FieldProps<Intensi
   function renderOption(intensity: Intensity) {
     const isSelected = intensity === value;
     const word = getIntensityWord(intensity, t);
-    const color = isSelected ? 'onAccent' : 'ink';
+    const color = isSelected ? 'onAccent' : 'foreground';
     return (
       <Touchable
         key={intensity}

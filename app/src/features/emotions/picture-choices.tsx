@@ -18,7 +18,7 @@ interface PictureChoicesProps<Value> {
   onPress: (value: Value) => void;
 }
 
-/** A grid of at most three columns, and fewer where the words need the room. */
+/** A grid of at most three columns, and fewer where the labels need more width. */
 export function PictureChoices<Value extends string>({
   label: groupLabel,
   role,
@@ -55,7 +55,7 @@ export function PictureChoices<Value extends string>({
           }}
         >
           <Picture picture={picture} size={44} />
-          <Text centered variant="secondary" color={isSelected ? 'onAccent' : 'ink'}>
+          <Text centered variant="secondary" color={isSelected ? 'onAccent' : 'foreground'}>
             {label}
           </Text>
           {isSelected && (

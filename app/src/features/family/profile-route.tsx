@@ -6,7 +6,7 @@ import { EmptyState } from '../../ui/empty-state';
 import { Screen } from '../../ui/screen';
 import { usePerson, useProfileIds, type Person } from './use-person';
 
-/** Makes the route's managed profile the subject, or says that it has gone. */
+/** Makes the route's managed profile the subject, or says that it no longer exists. */
 export function ProfileRoute({ children }: { children: (profile: Person) => ReactNode }) {
   const { t } = useTranslation();
   const { profileId } = useLocalSearchParams<{ profileId: string }>();

@@ -42,7 +42,7 @@ export function TakeoverScreen() {
           <Button variant="primary" label={t('family.takeover.action')} onPress={acceptHandover} />
         }
       >
-        <Text color="softInk">{t('family.takeover.explanation')}</Text>
+        <Text color="mutedForeground">{t('family.takeover.explanation')}</Text>
         <EmailField {...form.bindField('email')} />
         <EmailCodeField {...form.bindField('code')} />
         <PasswordField

@@ -77,7 +77,7 @@ export function FinishedView({
         <Text centered variant="title" headingLevel={2}>
           {title}
         </Text>
-        <Text centered color="softInk">
+        <Text centered color="mutedForeground">
           {t('today.follow.finishedText')}
         </Text>
         <Row wrap style={{ justifyContent: 'center' }}>

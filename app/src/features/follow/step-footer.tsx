@@ -36,7 +36,7 @@ export function NextStepPanel({ next, changeNotice }: NextStepPanelProps) {
         detail={next && formatDuration(next.step.durationMin)}
         leading={
           <Row>
-            <Icon glyph={changeNotice ? Bell : ArrowRight} color="softInk" />
+            <Icon glyph={changeNotice ? Bell : ArrowRight} color="mutedForeground" />
             {next ? (
               <StepPicture picture={next.step.picture} stepIndex={next.stepIndex} />
             ) : (

@@ -8,12 +8,12 @@ import { describeEmotion } from '../emotions/describe-entry';
 import { EMOTION_PICTURES } from '../emotions/emotion-pictures';
 import { Picture } from '../pictures/picture';
 import { DashboardRow } from './dashboard-row';
-import { useFormatMoment } from '../../i18n/use-format-moment';
+import { useFormatInstant } from '../../i18n/use-format-instant';
 
 export function LastCheckIn() {
   const { t } = useTranslation();
   const { basePath } = useSubject();
-  const formatInstant = useFormatMoment();
+  const formatInstant = useFormatInstant();
   const read = useRecords('emotionEntry', { order: 'desc', limit: 1 });
   return (
     <DashboardRow title={t('insights.dashboard.emotions')} read={read}>

@@ -11,7 +11,7 @@ import { useTheme } from '../../ui/theme/theme';
 import { NO_VALUE_LABEL } from '../charts/chart-day';
 import { FigurePanel } from '../charts/figure-panel';
 import { NoNewsNote } from './no-news-note';
-import { useFormatMoment } from '../../i18n/use-format-moment';
+import { useFormatInstant } from '../../i18n/use-format-instant';
 import { useScoreFormat } from './use-score-format';
 
 interface FigureProps {
@@ -32,7 +32,7 @@ function StepsFigure({ occurrences }: FigureProps) {
 
 function DosesFigure({ occurrences }: FigureProps) {
   const { t } = useTranslation();
-  const formatInstant = useFormatMoment();
+  const formatInstant = useFormatInstant();
   const { numerator, denominator } = scoreOccurrences(occurrences, useNow());
   const takenInstants = occurrences.flatMap(({ mark }) =>
     mark?.status === 'taken' ? mark.at : [],

@@ -29,7 +29,7 @@ export function TriggerChart({ entries }: { entries: EmotionEntry[] }) {
         {triggers.map(({ tag, count }) => (
           <Column key={tag} gap={4}>
             <Row role="row" style={{ justifyContent: 'space-between' }}>
-              <Text role="rowheader" variant="secondary" color="ink">
+              <Text role="rowheader" variant="secondary" color="foreground">
                 {tag}
               </Text>
               <Text role="cell" variant="label" style={{ flexShrink: 0 }}>

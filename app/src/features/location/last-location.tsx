@@ -7,7 +7,7 @@ import { useNow } from '../../data/subject/use-now';
 import { joinDetails } from '../../i18n/join-details';
 import { ListRow } from '../../ui/list';
 import { DashboardRow } from '../insights/dashboard-row';
-import { useFormatMoment } from '../../i18n/use-format-moment';
+import { useFormatInstant } from '../../i18n/use-format-instant';
 import { Picture } from '../pictures/picture';
 import { describePoint } from './describe-point';
 import { PointMap } from './point-map';
@@ -16,7 +16,7 @@ export function LastLocation() {
   const { t } = useTranslation();
   const { basePath } = useSubject();
   const now = useNow();
-  const formatInstant = useFormatMoment();
+  const formatInstant = useFormatInstant();
   const read = useRecords('locationPoint', { order: 'desc', limit: 1 });
   return (
     <DashboardRow title={t('location.section')} read={read}>

@@ -22,7 +22,7 @@ export function registerLocationTask(device: Device, sessionManager: SessionMana
     await purgeLocationPoints(workspace);
     // A background launch mounts no view, so nothing else would upload the point.
     await workspace.sync.syncNow();
-    // The sync may have brought a decision from another device.
+    // The sync may have pulled a decision from another device.
     if (!(await hasConsent())) await location.stopUpdates();
   }
 

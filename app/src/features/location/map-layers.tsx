@@ -22,7 +22,7 @@ const DOT_RADIUS = 5;
 const MARKER_RADIUS = 10;
 const MAX_SCALE_BAR_WIDTH = 120;
 
-/** Draws nothing unless the operator has set a tile address: a tile's host learns the area. */
+/** Draws nothing unless the operator has set a tile address: a tile request discloses the area. */
 export function TileLayer({ view }: { view: MapView }) {
   const { isDark } = useTheme();
   const tileUrl = getReadValue(useRemoteQuery('getMapSettings', {}))?.tileUrl;
@@ -34,7 +34,7 @@ export function TileLayer({ view }: { view: MapView }) {
           key={`${url} ${left}`}
           source={url}
           accessibilityLabel=""
-          // A disk cache would leave a linked person's places on the caregiver's phone.
+          // A disk cache would leave a linked person's locations on the caregiver's phone.
           cachePolicy="memory"
           style={{ position: 'absolute', left, top, width: TILE_SIZE, height: TILE_SIZE }}
         />
@@ -118,7 +118,7 @@ export function ScaleBar({ view }: { view: MapView }) {
         width,
         borderWidth: 1,
         borderTopWidth: 0,
-        borderColor: colors.softInk,
+        borderColor: colors.mutedForeground,
         backgroundColor: colors.tint,
       }}
     >

@@ -18,7 +18,7 @@ interface PointMapProps {
   onPressPoint?: (point: LocationPoint) => void;
 }
 
-/** Points to scale, north up, on the operator's tiles or on a plain ground. */
+/** Points to scale, north up, on the operator's tiles or on a plain background. */
 export function PointMap({ points, markedPoint, height, isZoomable, onPressPoint }: PointMapProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();

@@ -83,7 +83,7 @@ export function PicturePicker({ onPick, onClose }: PicturePickerProps) {
               }}
             >
               <Picture picture={{ kind: 'bundled', name }} size={56} />
-              <Text centered variant="secondary" color="ink">
+              <Text centered variant="secondary" color="foreground">
                 {label}
               </Text>
             </Touchable>

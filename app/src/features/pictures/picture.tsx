@@ -28,8 +28,8 @@ function OwnImage({ imageId, size }: { imageId: string; size: number }) {
   const frameStyle = { flex: 1, borderRadius: Math.min(size / 6, RADIUS.control) };
   if (!uri) return <View style={[frameStyle, { backgroundColor: colors.divider }]} />;
 
-  // A symbol drawn in black on a transparent ground would vanish in the dark theme.
-  const needsLightGround = isDark && !uri.startsWith('data:image/jpeg');
+  // A symbol drawn in black on a transparent background would be invisible in the dark theme.
+  const needsLightBackground = isDark && !uri.startsWith('data:image/jpeg');
   return (
     <Image
       source={{ uri, cacheKey: imageId }}
@@ -37,7 +37,7 @@ function OwnImage({ imageId, size }: { imageId: string; size: number }) {
       cachePolicy="none"
       accessibilityLabel=""
       contentFit="contain"
-      style={[frameStyle, needsLightGround && { backgroundColor: PALETTES.light.divider }]}
+      style={[frameStyle, needsLightBackground && { backgroundColor: PALETTES.light.divider }]}
     />
   );
 }

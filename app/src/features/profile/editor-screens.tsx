@@ -48,7 +48,7 @@ export function PlanEditorScreen() {
       <Text variant="heading" headingLevel={2}>
         {t('crisis.plan.safetyPlan')}
       </Text>
-      <Text color="softInk">{t('crisis.plan.safetyPlanHint')}</Text>
+      <Text color="mutedForeground">{t('crisis.plan.safetyPlanHint')}</Text>
     </Column>
   );
   return (

@@ -36,7 +36,7 @@ function ProfileSection({ name, isEmpty, children }: ProfileSectionProps) {
     <Section title={t(`profile.sections.${name}.title`)}>
       {isEmpty ? (
         <Panel>
-          <Text color="softInk">
+          <Text color="mutedForeground">
             {t(canEdit ? `profile.sections.${name}.empty` : 'profile.nothingAdded')}
           </Text>
         </Panel>

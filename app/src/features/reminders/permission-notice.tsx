@@ -7,7 +7,7 @@ import { Button } from '../../ui/button';
 import { Notice } from '../../ui/notice';
 import { permissionValue, requestPermission } from './notification-permission';
 
-/** Shown while the system blocks notifications, with the way to allow them. */
+/** Shown while the system blocks notifications, with the action that allows them. */
 export function PermissionNotice({ title }: { title: string }) {
   const { t } = useTranslation();
   const workspace = useWorkspace();

@@ -9,7 +9,7 @@ async function renewReminders(device: Device, sessionManager: SessionManager): P
   if (!session || !hasStorage) return;
   const updateReminders = createReminderUpdater(workspace, device);
   await recordZoneChanges(workspace, device);
-  // The system can end the task at any moment, so the plan does not wait for the network.
+  // The system can end the task at any time, so the plan does not wait for the network.
   await updateReminders('all');
   const status = await workspace.sync.syncNow();
   // Offline, the list of profiles stays as it is.

@@ -10,7 +10,7 @@ import { reminderStatusValue } from './reminder-status';
 
 /**
  * Each includes the one before. `all` also schedules the requests that the system lists, because
- * their alarms can be gone. `launch` follows any force-stop, so it includes the due ones too.
+ * their alarms may have been removed. `launch` follows any force-stop, so it includes the due ones too.
  */
 const UPDATE_SCOPES = ['changes', 'all', 'launch'] as const;
 type UpdateScope = (typeof UPDATE_SCOPES)[number];
@@ -101,7 +101,7 @@ async function runUpdate(workspace: Workspace, device: Device, scope: UpdateScop
 
 const lastOperationByDevice = new WeakMap<Device, Promise<void>>();
 
-/** Screens, the background task and sign-out share one list of requests, so they take turns. */
+/** Screens, the background task and sign-out share one list of requests, so they run serially. */
 function enqueueOperation(device: Device, operation: () => Promise<void>): Promise<void> {
   const result = (lastOperationByDevice.get(device) ?? Promise.resolve()).then(
     operation,

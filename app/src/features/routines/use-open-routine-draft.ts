@@ -8,7 +8,7 @@ interface RoutineSuggestion {
   stepTitles: readonly string[];
 }
 
-/** Handed to the editor here, because a URL would leave the text in the browser's history. */
+/** Passed to the editor here, because a URL would leave the text in the browser's history. */
 export const routineSuggestionValue: LocalValue<(RoutineSuggestion & { id: string }) | null> = {
   key: 'routines.suggestion',
   defaultValue: null,

@@ -29,7 +29,10 @@ export function AppFrame() {
 
   return (
     // Android draws edge to edge and no longer resizes the window, so both phones need the padding.
-    <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: colors.ground }}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={{ flex: 1, backgroundColor: colors.background }}
+    >
       <StatusBar style={isDark ? 'light' : 'dark'} />
       <SafeAreaView edges={['top', 'left', 'right']} style={{ flex: 1, flexDirection: 'row' }}>
         {isWide && <NavigationBar />}

@@ -26,7 +26,7 @@ export function NavigationBar() {
   const fontSize = Math.min(14 * textScale, useWindowDimensions().width * MAX_FONT_TO_WIDTH_RATIO);
   const tabs = useTabs();
   const isKeyboardVisible = useIsKeyboardVisible();
-  // Above the keyboard, the bar would leave a small phone no room for the chat.
+  // Above the keyboard, the bar would leave a small phone no space for the chat.
   if (isKeyboardVisible && !isWide) return null;
 
   return (
@@ -42,7 +42,7 @@ export function NavigationBar() {
       >
         {tabs.map(({ name, href, icon }) => {
           const isSelected = pathname === href;
-          const color = isSelected ? 'primary' : 'softInk';
+          const color = isSelected ? 'primary' : 'mutedForeground';
           return (
             <Touchable
               key={name}

@@ -25,7 +25,7 @@ export function StackLayout({
       screenOptions={{
         headerShown: false,
         animation: reduceMotion ? 'none' : 'default',
-        contentStyle: { backgroundColor: colors.ground },
+        contentStyle: { backgroundColor: colors.background },
       }}
     />
   );

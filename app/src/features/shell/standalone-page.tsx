@@ -8,7 +8,7 @@ import { useTheme } from '../../ui/theme/theme';
 import { AppearanceProvider } from './appearance-provider';
 
 function CenteredContent({ children }: { children: ReactNode }) {
-  const backgroundColor = useTheme().colors.ground;
+  const backgroundColor = useTheme().colors.background;
   return (
     <SafeAreaView style={{ flex: 1, backgroundColor }}>
       <ScrollView

@@ -14,7 +14,7 @@ export function TabsLayout() {
         })
       }
       tabBar={() => !isWide && <NavigationBar />}
-      screenOptions={{ headerShown: false, sceneStyle: { backgroundColor: colors.ground } }}
+      screenOptions={{ headerShown: false, sceneStyle: { backgroundColor: colors.background } }}
     />
   );
 }

@@ -53,7 +53,7 @@ interface PinPadProps {
   onComplete: (pin: string) => unknown;
 }
 
-/** Its own keys, so that no keyboard opens in front of a child or learns the PIN. */
+/** Its own keys, so that no keyboard opens in front of a child or caches the PIN. */
 export function PinPad({ error, onComplete }: PinPadProps) {
   const { t } = useTranslation();
   const [digits, setDigits] = useState('');

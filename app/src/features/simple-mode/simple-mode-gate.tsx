@@ -10,7 +10,7 @@ const CheckInScreen = createLazyScreen(
   async () => (await import('../lazy-exports')).SimpleCheckInScreen,
 );
 
-/** Route names as their navigator knows them. A route that is listed nowhere here is locked. */
+/** Route names relative to their navigator. A route that is listed nowhere here is locked. */
 const OPEN_ROUTES = [
   '(tabs)',
   '(account)',

@@ -11,7 +11,7 @@ import { useStepTimers } from '../follow/use-step-timers';
 import { getFollowPath } from '../routines/follow-path';
 import { StepPicture } from '../routines/step-picture';
 
-/** The way back into each plan that was started on demand and is not finished. */
+/** A link to resume each plan that was started on demand and is not finished. */
 export function ContinueRows() {
   const { t } = useTranslation();
   const zones = useZones();

@@ -92,7 +92,7 @@ function CurrentStep({ plannedStep, plan, heading, now }: CurrentStepProps) {
   );
 }
 
-/** The one thing to do now, or the next one if its time has not come. */
+/** The current item, or the next one if its time has not come. */
 export function CurrentPanel({ item, plan, now }: { item: TodayItem; plan: DayPlan; now: number }) {
   const { t } = useTranslation();
   const { tapLockStyle } = useTapLock();

@@ -8,12 +8,12 @@ import { EmptyState } from '../../ui/empty-state';
 import { Loading } from '../../ui/read-view';
 import { Picture } from '../pictures/picture';
 
-/** Takes the place of the current item when there is none. */
+/** Replaces the current item when there is none. */
 export function EmptyDay({ agenda, hasRoutines }: { agenda: TodayAgenda; hasRoutines: boolean }) {
   const { t } = useTranslation();
   const syncStatus = useSyncStatus();
   if (!hasRoutines) {
-    // On a new device, the routines may be on their way.
+    // On a new device, the routines may not have been pulled yet.
     if (syncStatus === 'starting') return <Loading />;
     return (
       <EmptyState

@@ -7,7 +7,7 @@ import { useSubject } from '../../data/subject/subject';
 import { Button } from '../../ui/button';
 import { List, ListRow } from '../../ui/list';
 
-/** Says why steps are absent from Today, with the way to bring them back. */
+/** Says why steps are absent from Today, with the action that restores them. */
 export function RestNotices({ plan, now }: { plan: DayPlan; now: number }) {
   const { t } = useTranslation();
   const { writeEdits } = useSubject();

@@ -47,7 +47,7 @@ export function Chip({ label, spokenLabel, role, isSelected, onPress, style }: C
         style,
       ]}
     >
-      <Text centered variant="label" color={isSelected ? 'primary' : 'ink'}>
+      <Text centered variant="label" color={isSelected ? 'primary' : 'foreground'}>
         {label}
       </Text>
       {/* Out of the flow, so that choosing one chip never moves the others. */}

@@ -15,7 +15,7 @@ export function TextBox({ label, hint, error, onChange, style, ...props }: TextF
       accessibilityHint={error ?? hint}
       allowFontScaling={false}
       keyboardAppearance={isDark ? 'dark' : 'light'}
-      placeholderTextColor={colors.softInk}
+      placeholderTextColor={colors.mutedForeground}
       onChangeText={onChange}
       style={[
         useTextStyle('body'),

@@ -9,7 +9,7 @@ import { Touchable } from '../touchable';
 interface ToggleFieldProps {
   label: string;
   hint?: string;
-  /** A switch is a setting; a checkbox is one of several things to include. */
+  /** A switch is a setting; a checkbox is one of several options to include. */
   role?: 'switch' | 'checkbox';
   disabled?: boolean;
   value: boolean;

@@ -14,9 +14,9 @@ function getContrast(first, second) {
   return (Math.max(...luminances) + 0.05) / (Math.min(...luminances) + 0.05);
 }
 
-const BACKGROUNDS = ['ground', 'surface', 'tint', 'calmTint', 'helpTint', 'notice'];
+const BACKGROUNDS = ['background', 'surface', 'tint', 'calmTint', 'helpTint', 'notice'];
 const TEXT_PAIRS = [
-  ...['ink', 'softInk', 'primary', 'calm', 'help'].flatMap((text) =>
+  ...['foreground', 'mutedForeground', 'primary', 'calm', 'help'].flatMap((text) =>
     BACKGROUNDS.map((background) => [text, background]),
   ),
   ...['primary', 'calm', 'help'].map((background) => ['onAccent', background]),
@@ -30,7 +30,7 @@ describe.each(Object.entries(PALETTES))('%s theme', (_name, palette) => {
     expect(failures).toEqual([]);
   });
 
-  test.each(['ground', 'surface'])('control outlines have at least 3:1 on %s', (background) => {
+  test.each(['background', 'surface'])('control outlines have at least 3:1 on %s', (background) => {
     expect(getContrast(palette.line, palette[background])).toBeGreaterThanOrEqual(3);
   });
 });

@@ -1,8 +1,8 @@
 const light = {
-  ground: '#F4F1EA',
+  background: '#F4F1EA',
   surface: '#FCFBF7',
-  ink: '#22302F',
-  softInk: '#3F4C4A',
+  foreground: '#22302F',
+  mutedForeground: '#3F4C4A',
   line: '#7C8784',
   divider: '#E4E1D8',
   primary: '#20514A',
@@ -20,10 +20,10 @@ export type Palette = typeof light;
 export type ColorName = keyof Palette;
 
 const dark: Palette = {
-  ground: '#171D1D',
+  background: '#171D1D',
   surface: '#222A2A',
-  ink: '#E4E8E4',
-  softInk: '#BDC7C3',
+  foreground: '#E4E8E4',
+  mutedForeground: '#BDC7C3',
   line: '#7C8784',
   divider: '#343E3D',
   primary: '#9CCFC2',
@@ -37,10 +37,10 @@ const dark: Palette = {
 };
 
 const lowColor: Palette = {
-  ground: '#EFEEEC',
+  background: '#EFEEEC',
   surface: '#F9F9F8',
-  ink: '#2A2C2C',
-  softInk: '#434646',
+  foreground: '#2A2C2C',
+  mutedForeground: '#434646',
   line: '#7B7E7D',
   divider: '#DEDDDA',
   primary: '#3A4140',

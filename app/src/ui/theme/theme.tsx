@@ -6,7 +6,7 @@ import { PALETTES, type Palette } from './palettes';
 
 export const RADIUS = { control: 16, panel: 20, pill: 999 };
 export const TARGET_SIZE = { small: 48, medium: 56, large: 64 };
-/** For headers, banners and actions that do not scroll, so they leave room for the content. */
+/** For headers, banners and actions that do not scroll, so they leave space for the content. */
 export const MAX_PINNED_TEXT_SCALE = 1.25;
 export const FONT_FAMILY = {
   regular: 'AtkinsonHyperlegibleNext_400Regular',

@@ -4,7 +4,7 @@ import type { ServerContext } from '../../context';
 import { loadPreferences } from '../../records/find-records';
 import { findPushTokens } from '../push/find-push-tokens';
 
-/** Null if a remote push or an email would bring the account an alert while its app is closed. */
+/** Null if a remote push or an email would deliver an alert to the account while its app is closed. */
 export async function findReachProblem(
   { store, pushSender }: ServerContext,
   accountId: string,

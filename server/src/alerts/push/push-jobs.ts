@@ -9,7 +9,7 @@ import { messagesTable, pushTokensTable, type MessageRow } from '../tables';
 import { findPushTokens } from './find-push-tokens';
 
 const RECEIPT_DELAY_MS = 15 * MINUTE_MS;
-/** Expo keeps a receipt for a day, and an older message is no longer worth a push. */
+/** Expo keeps a receipt for a day, and an older message is too stale to push. */
 const RETRY_DEADLINE_MS = DAY_MS;
 
 /** One job serves one device, so a retry for it sends no duplicate to another. */

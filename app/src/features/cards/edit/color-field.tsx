@@ -33,7 +33,7 @@ export function ColorField({ value, onChange, ...frame }: FieldProps<string>) {
               getCardSurfaceStyle(name, colors),
             ]}
           >
-            <Text centered variant="label" color="ink">
+            <Text centered variant="label" color="foreground">
               {t(`cards.colors.${name}`)}
             </Text>
           </Touchable>

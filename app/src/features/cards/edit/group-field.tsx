@@ -5,7 +5,7 @@ import { Button } from '../../../ui/button';
 import { FieldFrame, type FieldProps } from '../../../ui/fields/field';
 import { GroupSheet } from '../group-sheet';
 
-/** A sheet, because an import can bring hundreds of groups. */
+/** A sheet, because an import can add hundreds of groups. */
 export function GroupField({
   groups,
   value,

@@ -18,7 +18,7 @@ import { TakenButton } from '../taken-button';
 import { useDoseActions } from '../use-dose-actions';
 import { DoseTimeForm } from './dose-time-form';
 
-/** Every way to mark or correct one dose. */
+/** Every action that marks or corrects one dose. */
 export function DoseActions({ dose }: { dose: DoseOccurrence }) {
   const { t } = useTranslation();
   const { now, today } = useSubjectTime();

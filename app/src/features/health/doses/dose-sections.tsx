@@ -31,7 +31,7 @@ export function TodayDoses({ doses }: { doses: DoseOccurrence[] }) {
   );
 }
 
-/** Adherence, and the way to the history of every medication or only of `medicationId`. */
+/** Adherence, and the link to the history of every medication or only of `medicationId`. */
 export function HistorySummary({
   doses,
   medicationId,

@@ -30,7 +30,7 @@ function useLastTakenText(medicationId: string): string {
   const mark = getReadValue(read) ?? null;
   const author = useMarkAuthor(mark);
 
-  // "No dose recorded" must never stand in for a read that has not succeeded.
+  // "No dose recorded" must never be shown for a read that has not succeeded.
   if (read.status === 'loading') return t('common.loading');
   if (read.status !== 'ready') return t('common.loadFailed');
   if (!mark) return t('health.dose.neverTaken');

@@ -47,7 +47,7 @@ export function renderPage(
   language: Language,
   fonts: { regular: string; bold: string },
 ): string {
-  const { ink, softInk, line, primary } = PALETTES.light;
+  const { foreground, mutedForeground, line, primary } = PALETTES.light;
   return html`<!doctype html>
     <html lang="${language}">
       <head>
@@ -79,7 +79,7 @@ export function renderPage(
           body {
             --line: ${line};
             --primary: ${primary};
-            color: ${ink};
+            color: ${foreground};
             font:
               11pt/1.35 Atkinson,
               sans-serif;
@@ -100,7 +100,7 @@ export function renderPage(
             height: 64pt;
           }
           header p {
-            color: ${softInk};
+            color: ${mutedForeground};
             font-size: 13pt;
           }
           h1 {

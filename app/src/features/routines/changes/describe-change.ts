@@ -7,7 +7,7 @@ import type { Formatter } from '../../../i18n/formatter';
 import { joinDetails } from '../../../i18n/join-details';
 import { describeDays } from '../describe-routine';
 
-/** One line for each thing that `change` did, in the words of the editor's fields. */
+/** One line for each difference in `change`, in the words of the editor's fields. */
 export function describeChange(
   { routineRevision, stepRevisions }: Pick<RoutineChange, 'routineRevision' | 'stepRevisions'>,
   t: TFunction,

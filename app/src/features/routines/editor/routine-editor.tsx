@@ -65,7 +65,7 @@ export function RoutineEditor(source: RoutineSource) {
   const showMessage = useShowMessage();
   const linkedPerson = useLinkedPerson();
   const form = useRoutineForm(source);
-  // Fixed for the editor's life, so a retry after a timeout cannot create a second routine.
+  // Constant while the editor is mounted, so a retry after a timeout cannot create a second routine.
   const [routineId] = useState(() => source.routineId ?? system.createId());
   const { saved } = source;
 

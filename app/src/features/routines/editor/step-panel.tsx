@@ -37,7 +37,7 @@ export function StepPanel({ step, index, summary, isOpen, onToggle, children }: 
             <Text variant="strong">{step.title || stepName}</Text>
             <Text variant="secondary">{summary}</Text>
           </Column>
-          <Icon glyph={isOpen ? ChevronUp : ChevronDown} color="softInk" />
+          <Icon glyph={isOpen ? ChevronUp : ChevronDown} color="mutedForeground" />
         </Row>
       </Touchable>
       {isOpen && children}

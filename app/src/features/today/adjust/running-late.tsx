@@ -94,7 +94,7 @@ export function RunningLateSheet({ run, onClose }: { run: DayRun; onClose: () =>
   const delayRun = useDelayRun(onClose);
   return (
     <Sheet title={`${t('today.adjust.runningLate')}: ${run.name}`} onClose={onClose}>
-      <Text color="softInk">
+      <Text color="mutedForeground">
         {t('today.adjust.runningLateHint')} {t('today.adjust.scope')}
       </Text>
       <DelayButtons run={run} onDelay={delayRun} />

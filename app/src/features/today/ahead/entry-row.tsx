@@ -33,7 +33,7 @@ export function EntryRow({ entry }: { entry: DayEntry }) {
             paddingVertical: 4,
           }}
         >
-          <Text variant="label" color="ink">
+          <Text variant="label" color="foreground">
             {note}
           </Text>
         </Panel>

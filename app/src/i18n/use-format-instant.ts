@@ -7,7 +7,7 @@ import { useSubjectTime } from '../data/subject/use-now';
 import { useFormatter } from './use-formatter';
 
 /** Returns a function that formats an instant in the subject's zone, with its day unless that is today. */
-export function useFormatMoment(): (instant: number) => string {
+export function useFormatInstant(): (instant: number) => string {
   const { t } = useTranslation();
   const { formatInstantTime, formatDateTime } = useFormatter();
   const { today } = useSubjectTime();

@@ -15,7 +15,7 @@ async function openAbandonedConnection(onTestFinished) {
   return client;
 }
 
-describe.runIf(HAS_POSTGRES)('PostgreSQL and a vanished host', { concurrent: true }, () => {
+describe.runIf(HAS_POSTGRES)('PostgreSQL and a failed host', { concurrent: true }, () => {
   test("its open transaction's lock is freed", async ({ expect, onTestFinished }) => {
     const client = await openAbandonedConnection(onTestFinished);
     await client.query("begin; select pg_advisory_xact_lock(hashtextextended('person:1', 0))");
@@ -26,10 +26,10 @@ describe.runIf(HAS_POSTGRES)('PostgreSQL and a vanished host', { concurrent: tru
   test('its job is run by another server after 60 seconds', async ({ expect, onTestFinished }) => {
     const client = await openAbandonedConnection(onTestFinished);
     await client.query(`
-      select pg_advisory_lock(hashtextextended('vanished', 0));
+      select pg_advisory_lock(hashtextextended('failed', 0));
       select graphile_worker.add_job('purge_invites', job_key => 'abandoned');
       update graphile_worker._private_jobs
-      set attempts = 1, locked_by = 'vanished', locked_at = now() - interval '61 seconds'
+      set attempts = 1, locked_by = 'failed', locked_at = now() - interval '61 seconds'
       where key = 'abandoned'`);
     const sql = "select id from graphile_worker.jobs where key = 'abandoned'";
     await expect.poll(() => queryDatabase(server.databaseUrl, sql), POLL_OPTIONS).toEqual([]);
