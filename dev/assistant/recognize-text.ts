@@ -10,7 +10,7 @@ import { preparePage, renderRotatedPage, type Page } from './prepare-page';
 import { findTextAngles } from './text-angles';
 
 const LANGUAGE_CODES = ['eng', 'spa'];
-/** Shorter than the server's timeout: a photo that takes this long is unreadable, and a retry is no use. */
+/** Shorter than the server's timeout: a photo that takes this long is unreadable, and a retry cannot succeed. */
 const RECOGNITION_TIMEOUT_MS = 15_000;
 
 /** Each worker thread takes a core and over 100 MB. */

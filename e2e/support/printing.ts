@@ -1,4 +1,4 @@
-/** Presses the print button and returns the HTML that the app hands to the browser's print dialog. */
+/** Presses the print button and returns the HTML that the app passes to the browser's print dialog. */
 export async function capturePrintedHtml(page) {
   const captured = await page.evaluateHandle(() => ({
     html: new Promise((resolve) => {

@@ -20,7 +20,7 @@ import type { SpeechRecognizer } from './speech-recognition/types';
 import type { System } from './system/types';
 import type { ScreenWakeLock } from './wake-lock/types';
 
-/** Every capability that the app takes from the phone or browser. An entry point hands it in. */
+/** Every capability that the app takes from the phone or browser. An entry point injects it. */
 export interface Device {
   clock: Clock;
   network: Network;

@@ -10,7 +10,7 @@ const tapLockValue: LocalValue<boolean> = {
 };
 
 /**
- * Marking a step or dose puts the next one's buttons under the finger. After `lockTaps`, every view
+ * Marking a step or dose puts the next one's buttons at the same position. After `lockTaps`, every view
  * with `tapLockStyle` briefly ignores touches, so a double tap marks one item.
  */
 export function useTapLock() {

@@ -17,7 +17,7 @@ const RECORDS_BODY_LIMIT_BYTES = 4 * MAX_CHANGES_LENGTH;
 
 /**
  * `version` is how far the device has pulled. `checkpoint` names the last write batch that the
- * server had then; a server that does not know it has been restored from an older backup.
+ * server had then; a server that has no such checkpoint has been restored from an older backup.
  */
 export const syncCursorSchema = z.object({ version: z.int().min(0), checkpoint: idSchema });
 export type SyncCursor = z.infer<typeof syncCursorSchema>;

@@ -7,7 +7,7 @@ import type { TodayAgenda, TodayItem } from '../routines/today';
 const NEXT_ITEM_COUNTS = { oneAtATime: 0, nowAndNext: 1, wholeDay: Infinity };
 
 export interface SimpleDay {
-  /** Always a step: a dose needs the guardian, so it must not hold up the routine. */
+  /** Always a step: a dose needs the guardian, so it must not block the routine. */
   currentStep: PlannedStep | null;
   next: TodayItem[];
   overdue: TodayItem[];

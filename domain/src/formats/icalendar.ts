@@ -17,7 +17,7 @@ export interface CalendarEntry {
 
 /**
  * The occurrences of an iCalendar file, in time order, without cancelled ones. Pass bytes where
- * they are at hand: decoding first destroys a character that a line fold splits.
+ * they are available: decoding first destroys a character that a line fold splits.
  * Throws a `CalendarError` for a file that is no calendar or exceeds a limit.
  */
 export function readCalendar(

@@ -10,7 +10,7 @@ import { loadMedications } from './medications';
 
 export type AppointmentPack = Awaited<ReturnType<typeof loadAppointmentPack>>;
 
-/** What a person hands to a professional, so it leaves out everything marked "Only me". */
+/** What a person gives to a professional, so it leaves out everything marked "Only me". */
 export async function loadAppointmentPack(
   reader: RecordReader,
   zones: Timeline<string>,

@@ -15,7 +15,7 @@ export type RecordEdit =
     }[EntityName]
   | { entity: EntityName; id: string; data: null };
 
-/** An edit from outside the type checker's reach, such as a request or a file. */
+/** An edit that is not type-checked, such as one from a request or a file. */
 export interface UncheckedEdit {
   entity: EntityName;
   id: string;

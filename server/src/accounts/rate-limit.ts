@@ -30,7 +30,7 @@ export async function consumeAttempt(
   });
 }
 
-/** Gives back one attempt, for a limit that counts only failures. */
+/** Refunds one attempt, for a limit that counts only failures. */
 export async function refundAttempt(
   { store, tokenSecret }: ServerContext,
   { name }: RateLimit,

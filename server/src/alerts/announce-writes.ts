@@ -66,7 +66,7 @@ export async function announceWrites(
   { ownerId, actorId, now }: WriteOrigin,
   writes: RecordWrite[],
 ): Promise<void> {
-  // Old stamps come from a backlog or from the upload after a restore, and are not news.
+  // Old stamps come from a backlog or from the upload after a restore, and trigger no message.
   const recent = writes.filter(
     ({ record }) => ANNOUNCED_ENTITIES.has(record.entity) && record.updatedAt > now - DAY_MS,
   );

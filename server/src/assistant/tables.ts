@@ -12,7 +12,7 @@ export interface MessageKey {
   messageId: string;
 }
 
-/** Messages that await an answer. A row expires, so a server that crashes uses up no message. */
+/** Messages that await an answer. A row expires, so a server that crashes consumes no message. */
 export const chatReservationsTable: Table<MessageKey & { expiresAt: number }> = {
   name: 'chat_reservations',
   primaryKey: ['ownerId', 'messageId'],

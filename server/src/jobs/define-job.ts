@@ -6,7 +6,7 @@ export interface Job<Payload = unknown> extends Omit<RunnableJob, 'run'> {
   run(payload: Payload, context: ServerContext): Promise<void>;
 }
 
-/** `payload` is stored outside the reach of account deletion, so it should hold ids only. */
+/** `payload` is not removed by account deletion, so it should hold ids only. */
 export function enqueueJob<Payload>(
   transaction: Transaction,
   job: Job<Payload>,

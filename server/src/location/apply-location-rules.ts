@@ -30,7 +30,7 @@ async function removePointsBefore(transaction: Transaction, ownerId: string, ins
   await transaction.notify(caregiverIds, { topic: 'records', ownerId });
 }
 
-/** Carries out a "delete history" among `writes`, and drops the points that may not be stored. */
+/** Applies a "delete history" among `writes`, and drops the points that may not be stored. */
 export async function applyLocationRules(
   transaction: Transaction,
   { ownerId, actorId, now }: WriteOrigin,

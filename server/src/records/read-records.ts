@@ -19,7 +19,7 @@ export const readRecords: Handler<'readRecords'> = async (input, context) => {
   const range = await restrictLocationRange(input, context);
   const visibleLimit = Math.min(range.limit ?? Infinity, MAX_RECORDS_PER_READ + 1);
 
-  // "Only me" records must not use up the limit: a short page would reveal that they exist.
+  // "Only me" records must not count towards the limit: a short page would reveal that they exist.
   for (let limit = visibleLimit; ; limit *= 2) {
     const found = await findRecordsInRange(store, ownerId, entity, { ...range, limit, id });
     const records = found

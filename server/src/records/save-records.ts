@@ -16,7 +16,7 @@ function isVisibleWrite(access: Access, { record, previous }: RecordWrite): bool
   );
 }
 
-/** A caregiver is signalled only about writes that they may read; timing is information too. */
+/** A caregiver is signalled only about writes that they may read; timing alone would leak data. */
 async function signalReaders(
   transaction: Transaction,
   { id: ownerId, checkpoint }: PersonRow,

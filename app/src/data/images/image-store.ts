@@ -69,7 +69,7 @@ export function createImageStore(dependencies: ImageStoreDependencies) {
       if (image) await localImages.storeImage(imageId, formatDataUri(image));
     },
 
-    /** Sync does this hourly. A workspace with no account never syncs, so it must ask. */
+    /** Sync does this hourly. A workspace with no account never syncs, so it must call this itself. */
     purgeImages: () => imageSync.purgeImages(listOwnerIds()),
 
     /** How many images in use exist only on this device. */

@@ -2,7 +2,7 @@ import type { Workspace } from '../session/workspace';
 import { eraseProfile } from './ended-profiles';
 import { syncProfiles } from './sync-profiles';
 
-/** Deletes a profile everywhere. Its unsent changes go too, because the guardian asked for that. */
+/** Deletes a profile everywhere. Its unsent changes are deleted too, because the guardian asked for that. */
 export async function deleteProfile(
   workspace: Workspace,
   ownerId: string,

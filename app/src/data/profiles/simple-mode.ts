@@ -20,7 +20,7 @@ export async function checkPin({ localValues }: Workspace, { clock }: Device, pi
   const stored = localValues.get(storedPinValue);
   if (!stored) return { isCorrect: false, waitMs: 0 };
   const { nextStored, ...result } = attemptPin(stored, pin, clock.now());
-  // A full disk must not keep the guardian out.
+  // A full disk must not prevent unlocking.
   await localValues.set(storedPinValue, nextStored).catch(() => undefined);
   return result;
 }

@@ -50,7 +50,7 @@ function computeTransitMs(
 
 /**
  * Records the zone only when this device's own zone has changed. Otherwise a tablet left at home
- * would keep pulling a traveller's schedule back.
+ * would keep reverting a traveller's zone.
  */
 export async function recordZoneChange(
   workspace: Workspace,

@@ -117,7 +117,7 @@ export function createSessionManager(device: Device) {
 
   async function eraseCurrentAccount(): Promise<void> {
     const { workspace, hasStorage } = await openWorkspace();
-    // Offline, the server's session stays until it idles out or another device ends it.
+    // Offline, the server's session stays until its idle timeout or until another device ends it.
     workspace.callApi('signOut', {}).catch(() => undefined);
     if (hasStorage) await eraseDatabase(workspace.database);
     await clearSession(device.secrets, hasStorage ? workspace.personId : null);

@@ -23,7 +23,7 @@ export interface UnsentRecord extends RecordKey {
   syncState: Exclude<SyncState, 'synced'>;
 }
 
-/** Leaves alone any record that was edited again after it was read. */
+/** Skips any record that was edited again after it was read. */
 export async function setSyncStates(
   execute: Execute,
   ownerId: string,

@@ -16,7 +16,7 @@ export type SyncStatus =
 
 interface SyncEngineOptions extends SyncDependencies {
   listOwnerIds: () => string[];
-  /** Runs after the records, and holds up neither them nor an alert. */
+  /** Runs after the records, and blocks neither them nor an alert. */
   syncImages: (ownerIds: string[]) => Promise<void>;
 }
 

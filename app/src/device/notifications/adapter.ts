@@ -41,7 +41,7 @@ Expo.setNotificationHandler({
   },
 });
 
-/** Android 13 reports `denied` before its first prompt, so `canAskAgain` tells the two apart. */
+/** Android 13 reports `denied` before its first prompt, so `canAskAgain` distinguishes the two. */
 function toPermissionStatus(response: Expo.NotificationPermissionsStatus): PermissionStatus {
   if (response.status === Expo.PermissionStatus.GRANTED) return 'granted';
   return response.canAskAgain && !response.granted ? 'undetermined' : 'denied';
@@ -121,7 +121,7 @@ export const notifications: Notifications = {
         () => BackgroundTaskResult.Failed,
       ),
     );
-    // Where the system refuses background work, the renewal notification covers for it.
+    // Where the system refuses background work, the renewal notification is the fallback.
     registerTaskAsync(TASK_NAME, { minimumInterval: TASK_INTERVAL_MINUTES }).catch(() => undefined);
   },
 };

@@ -78,7 +78,7 @@ function AlertControls() {
   }
 
   if (!alert) {
-    // A profile always has a guardian, even before this device has heard of the link.
+    // A profile always has a guardian, even before this device has synced the link.
     if (receivers?.length === 0 && !hasGuardian) return <NoReceiverNotice />;
     return (
       <Column gap={4}>

@@ -34,7 +34,7 @@ function SendFailure({ error, onRetry }: { error: unknown; onRetry: () => Promis
   );
 }
 
-/** What became of the message that has no answer yet. Crisis help always comes first. */
+/** The status of the message that has no answer yet. Crisis help always comes first. */
 export function SendStatus({ sender }: { sender: ChatSender }) {
   const { t } = useTranslation();
   const isOffline = useSyncStatus() === 'offline';

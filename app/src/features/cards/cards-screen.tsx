@@ -65,7 +65,7 @@ export function CardsScreen() {
         kind="tab"
         title={t('shell.tabs.cards')}
         groupId={group.id}
-        // Starter cards shown while loading could move under the user's finger.
+        // Starter cards shown while loading could move during a tap.
         cards={read.status === 'loading' ? [] : group.cards.filter(({ isHidden }) => !isHidden)}
         onPressCard={handlePressCard}
         actions={[

@@ -9,7 +9,7 @@ interface LibraryGateProps {
   children: (library: CardLibrary) => ReactNode;
 }
 
-/** Holds back an editing screen until the stored cards are read, so a failed read overwrites none. */
+/** Defers an editing screen until the stored cards are read, so a failed read overwrites none. */
 export function LibraryGate({ title, children }: LibraryGateProps) {
   const { read } = useCardLibrary();
   return (

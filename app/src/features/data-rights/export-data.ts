@@ -4,7 +4,7 @@ import { collectImages, collectPerson } from '../../data/export/person-records';
 import type { Workspace } from '../../data/session/workspace';
 
 /**
- * Works offline. With a connection, it first takes in other devices' edits and adds the server's
+ * Works offline. With a connection, it first pulls other devices' edits and adds the server's
  * rows. With `profileId`, the file holds that profile's records and nothing about the account.
  */
 export async function buildExportFile(

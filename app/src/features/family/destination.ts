@@ -25,7 +25,7 @@ export function openDestination({ localValues }: Workspace, destination: Destina
   void localValues.set(destinationValue, destination);
 }
 
-/** Carries out `openDestination`. */
+/** Executes `openDestination`. */
 export function useFollowDestination(): void {
   const workspace = useWorkspace();
   const { subject, isSimpleMode } = useViewer();

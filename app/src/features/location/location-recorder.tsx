@@ -69,7 +69,7 @@ function useLocationPurge(): void {
   }, [workspace]);
 }
 
-/** Keeps the system's updates in step with the owner's choice, and shows that on every screen. */
+/** Keeps the system's updates consistent with the owner's choice, and shows that on every screen. */
 export function LocationRecorder() {
   const { t } = useTranslation();
   const mode = getReadValue(useRecordingMode());

@@ -22,7 +22,7 @@ async function releaseDevice(device: Device): Promise<void> {
   await Promise.all([clearNotifications(device), device.push.unregister()]);
 }
 
-/** The work on reminders that needs no screen: the background top-up, and clearing at sign-out. */
+/** The work on reminders that needs no screen: the background refresh, and clearing at sign-out. */
 export function registerReminderTask(device: Device, sessionManager: SessionManager): void {
   device.notifications.registerBackgroundTask(() => renewReminders(device, sessionManager));
   sessionManager.state.subscribe((state) => {

@@ -6,7 +6,7 @@ import { getI18n } from '../../i18n/i18n';
 import { MessageProvider } from '../../ui/messages';
 import { ThemeProvider } from '../../ui/theme/theme';
 
-/** Language, theme, text size and motion are settled here and nowhere else. */
+/** Language, theme, text size and motion are resolved here and nowhere else. */
 export function AppearanceProvider({
   preferences,
   children,

@@ -40,7 +40,7 @@ function CrashedScreen({ onRetry }: { onRetry: () => void }) {
   );
 }
 
-/** A navigator's `screenLayout`. A crash takes down one screen, so Get help still opens. */
+/** A navigator's `screenLayout`. A crash unmounts only one screen, so Get help still opens. */
 export function renderInCrashBoundary({ children }: { children: ReactNode }) {
   return (
     <CrashBoundary renderFallback={(retry) => <CrashedScreen onRetry={retry} />}>

@@ -18,7 +18,7 @@ export function SyncRow() {
   );
 }
 
-/** Shows nothing while all is well. Put it last on a screen, so that it moves nothing else. */
+/** Renders nothing while sync is healthy. Put it last on a screen, so that it moves nothing else. */
 export function SyncNotice() {
   if (useSyncSummary().isSettled) return null;
   return (

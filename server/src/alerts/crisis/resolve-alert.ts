@@ -14,7 +14,7 @@ export const resolveAlert: Handler<'resolveAlert'> = async ({ id, ownerId }, con
       ]);
     }
     const open = { ownerId, resolvedAt: null };
-    // One that waited offline must not say that all is well after another device has alerted.
+    // One that waited offline must not report a resolution after another device has alerted.
     const [newer] = await transaction.find(alertsTable, {
       ...open,
       receivedAt: { gt: stored.receivedAt },

@@ -34,7 +34,7 @@ function toExpoMessage(to: string, { title, body, isUrgent, payload }: WordedMes
   const delivery = isUrgent
     ? { channelId: CHANNEL_IDS.alerts, sound: 'default', interruptionLevel: 'time-sensitive' }
     : { channelId: CHANNEL_IDS.updates };
-  // Doze holds back a push of normal priority, and every push here is visible.
+  // Doze defers a push of normal priority, and every push here is visible.
   return { to, title, body, data: payload, ttl: TTL_SECONDS, priority: 'high', ...delivery };
 }
 
