@@ -83,11 +83,12 @@ test("a field's error is announced to screen readers", async () => {
 test('a background launch is not counted as a visit', async () => {
   const phone = createPhone(server);
   const { reader } = await signInTestClient(server, await createTestAccount(server), phone);
-  phone.system.isInBackground = () => true;
+  phone.system.isInBackground = jest.fn(() => true);
 
   await renderApp(phone);
 
-  await screen.findByText('No routine yet');
+  // The counter mounts after the first screen, and reads this when it does.
+  await waitFor(() => expect(phone.system.isInBackground).toHaveBeenCalled());
   expect(await reader.list('appUse')).toEqual([]);
   act(() => phone.system.resumeApp());
   await waitFor(async () => expect(await reader.list('appUse')).toHaveLength(1));

@@ -1,8 +1,24 @@
-import { Camera, CameraView } from 'expo-camera';
+import { Camera, CameraView, type CameraPictureOptions } from 'expo-camera';
 import { File } from 'expo-file-system';
 import { useEffect, useRef, useState } from 'react';
 import { JPEG_QUALITY } from '../photos/encoding';
 import type { CameraProps, TakePhoto } from './types';
+
+const FRAME_RETRY_DELAY_MS = 100;
+const MAX_FRAME_RETRY_COUNT = 100;
+
+/** In a browser, expo-camera reports that it is ready before the stream has its first frame. */
+async function captureFrame(view: CameraView, options: CameraPictureOptions) {
+  for (let retryCount = 0; ; retryCount += 1) {
+    try {
+      return await view.takePictureAsync(options);
+    } catch (error) {
+      const isWaitingForFrame = (error as { code?: string }).code === 'ERR_CAMERA_NOT_READY';
+      if (!isWaitingForFrame || retryCount === MAX_FRAME_RETRY_COUNT) throw error;
+    }
+    await new Promise((resolve) => setTimeout(resolve, FRAME_RETRY_DELAY_MS));
+  }
+}
 
 export function Viewfinder({ onStateChange }: CameraProps) {
   const view = useRef<CameraView>(null);
@@ -17,7 +33,7 @@ export function Viewfinder({ onStateChange }: CameraProps) {
 
   const takePhoto: TakePhoto = async ({ hasSound }) => {
     if (!view.current) throw new Error('CameraView is not mounted');
-    const { uri } = await view.current.takePictureAsync({
+    const { uri } = await captureFrame(view.current, {
       imageType: 'jpg',
       quality: JPEG_QUALITY,
       shutterSound: hasSound,
