@@ -3,7 +3,7 @@ import { createTestAccount, insertCareLink } from '@steady/dev/testing/test-acco
 import { expect, goOffline, test } from '../support/fixtures';
 import { buildCheckInEdit } from '../support/insight-records';
 
-test("check 5: an offline check-in is on the caregiver's chart within 2 seconds of reconnecting", async ({
+test("check 5: an offline check-in is on the caregiver's chart after reconnecting", async ({
   server,
   openApp,
 }) => {
