@@ -94,7 +94,7 @@ test.each([
   ['en', ['I feel overwhelmed', 'Noise', 'I do not feel better'], 'Not better'],
   ['en', ['My plan changed', 'No, I do not know'], 'New plan unknown'],
   ['en', ['My plan changed', 'yes'], 'New plan known'],
-  ['es', ['Mi plan ha cambiado', 'No lo sé'], 'Plan nuevo desconocido'],
+  ['es', ['Mi plan cambió', 'No lo sé'], 'Plan nuevo desconocido'],
   ['es', ['Mi plan ha cambiado', 'Sí, lo sé'], 'Plan nuevo conocido'],
 ])('in %s, the conversation %j reaches %j', async (language, texts, expectedTopic) => {
   expect((await getLastAnswer(texts, { language })).topic).toBe(expectedTopic);

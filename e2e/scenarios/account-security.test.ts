@@ -28,7 +28,7 @@ async function requestResetCode() {
 }
 
 describe('a new password', () => {
-  const NOTICE = { subject: 'Se ha cambiado tu contraseña de Steady' };
+  const NOTICE = { subject: 'Se cambió tu contraseña de Steady' };
 
   test('is announced by email after a change', async () => {
     await server.store.update(accountsTable, { id: account.id }, { isEmailVerified: true });

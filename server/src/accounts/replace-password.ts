@@ -13,11 +13,11 @@ const MAIL_TEXT = {
     ],
   },
   es: {
-    subject: 'Se ha cambiado tu contraseña de Steady',
+    subject: 'Se cambió tu contraseña de Steady',
     paragraphs: [
-      'Se ha cambiado la contraseña de tu cuenta de Steady. Tendrás que volver a iniciar sesión en tus otros dispositivos.',
-      'Si la has cambiado tú, no tienes que hacer nada.',
-      'Si no la has cambiado tú, abre Steady y pide una contraseña nueva en la pantalla de inicio de sesión. Después, revisa quién está en tu círculo.',
+      'Se cambió la contraseña de tu cuenta de Steady. Tendrás que volver a iniciar sesión en tus otros dispositivos.',
+      'Si la cambiaste tú, no tienes que hacer nada.',
+      'Si no la cambiaste tú, abre Steady y pide una contraseña nueva en la pantalla de inicio de sesión. Después, revisa quién está en tu círculo.',
     ],
   },
 };

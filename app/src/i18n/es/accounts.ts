@@ -34,7 +34,7 @@ export const accounts: Translation<typeof en.accounts> = {
   reset: {
     title: 'Crear una contraseña nueva',
     explanation: 'Te enviaremos un código por correo. Después podrás elegir una contraseña nueva.',
-    codeSent: 'Mira tu correo',
+    codeSent: 'Revisa tu correo',
     codeSentTo:
       'Si {{email}} tiene una cuenta, enviamos un código a esa dirección. Sirve durante 15 minutos.',
   },

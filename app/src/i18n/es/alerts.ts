@@ -24,7 +24,7 @@ export const alerts: Translation<typeof en.alerts> = {
     noReceiver: 'Ninguna persona de apoyo recibe tus alertas',
     noReceiverHint: 'Puedes escribir o llamar a alguien.',
     openCircle: 'Elegir quién recibe alertas',
-    sent: 'Tu alerta se ha enviado',
+    sent: 'Tu alerta se envió',
     notReceived: 'Ninguna persona de apoyo recibió esta alerta',
     notSent: 'Tu alerta aún no se ha enviado',
     notStored:
@@ -39,7 +39,7 @@ export const alerts: Translation<typeof en.alerts> = {
     },
     queued: {
       sendAlert: 'Lo que necesitas aún no se ha enviado',
-      resolveAlert: 'Tu alerta ha terminado en este dispositivo',
+      resolveAlert: 'Tu alerta terminó en este dispositivo',
       hint: 'Quien la haya recibido lo sabrá cuando te conectes.',
     },
     need: '¿Qué necesitas? (opcional)',

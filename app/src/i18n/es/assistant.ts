@@ -12,7 +12,7 @@ export const assistant: Translation<typeof en.assistant> = {
     idiom: '¿Qué significa «meter la pata»?',
     script: '¿Cómo digo que no?',
     overload: 'Tengo una sobrecarga',
-    change: 'Mi plan ha cambiado',
+    change: 'Mi plan cambió',
   },
   readyMessages: 'Mensajes preparados',
   sendSuggestion: 'Enviar: {{text}}',
@@ -25,8 +25,7 @@ export const assistant: Translation<typeof en.assistant> = {
   remaining: 'Hoy te quedan {{remainingCount}} de {{limit}} mensajes',
   historyOffline: 'Puedes leer este chat. Alba necesita conexión para responder.',
   crisisTitle: 'Puedes pedir ayuda a una persona',
-  crisisText:
-    'Aquí están tu plan, tus contactos y el número de emergencias. No se ha avisado a nadie.',
+  crisisText: 'Aquí están tu plan, tus contactos y el número de emergencias. No se avisó a nadie.',
   getHelpNow: 'Pedir ayuda ahora',
   addAsRoutine: 'Añadir como pasos de rutina',
   saveAsCard: 'Guardar como tarjeta',
@@ -45,16 +44,16 @@ export const assistant: Translation<typeof en.assistant> = {
   messageDeleted: 'Mensaje borrado.',
   showEarlier: 'Ver mensajes anteriores',
   caption: { chat: '{{name}} · {{time}}', call: '{{name}} · llamada · {{time}}' },
-  notAnswered: 'Tu mensaje aún no tiene respuesta. No se ha perdido.',
+  notAnswered: 'Tu mensaje aún no tiene respuesta. No se perdió.',
   notSentOverQuota:
-    'Este mensaje no se ha enviado porque hoy no te quedan mensajes. La ayuda siempre es gratis.',
+    'Este mensaje no se envió porque hoy no te quedan mensajes. La ayuda siempre es gratis.',
   menu: 'Menú',
   chatMenu: 'Menú del chat',
   history: 'Historial',
   historyHint:
     'Ningún permiso deja que una persona de apoyo lea este chat. Al borrarlo se borran también sus fotos y el texto de las llamadas, en todos tus dispositivos.',
   deleteChat: 'Borrar todos los mensajes',
-  chatDeleted: 'Se han borrado todos los mensajes.',
+  chatDeleted: 'Se borraron todos los mensajes.',
   photo: {
     label: 'Foto',
     attach: 'Adjuntar una foto',
@@ -65,13 +64,13 @@ export const assistant: Translation<typeof en.assistant> = {
     denied: 'Steady no tiene permiso para usar la cámara',
     deniedHint:
       'Permite la cámara en los ajustes del dispositivo o del navegador, o elige una foto.',
-    unavailable: 'La cámara no se ha encendido',
-    unavailableHint: 'Cierra otras aplicaciones que la usen, o elige una foto.',
+    unavailable: 'La cámara no se encendió',
+    unavailableHint: 'Cierra otras apps que la usen, o elige una foto.',
   },
 };
 
 export const assistantErrors: Translation<typeof en.assistantErrors> = {
   assistantUnavailable: 'El asistente no está disponible, inténtalo de nuevo',
   quotaExhausted: 'Hoy no te quedan mensajes gratis.',
-  callNeedsPlan: 'Las llamadas necesitan Premium o Familia.',
+  callNeedsPlan: 'Para llamar necesitas Premium o Familia.',
 };

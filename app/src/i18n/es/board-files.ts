@@ -19,7 +19,7 @@ export const boardFiles: Translation<typeof en.boardFiles> = {
     missingImages_other:
       '{{count}} fotos aún no están en este dispositivo, así que no están en el archivo.',
   },
-  refused: 'No se ha importado «{{fileName}}»',
+  refused: 'No se importó «{{fileName}}»',
   errors: {
     unreadable:
       'No es un archivo Open Board, o está dañado. En la otra app, exporta como .obf u .obz.',
@@ -64,10 +64,10 @@ export const boardFiles: Translation<typeof en.boardFiles> = {
     shortened_one: 'El final de {{count}} texto muy largo.',
     shortened_other: 'El final de {{count}} textos muy largos.',
   },
-  damagedImages_one: 'No se ha podido leer {{count}} imagen. No se ha incluido.',
-  damagedImages_other: 'No se han podido leer {{count}} imágenes. No se han incluido.',
-  imported: 'Se ha importado «{{fileName}}»',
+  damagedImages_one: 'No se pudo leer {{count}} imagen. No se incluyó.',
+  damagedImages_other: 'No se pudieron leer {{count}} imágenes. No se incluyeron.',
+  imported: 'Se importó «{{fileName}}»',
   openCards: 'Ver las tarjetas',
   undo: 'Deshacer importación',
-  undone: 'Se han quitado las tarjetas importadas.',
+  undone: 'Se quitaron las tarjetas importadas.',
 };

@@ -6,7 +6,7 @@ export const calls: Translation<typeof en.calls> = {
   disclaimer: 'Alba es un programa. No es un servicio médico.',
   instructions: {
     title: 'Cómo funciona una llamada',
-    talk: 'Habla o escribe. Usa todo el tiempo que necesites.',
+    talk: 'Habla o escribe. Tómate el tiempo que necesites.',
     send: 'Toca Enviar cuando termines.',
     listen: 'Alba responde en voz alta. También puedes leer la respuesta.',
   },
@@ -58,7 +58,7 @@ export const calls: Translation<typeof en.calls> = {
     },
     missing: {
       title: 'No se encontró ningún micrófono',
-      hint: 'Conecta uno, o cierra otras aplicaciones que lo usen. Luego toca Hablar. También puedes escribir.',
+      hint: 'Conecta uno, o cierra otras apps que lo usen. Luego toca Hablar. También puedes escribir.',
     },
     unsupported: {
       title: 'Este dispositivo no puede convertir la voz en texto',

@@ -36,7 +36,7 @@ export const calm: Translation<typeof en.calm> = {
     inhale: 'Toma aire',
     hold: 'Espera',
     exhale: 'Suelta el aire',
-    finished: 'La respiración ha terminado.',
+    finished: 'El ejercicio de respiración terminó.',
   },
   grounding: {
     title: '5-4-3-2-1 con los sentidos',
@@ -54,17 +54,17 @@ export const calm: Translation<typeof en.calm> = {
     tasteHint: 'O piensa en 1 sabor que te guste.',
     done: 'Hecho',
     skip: 'Omitir este sentido',
-    finished: 'El ejercicio ha terminado.',
+    finished: 'El ejercicio terminó.',
   },
   timer: {
     title: 'Tiempo en silencio',
     summary: 'Descansa un rato. Sin alarma.',
     introduction:
-      'Este reloj no hace ningún sonido. Sigue contando si bloqueas la pantalla o sales de la aplicación.',
+      'Este reloj no hace ningún sonido. Sigue contando si bloqueas la pantalla o sales de la app.',
     length: 'Duración',
     instruction: 'Tiempo de descanso',
     endsSilently: 'No suena nada al final.',
-    finished: 'El tiempo ha terminado.',
+    finished: 'El tiempo terminó.',
   },
   rating: {
     question: '¿Cómo te sientes ahora?',

@@ -28,7 +28,7 @@ export const cards: Translation<typeof en.cards> = {
   flipAway: 'Girar hacia la otra persona',
   flipBack: 'Girar hacia mí',
   loadFailed: {
-    title: 'No se han cargado tus tarjetas',
+    title: 'No se cargaron tus tarjetas',
     text: 'Puedes usar estas tarjetas y puedes escribir.',
   },
   colors: {
@@ -43,7 +43,7 @@ export const cards: Translation<typeof en.cards> = {
     open: 'Escribe algo para mostrar',
     title: 'Escribe algo',
     label: '¿Qué quieres decir?',
-    required: 'Escribe primero tus palabras.',
+    required: 'Primero escribe lo que quieres decir.',
     show: 'Mostrar',
     say: 'Decir',
     recent: 'Frases recientes',
@@ -109,7 +109,7 @@ export const cards: Translation<typeof en.cards> = {
     choose: 'Elige un grupo',
     emptyTitle: 'Aún no hay grupos',
     emptyText:
-      'Un grupo reúne tarjetas, como Colegio o Consulta. Añade un grupo. Después elígelo al editar una tarjeta.',
+      'Un grupo reúne tarjetas, como Escuela o Consulta. Añade un grupo. Después elígelo al editar una tarjeta.',
     add: 'Añadir grupo',
     edit: 'Editar grupo',
     name: 'Nombre del grupo',

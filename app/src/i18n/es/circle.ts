@@ -77,8 +77,8 @@ export const circle: Translation<typeof en.circle> = {
     accept: 'Aceptar',
     accepted: '{{name}} ya está en tu círculo.',
     decline: 'Rechazar',
-    fullText: 'La solicitud sigue aquí. Añade una plaza o desvincula a otra persona de apoyo.',
-    addSeat: 'Añadir una plaza',
+    fullText: 'La solicitud sigue aquí. Añade un cupo o desvincula a otra persona de apoyo.',
+    addSeat: 'Añadir un cupo',
   },
   permissionGroups: {
     help: 'Cuando necesito ayuda',
@@ -91,9 +91,9 @@ export const circle: Translation<typeof en.circle> = {
     routinesEdit: { label: 'Cambiar mis rutinas', hint: 'Veo cada cambio y puedo deshacerlo.' },
     health: {
       label: 'Ver mis datos de salud',
-      hint: 'Citas, medicamentos, dosis y mi registro diario.',
+      hint: 'Citas, medicamentos, dosis y mi diario.',
     },
-    recordDoses: { label: 'Marcar una dosis como dada', hint: 'Veo quién la marcó y cuándo.' },
+    recordDoses: { label: 'Marcar una dosis como tomada', hint: 'Veo quién la marcó y cuándo.' },
     emotions: {
       label: 'Ver mis emociones',
       hint: 'Registros, detonantes, conductas y cómo me siento después de calmarme.',

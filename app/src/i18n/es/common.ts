@@ -62,7 +62,7 @@ export const commonErrors: Translation<typeof en.commonErrors> = {
   rateLimited: 'Hubo demasiados intentos. Espera unos minutos e inténtalo de nuevo.',
   serverError: 'El servidor tuvo un problema. Inténtalo de nuevo.',
   unavailable: 'El servidor no está disponible. Inténtalo de nuevo.',
-  storage: 'Este dispositivo no pudo guardar o leer tus datos. Comprueba que tiene espacio libre.',
+  storage: 'Este dispositivo no pudo guardar o leer tus datos. Comprueba que tenga espacio libre.',
   fileTooLarge: '«{{name}}» es demasiado grande. El límite es de {{megabytes}} MB.',
   unknown: 'No funcionó. Inténtalo de nuevo.',
 };

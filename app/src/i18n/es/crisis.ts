@@ -27,8 +27,8 @@ export const crisis: Translation<typeof en.crisis> = {
     save: 'Guardar plan',
   },
   contacts: {
-    title: 'Mis personas',
-    empty: 'Todavía no hay contactos',
+    title: 'Mis contactos',
+    empty: 'Aún no hay contactos',
     add: 'Añadir un contacto',
     edit: 'Editar contacto',
     editHint: 'Toca un contacto para editarlo o eliminarlo.',
@@ -48,7 +48,7 @@ export const crisis: Translation<typeof en.crisis> = {
   },
   lines: {
     title: 'Líneas de ayuda',
-    withOption: '{{number}}, y luego pulsa {{option}}',
+    withOption: '{{number}}, y luego marca {{option}}',
     withKeyword: 'Envía {{keyword}} al {{number}}',
     ambulance: 'Ambulancia',
     police: 'Policía',

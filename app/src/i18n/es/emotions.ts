@@ -10,7 +10,7 @@ export const emotions: Translation<typeof en.emotions> = {
     tired: 'Cansancio',
     sad: 'Tristeza',
     anxious: 'Ansiedad',
-    angry: 'Enfado',
+    angry: 'Enojo',
     overwhelmed: 'Sobrecarga',
     notSure: 'No lo sé',
   },

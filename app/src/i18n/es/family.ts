@@ -8,7 +8,7 @@ export const family: Translation<typeof en.family> = {
     open: 'Cambiar de persona',
   },
   list: {
-    emptyTitle: 'Un perfil para cada peque',
+    emptyTitle: 'Un perfil para cada menor',
     emptyText:
       'Un perfil no necesita correo. Tiene sus propias rutinas, tarjetas, salud y emociones. Tú lo gestionas desde tu cuenta.',
     profiles: 'Perfiles que gestionas',

@@ -133,7 +133,7 @@ export const health: Translation<typeof en.health> = {
     keepDose: 'Guardar con esa dosis',
   },
   supply: {
-    title: 'Existencias',
+    title: 'Lo que queda',
     track: 'Contar lo que me queda',
     trackHint: 'La pantalla Hoy te avisa cuando hay que conseguir más.',
     unitCount: 'Cantidad que tienes ahora',

@@ -75,9 +75,9 @@ export const insights: Translation<typeof en.insights> = {
       tired: 'registros de cansancio',
       sad: 'registros de tristeza',
       anxious: 'registros de ansiedad',
-      angry: 'registros de enfado',
+      angry: 'registros de enojo',
       overwhelmed: 'registros de sobrecarga',
-      hard: 'registros de tristeza, ansiedad, enfado o sobrecarga',
+      hard: 'registros de tristeza, ansiedad, enojo o sobrecarga',
     },
   },
   dashboard: {

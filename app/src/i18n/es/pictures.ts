@@ -5,7 +5,7 @@ export const pictures: Translation<typeof en.pictures> = {
   choose: 'Elegir una imagen',
   change: 'Cambiar imagen',
   remove: 'Quitar imagen',
-  takePhoto: 'Hacer foto',
+  takePhoto: 'Tomar foto',
   choosePhoto: 'Elegir foto',
   search: 'Buscar imágenes',
   noResults: 'No hay ninguna imagen así. Prueba con otra palabra o usa una foto.',
@@ -20,8 +20,8 @@ export const pictures: Translation<typeof en.pictures> = {
     people: 'Personas',
     other: 'Otras',
   },
-  notAdded: 'No se ha añadido la foto',
-  fileNotAdded: 'No se ha añadido «{{fileName}}»',
+  notAdded: 'No se añadió la foto',
+  fileNotAdded: 'No se añadió «{{fileName}}»',
   openSettings: 'Abrir ajustes',
   errors: {
     cameraDenied:
@@ -34,6 +34,6 @@ export const pictures: Translation<typeof en.pictures> = {
 };
 
 export const picturesErrors: Translation<typeof en.picturesErrors> = {
-  invalidImage: 'El servidor no ha podido leer esta foto. Elige otra.',
+  invalidImage: 'El servidor no pudo leer esta foto. Elige otra.',
   imageStorageFull: 'No queda espacio para más fotos. Quita algunas que no necesites.',
 };

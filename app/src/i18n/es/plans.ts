@@ -9,7 +9,7 @@ export const plans: Translation<typeof en.plans> = {
     title: 'Tu plan',
     free: '20 mensajes al día con Alba y 1 persona de apoyo.',
     activeUntil: 'Activo hasta el {{date}}.',
-    providedBy: 'Tienes una plaza en el plan Familia de {{name}}.',
+    providedBy: 'Tienes un cupo en el plan Familia de {{name}}.',
   },
   alwaysFree: {
     title: 'Siempre gratis',
@@ -26,18 +26,18 @@ export const plans: Translation<typeof en.plans> = {
   pricePerPeriod: '{{price}} por {{count}} días',
   choose: 'Elegir {{name}}',
   extend: 'Añadir {{count}} días',
-  addSeats_one: 'Añadir {{count}} plaza',
-  addSeats_other: 'Añadir {{count}} plazas',
+  addSeats_one: 'Añadir {{count}} cupo',
+  addSeats_other: 'Añadir {{count}} cupos',
   purchase: {
     confirm: 'Confirmar compra',
     replaces: {
       premium: 'Esto sustituye hoy a tu plan Premium.',
       family:
-        'Esto sustituye hoy a tu plan Familia. Las personas con plaza pierden Premium. Sus vínculos se mantienen.',
+        'Esto sustituye hoy a tu plan Familia. Las personas con cupo pierden Premium. Sus vínculos se mantienen.',
     },
     planDone: 'Tienes el plan {{name}}.',
-    seatsDone_one: '{{count}} plaza añadida.',
-    seatsDone_other: '{{count}} plazas añadidas.',
+    seatsDone_one: '{{count}} cupo añadido.',
+    seatsDone_other: '{{count}} cupos añadidos.',
   },
   restore: {
     action: 'Restaurar compras',
@@ -49,30 +49,30 @@ export const plans: Translation<typeof en.plans> = {
     text: 'Todo lo que incluye tu plan actual sigue funcionando.',
   },
   seats: {
-    title: 'Plazas del círculo',
+    title: 'Cupos del círculo',
     caregiverUsage_one: '{{used}} de {{count}} persona de apoyo',
     caregiverUsage_other: '{{used}} de {{count}} personas de apoyo',
     caregiverText:
-      'Cada persona que te apoya ocupa una plaza. Tú puedes apoyar a todas las personas que quieras.',
+      'Cada persona que te apoya ocupa un cupo. Tú puedes apoyar a todas las personas que quieras.',
     overLimit: '{{used}} personas de apoyo',
     overLimitText:
-      'Tu plan incluye {{limit}}. Tus vínculos se mantienen. Una persona más necesita una plaza libre.',
-    familyUsage: '{{used}} de {{limit}} plazas en uso',
+      'Tu plan incluye {{limit}}. Tus vínculos se mantienen. Una persona más necesita un cupo libre.',
+    familyUsage: '{{used}} de {{limit}} cupos en uso',
     familyText:
-      'Una plaza da Premium. No da acceso a los datos de nadie. Liberar una plaza no termina ningún vínculo.',
+      'Un cupo da Premium. No da acceso a los datos de nadie. Liberar un cupo no termina ningún vínculo.',
     you: 'Tú',
-    hasSeat: 'Tiene plaza',
+    hasSeat: 'Tiene cupo',
     ownSeat: 'Este plan es tuyo',
-    noSeat: 'Sin plaza',
-    give: 'Dar plaza',
-    free: 'Liberar plaza',
-    more: 'Más plazas',
-    extraSeats_one: '{{count}} plaza extra',
-    extraSeats_other: '{{count}} plazas extra',
-    addOnText: 'Las plazas extra cuentan mientras tu plan está activo.',
-    needsPlan: 'Las plazas extra necesitan tu propio plan Premium o Familia',
+    noSeat: 'Sin cupo',
+    give: 'Dar cupo',
+    free: 'Liberar cupo',
+    more: 'Más cupos',
+    extraSeats_one: '{{count}} cupo extra',
+    extraSeats_other: '{{count}} cupos extra',
+    addOnText: 'Los cupos extra cuentan mientras tu plan está activo.',
+    needsPlan: 'Para tener cupos extra necesitas tu propio plan Premium o Familia',
     needsPlanText: 'Premium incluye 2 personas de apoyo. Familia incluye 5 personas.',
-    askOwner: 'También puedes pedir a {{name}} que añada una plaza a su plan Familia.',
+    askOwner: 'También puedes pedir a {{name}} que añada un cupo a su plan Familia.',
   },
   upgrade: {
     messages: {
@@ -80,11 +80,11 @@ export const plans: Translation<typeof en.plans> = {
       text: 'A medianoche tendrás 20 mensajes nuevos. Premium no tiene límite diario.',
     },
     calls: {
-      title: 'Las llamadas necesitan Premium',
+      title: 'Para llamar necesitas Premium',
       text: 'Con Premium o Familia puedes hablar con Alba. Puedes seguir escribiendo a Alba gratis.',
     },
     voices: {
-      title: 'Elegir una voz necesita Premium',
+      title: 'Para elegir una voz necesitas Premium',
       text: 'Con Premium o Familia puedes elegir entre 10 voces en inglés y 5 en español.',
     },
     helpIsFree: 'La ayuda en una crisis siempre es gratis.',
@@ -94,7 +94,7 @@ export const plans: Translation<typeof en.plans> = {
 };
 
 export const plansErrors: Translation<typeof en.plansErrors> = {
-  circleFull: 'Círculo lleno – añade una plaza',
-  addOnNeedsPlan: 'Las plazas extra necesitan un plan Premium o Familia activo.',
+  circleFull: 'Círculo lleno – añade un cupo',
+  addOnNeedsPlan: 'Para tener cupos extra necesitas un plan Premium o Familia activo.',
   familyPlanRequired: 'Esto necesita un plan Familia activo.',
 };

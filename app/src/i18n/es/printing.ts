@@ -59,7 +59,7 @@ export const printing: Translation<typeof en.printing> = {
   },
   schedule: {
     title: 'Agenda visual',
-    description: 'Los pasos de una rutina, para la pared o la nevera',
+    description: 'Los pasos de una rutina, para colgar en la pared',
     routine: 'Rutina',
     emptyTitle: 'Aún no hay rutinas',
     emptyText: 'Primero crea una rutina. Después puedes imprimirla aquí.',

@@ -6,7 +6,7 @@ export const profile: Translation<typeof en.profile> = {
   sharedTitle: 'Datos de apoyo',
   sharedSubtitle: 'En sus propias palabras. Puedes leerlo, pero no cambiarlo.',
   allOptional: 'Todo es opcional.',
-  nothingAdded: 'Todavía no hay nada.',
+  nothingAdded: 'Aún no hay nada.',
   save: 'Guardar datos',
   sections: {
     details: {
@@ -22,7 +22,7 @@ export const profile: Translation<typeof en.profile> = {
     },
     contacts: {
       title: 'Contactos de crisis',
-      empty: 'Añade personas a quienes puedas escribir o llamar. No necesitan esta aplicación.',
+      empty: 'Añade personas a quienes puedas escribir o llamar. No necesitan esta app.',
       edit: 'Editar contactos',
     },
   },
@@ -38,12 +38,12 @@ export const profile: Translation<typeof en.profile> = {
     crisisPlan: 'Pasos',
     whatHelps: 'Lo que ayuda',
     whatMakesItWorse: 'Lo que lo empeora',
-    warningSigns: 'Mis señales de aviso',
+    warningSigns: 'Mis señales de alerta',
     selfHelp: 'Lo que puedo hacer por mi cuenta',
     peopleAndPlaces: 'Personas y lugares que me ayudan',
     peopleToAsk: 'A quién puedo pedir ayuda',
     professionals: 'Profesionales a quienes acudir',
-    safeSurroundings: 'Cómo hacer seguro mi entorno',
+    safeSurroundings: 'Cómo hacer que mi entorno sea seguro',
     helpMessage: 'Mensaje preparado',
   },
   hints: {
@@ -65,7 +65,7 @@ export const profile: Translation<typeof en.profile> = {
     professionals: 'Por ejemplo: tu centro de salud o tu terapeuta, y su número.',
     safeSurroundings: '¿Qué puedes guardar, cerrar con llave o dar a otra persona?',
     helpMessage:
-      'Estas palabras quedan listas para enviar cuando tocas Escribir. Déjalo vacío para usar el mensaje estándar.',
+      'Este mensaje queda listo para enviar cuando tocas Escribir. Déjalo vacío para usar el mensaje estándar.',
   },
   aboutMe: {
     title: 'Sobre mí',

@@ -30,8 +30,7 @@ export const reminders: Translation<typeof en.reminders> = {
     allow: 'Dar permiso',
     denied: 'Permite las notificaciones de Steady en los ajustes del sistema.',
     openSettings: 'Abrir los ajustes del sistema',
-    deniedInBrowser:
-      'Pulsa el icono junto a la dirección web. Después, permite las notificaciones.',
+    deniedInBrowser: 'Toca el icono junto a la dirección web. Después, permite las notificaciones.',
     checkAgain: 'Volver a comprobar',
     unsupported:
       'Este navegador no puede mostrar notificaciones. Añade Steady a tu pantalla de inicio o usa la app del teléfono.',

@@ -16,7 +16,7 @@ export const routines: Translation<typeof en.routines> = {
   essential: 'Esencial',
   stepCount_one: '{{count}} paso',
   stepCount_other: '{{count}} pasos',
-  goneTitle: 'Esta rutina no está',
+  goneTitle: 'No se puede abrir esta rutina',
   goneText: 'Se eliminó o no tiene pasos.',
   editor: {
     newTitle: 'Nueva rutina',
@@ -126,7 +126,7 @@ export const routines: Translation<typeof en.routines> = {
     brushTeeth: 'Lavarse los dientes',
     shoesOff: 'Quitarse los zapatos',
     washHands: 'Lavarse las manos',
-    snack: 'Merendar',
+    snack: 'Comer algo',
     quietTime: 'Un rato de calma',
     chargePhone: 'Cargar el teléfono',
     pajamas: 'Ponerse el pijama',

@@ -50,7 +50,7 @@ export const shell: Translation<typeof en.shell> = {
       'Tus datos ya no están en este dispositivo. Lo que hay en tu cuenta volverá cuando tengas conexión.',
   },
   storageUnavailable:
-    'Tus datos guardados no se abrieron. No se borró nada. Calma, Tarjetas y Pedir ayuda funcionan.',
+    'No se pudieron abrir tus datos guardados. No se borró nada. Calma, Tarjetas y Pedir ayuda funcionan.',
 };
 
 export const sync: Translation<typeof en.sync> = {

@@ -27,7 +27,7 @@ export const today: Translation<typeof en.today> = {
   showWholeDay: 'Ver todo el día',
   showLess: 'Ver menos',
   checkIn: '¿Cómo me siento?',
-  calmHint: 'Mantén pulsado para abrir Pedir ayuda.',
+  calmHint: 'Mantén presionado para abrir Pedir ayuda.',
   plan: 'Planificar',
   adjust: {
     title: 'Cambiar el día',
@@ -52,15 +52,15 @@ export const today: Translation<typeof en.today> = {
   },
   task: {
     add: 'Añadir una tarea',
-    label: 'Tarea puntual',
+    label: 'Tarea única',
     newTitle: 'Nueva tarea',
     editTitle: 'Editar tarea',
     date: 'Fecha',
     pastDate: 'Elige hoy o una fecha posterior.',
-    timeHint: 'Déjala vacía si vale cualquier hora.',
+    timeHint: 'Déjala vacía si puede ser a cualquier hora.',
     save: 'Guardar tarea',
     delete: 'Eliminar tarea',
-    goneTitle: 'Esta tarea no está',
+    goneTitle: 'Esta tarea ya no existe',
     goneText: 'Se eliminó.',
   },
   ahead: {

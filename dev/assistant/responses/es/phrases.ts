@@ -56,6 +56,7 @@ export const spanishPhrases: typeof englishPhrases = {
       'no entiendo paso',
     ],
     start: [
+      'un paso a la vez',
       'un paso cada vez',
       'uno a uno',
       'de uno en uno',
@@ -104,37 +105,36 @@ export const spanishPhrases: typeof englishPhrases = {
   crisis: [
     'Esto parece serio, y mereces la ayuda de una persona.',
     'Si hay peligro para ti o para otra persona, llama ahora a tu número de emergencias.',
-    'Pulsa «Pedir ayuda ahora» para ver ese número, tu plan y tus contactos. Puedes escribir a tus contactos si te cuesta hablar.',
-    'Soy un programa. No puedo llamar a nadie y no he avisado a nadie.',
+    'Toca «Pedir ayuda ahora» para ver ese número, tu plan y tus contactos. Puedes escribir a tus contactos si te cuesta hablar.',
+    'Soy un programa. No puedo llamar a nadie y no le avisé a nadie.',
   ].join('\n'),
   notUnderstood: [
-    'No lo he entendido. Solo conozco algunos temas.',
+    'No lo entendí. Solo conozco algunos temas.',
     'Puedo dividir una tarea en pasos, leer una lista o una foto, explicar una expresión, darte frases para una conversación o ayudarte con una sobrecarga.',
   ].join('\n'),
   starterSuggestions: ['¿Qué tareas conoces?', '¿Qué puedo decir?', 'Tengo una sobrecarga'],
-  listSuggestions: ['Haz un paso más pequeño', 'Un paso cada vez'],
+  listSuggestions: ['Haz un paso más pequeño', 'Un paso a la vez'],
   stepSuggestions: ['Siguiente paso', 'Hazlo más pequeño'],
   listSteps: 'Aquí tienes tu lista en pasos.',
-  photoSteps: 'He leído estos pasos en tu foto. Puedo leer mal, así que revísalos.',
-  photoWithoutSteps: 'No he encontrado pasos en esta foto. Este es el texto que he leído:',
+  photoSteps: 'Leí estos pasos en tu foto. Puedo equivocarme, así que revísalos.',
+  photoWithoutSteps: 'No encontré pasos en esta foto. Este es el texto que leí:',
   photoUnreadable: [
-    'No he podido leer esta foto.',
+    'No pude leer esta foto.',
     'Leo texto impreso. Casi nunca puedo leer texto escrito a mano.',
-    'Haz la foto más cerca y con más luz, o escribe el texto.',
+    'Toma la foto más de cerca y con más luz, o escribe el texto.',
   ].join('\n'),
   medicationInList: 'No compruebo las dosis. Sigue la etiqueta o pregunta en tu farmacia.',
   stepsPaused: 'Tómate el tiempo que necesites. Dime «siguiente» si quieres seguir.',
-  stepsFinished: 'Ese era el último paso. Has terminado.',
+  stepsFinished: 'Ese era el último paso. Terminaste.',
 
   introduceTask: (title) => `${title}: estos son los pasos.`,
   explainIdiom: (idiom, meaning) => `«${idiom}» no suele ser literal.\nSignifica: ${meaning}`,
   askWhichStep: (stepCount) => `¿Qué paso? Dime un número del 1 al ${stepCount}.`,
-  describeExpansion: (first, last) =>
-    `He dividido el paso ${first}. Ahora va del ${first} al ${last}.`,
+  describeExpansion: (first, last) => `Dividí el paso ${first}. Ahora va del ${first} al ${last}.`,
   describeSmallestStep: (step) =>
     `No conozco una versión más pequeña de «${step}».\nPuedes preparar lo que necesitas y hacerlo solo durante un minuto.`,
   describeStep: (stepNumber, stepCount, step) =>
     `Paso ${stepNumber} de ${stepCount}: ${step}.\nDime «siguiente» cuando quieras seguir.`,
   describeListLimit: (maxCount) =>
-    `Esta lista es demasiado larga para mí. Envía hasta ${maxCount} pasos cada vez.`,
+    `Esta lista es demasiado larga para mí. Envía hasta ${maxCount} pasos a la vez.`,
 };

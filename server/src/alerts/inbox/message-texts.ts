@@ -35,7 +35,7 @@ const es: Record<MessageKind, WordText> = {
     `${name} necesita ayuda`,
     `Alerta enviada: ${time}. Abre Steady para responder.`,
   ],
-  alertNeed: (name) => [`${name} te dice qué necesita`, 'Abre Steady para leerlo.'],
+  alertNeed: (name) => [`${name} te dijo qué necesita`, 'Abre Steady para leerlo.'],
   alertResolved: (name, time) => [`${name} ya está bien`, `Fin de la alerta: ${time}.`],
   alertAnswer: (name) => [`${name} respondió a la alerta`, 'Abre Steady para leer la respuesta.'],
   doseUnmarked: (name, time) => [
@@ -48,7 +48,7 @@ const es: Record<MessageKind, WordText> = {
   ],
   doseRecorded: (name) => [
     `${name} actualizó uno de tus recordatorios`,
-    'Abre Steady y revísalo antes de seguirlo.',
+    'Abre Steady y revísalo antes de hacer lo que indica.',
   ],
   note: (name) => [`${name} te envió una nota`, 'Abre Steady para leerla.'],
   routineChange: (name) => [
