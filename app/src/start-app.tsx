@@ -9,9 +9,14 @@ import { registerReminderTask } from './features/reminders/reminder-task';
 import type { AppDependencies } from './features/shell/dependencies-context';
 import { routes } from './routes';
 
+type StartOptions = Omit<AppDependencies, 'sessionManager'> & Partial<AppDependencies>;
+
 /** Call it at module scope: a background launch mounts no view, and its tasks must be defined. */
-export function startApp({ device, createBilling }: Omit<AppDependencies, 'sessionManager'>): void {
-  const sessionManager = createSessionManager(device);
+export function startApp({
+  device,
+  createBilling,
+  sessionManager = createSessionManager(device),
+}: StartOptions): void {
   registerReminderTask(device, sessionManager);
   registerLocationTask(device, sessionManager);
   // The database opens while the router loads.

@@ -1,5 +1,7 @@
 import { startApp } from '@steady/app/start-app';
+import { createSessionManager } from '@steady/app/data/session/session-manager';
 import { createRealDevice } from '@steady/app/device/real-device';
+import type { SessionGrant } from '@steady/domain/api/accounts';
 import Constants from 'expo-constants';
 import { router } from 'expo-router';
 import { Platform } from 'react-native';
@@ -14,11 +16,21 @@ function getDevApiUrl(): string {
   return url.origin;
 }
 
-// A journey sets this global to the address of its own collector.
-const { DEV_SENTRY_DSN = null } = globalThis as { DEV_SENTRY_DSN?: string };
+// A journey sets these globals: the address of its own collector, and a session to start with.
+const { DEV_SENTRY_DSN = null, DEV_SESSION_GRANT } = globalThis as {
+  DEV_SENTRY_DSN?: string;
+  DEV_SESSION_GRANT?: SessionGrant;
+};
 
 // A journey navigates through this global to avoid a page load.
 Object.assign(globalThis, { DEV_ROUTER: router });
 
 const device = createRealDevice(process.env.EXPO_PUBLIC_API_URL ?? getDevApiUrl(), DEV_SENTRY_DSN);
-startApp({ device, createBilling: createLocalBilling(device.network) });
+const sessionManager = createSessionManager(device);
+const dependencies = { device, sessionManager, createBilling: createLocalBilling(device.network) };
+
+if (DEV_SESSION_GRANT) {
+  void sessionManager.startSession(DEV_SESSION_GRANT).then(() => startApp(dependencies));
+} else {
+  startApp(dependencies);
+}
