@@ -6,6 +6,7 @@ import { createFakeDevice } from '@steady/dev/device/fake-device';
 import { createTestAccount, createTestApiClient } from '@steady/dev/testing/test-account';
 import { launchTestClient, signInTestClient } from '@steady/dev/testing/test-client';
 import { readExportFile } from '@steady/domain/export/export-file';
+import { runSync } from '@steady/domain/time/pausable';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { startFileServer } from '../support/scenario-server';
@@ -44,10 +45,10 @@ async function listContents({ workspace }) {
 const account = await createTestAccount(server, { displayName: 'Ana', theme: 'dark' });
 await seedHistory(server.context, account.id, { dayCount: 10, seed: 7 });
 const source = await signInTestClient(server, account);
-const onlineFile = readExportFile(await buildExportFile(source.workspace, 'en'));
+const onlineFile = runSync(readExportFile(await buildExportFile(source.workspace, 'en')));
 source.device.network.setOffline(true);
 const imageId = await addPhotoCard(source);
-const offlineFile = readExportFile(await buildExportFile(source.workspace, 'en'));
+const offlineFile = runSync(readExportFile(await buildExportFile(source.workspace, 'en')));
 
 function restoreInto({ workspace }) {
   return restorePerson(

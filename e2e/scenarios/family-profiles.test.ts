@@ -17,6 +17,7 @@ import { createCameraPhoto } from '@steady/dev/testing/test-photos';
 import { createTestProfile, handOverTestProfile } from '@steady/dev/testing/test-profile';
 import { readExportFile } from '@steady/domain/export/export-file';
 import { DAY_MS } from '@steady/domain/time/clock';
+import { runSync } from '@steady/domain/time/pausable';
 import { careLinksTable } from '@steady/server/access/care-links-table';
 import { deletePerson } from '@steady/server/accounts/delete-person';
 import { beforeEach, describe, expect, test } from 'vitest';
@@ -123,7 +124,7 @@ test('a guardian can delete their account only while the profile has another', a
 });
 
 test("the account's export holds its profiles", async () => {
-  const { document } = readExportFile(await buildExportFile(tablet, 'en'));
+  const { document } = runSync(readExportFile(await buildExportFile(tablet, 'en')));
   expect(document.people.map(({ name }) => name)).toEqual(['Ben', 'Leo']);
 });
 
@@ -170,7 +171,7 @@ describe('a profile that the account stops managing', () => {
     });
 
     test('exports that change and nothing about the guardian', async () => {
-      const { document } = readExportFile(await buildExportFile(tablet, 'en', leo.id));
+      const { document } = runSync(readExportFile(await buildExportFile(tablet, 'en', leo.id)));
       expect(document).toMatchObject({ serverData: null, people: [{ name: 'Leo' }] });
       expect(document.people[0].records).toContainEqual(expect.objectContaining({ id: 'vitamin' }));
     });

@@ -13,6 +13,7 @@ import { ApiError } from '@steady/domain/api/errors';
 import { formatDataUri, parseDataUri } from '@steady/domain/images/image-data';
 import { readImageSize } from '@steady/domain/images/image-size';
 import { syncRecordSchema } from '@steady/domain/records/record';
+import { runSync } from '@steady/domain/time/pausable';
 import { parseWallTime } from '@steady/domain/time/wall-time';
 import { reencodeImage } from '@steady/server/images/reencode-image';
 import fc from 'fast-check';
@@ -82,8 +83,10 @@ test('a damaged board file yields valid cards or an OpenBoardError', () => {
   };
   const manifest = { root: 'b.obf', paths: { boards: { b: 'b.obf' }, images: { i: 'i.png' } } };
   const packBoard = (manifestJson) =>
-    writeZip(
-      Object.entries({ 'manifest.json': encodeJson(manifestJson), 'b.obf': encodeJson(board) }),
+    runSync(
+      writeZip(
+        Object.entries({ 'manifest.json': encodeJson(manifestJson), 'b.obf': encodeJson(board) }),
+      ),
     );
   const file = fc.oneof(
     buildMutatedJson(board).map(encodeJson),
@@ -184,7 +187,7 @@ test('a damaged export yields records that sync and export, or an ExportFileErro
     people: [{ id: 'ana', name: 'Ana', records: [record] }],
     serverData: null,
   });
-  const packDocument = (document) => writeZip([['steady.json', encodeJson(document)]]);
+  const packDocument = (document) => runSync(writeZip([['steady.json', encodeJson(document)]]));
   const records = Object.entries(SAMPLES).map(([entity, data]) => ({ ...stamp, entity, data }));
   const file = fc.oneof(
     fc
@@ -195,16 +198,18 @@ test('a damaged export yields records that sync and export, or an ExportFileErro
     buildMutatedJson(buildDocument(records[0])).map(packDocument),
     buildMutatedBytes(packDocument(buildDocument(records[0]))),
   );
-  async function checkFile(bytes) {
-    const { document } = readExportFile(bytes);
+  function checkFile(bytes) {
+    const { document } = runSync(readExportFile(bytes));
     const [person] = document.people;
-    const plan = prepareRestore(person, 'owner', 2);
+    const plan = runSync(prepareRestore(person, 'owner', 2));
     for (const record of plan.records)
       expect(syncRecordSchema.safeParse(record).error).toBeUndefined();
-    await writeExportFile(
-      { ...document, people: [{ ...person, records: plan.records }] },
-      new Map(),
-      false,
+    runSync(
+      writeExportFile(
+        { ...document, people: [{ ...person, records: plan.records }] },
+        new Map(),
+        false,
+      ),
     );
   }
   return checkParser(file, 1000, checkFile, ExportFileError);

@@ -3,6 +3,7 @@ import { signInTestClient } from '@steady/dev/testing/test-client';
 import { buildImportEdits, getImportPeriod, planImport } from '@steady/domain/calendar/plan-import';
 import { readCalendarSeries } from '@steady/domain/calendar/read-series';
 import { writeCalendar } from '@steady/domain/calendar/write-calendar';
+import { runSync } from '@steady/domain/time/pausable';
 import { beforeEach, expect, test } from 'vitest';
 import { buildAppointmentEdit } from '../support/health-edits';
 import { startFileServer } from '../support/scenario-server';
@@ -26,8 +27,10 @@ const listStarts = async () =>
 
 async function importFile(text, { today = '2027-06-10', onlyMe = false } = {}) {
   const period = getImportPeriod(today, false);
-  const { series, unreadableCount } = readCalendarSeries(text, period, 'Europe/Madrid');
-  const plans = planImport(series, await listAppointments(), { period, defaultTitle: 'Untitled' });
+  const { series, unreadableCount } = runSync(readCalendarSeries(text, period, 'Europe/Madrid'));
+  const plans = runSync(
+    planImport(series, await listAppointments(), { period, defaultTitle: 'Untitled' }),
+  );
   const { edits, undoEdits } = buildImportEdits(plans, onlyMe);
   await phone.writeEdits(edits);
   return { plans, undoEdits, unreadableCount };
@@ -113,7 +116,7 @@ test.each([
 test("importing one's own export doubles nothing", async () => {
   await phone.writeEdits([buildAppointmentEdit('typed')]);
   await importFile(buildWeeklyFile(10));
-  const { plans } = await importFile(writeCalendar(await listAppointments()));
+  const { plans } = await importFile(runSync(writeCalendar(await listAppointments())));
   expect(plans.map(({ status }) => status)).toEqual(['unchanged', 'unchanged', 'unchanged']);
 });
 
@@ -133,7 +136,7 @@ test('an export gives another account the same appointments', async () => {
     }),
   ];
   await phone.writeEdits(edits);
-  const text = writeCalendar(await listAppointments());
+  const text = runSync(writeCalendar(await listAppointments()));
   phone = await signInTestClient(server, await createTestAccount(server));
   await importFile(text);
   expect(await listAppointments()).toMatchObject(edits.map(({ data }) => data));

@@ -14,6 +14,7 @@ import {
 import { launchTestClient, signInTestClient } from '@steady/dev/testing/test-client';
 import { createTestClock } from '@steady/dev/testing/test-clock';
 import { readExportFile } from '@steady/domain/export/export-file';
+import { runSync } from '@steady/domain/time/pausable';
 import { openPostgresBackend } from '@steady/server/startup';
 import Sqlite from 'better-sqlite3';
 import { describe, expect, onTestFinished, test } from 'vitest';
@@ -61,7 +62,7 @@ describe.each(readdirSync(SAMPLES_DIRECTORY))('sample %s', (sampleName) => {
   });
 
   test('the export file restores whole', async () => {
-    const { document, imageFiles } = readExportFile(readSample('export.zip'));
+    const { document, imageFiles } = runSync(readExportFile(readSample('export.zip')));
     const client = await launchTestClient(createOfflineDevice());
     await restorePerson(client.workspace, client.personId, document.people[0], imageFiles);
     await expectWholeSample(client);

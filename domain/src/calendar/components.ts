@@ -1,6 +1,7 @@
 import ICAL from 'ical.js';
 import { normalizeText } from '../fields';
 import { decodeText } from '../formats/decode-text';
+import type { Pausable } from '../time/pausable';
 import { CalendarError, MAX_CALENDAR_BYTES } from './limits';
 
 export interface Property {
@@ -42,7 +43,7 @@ function splitContentLines(source: string | Uint8Array): string[] {
 }
 
 /** The VCALENDAR components of a file. `ICAL.parse` would reject the file for one malformed line. */
-export function parseCalendars(source: string | Uint8Array): Component[] {
+export function* parseCalendars(source: string | Uint8Array): Pausable<Component[]> {
   if (source.length > MAX_CALENDAR_BYTES) {
     throw new CalendarError('tooLarge', `Length ${source.length} exceeds ${MAX_CALENDAR_BYTES}`);
   }
@@ -64,6 +65,7 @@ export function parseCalendars(source: string | Uint8Array): Component[] {
       lines.push(line);
       parent.linesByName.set(name, lines);
     }
+    yield;
   }
 
   const calendars = roots.filter(({ name }) => name === 'VCALENDAR');

@@ -5,6 +5,7 @@ import { groupBy } from '../group-by';
 import { DEFAULT_REMINDER_MIN, type Appointment } from '../health/appointments';
 import type { RecordEdit } from '../records/edits';
 import { addDays, type Period } from '../time/local-date';
+import { mapPausably, type Pausable } from '../time/pausable';
 import { buildAppointmentId, buildSeriesId, hashText } from './appointment-ids';
 import { compareOccurrences, type CalendarOccurrence, type CalendarSeries } from './read-series';
 
@@ -85,11 +86,11 @@ function getStatus(changes: AppointmentChange[]): SeriesPlan['status'] {
 }
 
 /** What importing each series would change. It writes nothing, so it also serves the preview. */
-export function planImport(
+export function* planImport(
   seriesList: CalendarSeries[],
   storedAppointments: Appointment[],
   { period, defaultTitle }: PlanOptions,
-): SeriesPlan[] {
+): Pausable<SeriesPlan[]> {
   const storedById = new Map(storedAppointments.map((stored) => [stored.id, stored]));
   const storedBySeries = groupBy(storedAppointments, ({ id, seriesId }) => seriesId ?? id);
 
@@ -122,7 +123,7 @@ export function planImport(
     ];
   }
 
-  const plans = seriesList.flatMap((series): SeriesPlan | [] => {
+  const plans = yield* mapPausably(seriesList, (series): SeriesPlan | [] => {
     const seriesId = buildSeriesId(series.uid);
     const changes = listChanges(series, seriesId);
     const firstAppointment = changes[0]?.after ?? changes[0]?.before;
@@ -139,7 +140,7 @@ export function planImport(
       changes: changes.filter(isChanged),
     };
   });
-  return plans.sort((a, b) => compareOccurrences(a.firstAppointment, b.firstAppointment));
+  return plans.flat().sort((a, b) => compareOccurrences(a.firstAppointment, b.firstAppointment));
 }
 
 /** With `onlyMe`, every appointment that the import adds is hidden from caregivers. */

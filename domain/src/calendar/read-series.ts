@@ -1,6 +1,6 @@
 import { DAY_MS } from '../time/clock';
 import { addDays, type Period } from '../time/local-date';
-import { yieldToEventLoop } from '../time/yield-to-event-loop';
+import type { Pausable } from '../time/pausable';
 import { getLocalDate, resolveWallTime } from '../time/zone';
 import { getText, listChildren, parseCalendars, type Component } from './components';
 import { toWallDate } from './date-values';
@@ -37,7 +37,6 @@ export interface CalendarContents {
 
 /** Two zones' clocks differ by at most 26 hours. */
 const ZONE_MARGIN_MS = 2 * DAY_MS;
-const OCCURRENCES_PER_BATCH = 1000;
 
 type Dated = Pick<CalendarOccurrence, 'date' | 'start'>;
 
@@ -46,12 +45,12 @@ export function compareOccurrences(a: Dated, b: Dated): number {
   return (a.start ?? 0) - (b.start ?? 0);
 }
 
-/** Yields after each batch of occurrences, where a caller may pause. */
-function* readInBatches(
+/** Reads the occurrences that start in `period`, as dated in `zone`. Throws a `CalendarError`. */
+export function* readCalendarSeries(
   source: string | Uint8Array,
   period: Period,
   zone: string,
-): Generator<void, CalendarContents> {
+): Pausable<CalendarContents> {
   const periodStart = resolveWallTime(period.firstDate, '00:00', zone);
   const periodEnd = resolveWallTime(addDays(period.lastDate, 1), '00:00', zone);
   const range = { fromWallMs: periodStart - ZONE_MARGIN_MS, toWallMs: periodEnd + ZONE_MARGIN_MS };
@@ -59,25 +58,30 @@ function* readInBatches(
   let occurrenceCount = 0;
 
   /** One malformed event does not block the others, but an exceeded limit refuses the file. */
-  function mapReadable<Item, Result>(items: Item[], readItem: (item: Item) => Result): Result[] {
-    return items.flatMap((item) => {
+  function* mapReadable<Item, Result>(
+    items: Item[],
+    readItem: (item: Item) => Result,
+  ): Pausable<Result[]> {
+    const results: Result[] = [];
+    for (const item of items) {
       try {
-        return [readItem(item)];
+        results.push(readItem(item));
       } catch (error) {
         if (error instanceof CalendarError) throw error;
         unreadableCount += 1;
-        return [];
       }
-    });
+      yield;
+    }
+    return results;
   }
 
-  function readEvents(calendar: Component) {
+  function listEventSources(calendar: Component) {
     const context = {
       findZone: createZoneFinder(calendar, range.toWallMs),
       resolveLocalInstant: createIanaResolver(zone),
       isCancellation: getText(calendar, 'METHOD').toUpperCase() === 'CANCEL',
     };
-    return mapReadable(listChildren(calendar, 'VEVENT'), (event) => readEvent(event, context));
+    return listChildren(calendar, 'VEVENT').map((component) => ({ component, context }));
   }
 
   function toOccurrence({ key, start: time, event }: SeriesInstance): CalendarOccurrence | null {
@@ -107,37 +111,10 @@ function* readInBatches(
     };
   }
 
-  const events = mapReadable(parseCalendars(source), readEvents).flat();
-  const series: CalendarSeries[] = [];
-  let batchEnd = 0;
-  for (const eventSeries of groupEvents(events)) {
-    series.push(...mapReadable([eventSeries], readSeries));
-    if (occurrenceCount - batchEnd < OCCURRENCES_PER_BATCH) continue;
-    batchEnd = occurrenceCount;
-    yield;
-  }
+  const sources = yield* mapReadable(yield* parseCalendars(source), listEventSources);
+  const events = yield* mapReadable(sources.flat(), ({ component, context }) =>
+    readEvent(component, context),
+  );
+  const series = yield* mapReadable(groupEvents(events), readSeries);
   return { series, unreadableCount };
-}
-
-type ReadParameters = Parameters<typeof readInBatches>;
-
-/** Reads the occurrences that start in `period`, as dated in `zone`. Throws a `CalendarError`. */
-export function readCalendarSeries(...parameters: ReadParameters): CalendarContents {
-  const batches = readInBatches(...parameters);
-  for (;;) {
-    const { done, value } = batches.next();
-    if (done) return value;
-  }
-}
-
-/** `readCalendarSeries` for a screen, which stays responsive meanwhile. */
-export async function readCalendarSeriesAsync(
-  ...parameters: ReadParameters
-): Promise<CalendarContents> {
-  const batches = readInBatches(...parameters);
-  for (;;) {
-    const { done, value } = batches.next();
-    await yieldToEventLoop();
-    if (done) return value;
-  }
 }

@@ -2,6 +2,7 @@ import ICAL from 'ical.js';
 import type { Appointment } from '../health/appointments';
 import { DAY_MS, MINUTE_MS } from '../time/clock';
 import { addDays } from '../time/local-date';
+import { mapPausably, type Pausable } from '../time/pausable';
 import { buildExportedUid } from './appointment-ids';
 
 type PropertyValue = string | ICAL.Time | ICAL.Duration | null;
@@ -53,11 +54,16 @@ function buildEvent(appointment: Appointment): ICAL.Component {
 }
 
 /** An iCalendar file with one event per appointment, in UTC. */
-export function writeCalendar(appointments: Appointment[]): string {
-  const calendar = buildComponent('vcalendar', {
-    version: '2.0',
-    prodid: '-//Steady//Appointments//EN',
-  });
-  for (const appointment of appointments) calendar.addSubcomponent(buildEvent(appointment));
-  return `${calendar.toString()}\r\n`;
+export function* writeCalendar(appointments: Appointment[]): Pausable<string> {
+  const events = yield* mapPausably(appointments, (appointment) =>
+    buildEvent(appointment).toString(),
+  );
+  return [
+    'BEGIN:VCALENDAR',
+    'VERSION:2.0',
+    'PRODID:-//Steady//Appointments//EN',
+    ...events,
+    'END:VCALENDAR',
+    '',
+  ].join('\r\n');
 }

@@ -4,6 +4,7 @@ import { getEntity, isEntityName } from '../entities/registry';
 import { instantSchema } from '../fields';
 import { groupBy } from '../group-by';
 import { buildZoneTimeline, getValueAt } from '../schedule/timeline';
+import { mapPausably, type Pausable } from '../time/pausable';
 import { getLocalDate, getWallTime } from '../time/zone';
 import type { ExportedPerson } from './export-document';
 import type { CsvRow } from './write-csv';
@@ -29,11 +30,11 @@ function listInstantFields(entity: string): string[] {
 function indexNames(records: Records): Map<unknown, string> {
   const names = new Map<unknown, string>();
   for (const { id, data } of records) {
-    const { recordId, before, ...current } = data as NamedData & {
+    const { recordId, before, name, title } = data as NamedData & {
       recordId?: string;
       before?: NamedData | null;
     };
-    const currentName = current.name ?? current.title;
+    const currentName = name ?? title;
     const formerName = before?.name ?? before?.title;
     if (currentName) names.set(id, currentName);
     if (formerName && !names.has(recordId)) names.set(recordId, formerName);
@@ -42,7 +43,7 @@ function indexNames(records: Records): Map<unknown, string> {
 }
 
 /** Rows for people to read, by entity: local times in place of instants, and names beside ids. */
-export function* buildCsvRows(records: Records): Generator<[entity: string, rows: CsvRow[]]> {
+export function* buildCsvRows(records: Records): Pausable<Map<string, CsvRow[]>> {
   const recordsByEntity = groupBy(records, ({ entity }) => entity);
   const zoneChanges = recordsByEntity.get('zoneChange')?.map(({ data }) => data as ZoneChange);
   const zones = buildZoneTimeline(zoneChanges ?? [], 'UTC');
@@ -62,8 +63,13 @@ export function* buildCsvRows(records: Records): Generator<[entity: string, rows
     return { ...row, id };
   }
 
+  const rowsByEntity = new Map<string, CsvRow[]>();
   for (const [entity, entityRecords] of recordsByEntity) {
     const instantFields = listInstantFields(entity);
-    yield [entity, entityRecords.map((record) => buildRow(record, instantFields))];
+    rowsByEntity.set(
+      entity,
+      yield* mapPausably(entityRecords, (record) => buildRow(record, instantFields)),
+    );
   }
+  return rowsByEntity;
 }

@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { decodeText } from '../formats/decode-text';
 import { readZip, writeZip } from '../formats/zip';
+import { runSync } from '../time/pausable';
 import { readExportFile, writeExportFile } from './export-file';
 
 const stamp = { updatedAt: 1, updatedBy: 'ana', deviceId: 'phone' };
@@ -23,21 +24,21 @@ const document = {
   serverData: null,
 };
 const image = { mimeType: 'image/jpeg', bytes: new Uint8Array([1, 2, 3]) };
-const bytes = await writeExportFile(document, new Map([['photo', image]]), false);
-const entries = readZip(bytes, { maxEntryCount: 10, maxUnpackedBytes: 10_000 });
+const bytes = runSync(writeExportFile(document, new Map([['photo', image]]), false));
+const entries = runSync(readZip(bytes, { maxEntryCount: 10, maxUnpackedBytes: 10_000 }));
 
 test('a written file reads back whole', () => {
-  expect(readExportFile(bytes)).toEqual({
+  expect(runSync(readExportFile(bytes))).toEqual({
     document,
     imageFiles: new Map([['photo', { bytes: image.bytes }]]),
   });
 });
 
 test('a file that was unpacked and zipped again reads the same', () => {
-  const rezipped = writeZip(
-    [...entries].map(([path, content]) => [`steady export\\${path}`, content]),
+  const rezipped = runSync(
+    writeZip([...entries].map(([path, content]) => [`steady export\\${path}`, content])),
   );
-  expect(readExportFile(rezipped)).toEqual(readExportFile(bytes));
+  expect(runSync(readExportFile(rezipped))).toEqual(runSync(readExportFile(bytes)));
 });
 
 test("a dose's CSV row has its deleted medication's name and the local time", () => {
@@ -48,10 +49,13 @@ test("a dose's CSV row has its deleted medication's name and the local time", ()
 
 test.each([
   ['notAnExport', new TextEncoder().encode('hello')],
-  ['notAnExport', writeZip([['other.json', '{}']])],
-  ['newerVersion', writeZip([['steady.json', JSON.stringify({ ...document, version: 2 })]])],
+  ['notAnExport', runSync(writeZip([['other.json', '{}']]))],
+  [
+    'newerVersion',
+    runSync(writeZip([['steady.json', JSON.stringify({ ...document, version: 2 })]])),
+  ],
   ['damaged', bytes.subarray(0, 200)],
-  ['damaged', writeZip([['steady.json', '{"format":']])],
+  ['damaged', runSync(writeZip([['steady.json', '{"format":']]))],
 ])('refuses a file as %s', (reason, input) => {
-  expect(() => readExportFile(input)).toThrow(expect.objectContaining({ reason }));
+  expect(() => runSync(readExportFile(input))).toThrow(expect.objectContaining({ reason }));
 });

@@ -1,9 +1,9 @@
 import * as z from 'zod';
 import { decodeText } from '../formats/decode-text';
-import { isZip, readZip, writeZipInChunks, ZipError } from '../formats/zip';
+import { isZip, readZip, writeZip, ZipError } from '../formats/zip';
 import { IMAGE_EXTENSIONS, type ImageFile } from '../images/image-data';
 import { foldText } from '../fold-text';
-import { yieldToEventLoop } from '../time/yield-to-event-loop';
+import type { Pausable } from '../time/pausable';
 import { buildCsvRows } from './csv-rows';
 import {
   EXPORT_FORMAT,
@@ -27,27 +27,27 @@ export interface ExportFile {
   imageFiles: Map<string, { bytes: Uint8Array }>;
 }
 
-export async function writeExportFile(
+export function* writeExportFile(
   document: ExportDocument,
   imageFiles: Map<string, ImageFile>,
   usesDecimalComma: boolean,
-): Promise<Uint8Array> {
+): Pausable<Uint8Array> {
   const files = new Map<string, Uint8Array | string>([['steady.json', JSON.stringify(document)]]);
+  yield;
   for (const [index, { name, records }] of document.people.entries()) {
     const directory = `${index + 1}-${foldText(name).replace(/[^a-z\d]+/g, '-')}`;
-    for (const [entity, rows] of buildCsvRows(records)) {
-      await yieldToEventLoop();
-      files.set(`csv/${directory}/${entity}.csv`, writeCsv(rows, usesDecimalComma));
+    for (const [entity, rows] of yield* buildCsvRows(records)) {
+      files.set(`csv/${directory}/${entity}.csv`, yield* writeCsv(rows, usesDecimalComma));
     }
   }
   for (const [id, { mimeType, bytes }] of imageFiles) {
     files.set(`images/${id}.${IMAGE_EXTENSIONS[mimeType]}`, bytes);
   }
-  return writeZipInChunks(files);
+  return yield* writeZip(files);
 }
 
-function parseExportFile(bytes: Uint8Array): ExportFile {
-  const entries = readZip(bytes, {
+function* parseExportFile(bytes: Uint8Array): Pausable<ExportFile> {
+  const entries = yield* readZip(bytes, {
     maxEntryCount: MAX_ENTRY_COUNT,
     maxUnpackedBytes: MAX_EXPORT_FILE_BYTES,
     isIncluded: (path) => DOCUMENT_PATH.test(path) || IMAGE_PATH.test(path),
@@ -59,6 +59,7 @@ function parseExportFile(bytes: Uint8Array): ExportFile {
     if (imageId) imageFiles.set(imageId, { bytes: entryBytes });
     else json = JSON.parse(decodeText(entryBytes));
   }
+  yield;
 
   const header = headerSchema.safeParse(json);
   if (!header.success) throw new ExportFileError('notAnExport');
@@ -67,10 +68,10 @@ function parseExportFile(bytes: Uint8Array): ExportFile {
 }
 
 /** Throws only `ExportFileError`. */
-export function readExportFile(bytes: Uint8Array): ExportFile {
+export function* readExportFile(bytes: Uint8Array): Pausable<ExportFile> {
   if (!isZip(bytes)) throw new ExportFileError('notAnExport');
   try {
-    return parseExportFile(bytes);
+    return yield* parseExportFile(bytes);
   } catch (error) {
     if (error instanceof ExportFileError) throw error;
     throw new ExportFileError(error instanceof ZipError ? error.code : 'damaged', error);

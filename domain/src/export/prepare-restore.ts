@@ -1,6 +1,7 @@
 import { getEntity, isEntityName } from '../entities/registry';
 import { computeSortKey } from '../records/range';
 import type { SyncRecord } from '../records/record';
+import { mapPausably, type Pausable } from '../time/pausable';
 import type { ExportedPerson } from './export-document';
 
 export interface RestorePlan {
@@ -14,26 +15,29 @@ export interface RestorePlan {
  * Restored records keep their ids and stamps. So restoring twice adds nothing, and whatever was
  * edited or deleted after the export stays as it is now.
  */
-export function prepareRestore(person: ExportedPerson, ownerId: string, now: number): RestorePlan {
+export function* prepareRestore(
+  person: ExportedPerson,
+  ownerId: string,
+  now: number,
+): Pausable<RestorePlan> {
   const imageIds = new Set<string>();
-  const records = person.records.flatMap((record): SyncRecord[] => {
+  const results = yield* mapPausably(person.records, (record): SyncRecord | null => {
     const { entity } = record;
-    if (!isEntityName(entity)) return [];
+    if (!isEntityName(entity)) return null;
     const { success, data } = getEntity(entity).schema.safeParse(record.data);
-    if (!success) return [];
+    if (!success) return null;
     for (const imageId of getEntity(entity).getImageIds?.(data) ?? []) imageIds.add(imageId);
 
     // A new account's own preferences are always newer, yet they are only the defaults.
     const replacesDefaults = entity === 'preferences' && person.id !== ownerId;
-    return [
-      {
-        ...record,
-        data,
-        sortKey: computeSortKey(entity, data),
-        updatedAt: replacesDefaults ? now : record.updatedAt,
-        updatedBy: record.updatedBy === person.id ? ownerId : record.updatedBy,
-      },
-    ];
+    return {
+      ...record,
+      data,
+      sortKey: computeSortKey(entity, data),
+      updatedAt: replacesDefaults ? now : record.updatedAt,
+      updatedBy: record.updatedBy === person.id ? ownerId : record.updatedBy,
+    };
   });
-  return { records, imageIds, skippedCount: person.records.length - records.length };
+  const records = results.filter((record) => record !== null);
+  return { records, imageIds, skippedCount: results.length - records.length };
 }

@@ -1,5 +1,8 @@
 import Papa from 'papaparse';
+import { splitIntoBatches } from '../split-into-batches';
+import { mapPausably, type Pausable } from '../time/pausable';
 
+const ROWS_PER_BATCH = 500;
 const BYTE_ORDER_MARK = '\ufeff';
 /** Text that a spreadsheet would evaluate. A plain negative number is not one. */
 const FORMULA = /^(?!-\d+([.,]\d+)?$)(\s*[=+\-@＝＋－＠]|[\t\r])/;
@@ -19,13 +22,18 @@ function formatCell(value: unknown, usesDecimalComma: boolean): string {
  * Excel reads UTF-8 only after a byte-order mark, and splits on semicolons wherever the decimal
  * separator is a comma.
  */
-export function writeCsv(rows: CsvRow[], usesDecimalComma: boolean): string {
+export function* writeCsv(rows: CsvRow[], usesDecimalComma: boolean): Pausable<string> {
   const fields = [...new Set(rows.flatMap((row) => Object.keys(row)))];
-  const data = rows.map((row) => fields.map((field) => formatCell(row[field], usesDecimalComma)));
+  const cells = yield* mapPausably(rows, (row) =>
+    fields.map((field) => formatCell(row[field], usesDecimalComma)),
+  );
   const options = {
     delimiter: usesDecimalComma ? ';' : ',',
     quotes: true,
     escapeFormulae: FORMULA,
   };
-  return BYTE_ORDER_MARK + Papa.unparse({ fields, data }, options);
+  const parts = yield* mapPausably(splitIntoBatches([fields, ...cells], ROWS_PER_BATCH), (batch) =>
+    Papa.unparse(batch, options),
+  );
+  return BYTE_ORDER_MARK + parts.join('\r\n');
 }

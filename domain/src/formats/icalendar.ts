@@ -1,4 +1,5 @@
 import { compareOccurrences, readCalendarSeries } from '../calendar/read-series';
+import { runSync } from '../time/pausable';
 
 export interface ReadCalendarOptions {
   /** ISO dates in `zone`. Both are included. */
@@ -24,7 +25,7 @@ export function readCalendar(
   source: string | Uint8Array,
   { from, to, zone }: ReadCalendarOptions,
 ): { events: CalendarEntry[] } {
-  const { series } = readCalendarSeries(source, { firstDate: from, lastDate: to }, zone);
+  const { series } = runSync(readCalendarSeries(source, { firstDate: from, lastDate: to }, zone));
   const events = series
     .flatMap(({ occurrences }) => occurrences)
     .sort(compareOccurrences)

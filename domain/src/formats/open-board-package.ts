@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { identifyImage, MEGABYTE, type ImageFile } from '../images/image-data';
+import { mapPausably, type Pausable } from '../time/pausable';
 import { decodeText } from './decode-text';
 import { OPEN_BOARD_LIMITS, OpenBoardError } from './open-board-limits';
 import { boardSchema, manifestSchema, type ObfBoard } from './open-board-schema';
@@ -32,7 +33,7 @@ function parseJsonFile(bytes: Uint8Array | undefined): unknown {
 }
 
 /** Undefined for each value that is no board. Buttons are counted first, as parsing them is slow. */
-function parseBoards(jsonValues: unknown[]): (ObfBoard | undefined)[] {
+function* parseBoards(jsonValues: unknown[]): Pausable<(ObfBoard | undefined)[]> {
   const buttonCount = jsonValues
     .map((json) => uncheckedBoardSchema.safeParse(json).data?.buttons.length ?? 0)
     .reduce((sum, count) => sum + count, 0);
@@ -42,7 +43,7 @@ function parseBoards(jsonValues: unknown[]): (ObfBoard | undefined)[] {
       `Button count ${buttonCount} exceeds ${OPEN_BOARD_LIMITS.cardCount}`,
     );
   }
-  return jsonValues.map((json) => boardSchema.safeParse(json).data);
+  return yield* mapPausably(jsonValues, (json) => boardSchema.safeParse(json).data);
 }
 
 /** Zip tools differ in separators, leading slashes and how they write accents. */
@@ -51,9 +52,9 @@ function normalizePath(path: string): string {
   return segments.filter((segment) => segment !== '' && segment !== '.').join('/');
 }
 
-function unpackFiles(bytes: Uint8Array): Map<string, Uint8Array> {
+function* unpackFiles(bytes: Uint8Array): Pausable<Map<string, Uint8Array>> {
   try {
-    const files = readZip(bytes, {
+    const files = yield* readZip(bytes, {
       maxEntryCount: OPEN_BOARD_LIMITS.entryCount,
       maxUnpackedBytes: OPEN_BOARD_LIMITS.unpackedMegabytes * MEGABYTE,
       isIncluded: (path) => !IGNORED_PATH.test(path),
@@ -67,8 +68,8 @@ function unpackFiles(bytes: Uint8Array): Map<string, Uint8Array> {
   }
 }
 
-function openArchive(bytes: Uint8Array): BoardPackage {
-  const files = unpackFiles(bytes);
+function* openArchive(bytes: Uint8Array): Pausable<BoardPackage> {
+  const files = yield* unpackFiles(bytes);
   const filePaths = [...files.keys()];
   // A package that was unpacked and zipped again is inside a directory.
   const manifestPath =
@@ -91,10 +92,14 @@ function openArchive(bytes: Uint8Array): BoardPackage {
     );
   }
 
-  const parsedBoards = parseBoards([...boardPaths].map((path) => parseJsonFile(files.get(path))));
+  const jsonValues = yield* mapPausably(boardPaths, (path) => parseJsonFile(files.get(path)));
+  const parsedBoards = yield* parseBoards(jsonValues);
   const boardsByPath = new Map([...boardPaths].map((path, index) => [path, parsedBoards[index]]));
   const imagesByPath = new Map(
-    [...files].map(([path, content]) => [path, identifyImage(content) ?? undefined]),
+    yield* mapPausably(
+      files,
+      ([path, content]) => [path, identifyImage(content) ?? undefined] as const,
+    ),
   );
   const boards = parsedBoards.filter((board) => board !== undefined);
   return {
@@ -107,7 +112,7 @@ function openArchive(bytes: Uint8Array): BoardPackage {
   };
 }
 
-function openSingleBoard(bytes: Uint8Array): BoardPackage {
+function* openSingleBoard(bytes: Uint8Array): Pausable<BoardPackage> {
   // A video picked by mistake is refused without being decoded as text.
   if (!JSON_OBJECT_START.test(String.fromCharCode(...bytes.subarray(0, HEADER_LENGTH)))) {
     throw new OpenBoardError('unreadable', 'File is neither a zip nor a JSON object');
@@ -119,7 +124,7 @@ function openSingleBoard(bytes: Uint8Array): BoardPackage {
     throw new OpenBoardError('invalidJson', 'File has a JSON syntax error', { cause });
   }
   return {
-    boards: parseBoards([json]).filter((board) => board !== undefined),
+    boards: (yield* parseBoards([json])).filter((board) => board !== undefined),
     unreadableBoardCount: 0,
     findBoard: () => undefined,
     findImage: () => undefined,
@@ -127,6 +132,6 @@ function openSingleBoard(bytes: Uint8Array): BoardPackage {
 }
 
 /** Detects the format by content, since sharing a file often changes its name. */
-export function openBoardPackage(bytes: Uint8Array): BoardPackage {
-  return isZip(bytes) ? openArchive(bytes) : openSingleBoard(bytes);
+export function* openBoardPackage(bytes: Uint8Array): Pausable<BoardPackage> {
+  return yield* isZip(bytes) ? openArchive(bytes) : openSingleBoard(bytes);
 }

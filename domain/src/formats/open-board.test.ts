@@ -1,4 +1,5 @@
 import { describe, expect, test } from 'vitest';
+import { runSync } from '../time/pausable';
 import { readOpenBoard } from './open-board';
 import { writeOpenBoard } from './write-open-board';
 import { readZip, writeZip } from './zip';
@@ -15,7 +16,7 @@ function readArchive(files) {
     path,
     typeof content === 'string' ? content : encodeJson(content),
   ]);
-  return readOpenBoard(writeZip(entries));
+  return readOpenBoard(runSync(writeZip(entries)));
 }
 
 describe('a board', () => {
@@ -137,14 +138,14 @@ describe('an archive', () => {
 test.each([
   ['an empty file', 'unreadable', () => new Uint8Array()],
   ['other JSON', 'unreadable', () => encodeJson({ name: 'package' })],
-  ['a zip with no board', 'unreadable', () => writeZip([['a.txt', 'text']])],
+  ['a zip with no board', 'unreadable', () => runSync(writeZip([['a.txt', 'text']]))],
   ['truncated JSON', 'invalidJson', () => Buffer.from('{"buttons": [')],
   ['a file over 100 MB', 'tooLarge', () => new Uint8Array(100 * 1024 * 1024 + 1)],
   ['10,001 buttons', 'tooManyCards', () => encodeJson({ buttons: Array(10_001).fill({}) })],
   [
     '1,001 boards',
     'tooManyCards',
-    () => writeZip(Array.from({ length: 1001 }, (_, index) => [`${index}.obf`, ''])),
+    () => runSync(writeZip(Array.from({ length: 1001 }, (_, index) => [`${index}.obf`, '']))),
   ],
 ])('%s is refused as %s', (_description, code, createBytes) => {
   expect(() => readOpenBoard(createBytes())).toThrow(expect.objectContaining({ code }));
@@ -161,14 +162,16 @@ describe('an exported archive', () => {
   ];
 
   test('reads back as the same boards', () => {
-    expect(readOpenBoard(writeOpenBoard(boards, 'es')).boards).toEqual(boards);
+    expect(readOpenBoard(runSync(writeOpenBoard(boards, 'es'))).boards).toEqual(boards);
   });
 
   test('gives other apps a button for each board that no card leads to', () => {
-    const files = readZip(writeOpenBoard(boards, 'es'), {
-      maxEntryCount: 5,
-      maxUnpackedBytes: 10_000,
-    });
+    const files = runSync(
+      readZip(runSync(writeOpenBoard(boards, 'es')), {
+        maxEntryCount: 5,
+        maxUnpackedBytes: 10_000,
+      }),
+    );
     const root = JSON.parse(Buffer.from(files.get('boards/board-1.obf')));
     expect(root.buttons.map(({ label, load_board }) => [label, load_board?.path])).toEqual([
       ['Sí', undefined],

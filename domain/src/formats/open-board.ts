@@ -1,4 +1,5 @@
 import { MEGABYTE, parseDataUri, type ImageFile } from '../images/image-data';
+import { mapPausably, runSync, type Pausable } from '../time/pausable';
 import { parseCssColor } from './css-color';
 import { OPEN_BOARD_LIMITS, OpenBoardError } from './open-board-limits';
 import { openBoardPackage, type BoardPackage } from './open-board-package';
@@ -35,6 +36,11 @@ const NO_OMISSIONS = {
 /** What the file has that `boards` lacks. Each counts buttons, apart from `unreadableBoards`. */
 export type Omissions = typeof NO_OMISSIONS;
 
+interface BoardFile {
+  boards: Board[];
+  omissions: Omissions;
+}
+
 /** Row by row. Buttons that the grid omits go last. */
 function sortButtons({ buttons, grid }: ObfBoard): ObfButton[] {
   const gridIds = [...new Set<string | undefined>(grid.order.flat())];
@@ -54,15 +60,18 @@ function findLinkedIndex(
   return target && boards.indexOf(target);
 }
 
-function readBoard(board: ObfBoard, boardPackage: BoardPackage, omissions: Omissions): Board {
+function* readBoard(
+  board: ObfBoard,
+  boardPackage: BoardPackage,
+  omissions: Omissions,
+): Pausable<Board> {
   const strings = board.strings.get(board.locale) ?? board.strings.get(board.locale.slice(0, 2));
   const translateText = (text: string) => strings?.get(text) || text;
-  const imagesById = new Map(
-    board.images.map((entry) => [
-      entry.id,
-      { ...entry, inlineImage: parseDataUri(entry.data ?? entry.url ?? '') },
-    ]),
-  );
+  const images = yield* mapPausably(board.images, (entry) => ({
+    ...entry,
+    inlineImage: parseDataUri(entry.data ?? entry.url ?? ''),
+  }));
+  const imagesById = new Map(images.map((entry) => [entry.id, entry]));
 
   function readImage(imageId: string): ImageFile | undefined {
     const entry = imagesById.get(imageId);
@@ -103,7 +112,7 @@ function readBoard(board: ObfBoard, boardPackage: BoardPackage, omissions: Omiss
 }
 
 /** Reads an .obf or .obz file, root board first. It fetches nothing. Throws `OpenBoardError`. */
-export function readOpenBoard(bytes: Uint8Array): { boards: Board[]; omissions: Omissions } {
+export function* readBoardFile(bytes: Uint8Array): Pausable<BoardFile> {
   const { fileMegabytes } = OPEN_BOARD_LIMITS;
   if (bytes.length > fileMegabytes * MEGABYTE) {
     throw new OpenBoardError(
@@ -111,14 +120,21 @@ export function readOpenBoard(bytes: Uint8Array): { boards: Board[]; omissions: 
       `File of ${bytes.length} bytes exceeds ${fileMegabytes} MB`,
     );
   }
-  const boardPackage = openBoardPackage(bytes);
+  const boardPackage = yield* openBoardPackage(bytes);
   if (boardPackage.boards.length === 0) {
     throw new OpenBoardError('unreadable', 'File holds no JSON board with a buttons array');
   }
 
   const omissions = { ...NO_OMISSIONS, unreadableBoards: boardPackage.unreadableBoardCount };
-  return {
-    boards: boardPackage.boards.map((board) => readBoard(board, boardPackage, omissions)),
-    omissions,
-  };
+  const boards: Board[] = [];
+  for (const board of boardPackage.boards) {
+    boards.push(yield* readBoard(board, boardPackage, omissions));
+    yield;
+  }
+  return { boards, omissions };
+}
+
+/** `readBoardFile` for a script, which has no screen to keep responsive. */
+export function readOpenBoard(bytes: Uint8Array): BoardFile {
+  return runSync(readBoardFile(bytes));
 }

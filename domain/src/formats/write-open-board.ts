@@ -1,5 +1,6 @@
 import { IMAGE_EXTENSIONS, type ImageFile } from '../images/image-data';
 import { readImageSize } from '../images/image-size';
+import type { Pausable } from '../time/pausable';
 import { formatCssColor } from './css-color';
 import type { Board, BoardCard } from './open-board';
 import { writeZip } from './zip';
@@ -83,7 +84,7 @@ function buildBoardContent(
 }
 
 /** Writes an .obz whose root is the first of `boards`. */
-export function writeOpenBoard(boards: Board[], locale: string): Uint8Array {
+export function* writeOpenBoard(boards: Board[], locale: string): Pausable<Uint8Array> {
   const images = new Set(boards.flatMap(({ cards }) => cards.flatMap(({ image }) => image ?? [])));
   const imageEntries = new Map(
     [...images].map((image, index) => [image, buildImageEntry(image, index)]),
@@ -109,7 +110,7 @@ export function writeOpenBoard(boards: Board[], locale: string): Uint8Array {
     paths: { boards: indexPaths(boardFiles), images: indexPaths([...imageEntries.values()]) },
   };
 
-  return writeZip([
+  return yield* writeZip([
     ['manifest.json', JSON.stringify(manifest, null, 2)],
     ...boardFiles.map(({ path, json }) => [path, json] as const),
     ...[...imageEntries].map(([{ bytes }, { path }]) => [path, bytes] as const),

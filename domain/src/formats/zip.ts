@@ -1,5 +1,5 @@
-import { unzipSync, Zip, ZipDeflate, zipSync, type UnzipFileFilter, type Zippable } from 'fflate';
-import { yieldToEventLoop } from '../time/yield-to-event-loop';
+import { unzipSync, Zip, ZipDeflate, type UnzipFileFilter } from 'fflate';
+import { mapPausably, type Pausable } from '../time/pausable';
 import { decodeText } from './decode-text';
 
 export class ZipError extends Error {
@@ -21,7 +21,9 @@ interface ReadZipOptions {
 
 type ZipFiles = Iterable<readonly [path: string, content: Uint8Array | string]>;
 
-const CHUNK_BYTES = 512 * 1024;
+const DEFLATE_CHUNK_BYTES = 256 * 1024;
+/** Each batch reads the zip's directory again, so small batches would be slow. */
+const INFLATE_BATCH_BYTES = 2 * 1024 * 1024;
 const ALREADY_COMPRESSED_PATH = /\.(jpg|png|gif|webp)$/;
 
 export function isZip(bytes: Uint8Array): boolean {
@@ -39,19 +41,21 @@ function unpackEntries(bytes: Uint8Array, filter: UnzipFileFilter) {
   }
 }
 
-/**
- * The files by path. Limits are checked against the zip's directory before anything is unpacked,
- * and fflate unpacks no entry past its declared size. Throws `ZipError`.
- */
-export function readZip(
+/** The paths to unpack, in batches. It reads only the zip's directory, and checks the limits. */
+function planBatches(
   bytes: Uint8Array,
   { maxEntryCount, maxUnpackedBytes, isIncluded = () => true }: ReadZipOptions,
-): Map<string, Uint8Array> {
+): Set<string>[] {
+  const batches = new Map<number, Set<string>>();
   let entryCount = 0;
   let unpackedBytes = 0;
   unpackEntries(bytes, ({ name, size, originalSize }) => {
     entryCount += 1;
-    if (isIncluded(name)) unpackedBytes += Math.max(size, originalSize);
+    if (!name.endsWith('/') && isIncluded(name)) {
+      const batchIndex = Math.floor(unpackedBytes / INFLATE_BATCH_BYTES);
+      batches.set(batchIndex, (batches.get(batchIndex) ?? new Set<string>()).add(name));
+      unpackedBytes += Math.max(size, originalSize);
+    }
     if (entryCount > maxEntryCount || unpackedBytes > maxUnpackedBytes) {
       throw new ZipError(
         'tooLarge',
@@ -60,26 +64,18 @@ export function readZip(
     }
     return false;
   });
-  return new Map(
-    Object.entries(unpackEntries(bytes, ({ name }) => !name.endsWith('/') && isIncluded(name))),
+  return [...batches.values()];
+}
+
+/** The files by path. fflate unpacks no entry past its declared size. Throws `ZipError`. */
+export function* readZip(
+  bytes: Uint8Array,
+  options: ReadZipOptions,
+): Pausable<Map<string, Uint8Array>> {
+  const batches = yield* mapPausably(planBatches(bytes, options), (paths) =>
+    Object.entries(unpackEntries(bytes, ({ name }) => paths.has(name))),
   );
-}
-
-function encodeContent(content: Uint8Array | string): Uint8Array {
-  return typeof content === 'string' ? new TextEncoder().encode(content) : content;
-}
-
-function getCompression(path: string) {
-  return { level: ALREADY_COMPRESSED_PATH.test(path) ? 0 : 6 } as const;
-}
-
-/** Strings are written as UTF-8. */
-export function writeZip(files: ZipFiles): Uint8Array {
-  const entries: Zippable = {};
-  for (const [path, content] of files) {
-    entries[path] = [encodeContent(content), getCompression(path)];
-  }
-  return zipSync(entries);
+  return new Map(batches.flat());
 }
 
 function concatenateChunks(chunks: Uint8Array[]): Uint8Array {
@@ -92,23 +88,24 @@ function concatenateChunks(chunks: Uint8Array[]): Uint8Array {
   return bytes;
 }
 
-/** `writeZip` for large files, without blocking the screen. Hermes has no workers for fflate to use. */
-export async function writeZipInChunks(files: ZipFiles): Promise<Uint8Array> {
+/** Strings are written as UTF-8. */
+export function* writeZip(files: ZipFiles): Pausable<Uint8Array> {
   const chunks: Uint8Array[] = [];
   const zip = new Zip((error, chunk) => {
     if (error) throw error;
     chunks.push(chunk);
   });
   for (const [path, content] of files) {
-    const bytes = encodeContent(content);
-    const entry = new ZipDeflate(path, getCompression(path));
+    const bytes = typeof content === 'string' ? new TextEncoder().encode(content) : content;
+    const entry = new ZipDeflate(path, { level: ALREADY_COMPRESSED_PATH.test(path) ? 0 : 6 });
     zip.add(entry);
     let offset = 0;
-    for (; offset + CHUNK_BYTES < bytes.length; offset += CHUNK_BYTES) {
-      entry.push(bytes.subarray(offset, offset + CHUNK_BYTES));
-      await yieldToEventLoop();
+    for (; offset + DEFLATE_CHUNK_BYTES < bytes.length; offset += DEFLATE_CHUNK_BYTES) {
+      entry.push(bytes.subarray(offset, offset + DEFLATE_CHUNK_BYTES));
+      yield;
     }
     entry.push(bytes.subarray(offset), true);
+    yield;
   }
   zip.end();
   return concatenateChunks(chunks);

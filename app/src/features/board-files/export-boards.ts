@@ -5,6 +5,7 @@ import type { PictureRef } from '@steady/domain/fields';
 import type { BoardCard } from '@steady/domain/formats/open-board';
 import { writeOpenBoard } from '@steady/domain/formats/write-open-board';
 import type { ImageFile } from '@steady/domain/images/image-data';
+import { runInSlices } from '@steady/domain/time/pausable';
 
 function getPictureKey(picture: PictureRef): string {
   return picture.kind === 'bundled' ? picture.name : picture.imageId;
@@ -43,7 +44,7 @@ export async function exportBoards(
   });
   const boards = groups.map(({ name, cards }) => ({ name, cards: cards.map(convertCard) }));
   return {
-    bytes: writeOpenBoard(boards, locale),
+    bytes: await runInSlices(writeOpenBoard(boards, locale)),
     missingImageCount: [...imagesByKey.values()].filter((image) => image === null).length,
   };
 }

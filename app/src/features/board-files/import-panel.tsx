@@ -1,12 +1,13 @@
 import { planBoardImport } from '@steady/domain/cards/board-import';
 import type { CardLibrary } from '@steady/domain/cards/card-library';
-import { readOpenBoard } from '@steady/domain/formats/open-board';
+import { readBoardFile } from '@steady/domain/formats/open-board';
 import {
   OPEN_BOARD_LIMITS,
   OpenBoardError,
   type OpenBoardErrorCode,
 } from '@steady/domain/formats/open-board-limits';
 import { MEGABYTE } from '@steady/domain/images/image-data';
+import { runInSlices } from '@steady/domain/time/pausable';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -36,9 +37,9 @@ export function ImportPanel({ library, onRead }: ImportPanelProps) {
     : undefined;
   useAnnouncement(refusalText);
 
-  function readFile({ name: fileName, bytes }: NamedFile): void {
+  async function readFile({ name: fileName, bytes }: NamedFile): Promise<void> {
     try {
-      const { boards, omissions } = readOpenBoard(bytes);
+      const { boards, omissions } = await runInSlices(readBoardFile(bytes));
       if (boards.every(({ cards }) => cards.length === 0))
         return setRefusal({ fileName, code: 'noCards' });
       const plan = planBoardImport(boards, library, {
@@ -56,7 +57,7 @@ export function ImportPanel({ library, onRead }: ImportPanelProps) {
     setRefusal(null);
     try {
       const file = await files.pickFile({ maxBytes: OPEN_BOARD_LIMITS.fileMegabytes * MEGABYTE });
-      if (file) readFile(file);
+      if (file) await readFile(file);
     } catch (error) {
       if (!(error instanceof FileTooLargeError)) throw error;
       setRefusal({ fileName: error.fileName, code: 'tooLarge' });

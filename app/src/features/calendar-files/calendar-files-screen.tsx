@@ -1,5 +1,6 @@
 import { writeCalendar } from '@steady/domain/calendar/write-calendar';
 import type { Appointment } from '@steady/domain/health/appointments';
+import { runInSlices } from '@steady/domain/time/pausable';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import Share from 'lucide-react-native/icons/share';
 import { useState } from 'react';
@@ -22,11 +23,11 @@ function ExportPanel({ appointments }: { appointments: Appointment[] }) {
   const [includesOnlyMe, setIncludesOnlyMe] = useState(false);
   const exported = appointments.filter(({ onlyMe }) => includesOnlyMe || !onlyMe);
 
-  const exportAppointments = () =>
+  const exportAppointments = async () =>
     files.shareFile({
       name: t('calendarFiles.fileName'),
       mimeType: 'text/calendar',
-      bytes: new TextEncoder().encode(writeCalendar(exported)),
+      bytes: new TextEncoder().encode(await runInSlices(writeCalendar(exported))),
     });
 
   return (

@@ -1,6 +1,7 @@
 import { MAX_CALENDAR_BYTES } from '@steady/domain/calendar/limits';
 import { getImportPeriod, planImport, type SeriesPlan } from '@steady/domain/calendar/plan-import';
-import { readCalendarSeriesAsync } from '@steady/domain/calendar/read-series';
+import { readCalendarSeries } from '@steady/domain/calendar/read-series';
+import { runInSlices } from '@steady/domain/time/pausable';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSubject } from '../../data/subject/subject';
@@ -30,8 +31,12 @@ export function useImportPreview() {
     showMessage(null);
     const stored = await reader.list('appointment');
     const period = getImportPeriod(today, includesPast);
-    const { series, unreadableCount } = await readCalendarSeriesAsync(file.bytes, period, zone);
-    const plans = planImport(series, stored, { period, defaultTitle: t('calendarFiles.untitled') });
+    const { series, unreadableCount } = await runInSlices(
+      readCalendarSeries(file.bytes, period, zone),
+    );
+    const plans = await runInSlices(
+      planImport(series, stored, { period, defaultTitle: t('calendarFiles.untitled') }),
+    );
     setPreview({ file, includesPast, plans, unreadableCount });
   }
 

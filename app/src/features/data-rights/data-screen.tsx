@@ -1,5 +1,6 @@
 import { ExportFileError, MAX_EXPORT_FILE_BYTES } from '@steady/domain/export/export-document';
 import { readExportFile, type ExportFile } from '@steady/domain/export/export-file';
+import { runInSlices } from '@steady/domain/time/pausable';
 import { useLocalSearchParams } from 'expo-router';
 import Download from 'lucide-react-native/icons/download';
 import Upload from 'lucide-react-native/icons/upload';
@@ -41,7 +42,7 @@ export function DataScreen() {
     const file = await files.pickFile({ maxBytes: MAX_EXPORT_FILE_BYTES });
     if (!file) return;
     try {
-      setPickedFile(readExportFile(file.bytes));
+      setPickedFile(await runInSlices(readExportFile(file.bytes)));
     } catch (error) {
       if (!(error instanceof ExportFileError)) throw error;
       showMessage({

@@ -1,5 +1,6 @@
 import { EXPORT_FORMAT, EXPORT_VERSION } from '@steady/domain/export/export-document';
 import { writeExportFile } from '@steady/domain/export/export-file';
+import { runInSlices } from '@steady/domain/time/pausable';
 import { collectImages, collectPerson } from '../../data/export/person-records';
 import type { Workspace } from '../../data/session/workspace';
 
@@ -24,5 +25,6 @@ export async function buildExportFile(
     serverData: isOnline && !profileId ? await workspace.callApi('exportServerData', {}) : null,
   } as const;
   const usesDecimalComma = (0.5).toLocaleString(locale).includes(',');
-  return writeExportFile(document, await collectImages(workspace, ownerIds), usesDecimalComma);
+  const imageFiles = await collectImages(workspace, ownerIds);
+  return runInSlices(writeExportFile(document, imageFiles, usesDecimalComma));
 }
