@@ -3,14 +3,14 @@ import { addDays } from '@steady/domain/time/local-date';
 import { getLocalDate } from '@steady/domain/time/zone';
 import { useTranslation } from 'react-i18next';
 import { useZones } from '../data/subject/subject-provider';
-import { useSubjectTime } from '../data/subject/use-now';
+import { useSubjectDay } from '../data/subject/use-now';
 import { useFormatter } from './use-formatter';
 
 /** Returns a function that formats an instant in the subject's zone, with its day unless that is today. */
 export function useFormatInstant(): (instant: number) => string {
   const { t } = useTranslation();
   const { formatInstantTime, formatDateTime } = useFormatter();
-  const { today } = useSubjectTime();
+  const { today } = useSubjectDay();
   const zones = useZones();
   return (instant) => {
     const zone = getValueAt(zones, instant);

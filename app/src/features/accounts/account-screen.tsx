@@ -4,7 +4,7 @@ import MailCheck from 'lucide-react-native/icons/mail-check';
 import { useTranslation } from 'react-i18next';
 import { useRemoteQuery } from '../../data/queries/use-remote-query';
 import { useWorkspace } from '../../data/session/session-context';
-import { useSubjectTime } from '../../data/subject/use-now';
+import { useSubjectDay } from '../../data/subject/use-now';
 import { useFormatter } from '../../i18n/use-formatter';
 import { Button } from '../../ui/button';
 import { Section } from '../../ui/layout';
@@ -18,7 +18,7 @@ function DeviceList({ sessions }: Pick<EndpointOutput<'getAccount'>, 'sessions'>
   const { t } = useTranslation();
   const { callApi } = useWorkspace();
   const { formatDateTime } = useFormatter();
-  const { zone } = useSubjectTime();
+  const { zone } = useSubjectDay();
   return (
     <Section title={t('accounts.devices')}>
       <List>

@@ -2,7 +2,7 @@ import { getLocalDate } from '@steady/domain/time/zone';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSubjectTime } from '../../data/subject/use-now';
+import { useSubjectDay } from '../../data/subject/use-now';
 import { useFormatter } from '../../i18n/use-formatter';
 import { Button } from '../../ui/button';
 import { Column, Panel, Row } from '../../ui/layout';
@@ -23,7 +23,7 @@ interface MessageBubbleProps {
 
 function useCaption({ role, channel, at }: StoredMessage): string {
   const { t } = useTranslation();
-  const { zone, today } = useSubjectTime();
+  const { zone, today } = useSubjectDay();
   const { formatInstantTime, formatDateTime } = useFormatter();
   const name = t(role === 'user' ? 'assistant.you' : 'assistant.name');
   const isToday = getLocalDate(at, zone) === today;

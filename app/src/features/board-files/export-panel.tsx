@@ -4,7 +4,7 @@ import { identifyImage } from '@steady/domain/images/image-data';
 import Share from 'lucide-react-native/icons/share';
 import { useTranslation } from 'react-i18next';
 import { useWorkspace } from '../../data/session/session-context';
-import { useSubjectTime } from '../../data/subject/use-now';
+import { useSubjectDay } from '../../data/subject/use-now';
 import { useDevice } from '../../device/device-context';
 import { Button } from '../../ui/button';
 import { Panel } from '../../ui/layout';
@@ -17,7 +17,7 @@ export function ExportPanel({ library }: { library: CardLibrary }) {
   const { t, i18n } = useTranslation();
   const { files, photos } = useDevice();
   const { images } = useWorkspace();
-  const { today } = useSubjectTime();
+  const { today } = useSubjectDay();
   const showMessage = useShowMessage();
 
   async function readPicture(picture: PictureRef) {

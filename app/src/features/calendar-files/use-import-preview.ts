@@ -5,7 +5,7 @@ import { runInSlices } from '@steady/domain/time/pausable';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSubject } from '../../data/subject/subject';
-import { useSubjectTime } from '../../data/subject/use-now';
+import { useSubjectDay } from '../../data/subject/use-now';
 import { useDevice } from '../../device/device-context';
 import type { NamedFile } from '../../device/files/types';
 import { useShowMessage } from '../../ui/messages';
@@ -23,7 +23,7 @@ export function useImportPreview() {
   const { t } = useTranslation();
   const { files } = useDevice();
   const { reader } = useSubject();
-  const { today, zone } = useSubjectTime();
+  const { today, zone } = useSubjectDay();
   const showMessage = useShowMessage();
   const [preview, setPreview] = useState<ImportPreview | null>(null);
 

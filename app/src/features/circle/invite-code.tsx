@@ -1,7 +1,7 @@
 import Copy from 'lucide-react-native/icons/copy';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useSubjectTime } from '../../data/subject/use-now';
+import { useSubjectDay } from '../../data/subject/use-now';
 import { useDevice } from '../../device/device-context';
 import { useFormatter } from '../../i18n/use-formatter';
 import { Button } from '../../ui/button';
@@ -14,7 +14,7 @@ const CODE_STYLE = { fontSize: 40, lineHeight: 56, letterSpacing: 4 };
 
 export function InviteCode({ code, expiresAt }: { code: string; expiresAt: number }) {
   const { t } = useTranslation();
-  const { zone } = useSubjectTime();
+  const { zone } = useSubjectDay();
   const { formatDateTime } = useFormatter();
   const { clipboard } = useDevice();
   const showMessage = useShowMessage();

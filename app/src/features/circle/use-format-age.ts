@@ -1,8 +1,9 @@
-import { MINUTE_MS } from '@steady/domain/time/clock';
+import { HOUR_MS } from '@steady/domain/time/clock';
 import { addDays } from '@steady/domain/time/local-date';
 import { getLocalDate } from '@steady/domain/time/zone';
 import { useTranslation } from 'react-i18next';
 import { useSubjectTime } from '../../data/subject/use-now';
+import { describeAge } from '../../i18n/describe-age';
 import { useFormatter } from '../../i18n/use-formatter';
 
 /** Formats a past instant: "5 minutes ago" within the hour, and its day and time after that. */
@@ -12,9 +13,7 @@ export function useFormatAge(): (instant: number) => string {
   const { formatInstantTime, formatDateTime } = useFormatter();
 
   return (instant) => {
-    const minuteCount = Math.floor((now - instant) / MINUTE_MS);
-    if (minuteCount < 1) return t('circle.age.justNow');
-    if (minuteCount < 60) return t('circle.age.minutes', { count: minuteCount });
+    if (now - instant < HOUR_MS) return describeAge(now - instant, t);
 
     const date = getLocalDate(instant, zone);
     const time = formatInstantTime(instant, zone);

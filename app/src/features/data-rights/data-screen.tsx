@@ -7,7 +7,7 @@ import Upload from 'lucide-react-native/icons/upload';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWorkspace } from '../../data/session/session-context';
-import { useSubjectTime } from '../../data/subject/use-now';
+import { useSubjectDay } from '../../data/subject/use-now';
 import { useDevice } from '../../device/device-context';
 import { useFormatter } from '../../i18n/use-formatter';
 import { Button } from '../../ui/button';
@@ -24,7 +24,7 @@ export function DataScreen() {
   const { files } = useDevice();
   const workspace = useWorkspace();
   const { locale } = useFormatter();
-  const { today } = useSubjectTime();
+  const { today } = useSubjectDay();
   const showMessage = useShowMessage();
   const { profileId } = useLocalSearchParams<{ profileId?: string }>();
   const person = usePerson(profileId ?? workspace.personId);

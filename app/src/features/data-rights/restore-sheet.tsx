@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { restorePerson } from '../../data/export/person-records';
 import { useWorkspace } from '../../data/session/session-context';
-import { useSubjectTime } from '../../data/subject/use-now';
+import { useSubjectDay } from '../../data/subject/use-now';
 import { useViewer } from '../../data/subject/viewer';
 import { useFormatter } from '../../i18n/use-formatter';
 import { Button } from '../../ui/button';
@@ -26,7 +26,7 @@ export function RestoreSheet({
   const workspace = useWorkspace();
   const { subject, preferences } = useViewer();
   const { formatDateTime } = useFormatter();
-  const { zone } = useSubjectTime();
+  const { zone } = useSubjectDay();
   const { people } = document;
   // With several people there is no default: one child's medication must never go to another.
   const [personId, setPersonId] = useState(people.length === 1 ? people[0]?.id : subject.ownerId);

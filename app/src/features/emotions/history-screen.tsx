@@ -8,7 +8,7 @@ import { getReadValue } from '../../data/queries/read';
 import { useRecords } from '../../data/queries/use-records';
 import { useSubject } from '../../data/subject/subject';
 import { useCanWrite } from '../../data/subject/use-can-write';
-import { useSubjectTime } from '../../data/subject/use-now';
+import { useSubjectDay } from '../../data/subject/use-now';
 import { joinDetails } from '../../i18n/join-details';
 import { useFormatter } from '../../i18n/use-formatter';
 import { Button } from '../../ui/button';
@@ -26,7 +26,7 @@ export function HistoryScreen() {
   const { formatDate } = useFormatter();
   const { basePath } = useSubject();
   const person = useLinkedPerson();
-  const { today } = useSubjectTime();
+  const { today } = useSubjectDay();
   const [dayCount, setDayCount] = useState(DEFAULT_DAY_COUNT);
   const [lastDate, setLastDate] = useState<string | null>(null);
   const period = getPeriodEndingOn(lastDate ?? today, dayCount);

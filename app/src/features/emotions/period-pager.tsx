@@ -2,7 +2,7 @@ import { addDays, type Period } from '@steady/domain/time/local-date';
 import { useTranslation } from 'react-i18next';
 import { getReadValue } from '../../data/queries/read';
 import { useRecords } from '../../data/queries/use-records';
-import { useSubjectTime } from '../../data/subject/use-now';
+import { useSubjectDay } from '../../data/subject/use-now';
 import { Button } from '../../ui/button';
 import { Row } from '../../ui/layout';
 
@@ -16,7 +16,7 @@ interface PeriodPagerProps {
 /** Moves to the nearest period that has a check-in, so a long pause takes one tap to cross. */
 export function PeriodPager({ period, dayCount, onChangeLastDate }: PeriodPagerProps) {
   const { t } = useTranslation();
-  const { today } = useSubjectTime();
+  const { today } = useSubjectDay();
   const earlierEntry = getReadValue(
     useRecords('emotionEntry', { before: period.firstDate, order: 'desc', limit: 1 }),
   )?.[0];

@@ -3,7 +3,7 @@ import { addDays } from '@steady/domain/time/local-date';
 import { useTranslation } from 'react-i18next';
 import { getReadValue } from '../../data/queries/read';
 import { useRecord, useRecords } from '../../data/queries/use-records';
-import { useSubjectTime } from '../../data/subject/use-now';
+import { useSubjectDay } from '../../data/subject/use-now';
 import { joinDetails } from '../../i18n/join-details';
 import { useFormatter } from '../../i18n/use-formatter';
 import { Column, Panel } from '../../ui/layout';
@@ -17,14 +17,14 @@ const RECENT_DAY_COUNT = 7;
 type DoseConflict = RecordOf<'doseConflict'>;
 
 export function useRecentDoseConflicts(): DoseConflict[] {
-  const from = addDays(useSubjectTime().today, -RECENT_DAY_COUNT);
+  const from = addDays(useSubjectDay().today, -RECENT_DAY_COUNT);
   return getReadValue(useRecords('doseConflict', { from, order: 'desc' })) ?? [];
 }
 
 export function DoseConflictPanel({ conflict }: { conflict: DoseConflict }) {
   const { t } = useTranslation();
   const { formatDate, formatInstantTime } = useFormatter();
-  const { zone } = useSubjectTime();
+  const { zone } = useSubjectDay();
   const getPersonName = usePersonName();
   const medication = getReadValue(useRecord('medication', conflict.medicationId));
   return (

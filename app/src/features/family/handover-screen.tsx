@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { countUnsentChanges } from '../../data/profiles/ended-profiles';
 import { useRemoteQuery } from '../../data/queries/use-remote-query';
 import { useWorkspace } from '../../data/session/session-context';
-import { useSubjectTime } from '../../data/subject/use-now';
+import { useSubjectDay } from '../../data/subject/use-now';
 import { useFormatter } from '../../i18n/use-formatter';
 import { Button } from '../../ui/button';
 import { CheckList } from '../../ui/check-list';
@@ -82,7 +82,7 @@ function Handover({ profile }: { profile: Person }) {
   const { t } = useTranslation();
   const { callApi, signals } = useWorkspace();
   const { formatDateTime } = useFormatter();
-  const { zone } = useSubjectTime();
+  const { zone } = useSubjectDay();
   const { id: ownerId, name } = profile;
   const read = useRemoteQuery('getHandover', { ownerId });
 

@@ -4,7 +4,7 @@ import PillBottle from 'lucide-react-native/icons/pill-bottle';
 import { useTranslation } from 'react-i18next';
 import { getReadValue } from '../../data/queries/read';
 import { useCanWrite } from '../../data/subject/use-can-write';
-import { useSubjectTime } from '../../data/subject/use-now';
+import { useSubjectDay } from '../../data/subject/use-now';
 import { Button } from '../../ui/button';
 import { Notice } from '../../ui/notice';
 import { useOpenHealthRoute } from './health-routes';
@@ -13,7 +13,7 @@ import { ZoneChangeNotice } from './zone-change-notice';
 
 function RefillNotices() {
   const { t } = useTranslation();
-  const { today } = useSubjectTime();
+  const { today } = useSubjectDay();
   const openRoute = useOpenHealthRoute();
   const canRefill = useCanWrite('medicationSupply');
   const medications = getReadValue(useMedications()) ?? [];

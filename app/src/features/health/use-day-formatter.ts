@@ -2,14 +2,14 @@ import { getAppointmentDate, type AppointmentTiming } from '@steady/domain/healt
 import { countDaysBetween } from '@steady/domain/time/local-date';
 import { getLocalDate } from '@steady/domain/time/zone';
 import { useTranslation } from 'react-i18next';
-import { useSubjectTime } from '../../data/subject/use-now';
+import { useSubjectDay } from '../../data/subject/use-now';
 import { useFormatter } from '../../i18n/use-formatter';
 
 /** Formats dates relative to the subject's today, with the year only when it differs. */
 export function useDayFormatter() {
   const { t } = useTranslation();
   const { formatDate, formatInstantTime } = useFormatter();
-  const { today, zone } = useSubjectTime();
+  const { today, zone } = useSubjectDay();
 
   function formatDay(date: string): string {
     const dayOffset = countDaysBetween(today, date);

@@ -5,7 +5,7 @@ import { NotSharedError, type Read } from '../../data/queries/read';
 import { useRecordQuery } from '../../data/queries/use-records';
 import { useWorkspace } from '../../data/session/session-context';
 import { useSubject } from '../../data/subject/subject';
-import { useSubjectTime } from '../../data/subject/use-now';
+import { useSubjectDay } from '../../data/subject/use-now';
 import { Text } from '../../ui/text';
 import { DayChart } from '../charts/day-chart';
 import { FigurePanel } from '../charts/figure-panel';
@@ -15,7 +15,7 @@ const COUNT_NAMES = ['visitCount', 'calmSessionCount', 'messageCount'] as const;
 function useActivityDays(dayCount: number): Read<ActivityDay[]> {
   const { callApi } = useWorkspace();
   const { kind, ownerId, viewAs } = useSubject();
-  const lastDate = useSubjectTime().today;
+  const lastDate = useSubjectDay().today;
   return useRecordQuery(['activityDays', lastDate, dayCount], async (reader) => {
     if (kind !== 'linked') return loadActivityDays(reader, getPeriodEndingOn(lastDate, dayCount));
     const { days } = await callApi('readActivityDays', { ownerId, viewAs, lastDate, dayCount });

@@ -2,7 +2,7 @@ import { getPeriodEndingOn } from '@steady/domain/time/local-date';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import { useTranslation } from 'react-i18next';
 import { getReadValue } from '../../data/queries/read';
-import { useSubjectTime } from '../../data/subject/use-now';
+import { useSubjectDay } from '../../data/subject/use-now';
 import { Column } from '../../ui/layout';
 import { List } from '../../ui/list';
 import { Notice } from '../../ui/notice';
@@ -16,7 +16,7 @@ import { usePatternSentences } from './use-pattern-sentences';
 /** The figures of a linked person's dashboard. Each section has its own "Not shared". */
 export function DashboardSections() {
   const { t } = useTranslation();
-  const { today } = useSubjectTime();
+  const { today } = useSubjectDay();
   const week = getPeriodEndingOn(today, 7);
   const steps = useOccurrences('steps', week);
   const doses = useOccurrences('doses', getPeriodEndingOn(today, 1));

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRecords } from '../../data/queries/use-records';
 import { useSubject } from '../../data/subject/subject';
-import { useSubjectTime } from '../../data/subject/use-now';
+import { useSubjectDay } from '../../data/subject/use-now';
 import { useViewer } from '../../data/subject/viewer';
 import { TwoColumns } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
@@ -27,7 +27,7 @@ function ScheduleInsights({ kind, period }: { kind: OccurrenceKind; period: Peri
 export function InsightsScreen() {
   const { t } = useTranslation();
   const [dayCount, setDayCount] = useState(DEFAULT_DAY_COUNT);
-  const period = getPeriodEndingOn(useSubjectTime().today, dayCount);
+  const period = getPeriodEndingOn(useSubjectDay().today, dayCount);
   const person = useLinkedPerson();
   const { preferences } = useViewer();
   // Hiding a feature simplifies one's own screens, not the view of a person whom one supports.

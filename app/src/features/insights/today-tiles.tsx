@@ -4,7 +4,7 @@ import {
 } from '@steady/domain/insights/schedule-statistics';
 import { useTranslation } from 'react-i18next';
 import type { Read } from '../../data/queries/read';
-import { useNow, useSubjectTime } from '../../data/subject/use-now';
+import { useNow, useSubjectDay } from '../../data/subject/use-now';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme/theme';
@@ -61,7 +61,7 @@ export function TodayTiles({
   doses,
 }: Record<'steps' | 'doses', Read<ScorableOccurrence[]>>) {
   const { t } = useTranslation();
-  const { today } = useSubjectTime();
+  const { today } = useSubjectDay();
   const isToday = ({ date }: ScorableOccurrence) => date === today;
   const tileStyle = { flexGrow: 1, flexShrink: 1, flexBasis: 138 * useTheme().textScale };
   return (

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { mapRead, type Read } from '../../data/queries/read';
 import { useRecordQuery } from '../../data/queries/use-records';
 import { useZones } from '../../data/subject/subject-provider';
-import { useSubjectTime } from '../../data/subject/use-now';
+import { useSubjectDay } from '../../data/subject/use-now';
 import { useFormatter } from '../../i18n/use-formatter';
 import { describePattern } from './describe-pattern';
 
@@ -14,7 +14,7 @@ export function usePatternSentences(): Read<string[]> {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const zones = useZones();
-  const range = toRecordRange(getPeriodEndingOn(useSubjectTime().today, PATTERN_DAY_COUNT));
+  const range = toRecordRange(getPeriodEndingOn(useSubjectDay().today, PATTERN_DAY_COUNT));
   const read = useRecordQuery(['patterns', range, zones], async (reader) => {
     const [entries, sessions] = await Promise.all([
       reader.list('emotionEntry', range),

@@ -5,7 +5,7 @@ import type { BillingService } from '../../data/billing/billing-service';
 import { getReadValue } from '../../data/queries/read';
 import { useRemoteQuery } from '../../data/queries/use-remote-query';
 import { useWorkspace } from '../../data/session/session-context';
-import { useSubjectTime } from '../../data/subject/use-now';
+import { useSubjectDay } from '../../data/subject/use-now';
 import { useViewer } from '../../data/subject/viewer';
 import { useFormatter } from '../../i18n/use-formatter';
 import { Button } from '../../ui/button';
@@ -23,7 +23,7 @@ import { useEntitlement } from './use-entitlement';
 function CurrentPlan() {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatter();
-  const { zone } = useSubjectTime();
+  const { zone } = useSubjectDay();
   const { tier, isPaid, expiresAt, providedBy } = useEntitlement();
   return (
     <Panel tone="tint" gap={4} role="group" aria-label={t('plans.current.title')}>

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useLocalValue } from '../../data/local-values/use-local-value';
-import { useSubjectTime } from '../../data/subject/use-now';
+import { useSubjectDay } from '../../data/subject/use-now';
 import { useViewer } from '../../data/subject/viewer';
 import { useDevice } from '../../device/device-context';
 import { useFormatter } from '../../i18n/use-formatter';
@@ -15,7 +15,7 @@ import { reminderStatusValue } from './reminder-status';
 export function ReminderSettings() {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatter();
-  const { zone } = useSubjectTime();
+  const { zone } = useSubjectDay();
   const { notifications, system } = useDevice();
   const { sound } = useViewer().preferences;
   const [permission] = useLocalValue(permissionValue);

@@ -6,7 +6,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSubject } from '../../data/subject/subject';
 import { useZones } from '../../data/subject/subject-provider';
-import { useSubjectTime } from '../../data/subject/use-now';
+import { useSubjectDay } from '../../data/subject/use-now';
 import { ConfirmSheet } from '../../ui/confirm-sheet';
 import { Section } from '../../ui/layout';
 import { List, ListRow } from '../../ui/list';
@@ -16,7 +16,7 @@ import { Text } from '../../ui/text';
 export function HistorySection() {
   const { t } = useTranslation();
   const { reader, writeEdits } = useSubject();
-  const { today } = useSubjectTime();
+  const { today } = useSubjectDay();
   const zones = useZones();
   const showMessage = useShowMessage();
   const [isConfirming, setIsConfirming] = useState(false);

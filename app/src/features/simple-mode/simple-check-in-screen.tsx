@@ -12,7 +12,7 @@ import Check from 'lucide-react-native/icons/check';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSubject } from '../../data/subject/subject';
-import { useSubjectTime } from '../../data/subject/use-now';
+import { useSubjectDay } from '../../data/subject/use-now';
 import { useViewer } from '../../data/subject/viewer';
 import { useDevice } from '../../device/device-context';
 import { MainButton } from '../../ui/main-button';
@@ -39,7 +39,7 @@ export function SimpleCheckInScreen() {
   const { t } = useTranslation();
   const { clock, system } = useDevice();
   const { writeEdits } = useSubject();
-  const { zone } = useSubjectTime();
+  const { zone } = useSubjectDay();
   const { sound } = useViewer().preferences;
   const showMessage = useShowMessage();
   const schema = useMemo(() => createCheckInSchema(clock, zone), [clock, zone]);

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import Cloud from 'lucide-react-native/icons/cloud';
 import { useTranslation } from 'react-i18next';
 import { useWorkspace } from '../../data/session/session-context';
-import { useSubjectTime } from '../../data/subject/use-now';
+import { useSubjectDay } from '../../data/subject/use-now';
 import { requeueRejectedRecords, type UnsentRecord } from '../../data/sync/outbox';
 import {
   useSyncStatus,
@@ -23,7 +23,7 @@ import { useSyncSummary } from './use-sync-summary';
 function RejectedChanges({ unsent }: { unsent: UnsentRecord[] }) {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatter();
-  const { zone } = useSubjectTime();
+  const { zone } = useSubjectDay();
   const rows = unsent.flatMap(({ ownerId, entity, id, updatedAt, syncState, caption }) =>
     syncState === 'pending' ? (
       []
@@ -46,7 +46,7 @@ function RejectedChanges({ unsent }: { unsent: UnsentRecord[] }) {
 function UnreadableRecords() {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatter();
-  const { zone } = useSubjectTime();
+  const { zone } = useSubjectDay();
   const records = useUnreadableRecords();
   if (records.length === 0) return null;
   return (

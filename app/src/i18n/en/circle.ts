@@ -7,9 +7,6 @@ export const circle = {
     text: 'A new link needs a new invite code.',
   },
   age: {
-    justNow: 'just now',
-    minutes_one: '{{count}} minute ago',
-    minutes_other: '{{count}} minutes ago',
     today: 'today, {{time}}',
     yesterday: 'yesterday, {{time}}',
   },

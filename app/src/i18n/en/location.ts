@@ -64,13 +64,6 @@ export const location = {
   kilometers: '{{value, number}}\u00A0km',
   accuracy: 'within {{distance}}',
   unknownAccuracy: 'accuracy not known',
-  justNow: 'Just now',
-  minutesAgo_one: '{{count}} minute ago',
-  minutesAgo_other: '{{count}} minutes ago',
-  hoursAgo_one: '{{count}} hour ago',
-  hoursAgo_other: '{{count}} hours ago',
-  daysAgo_one: '{{count}} day ago',
-  daysAgo_other: '{{count}} days ago',
 };
 
 export const locationErrors = {};

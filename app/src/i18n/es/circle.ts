@@ -10,9 +10,6 @@ export const circle: Translation<typeof en.circle> = {
     text: 'Para crear un vínculo hace falta un código de invitación nuevo.',
   },
   age: {
-    justNow: 'ahora mismo',
-    minutes_one: 'hace {{count}} minuto',
-    minutes_other: 'hace {{count}} minutos',
     today: 'hoy, {{time}}',
     yesterday: 'ayer, {{time}}',
   },

@@ -69,13 +69,6 @@ export const location: Translation<typeof en.location> = {
   kilometers: '{{value, number}}\u00A0km',
   accuracy: 'margen de {{distance}}',
   unknownAccuracy: 'precisión desconocida',
-  justNow: 'Ahora mismo',
-  minutesAgo_one: 'Hace {{count}} minuto',
-  minutesAgo_other: 'Hace {{count}} minutos',
-  hoursAgo_one: 'Hace {{count}} hora',
-  hoursAgo_other: 'Hace {{count}} horas',
-  daysAgo_one: 'Hace {{count}} día',
-  daysAgo_other: 'Hace {{count}} días',
 };
 
 export const locationErrors: Translation<typeof en.locationErrors> = {};

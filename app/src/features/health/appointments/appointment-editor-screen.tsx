@@ -9,7 +9,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useRecord } from '../../../data/queries/use-records';
 import { useSubject } from '../../../data/subject/subject';
-import { useSubjectTime } from '../../../data/subject/use-now';
+import { useSubjectDay } from '../../../data/subject/use-now';
 import { useDevice } from '../../../device/device-context';
 import { Button } from '../../../ui/button';
 import { ChoiceField } from '../../../ui/fields/choice-field';
@@ -30,7 +30,7 @@ function AppointmentEditor({ stored }: { stored: Appointment | null }) {
   const { t } = useTranslation();
   const { writeEdits } = useSubject();
   const { system } = useDevice();
-  const { today, zone } = useSubjectTime();
+  const { today, zone } = useSubjectDay();
   const showMessage = useShowMessage();
   const form = useDraftForm(`appointment.${stored?.id ?? 'new'}`, {
     schema: appointmentFormSchema,

@@ -10,7 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { getReadValue } from '../../../data/queries/read';
 import { useRecordQuery } from '../../../data/queries/use-records';
 import { useCanWrite } from '../../../data/subject/use-can-write';
-import { useSubjectTime } from '../../../data/subject/use-now';
+import { useSubjectDay } from '../../../data/subject/use-now';
 import { Button } from '../../../ui/button';
 import { EmptyState } from '../../../ui/empty-state';
 import { ChoiceField } from '../../../ui/fields/choice-field';
@@ -49,7 +49,7 @@ function DosesByDay({ doses }: { doses: DoseOccurrence[] }) {
 /** Reads one week at a time, so its cost does not grow with the length of the history. */
 export function DoseHistoryScreen() {
   const { t } = useTranslation();
-  const { today } = useSubjectTime();
+  const { today } = useSubjectDay();
   const params = useLocalSearchParams<{ medicationId?: string }>();
   const [medicationId, setMedicationId] = useState(params.medicationId);
   const [pastDate, setPastDate] = useState<string | null>(null);

@@ -2,7 +2,7 @@ import type { DoseOccurrence } from '@steady/domain/health/dose-occurrences';
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { mapRead } from '../../../data/queries/read';
-import { useNow, useSubjectTime } from '../../../data/subject/use-now';
+import { useNow, useSubjectDay } from '../../../data/subject/use-now';
 import { joinDetails } from '../../../i18n/join-details';
 import { useFormatter } from '../../../i18n/use-formatter';
 import { Panel } from '../../../ui/layout';
@@ -48,7 +48,7 @@ function DoseDetails({ dose }: { dose: DoseOccurrence }) {
 
 export function DoseScreen() {
   const { t } = useTranslation();
-  const { today } = useSubjectTime();
+  const { today } = useSubjectDay();
   const { doseId, date = today } = useLocalSearchParams<{ doseId: string; date?: string }>();
   const read = mapRead(
     useDoseHistory({ firstDate: date, lastDate: date }),

@@ -3,7 +3,7 @@ import Eraser from 'lucide-react-native/icons/eraser';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSubject } from '../../../data/subject/subject';
-import { useSubjectTime } from '../../../data/subject/use-now';
+import { useSubjectDay } from '../../../data/subject/use-now';
 import { useDevice } from '../../../device/device-context';
 import { Button } from '../../../ui/button';
 import { ConfirmSheet } from '../../../ui/confirm-sheet';
@@ -18,7 +18,7 @@ export function EraseHistoryButton({
 }) {
   const { t } = useTranslation();
   const { reader, writeEdits } = useSubject();
-  const { today, zone } = useSubjectTime();
+  const { today, zone } = useSubjectDay();
   const { clock } = useDevice();
   const showMessage = useShowMessage();
   const [isConfirming, setIsConfirming] = useState(false);

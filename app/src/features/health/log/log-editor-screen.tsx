@@ -8,7 +8,7 @@ import type * as z from 'zod';
 import { getReadValue } from '../../../data/queries/read';
 import { useRecord } from '../../../data/queries/use-records';
 import { useSubject } from '../../../data/subject/subject';
-import { useSubjectTime } from '../../../data/subject/use-now';
+import { useSubjectDay } from '../../../data/subject/use-now';
 import { useDevice } from '../../../device/device-context';
 import { Button } from '../../../ui/button';
 import { DateField } from '../../../ui/fields/date-field';
@@ -37,7 +37,7 @@ function LogEditor({ stored }: { stored: LogEntry | null }) {
   const { t } = useTranslation();
   const { writeEdits } = useSubject();
   const { clock, system } = useDevice();
-  const { today } = useSubjectTime();
+  const { today } = useSubjectDay();
   const showMessage = useShowMessage();
   const suggestions = useTagSuggestions();
   const { date = today, text = '', tags = [], onlyMe = false } = stored ?? {};

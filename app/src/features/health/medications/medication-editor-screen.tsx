@@ -15,7 +15,7 @@ import { useTranslation } from 'react-i18next';
 import { getReadValue } from '../../../data/queries/read';
 import { useSubject } from '../../../data/subject/subject';
 import { useZones } from '../../../data/subject/subject-provider';
-import { useSubjectTime } from '../../../data/subject/use-now';
+import { useSubjectDay } from '../../../data/subject/use-now';
 import { useDevice } from '../../../device/device-context';
 import { Button } from '../../../ui/button';
 import { TextField } from '../../../ui/fields/text-field';
@@ -40,7 +40,7 @@ function MedicationEditor({ stored }: { stored: MedicationWithSupply | null }) {
   const { t } = useTranslation();
   const { reader, writeEdits } = useSubject();
   const { clock, system } = useDevice();
-  const { today } = useSubjectTime();
+  const { today } = useSubjectDay();
   const zones = useZones();
   const [id] = useState(() => stored?.medication.id ?? system.createId());
   // A dose marked while the form is open must not make the untouched count look edited.

@@ -10,7 +10,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import { useSubject } from '../../../data/subject/subject';
 import { useCanWrite } from '../../../data/subject/use-can-write';
-import { useSubjectTime } from '../../../data/subject/use-now';
+import { useSubjectDay } from '../../../data/subject/use-now';
 import { joinDetails } from '../../../i18n/join-details';
 import { useFormatter } from '../../../i18n/use-formatter';
 import { Button } from '../../../ui/button';
@@ -71,7 +71,7 @@ function MedicationActions({ medication, supply }: MedicationWithSupply) {
 
 function MedicationDetails({ medication, supply }: MedicationWithSupply) {
   const { t } = useTranslation();
-  const { today } = useSubjectTime();
+  const { today } = useSubjectDay();
   const formatter = useFormatter();
   const linkedPerson = useLinkedPerson();
   const openRoute = useOpenHealthRoute();

@@ -4,7 +4,7 @@ import { getPeriodEndingOn } from '@steady/domain/time/local-date';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCanWrite } from '../../../data/subject/use-can-write';
-import { useSubjectTime } from '../../../data/subject/use-now';
+import { useSubjectDay } from '../../../data/subject/use-now';
 import { joinDetails } from '../../../i18n/join-details';
 import { useFormatter } from '../../../i18n/use-formatter';
 import { EmptyState } from '../../../ui/empty-state';
@@ -27,7 +27,7 @@ import { useMedications } from './use-medications';
 
 function MedicationRow({ medication, supply }: MedicationWithSupply) {
   const { t } = useTranslation();
-  const { today } = useSubjectTime();
+  const { today } = useSubjectDay();
   const formatter = useFormatter();
   const openRoute = useOpenHealthRoute();
   const state = getMedicationState(medication, today);
@@ -46,7 +46,7 @@ function MedicationRow({ medication, supply }: MedicationWithSupply) {
 
 function MedicationLists({ medications }: { medications: MedicationWithSupply[] }) {
   const { t } = useTranslation();
-  const { today } = useSubjectTime();
+  const { today } = useSubjectDay();
   const canEdit = useCanWrite('medication');
   const asNeeded = medications.filter(({ medication }) => isAvailableAsNeeded(medication, today));
 
@@ -84,7 +84,7 @@ function MedicationLists({ medications }: { medications: MedicationWithSupply[] 
 export function MedicationsTab({ tabs }: { tabs: ReactNode }) {
   const { t } = useTranslation();
   const linkedPerson = useLinkedPerson();
-  const { today } = useSubjectTime();
+  const { today } = useSubjectDay();
   const canEdit = useCanWrite('medication');
   const medicationsRead = useMedications();
   const dosesRead = useDoseHistory(getPeriodEndingOn(today, ADHERENCE_DAY_COUNT));

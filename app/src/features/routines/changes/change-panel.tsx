@@ -2,7 +2,7 @@ import type { RoutineChange } from '@steady/domain/routines/routine-changes';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSubject } from '../../../data/subject/subject';
-import { useSubjectTime } from '../../../data/subject/use-now';
+import { useSubjectDay } from '../../../data/subject/use-now';
 import { joinDetails } from '../../../i18n/join-details';
 import { useFormatter } from '../../../i18n/use-formatter';
 import { Button } from '../../../ui/button';
@@ -23,7 +23,7 @@ export function ChangePanel({ change, tone, children }: ChangePanelProps) {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { writeEdits } = useSubject();
-  const { zone } = useSubjectTime();
+  const { zone } = useSubjectDay();
   const getPersonName = usePersonName();
   const showMessage = useShowMessage();
   const title = t('routines.changes.changedBy', { name: getPersonName(change.authorId) });

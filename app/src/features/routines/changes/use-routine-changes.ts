@@ -3,14 +3,14 @@ import { loadRoutineChanges } from '@steady/domain/routines/routine-changes';
 import { addDays } from '@steady/domain/time/local-date';
 import { useRecordQuery } from '../../../data/queries/use-records';
 import { useWorkspace } from '../../../data/session/session-context';
-import { useSubjectTime } from '../../../data/subject/use-now';
+import { useSubjectDay } from '../../../data/subject/use-now';
 
 export const CHANGE_HISTORY_DAYS = 30;
 
 /** Other people's recent changes, newest first, and those of them that the owner has not seen. */
 export function useRoutineChanges() {
   const { personId } = useWorkspace();
-  const since = Date.parse(addDays(useSubjectTime().today, -CHANGE_HISTORY_DAYS));
+  const since = Date.parse(addDays(useSubjectDay().today, -CHANGE_HISTORY_DAYS));
   return useRecordQuery(['routineChanges', since], async (reader) => {
     const [changes, review] = await Promise.all([
       loadRoutineChanges(reader, { viewerId: personId, since }),

@@ -10,7 +10,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import { useRecord } from '../../../data/queries/use-records';
 import { useSubject } from '../../../data/subject/subject';
-import { useSubjectTime } from '../../../data/subject/use-now';
+import { useSubjectDay } from '../../../data/subject/use-now';
 import { useDevice } from '../../../device/device-context';
 import { Button } from '../../../ui/button';
 import { DateField } from '../../../ui/fields/date-field';
@@ -26,7 +26,7 @@ function TaskEditor({ saved }: { saved: RecordOf<'oneOffTask'> | null }) {
   const { t } = useTranslation();
   const { writeEdits } = useSubject();
   const { clock, system } = useDevice();
-  const { today } = useSubjectTime();
+  const { today } = useSubjectDay();
   const showMessage = useShowMessage();
   const defaultDate = localDateSchema.safeParse(useLocalSearchParams().date).data ?? today;
   const form = useDraftForm(`task.${saved?.id ?? 'new'}`, {

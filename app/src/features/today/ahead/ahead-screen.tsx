@@ -7,7 +7,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRecordQuery } from '../../../data/queries/use-records';
 import { useZones } from '../../../data/subject/subject-provider';
-import { useSubjectTime } from '../../../data/subject/use-now';
+import { useSubjectDay } from '../../../data/subject/use-now';
 import { useViewer } from '../../../data/subject/viewer';
 import { useFormatter } from '../../../i18n/use-formatter';
 import { SegmentedTabs } from '../../../ui/fields/segmented-tabs';
@@ -24,7 +24,7 @@ import { EntryRow } from './entry-row';
 function useDayDescription(day: UpcomingDay) {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const { zone } = useSubjectTime();
+  const { zone } = useSubjectDay();
   const { hiddenFeatures } = useViewer().preferences;
   const appointments = hiddenFeatures.includes('health') ? [] : day.appointments;
   const entries = listDayEntries({ ...day, appointments }, zone, t, formatter);
@@ -96,7 +96,7 @@ function DaySummary({ day }: { day: UpcomingDay }) {
 export function AheadScreen() {
   const { t } = useTranslation();
   const { date } = useLocalSearchParams<{ date?: string }>();
-  const { today } = useSubjectTime();
+  const { today } = useSubjectDay();
   const zones = useZones();
   const [view, setView] = useState<'tomorrow' | 'week'>('tomorrow');
   const read = useRecordQuery(['weekAhead', today, zones], (reader) =>
