@@ -16,6 +16,7 @@ function meetsCondition(row: object, { column, operator, value }: Condition): bo
   // As in SQL, null compares with nothing.
   if (actual === null) return false;
   if (operator === 'in') return (value as unknown[]).includes(actual);
+  if (operator === 'containsText') return JSON.stringify(actual).includes(value as string);
   const bound = value as string | number;
   return { gt: actual > bound, gte: actual >= bound, lt: actual < bound, lte: actual <= bound }[
     operator

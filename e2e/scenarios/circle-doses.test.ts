@@ -1,6 +1,8 @@
+import { createLinkedSubject } from '@steady/app/data/subject/subject';
 import { createTestAccount, insertCareLink } from '@steady/dev/testing/test-account';
+import { loadLastTakenMark } from '@steady/domain/health/medications';
 import { linkViewsTable } from '@steady/server/access/link-views';
-import { beforeEach, expect, test } from 'vitest';
+import { beforeEach, expect, onTestFinished, test, vi } from 'vitest';
 import { buildDailyMedicationEdit, buildTakenEdit } from '../support/reminder-edits';
 import { startFileServer } from '../support/scenario-server';
 
@@ -45,4 +47,46 @@ test('a listed dose is recorded as a view of health', async () => {
   await listDosesAt(10, '20:01');
   const views = await server.store.find(linkViewsTable, { recipientId: sam.id });
   expect(views).toMatchObject([{ caregiverId: alex.id, topic: 'health' }]);
+});
+
+async function addPerson(edits) {
+  const person = await createTestAccount(server);
+  await person.writeEdits(edits);
+  await insertCareLink(server, person, alex, ['recordDoses']);
+}
+
+test("each person's dose comes from their own schedule, marks and zone", async () => {
+  const zone = 'Asia/Tokyo';
+  const zoneEdit = { entity: 'zoneChange', id: 'move', data: { zone, from: server.clock.now() + 60_000 } };
+  await addPerson([buildDailyMedicationEdit(['20:00']), buildTakenEdit(server)]);
+  await addPerson([buildDailyMedicationEdit(['20:00'])]);
+  await addPerson([buildDailyMedicationEdit(['02:00']), zoneEdit]);
+  const tokyoDose = { dueAt: Date.parse('2027-06-11T02:00+09:00'), zone };
+  expect(await listDosesAt(10, '20:01')).toEqual([null, DOSE, tokyoDose]);
+});
+
+test('the number of queries does not grow with the number of people', async () => {
+  const find = vi.spyOn(server.context.store, 'find');
+  onTestFinished(() => find.mockRestore());
+  async function countRecordQueries() {
+    find.mockClear();
+    await listDosesAt(10, '20:01');
+    return find.mock.calls.filter(([table]) => table.name === 'records').length;
+  }
+  await addPerson([buildDailyMedicationEdit(['20:00'])]);
+  expect(await countRecordQueries()).toBe(6);
+  await addPerson([buildDailyMedicationEdit(['20:00'])]);
+  expect(await countRecordQueries()).toBe(6);
+});
+
+test('a caregiver\'s "last taken" receives no other medication\'s marks', async () => {
+  await insertCareLink(server, sam, alex, ['health']);
+  const dailyMark = buildTakenEdit(server);
+  const data = { ...dailyMark.data, medicationId: 'rare', slotId: null };
+  await sam.writeEdits([dailyMark, { entity: 'doseRecord', id: 'rare-mark', data }]);
+  const callApi = vi.fn(alex.callApi);
+  const { reader } = createLinkedSubject({ callApi }, { ownerId: sam.id, permissions: ['health'] });
+
+  expect(await loadLastTakenMark(reader, 'rare')).toMatchObject({ id: 'rare-mark' });
+  expect(callApi.mock.settledResults).toMatchObject([{ value: { records: [{ id: 'rare-mark' }] } }]);
 });

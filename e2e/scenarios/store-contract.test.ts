@@ -65,6 +65,19 @@ for (const name of ['in-memory', 'PostgreSQL']) {
       expect(await store.find(careLinksTable, {}, { orderBy: 'id' })).toEqual(links);
     });
 
+    test('containsText searches the text of a JSON column', async () => {
+      const stamp = { version: 1, sortKey: '', updatedAt: 0, updatedBy: 'a', deviceId: 'a' };
+      const buildRecord = (id, data) => ({ ownerId: 'text', entity: 'card', id, data, ...stamp });
+      await store.put(recordsTable, [
+        buildRecord('match', { groupId: 'food', text: '\u0000' }),
+        buildRecord('other', { groupId: 'food2' }),
+        buildRecord('tombstone', null),
+      ]);
+      const rows = await store.find(recordsTable, { data: { containsText: '"groupId":"food"' } });
+      await store.remove(recordsTable, { ownerId: 'text' });
+      expect(rows.map(({ id }) => id)).toEqual(['match']);
+    });
+
     test('findTuples returns the named columns, with JSON as text', async () => {
       const stamp = { version: 1, sortKey: '', updatedAt: 2 ** 42, updatedBy: 'a', deviceId: 'a' };
       const buildRecord = (id, data) => ({ ownerId: 'a', entity: 'card', id, data, ...stamp });

@@ -25,14 +25,11 @@ export async function loadMedications(reader: RecordReader): Promise<MedicationW
     }));
 }
 
-/** Reads backwards in growing pages, and stops at the medication's creation. */
+/** Reads backwards in growing pages, because the latest marks may all be skipped doses. */
 export async function loadLastTakenMark(
   reader: RecordReader,
   medicationId: string,
 ): Promise<DoseMark | null> {
-  const revisions = await reader.list('medicationRevision');
-  const firstRevision = revisions.find(({ recordId }) => recordId === medicationId);
-  const createdAt = firstRevision?.before === null ? firstRevision.at : 0;
   const filterHint = { field: 'medicationId', value: medicationId };
 
   for (let limit = FIRST_PAGE_SIZE; ; limit *= PAGE_GROWTH_FACTOR) {
@@ -41,7 +38,7 @@ export async function loadLastTakenMark(
       .filter((mark) => mark.medicationId === medicationId && mark.status === 'taken')
       .sort((a, b) => b.at - a.at);
     if (lastTaken) return lastTaken;
-    if (marks.length < limit || marks.some(({ at }) => at < createdAt)) return null;
+    if (marks.length < limit) return null;
   }
 }
 

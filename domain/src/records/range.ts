@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { getEntity, type EntityName } from '../entities/registry';
+import { idSchema } from '../fields';
 import { addDays, type Period } from '../time/local-date';
 
 const sortKeyBoundSchema = z.string().regex(/^[\dTZ :.-]{1,80}$/);
@@ -10,14 +11,13 @@ export const recordRangeSchema = z.object({
   before: sortKeyBoundSchema.optional(),
   order: z.enum(['asc', 'desc']).optional(),
   limit: z.int().min(1).optional(),
-});
-export type RecordRange = z.infer<typeof recordRangeSchema> & {
   /**
-   * Lets a reader skip records whose `field` is null, or differs from `value`. Only the device's
-   * reader does, so the caller must still filter.
+   * Lets a reader skip records whose `field` is null, or differs from `value`. A reader may still
+   * return some of them, so the caller must filter too.
    */
-  filterHint?: { field: string; value?: string };
-};
+  filterHint: z.object({ field: idSchema, value: idSchema.optional() }).optional(),
+});
+export type RecordRange = z.infer<typeof recordRangeSchema>;
 
 export function toRecordRange({ firstDate, lastDate }: Period): RecordRange {
   return { from: firstDate, before: addDays(lastDate, 1) };

@@ -17,18 +17,29 @@ export const linkViewsTable: Table<LinkViewRow> = {
   personColumns: ['recipientId', 'caregiverId'],
 };
 
-/**
- * Records, to the minute, that the account looked at `topic`. Call it once a read is permitted.
- * The owner's own reads are not recorded, with or without `viewAs`.
- */
+type ViewContext = Pick<RequestContext, 'store' | 'clock' | 'accountId'>;
+
+/** Records, to the minute, that the account looked at `topic` of each of `recipientIds`. */
+export async function recordViews(
+  { store, clock, accountId }: ViewContext,
+  recipientIds: string[],
+  topic: ViewTopic,
+): Promise<void> {
+  const viewedAt = Math.floor(clock.now() / MINUTE_MS) * MINUTE_MS;
+  const view = { caregiverId: accountId, topic, viewedAt };
+  const recorded = await store.find(linkViewsTable, view);
+  const recordedIds = new Set(recorded.map(({ recipientId }) => recipientId));
+  const newViews = recipientIds
+    .filter((recipientId) => !recordedIds.has(recipientId))
+    .map((recipientId) => ({ recipientId, ...view }));
+  if (newViews.length > 0) await store.put(linkViewsTable, newViews);
+}
+
+/** Call it once a read is permitted. The owner's own reads are not recorded, `viewAs` or not. */
 export async function recordView(
-  { store, clock, accountId }: Pick<RequestContext, 'store' | 'clock' | 'accountId'>,
+  context: ViewContext,
   { ownerId, viewAs }: SubjectInput,
   topic: ViewTopic,
 ): Promise<void> {
-  if (viewAs || accountId === ownerId) return;
-  const viewedAt = Math.floor(clock.now() / MINUTE_MS) * MINUTE_MS;
-  const view = { recipientId: ownerId, caregiverId: accountId, topic, viewedAt };
-  const [recorded] = await store.find(linkViewsTable, view);
-  if (!recorded) await store.put(linkViewsTable, [view]);
+  if (!viewAs && context.accountId !== ownerId) await recordViews(context, [ownerId], topic);
 }

@@ -37,6 +37,9 @@ function addFilter(
   const conditions = listConditions(filter);
   const clauses = conditions.map(({ column, operator, value }) => {
     if (operator === 'in') return `${quoteName(column)} = any(${bindValue(values, value)})`;
+    if (operator === 'containsText') {
+      return `strpos(${quoteName(column)}::text, ${bindValue(values, value)}) > 0`;
+    }
     if (value === null) return `${quoteName(column)} is null`;
     return `${quoteName(column)} ${SQL_OPERATORS[operator]} ${bindValue(values, value)}`;
   });

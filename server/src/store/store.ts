@@ -20,6 +20,8 @@ export interface Comparison<Value> {
   gte?: Value;
   lt?: Value;
   lte?: Value;
+  /** For a JSON column: a substring of what `JSON.stringify` wrote. It uses no index. */
+  containsText?: string;
 }
 
 /** All conditions must hold. A plain value tests equality; an undefined one is an error. */
