@@ -2,7 +2,8 @@ import * as z from 'zod';
 import { PERMISSIONS, permissionSchema } from '../access/permissions';
 import { inviteCodeSchema } from '../circle/invite-code';
 import { VIEW_TOPICS } from '../circle/view-topics';
-import { idSchema, instantSchema, timeZoneSchema } from '../fields';
+import { MAX_DISPLAY_NAME_LENGTH } from '../entities/person';
+import { defineText, idSchema, instantSchema, timeZoneSchema } from '../fields';
 import { writeConditionFields, writeOutcomeSchema } from './conditional-write';
 import { defineEndpoints, emptySchema } from './endpoint';
 import { subjectInputSchema } from './records';
@@ -41,7 +42,12 @@ export type CaregiverLink = z.infer<typeof caregiverLinkSchema>;
 const linkedPersonSchema = z.object({
   id: idSchema,
   linkId: idSchema,
+  /** The name to show: `nickname` or else `displayName`, with an id suffix if `isNameDuplicate`. */
   name: z.string(),
+  displayName: z.string(),
+  /** The account's own name for the person. Empty if there is none. */
+  nickname: z.string(),
+  isNameDuplicate: z.boolean(),
   permissions: permissionsSchema,
   isGuardian: z.boolean(),
   /** Null unless the person shares something that changes from day to day. */
@@ -147,6 +153,12 @@ export const circleEndpoints = defineEndpoints({
         }),
       ),
     }),
+  },
+  setNickname: {
+    path: '/api/circle/nickname',
+    summary: "Set the account's own name for a supported person; an empty nickname removes it",
+    input: ownerInputSchema.extend({ nickname: defineText(MAX_DISPLAY_NAME_LENGTH) }),
+    output: emptySchema,
   },
   getLinkedPerson: {
     path: '/api/circle/person',

@@ -123,6 +123,7 @@ export const OWNER_ENDPOINTS = {
     allowed: ['guardian', 'allPermissions', 'recordDoses'],
     hasData: ({ people }, ownerId) => people.some((person) => person.ownerId === ownerId),
   },
+  setNickname: { allowed: LINKED, input: { nickname: '' } },
   getLinkedPerson: { allowed: LINKED, hasData: ({ person, authors }) => person ?? authors.length },
   getSeatUsage: { allowed: FULL_ACCESS },
 };

@@ -23,6 +23,7 @@ export const EXPORT_POLICY: Record<string, ExportRule | string> = {
   entitlements: { matchColumns: ['personId'] },
   family_seats: { matchColumns: ['memberId'] },
   handovers: { matchColumns: ['ownerId'] },
+  link_nicknames: { matchColumns: ['caregiverId'] },
   link_views: { matchColumns: ['recipientId', 'caregiverId'] },
   notes: { matchColumns: ['recipientId', 'authorId'] },
   people: { matchColumns: ['id'], omitColumns: ['version', 'checkpoint'] },

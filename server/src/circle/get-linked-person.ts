@@ -21,7 +21,8 @@ export const getLinkedPerson: Handler<'getLinkedPerson'> = async (input, { store
   const readerLink = links.find(({ caregiverId }) => caregiverId === readerId);
   if (!readerLink) return { person: null, authors: [] };
 
-  const [person = null] = await describeLinkedPeople(store, [readerLink]);
+  // Not `readerId`: with `viewAs`, that would reveal the caregiver's nickname and other people.
+  const [person = null] = await describeLinkedPeople(store, [readerLink], accountId);
   const authorIds = links
     .filter((link) => isVisibleAuthor(link, readerLink))
     .map(({ caregiverId }) => caregiverId);

@@ -1,3 +1,4 @@
+import { nicknamesTable } from '../access/circle-names';
 import { linkViewsTable } from '../access/link-views';
 import { acceptLink } from './accept-link';
 import { cancelInvite } from './cancel-invite';
@@ -12,6 +13,7 @@ import { listUnmarkedDoses } from './list-unmarked-doses';
 import { requestLink } from './request-link';
 import { revokeLink } from './revoke-link';
 import { revokePermission } from './revoke-permission';
+import { setNickname } from './set-nickname';
 import { syncLinks } from './sync-links';
 import { invitesTable, permissionGrantsTable } from './tables';
 
@@ -30,7 +32,8 @@ export const circle = {
     listLinkedPeople,
     listUnmarkedDoses,
     getLinkedPerson,
+    setNickname,
   },
   jobs: [purgeInvites],
-  tables: [invitesTable, permissionGrantsTable, linkViewsTable],
+  tables: [invitesTable, permissionGrantsTable, linkViewsTable, nicknamesTable],
 };

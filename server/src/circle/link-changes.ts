@@ -5,6 +5,7 @@ import {
   removePermissions,
 } from '@steady/domain/circle/permission-sets';
 import { careLinksTable, type CareLinkRow } from '../access/care-links-table';
+import { nicknamesTable } from '../access/circle-names';
 import { notifyWithGuardians } from '../access/guardians';
 import { linkViewsTable } from '../access/link-views';
 import { releaseLinkSeats } from '../plans/link-seats';
@@ -82,5 +83,6 @@ export async function endLink(locked: LockedLink): Promise<void> {
   await updateLink(locked, 'revoked', []);
   await transaction.remove(permissionGrantsTable, parties);
   await transaction.remove(linkViewsTable, parties);
+  await transaction.remove(nicknamesTable, parties);
   await releaseLinkSeats(transaction, parties);
 }

@@ -2,7 +2,7 @@ import { PERMISSIONS, type Permission } from '@steady/domain/access/permissions'
 import type { LinkedPerson } from '@steady/domain/api/circle';
 import { expandPermissions } from '@steady/domain/circle/permission-sets';
 import type { CareLinkRow } from '../access/care-links-table';
-import { loadDisplayNames } from '../records/display-names';
+import { loadCircleNames } from '../access/circle-names';
 import { peopleTable } from '../records/tables';
 import type { Queries } from '../store/store';
 
@@ -15,13 +15,14 @@ const DATED_PERMISSIONS: Permission[] = [
   'location',
 ];
 
-/** The recipient of each active link, as its caregiver may see them. */
+/** The recipient of each active link, as its caregiver may see them, named for `viewerId`. */
 export async function describeLinkedPeople(
   queries: Queries,
   activeLinks: CareLinkRow[],
+  viewerId: string,
 ): Promise<LinkedPerson[]> {
   const personIds = activeLinks.map(({ recipientId }) => recipientId);
-  const getName = await loadDisplayNames(queries, personIds);
+  const getCircleName = await loadCircleNames(queries, viewerId, personIds);
   const people = await queries.find(peopleTable, { id: { in: personIds } });
   const lastSyncById = new Map(people.map(({ id, lastSyncAt }) => [id, lastSyncAt]));
 
@@ -30,6 +31,6 @@ export async function describeLinkedPeople(
     const permissions = expandPermissions(isGuardian ? PERMISSIONS : link.permissions);
     const readsDatedData = permissions.some((permission) => DATED_PERMISSIONS.includes(permission));
     const lastSyncAt = readsDatedData ? (lastSyncById.get(id) ?? null) : null;
-    return { id, linkId, name: getName(id), permissions, isGuardian, lastSyncAt };
+    return { id, linkId, ...getCircleName(id), permissions, isGuardian, lastSyncAt };
   });
 }

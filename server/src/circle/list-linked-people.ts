@@ -13,7 +13,7 @@ export const listLinkedPeople: Handler<'listLinkedPeople'> = async (
   );
   const activeLinks = links.filter(({ status }) => status === 'active');
   return {
-    people: await describeLinkedPeople(store, activeLinks),
+    people: await describeLinkedPeople(store, activeLinks, accountId),
     // A requester receives no data about the recipient until accepted, not even a name.
     requests: links
       .filter(({ status }) => status === 'pending')

@@ -12,6 +12,7 @@ import assistant from './011-assistant';
 import plans from './012-plans';
 import family from './013-family';
 import deletionIndexes from './014-deletion-indexes';
+import linkNicknames from './015-link-nicknames';
 
 /** Plain SQL, applied in name order. A released migration is never edited; add another. */
 export const migrations = {
@@ -29,4 +30,5 @@ export const migrations = {
   '012-plans': plans,
   '013-family': family,
   '014-deletion-indexes': deletionIndexes,
+  '015-link-nicknames': linkNicknames,
 };

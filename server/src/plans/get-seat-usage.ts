@@ -1,8 +1,8 @@
 import type { FamilyUsage } from '@steady/domain/api/plans';
 import { getCaregiverLimit, type FamilySeats } from '@steady/domain/plans/seats';
+import { loadCircleNames } from '../access/circle-names';
 import { requireFullAccess } from '../access/resolve-access';
 import type { Handler } from '../api/handler';
-import { loadDisplayNames } from '../records/display-names';
 import type { Queries } from '../store/store';
 import { listCaregiverIds, listSeatCandidateIds, loadFamilySeats } from './family-seats';
 import { loadEntitlement } from './load-entitlement';
@@ -13,11 +13,11 @@ async function loadFamilyUsage(
 ): Promise<FamilyUsage> {
   const candidateIds = await listSeatCandidateIds(queries, ownerId);
   const memberIds = [...new Set([...candidateIds, ...seatedIds])].filter((id) => id !== ownerId);
-  const getName = await loadDisplayNames(queries, memberIds);
+  const getCircleName = await loadCircleNames(queries, ownerId, memberIds);
   return {
     capacity,
     usedCount: seatedIds.length,
-    members: memberIds.map((id) => ({ id, name: getName(id), hasSeat: seatedIds.includes(id) })),
+    members: memberIds.map((id) => ({ id, name: getCircleName(id).name, hasSeat: seatedIds.includes(id) })),
   };
 }
 

@@ -1,4 +1,5 @@
 import type { CaregiverLink } from '@steady/domain/api/circle';
+import { hasDuplicateName } from '@steady/domain/circle/duplicate-names';
 import { router } from 'expo-router';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
@@ -14,18 +15,15 @@ import { ReadView } from '../../ui/read-view';
 import { RequestNotice } from './request-notice';
 import { useCaregiverLinks } from './use-caregiver-links';
 
-function CaregiverRow({ link }: { link: CaregiverLink }) {
+function CaregiverRow({ link, showsEmail }: { link: CaregiverLink; showsEmail: boolean }) {
   const { t } = useTranslation();
   const summary = t('circle.caregivers.permissionCount', { count: link.permissions.length });
+  const status = link.isGuardian ? t('circle.caregivers.guardian') : joinDetails(t('circle.caregivers.linked'), summary);
   return (
     <ListRow
       leading={<Avatar name={link.name} />}
       title={link.name}
-      detail={
-        link.isGuardian
-          ? t('circle.caregivers.guardian')
-          : joinDetails(t('circle.caregivers.linked'), summary)
-      }
+      detail={joinDetails(showsEmail && link.email, status)}
       onPress={() => router.push(`/circle/${link.id}`)}
     />
   );
@@ -64,7 +62,7 @@ function CaregiverList({ links, isPrimary }: { links: CaregiverLink[]; isPrimary
       {activeLinks.length > 0 && (
         <List>
           {activeLinks.map((link) => (
-            <CaregiverRow key={link.id} link={link} />
+            <CaregiverRow key={link.id} link={link} showsEmail={hasDuplicateName(link, activeLinks)} />
           ))}
         </List>
       )}

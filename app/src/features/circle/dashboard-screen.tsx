@@ -7,6 +7,7 @@ import { UnmarkedDoses } from '../health/doses/unmarked-doses';
 import { DashboardSections } from '../insights/dashboard-sections';
 import { DashboardLinks } from './dashboard-links';
 import { useLinkedPerson } from './linked-person-context';
+import { DuplicateNameNotice, NicknameButton } from './nickname-controls';
 import { UnlinkButton } from './unlink-button';
 import { useFormatAge } from './use-format-age';
 
@@ -22,6 +23,7 @@ export function DashboardScreen() {
 
   return (
     <Screen width="full" title={name} subtitle={subtitle}>
+      {!viewAs && person.isNameDuplicate && <DuplicateNameNotice person={person} />}
       <TwoColumns
         first={
           <>
@@ -36,6 +38,7 @@ export function DashboardScreen() {
           </>
         }
       />
+      {!viewAs && !person.isNameDuplicate && <NicknameButton variant="plain" person={person} />}
       {!viewAs && !isGuardian && <UnlinkButton linkId={linkId} name={name} side="asCaregiver" />}
     </Screen>
   );

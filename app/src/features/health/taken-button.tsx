@@ -10,6 +10,7 @@ import { Text } from '../../ui/text';
 import { formatMedicationTitle } from './describe-medication';
 import { useDayFormatter } from './use-day-formatter';
 import { useDoseActions } from './use-dose-actions';
+import { useOwnerName } from './use-owner-name';
 
 /** Marks `dose` as taken now. It asks first if the dose is hours away. */
 export function TakenButton({
@@ -20,6 +21,7 @@ export function TakenButton({
   const { clock } = useDevice();
   const { formatDayAndTime } = useDayFormatter();
   const { markNow } = useDoseActions();
+  const ownerName = useOwnerName();
   const [isConfirming, setIsConfirming] = useState(false);
 
   async function markTaken(): Promise<void> {
@@ -41,7 +43,7 @@ export function TakenButton({
           onCancel={() => setIsConfirming(false)}
         >
           <Text>
-            {joinDetails(formatMedicationTitle(dose.medication), formatDayAndTime(dose.dueAt))}
+            {joinDetails(ownerName, formatMedicationTitle(dose.medication), formatDayAndTime(dose.dueAt))}
           </Text>
           <Text>{t('health.dose.earlyText')}</Text>
         </ConfirmSheet>

@@ -12,12 +12,11 @@ import { getLocalDate } from '@steady/domain/time/zone';
 import { useTranslation } from 'react-i18next';
 import { useSubject } from '../../data/subject/subject';
 import { useZones } from '../../data/subject/subject-provider';
-import { useViewer } from '../../data/subject/viewer';
 import { useDevice } from '../../device/device-context';
 import { joinDetails } from '../../i18n/join-details';
 import { useShowMessage } from '../../ui/messages';
 import { useTapLock } from '../../ui/use-tap-lock';
-import { useLinkedPerson } from '../circle/linked-person-context';
+import { useOwnerName } from './use-owner-name';
 
 type MarkTarget = Pick<
   DoseOccurrence,
@@ -27,11 +26,9 @@ type MarkTarget = Pick<
 /** Every write to a dose, each with its message and Undo. */
 export function useDoseActions() {
   const { t } = useTranslation();
-  const { kind, access, viewAs, writeEdits } = useSubject();
-  const linkedName = useLinkedPerson()?.name;
-  const { displayName } = useViewer().preferences;
+  const { access, viewAs, writeEdits } = useSubject();
   // The message stays on screen when a caregiver opens another person.
-  const ownerName = kind === 'managed' ? displayName : linkedName;
+  const ownerName = useOwnerName();
   const { clock, system } = useDevice();
   const zones = useZones();
   const showMessage = useShowMessage();

@@ -25,6 +25,7 @@ export const circle = {
     emptyTitle: 'Nobody is linked yet',
     emptyText: 'Ask the person you support to open Circle and create an invite code.',
     search: 'Search',
+    overview: 'Overview',
     openAlert: 'Open alert',
     unmarkedDose: '{{time}} dose not marked',
     noMatch: 'Nobody has that name. Check the spelling.',
@@ -32,6 +33,13 @@ export const circle = {
     waiting: 'Waiting for an answer',
     sent: 'Request sent {{age}}',
     withdraw: 'Cancel request',
+  },
+  nickname: {
+    choose: 'Choose a name that only I see',
+    field: 'Your name for {{name}}',
+    hint: 'For example, add a surname. It is also used in your notifications. Leave it empty to use their own name.',
+    duplicateTitle: 'You support more than one person called {{name}}',
+    duplicateText: 'Check that this is the right person before you mark or change anything.',
   },
   invite: {
     title: 'Invite a caregiver',

@@ -28,6 +28,7 @@ export const circle: Translation<typeof en.circle> = {
     emptyTitle: 'Aún no hay vínculos',
     emptyText: 'Pide a la persona a la que apoyas que abra Círculo y cree un código de invitación.',
     search: 'Buscar',
+    overview: 'Resumen',
     openAlert: 'Alerta abierta',
     unmarkedDose: 'Dosis sin marcar: {{time}}',
     noMatch: 'Nadie tiene ese nombre. Revisa cómo está escrito.',
@@ -35,6 +36,13 @@ export const circle: Translation<typeof en.circle> = {
     waiting: 'Esperando respuesta',
     sent: 'Solicitud enviada: {{age}}',
     withdraw: 'Cancelar solicitud',
+  },
+  nickname: {
+    choose: 'Elegir un nombre que solo veo yo',
+    field: 'Tu nombre para {{name}}',
+    hint: 'Por ejemplo, añade un apellido. También se usa en tus notificaciones. Déjalo vacío para usar su propio nombre.',
+    duplicateTitle: 'Apoyas a más de una persona que se llama {{name}}',
+    duplicateText: 'Comprueba que es la persona correcta antes de marcar o cambiar algo.',
   },
   invite: {
     title: 'Invitar a una persona de apoyo',

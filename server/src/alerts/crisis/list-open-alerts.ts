@@ -1,7 +1,7 @@
 import { ALERT_OPEN_DURATION_MS } from '@steady/domain/alerts/alert';
 import { findActiveLinks } from '../../access/active-links';
+import { loadCircleNames } from '../../access/circle-names';
 import type { Handler } from '../../api/handler';
-import { loadDisplayNames } from '../../records/display-names';
 import { alertsTable, deliveriesTable } from '../tables';
 
 export const listOpenAlerts: Handler<'listOpenAlerts'> = async (
@@ -19,15 +19,16 @@ export const listOpenAlerts: Handler<'listOpenAlerts'> = async (
     { id: { in: deliveries.map(({ alertId }) => alertId) }, resolvedAt: null },
     { orderBy: 'receivedAt' },
   );
+  if (unresolved.length === 0) return { alerts: [] };
   const latestByOwner = new Map(unresolved.map((alert) => [alert.ownerId, alert]));
-  const getName = await loadDisplayNames(store, [...latestByOwner.keys()]);
+  const getCircleName = await loadCircleNames(store, accountId);
 
   const alerts = deliveries.flatMap(({ alertId, ownerId, seenAt, response }) => {
     const alert = latestByOwner.get(ownerId);
     // Time runs from when this caregiver saw it, so an unseen alert stays.
     const hasExpired = seenAt !== null && clock.now() - seenAt > ALERT_OPEN_DURATION_MS;
     return alert?.id === alertId && !hasExpired
-      ? { ...alert, ownerName: getName(ownerId), response }
+      ? { ...alert, ownerName: getCircleName(ownerId).name, response }
       : [];
   });
   return { alerts: alerts.toSorted((first, second) => second.receivedAt - first.receivedAt) };

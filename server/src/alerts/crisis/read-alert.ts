@@ -1,6 +1,6 @@
+import { loadCircleNames } from '../../access/circle-names';
 import { notifyWithGuardians } from '../../access/guardians';
 import type { Handler } from '../../api/handler';
-import { loadPreferences } from '../../records/find-records';
 import { deliveriesTable } from '../tables';
 import { requireReceivedAlert } from './received-alerts';
 
@@ -16,6 +16,6 @@ export const readAlert: Handler<'readAlert'> = async ({ id }, { store, clock, ac
       await notifyWithGuardians(transaction, [alert.ownerId]);
     });
   }
-  const { displayName } = await loadPreferences(store, alert.ownerId);
-  return { ...alert, ownerName: displayName, response: delivery.response };
+  const getCircleName = await loadCircleNames(store, accountId);
+  return { ...alert, ownerName: getCircleName(alert.ownerId).name, response: delivery.response };
 };

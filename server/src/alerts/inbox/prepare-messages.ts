@@ -4,8 +4,8 @@ import type { Language } from '@steady/domain/fields';
 import { getLatestValue } from '@steady/domain/schedule/timeline';
 import { getLocalDate, getWallTime } from '@steady/domain/time/zone';
 import { findActiveLinks, hasLinkPermission } from '../../access/active-links';
+import { loadCircleNames } from '../../access/circle-names';
 import type { ServerContext } from '../../context';
-import { loadDisplayNames } from '../../records/display-names';
 import { loadPreferences } from '../../records/find-records';
 import { loadZones } from '../load-zones';
 import type { MessageRow } from '../tables';
@@ -42,11 +42,11 @@ export async function prepareMessages(
 ): Promise<PreparedMessage[]> {
   if (rows.length === 0) return [];
   const actorIds = rows.map(({ actorId }) => actorId);
-  const [links, preferences, zones, getName] = await Promise.all([
+  const [links, preferences, zones, getCircleName] = await Promise.all([
     findActiveLinks(store, { id: { in: rows.map(({ linkId }) => linkId) } }),
     loadPreferences(store, receiverId),
     loadZones(store, receiverId),
-    loadDisplayNames(store, actorIds),
+    loadCircleNames(store, receiverId, actorIds),
   ]);
   const { language } = preferences;
 
@@ -56,7 +56,7 @@ export async function prepareMessages(
     if (!link || (permission && !hasLinkPermission(link, permission))) return [];
 
     const time = formatInstant(at, clock.now(), language, getLatestValue(zones));
-    const [title, body] = MESSAGE_TEXTS[language][kind](getName(actorId), time);
+    const [title, body] = MESSAGE_TEXTS[language][kind](getCircleName(actorId).name, time);
     const { isUrgent } = MESSAGE_RULES[kind];
     const worded = { title, body, isUrgent, payload: { messageId, receiverId, path } };
     return { row, worded, preferences };

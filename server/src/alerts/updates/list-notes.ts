@@ -1,4 +1,5 @@
 import { requireOwnLink } from '../../access/active-links';
+import { loadCircleNames } from '../../access/circle-names';
 import type { Handler } from '../../api/handler';
 import { loadDisplayNames } from '../../records/display-names';
 import { notesTable } from '../tables';
@@ -13,12 +14,10 @@ export const listNotes: Handler<'listNotes'> = async ({ linkId }, { store, accou
     { linkId },
     { orderBy: 'at', order: 'desc', limit: MAX_NOTE_COUNT },
   );
-  const getName = await loadDisplayNames(store, [
-    otherId,
-    ...new Set(rows.map(({ authorId }) => authorId)),
-  ]);
+  const getCircleName = await loadCircleNames(store, accountId, [otherId]);
+  const getName = await loadDisplayNames(store, [...new Set(rows.map(({ authorId }) => authorId))]);
   return {
-    otherName: getName(otherId),
+    otherName: getCircleName(otherId).name,
     notes: rows.map(({ id, authorId, text, at }) => ({
       id,
       authorId,

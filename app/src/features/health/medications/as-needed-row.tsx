@@ -18,6 +18,7 @@ import { DoseTimeForm } from '../doses/dose-time-form';
 import { useDayFormatter } from '../use-day-formatter';
 import { useDoseActions } from '../use-dose-actions';
 import { useMarkAuthor } from '../use-mark-author';
+import { useOwnerName } from '../use-owner-name';
 
 function useLastTakenText(medicationId: string): string {
   const { t } = useTranslation();
@@ -50,6 +51,7 @@ export function AsNeededRow({ medication }: { medication: RecordOf<'medication'>
   const { now, zone } = useSubjectTime();
   const { canMark, recordAsNeededDose } = useDoseActions();
   const lastTakenText = useLastTakenText(medication.id);
+  const ownerName = useOwnerName();
   const [sheet, setSheet] = useState<'now' | 'otherTime' | null>(null);
   const title = formatMedicationTitle(medication);
 
@@ -75,7 +77,7 @@ export function AsNeededRow({ medication }: { medication: RecordOf<'medication'>
         />
       )}
       {sheet && (
-        <Sheet title={title} closeLabel={t('common.cancel')} onClose={() => setSheet(null)}>
+        <Sheet title={joinDetails(ownerName, title)} closeLabel={t('common.cancel')} onClose={() => setSheet(null)}>
           <Text variant="strong">{lastTakenText}</Text>
           {!!medication.instructions && <Text>{medication.instructions}</Text>}
           {sheet === 'otherTime' ? (
