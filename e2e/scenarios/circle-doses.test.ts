@@ -57,7 +57,11 @@ async function addPerson(edits) {
 
 test("each person's dose comes from their own schedule, marks and zone", async () => {
   const zone = 'Asia/Tokyo';
-  const zoneEdit = { entity: 'zoneChange', id: 'move', data: { zone, from: server.clock.now() + 60_000 } };
+  const zoneEdit = {
+    entity: 'zoneChange',
+    id: 'move',
+    data: { zone, from: server.clock.now() + 60_000 },
+  };
   await addPerson([buildDailyMedicationEdit(['20:00']), buildTakenEdit(server)]);
   await addPerson([buildDailyMedicationEdit(['20:00'])]);
   await addPerson([buildDailyMedicationEdit(['02:00']), zoneEdit]);
@@ -88,5 +92,7 @@ test('a caregiver\'s "last taken" receives no other medication\'s marks', async 
   const { reader } = createLinkedSubject({ callApi }, { ownerId: sam.id, permissions: ['health'] });
 
   expect(await loadLastTakenMark(reader, 'rare')).toMatchObject({ id: 'rare-mark' });
-  expect(callApi.mock.settledResults).toMatchObject([{ value: { records: [{ id: 'rare-mark' }] } }]);
+  expect(callApi.mock.settledResults).toMatchObject([
+    { value: { records: [{ id: 'rare-mark' }] } },
+  ]);
 });

@@ -57,11 +57,14 @@ test('the dashboard, alerts, messages, notes and seats use the same name', async
   expect(family.members.map(({ name }) => name)).toContain('Sam Okafor');
 });
 
-test.each(['', 'Sam Okafor'])('viewAs gives the plain name with nickname "%s"', async (nickname) => {
-  await setNickname(nickname);
-  const { person } = await sam.callApi('getLinkedPerson', { ownerId: sam.id, viewAs: alex.id });
-  expect(person).toMatchObject({ name: 'Sam', nickname: '', isNameDuplicate: false });
-});
+test.each(['', 'Sam Okafor'])(
+  'viewAs gives the plain name with nickname "%s"',
+  async (nickname) => {
+    await setNickname(nickname);
+    const { person } = await sam.callApi('getLinkedPerson', { ownerId: sam.id, viewAs: alex.id });
+    expect(person).toMatchObject({ name: 'Sam', nickname: '', isNameDuplicate: false });
+  },
+);
 
 test('unlinking deletes the nickname', async () => {
   await setNickname('Sam Okafor');

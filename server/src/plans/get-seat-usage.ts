@@ -17,7 +17,11 @@ async function loadFamilyUsage(
   return {
     capacity,
     usedCount: seatedIds.length,
-    members: memberIds.map((id) => ({ id, name: getCircleName(id).name, hasSeat: seatedIds.includes(id) })),
+    members: memberIds.map((id) => ({
+      id,
+      name: getCircleName(id).name,
+      hasSeat: seatedIds.includes(id),
+    })),
   };
 }
 

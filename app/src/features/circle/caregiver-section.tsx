@@ -18,7 +18,9 @@ import { useCaregiverLinks } from './use-caregiver-links';
 function CaregiverRow({ link, showsEmail }: { link: CaregiverLink; showsEmail: boolean }) {
   const { t } = useTranslation();
   const summary = t('circle.caregivers.permissionCount', { count: link.permissions.length });
-  const status = link.isGuardian ? t('circle.caregivers.guardian') : joinDetails(t('circle.caregivers.linked'), summary);
+  const status = link.isGuardian
+    ? t('circle.caregivers.guardian')
+    : joinDetails(t('circle.caregivers.linked'), summary);
   return (
     <ListRow
       leading={<Avatar name={link.name} />}
@@ -62,7 +64,11 @@ function CaregiverList({ links, isPrimary }: { links: CaregiverLink[]; isPrimary
       {activeLinks.length > 0 && (
         <List>
           {activeLinks.map((link) => (
-            <CaregiverRow key={link.id} link={link} showsEmail={hasDuplicateName(link, activeLinks)} />
+            <CaregiverRow
+              key={link.id}
+              link={link}
+              showsEmail={hasDuplicateName(link, activeLinks)}
+            />
           ))}
         </List>
       )}

@@ -5,13 +5,11 @@ import {
   type CheckIn,
   type CheckInInput,
 } from '@steady/domain/emotions/check-in';
-import { listSuggestions } from '@steady/domain/emotions/suggestions';
 import type { EmotionEntry } from '@steady/domain/entities/emotions';
 import type { RecordOf } from '@steady/domain/records/record';
 import { getValueAt } from '@steady/domain/schedule/timeline';
 import { getLocalDate, getWallTime } from '@steady/domain/time/zone';
 import { router } from 'expo-router';
-import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import { useMemo, useState } from 'react';
@@ -21,13 +19,13 @@ import { useZones } from '../../data/subject/subject-provider';
 import { useDevice } from '../../device/device-context';
 import { Button } from '../../ui/button';
 import { ToggleField } from '../../ui/fields/toggle-field';
-import { MainButton } from '../../ui/main-button';
 import { useShowMessage } from '../../ui/messages';
 import { Screen } from '../../ui/screen';
 import { DraftNotice } from '../forms/draft-notice';
 import { useDraftForm } from '../forms/use-draft-form';
 import { CheckInDetails } from './check-in-details';
 import { CheckInQuestions } from './check-in-questions';
+import { SaveCheckInButton } from './save-check-in-button';
 import { useKnownTags } from './use-known-tags';
 
 function hasDetails({ trigger, behaviors, note, localTime }: CheckInInput): boolean {
@@ -37,7 +35,7 @@ function hasDetails({ trigger, behaviors, note, localTime }: CheckInInput): bool
 /** `entry` is null for a new check-in. */
 export function CheckInEditor({ entry }: { entry: RecordOf<'emotionEntry'> | null }) {
   const { t } = useTranslation();
-  const { clock, system } = useDevice();
+  const { clock } = useDevice();
   const { writeEdits, basePath } = useSubject();
   const showMessage = useShowMessage();
   const knownTags = useKnownTags();
@@ -47,12 +45,10 @@ export function CheckInEditor({ entry }: { entry: RecordOf<'emotionEntry'> | nul
     schema,
     initialValues: toCheckInInput(entry),
   });
-  const [id] = useState(() => entry?.id ?? system.createId());
   const [areDetailsOpen, setAreDetailsOpen] = useState(() => hasDetails(form.values));
 
   const getDefaultInstant = () => entry?.at ?? clock.now();
-  const writeEntry = (data: EmotionEntry | null) =>
-    writeEdits([{ entity: 'emotionEntry', id, data }]);
+  const openHistory = () => router.dismissTo(`${basePath}/emotions`);
 
   function showTimeFields(): void {
     const instant = getDefaultInstant();
@@ -60,37 +56,31 @@ export function CheckInEditor({ entry }: { entry: RecordOf<'emotionEntry'> | nul
     form.bindField('localTime').onChange(localTime);
   }
 
-  async function saveEntry(checkIn: CheckIn): Promise<void> {
-    const data = buildEmotionEntry(checkIn, {
+  const buildEntry = (checkIn: CheckIn) =>
+    buildEmotionEntry(checkIn, {
       defaultInstant: getDefaultInstant(),
       zone,
       knownTriggers: knownTags.triggers,
     });
-    await writeEntry(data);
-    const isAboutNow = !entry && !checkIn.localTime;
-    if (isAboutNow && listSuggestions(data).cards.length > 0) {
-      router.replace(`${basePath}/emotions/suggestions?entryId=${id}`);
-    } else {
-      showMessage({ text: t('emotions.checkIn.saved') });
-      router.dismissTo(`${basePath}/emotions`);
-    }
-  }
 
-  async function deleteEntry(): Promise<void> {
+  async function deleteEntry(id: string): Promise<void> {
+    const writeEntry = (data: EmotionEntry | null) =>
+      writeEdits([{ entity: 'emotionEntry', id, data }]);
     await form.clearDraft();
     await writeEntry(null);
     showMessage({ text: t('emotions.checkIn.deleted'), onUndo: () => writeEntry(entry) });
-    router.dismissTo(`${basePath}/emotions`);
+    openHistory();
   }
 
   return (
     <Screen
       title={t(entry ? 'emotions.checkIn.editTitle' : 'emotions.checkIn.title')}
       mainAction={
-        <MainButton
-          icon={Check}
-          label={t('emotions.checkIn.save')}
-          onPress={() => form.submitForm(saveEntry)}
+        <SaveCheckInButton
+          form={form}
+          entryId={entry?.id}
+          buildEntry={buildEntry}
+          onFinish={openHistory}
         />
       }
     >
@@ -110,7 +100,13 @@ export function CheckInEditor({ entry }: { entry: RecordOf<'emotionEntry'> | nul
         hint={t('common.onlyMeHint')}
         {...form.bindField('onlyMe')}
       />
-      {entry && <Button icon={Trash} label={t('emotions.checkIn.delete')} onPress={deleteEntry} />}
+      {entry && (
+        <Button
+          icon={Trash}
+          label={t('emotions.checkIn.delete')}
+          onPress={() => deleteEntry(entry.id)}
+        />
+      )}
     </Screen>
   );
 }

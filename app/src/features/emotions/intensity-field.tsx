@@ -11,6 +11,37 @@ import { getIntensityWord } from './describe-entry';
 const MIN_WIDTH_FOR_ROW = 355;
 /** Wraps "Very mild" before it touches the outline. */
 const MAX_WORD_WIDTH = 62;
+const BAR_STEP_HEIGHT = 5;
+
+/** One rising bar for each level, for someone who reads neither the digit nor the word. */
+function IntensityBars({ intensity, color }: { intensity: Intensity; color: string }) {
+  const height = INTENSITIES.length * BAR_STEP_HEIGHT;
+  return (
+    <View
+      aria-hidden
+      style={{
+        height,
+        width: 33,
+        gap: 2,
+        flexDirection: 'row',
+        alignItems: 'flex-end',
+        justifyContent: 'center',
+      }}
+    >
+      {INTENSITIES.slice(0, intensity).map((level) => (
+        <View
+          key={level}
+          style={{
+            width: 5,
+            height: level * BAR_STEP_HEIGHT,
+            borderRadius: 2,
+            backgroundColor: color,
+          }}
+        />
+      ))}
+    </View>
+  );
+}
 
 export function IntensityField({ value, onChange, ...frame }: FieldProps<Intensity | null>) {
   const { t } = useTranslation();
@@ -41,6 +72,10 @@ export function IntensityField({ value, onChange, ...frame }: FieldProps<Intensi
           isRow ? { flex: 1 } : { flexDirection: 'row', gap: 12, paddingHorizontal: 16 },
         ]}
       >
+        <IntensityBars
+          intensity={intensity}
+          color={isSelected ? colors.onAccent : colors.primary}
+        />
         <Text variant="heading" color={color}>
           {intensity}
         </Text>

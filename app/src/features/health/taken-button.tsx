@@ -43,7 +43,11 @@ export function TakenButton({
           onCancel={() => setIsConfirming(false)}
         >
           <Text>
-            {joinDetails(ownerName, formatMedicationTitle(dose.medication), formatDayAndTime(dose.dueAt))}
+            {joinDetails(
+              ownerName,
+              formatMedicationTitle(dose.medication),
+              formatDayAndTime(dose.dueAt),
+            )}
           </Text>
           <Text>{t('health.dose.earlyText')}</Text>
         </ConfirmSheet>

@@ -5,22 +5,17 @@ import {
   type CheckIn,
   type CheckInInput,
 } from '@steady/domain/emotions/check-in';
-import { listSuggestions } from '@steady/domain/emotions/suggestions';
-import { router } from 'expo-router';
 import type { TFunction } from 'i18next';
-import Check from 'lucide-react-native/icons/check';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSubject } from '../../data/subject/subject';
 import { useSubjectDay } from '../../data/subject/use-now';
 import { useViewer } from '../../data/subject/viewer';
 import { useDevice } from '../../device/device-context';
-import { MainButton } from '../../ui/main-button';
-import { useShowMessage } from '../../ui/messages';
 import { navigateBack } from '../../ui/navigation';
 import { Screen } from '../../ui/screen';
 import { CheckInQuestions } from '../emotions/check-in-questions';
 import { getIntensityWord } from '../emotions/describe-entry';
+import { SaveCheckInButton } from '../emotions/save-check-in-button';
 import { useAppForm } from '../forms/use-app-form';
 import { ReadAloudButton } from '../speech/read-aloud-button';
 
@@ -37,40 +32,19 @@ function getSpokenText({ emotion, intensity, bodySignals = [] }: CheckInInput, t
 /** A new check-in with nothing to type. It cannot open or change an earlier one. */
 export function SimpleCheckInScreen() {
   const { t } = useTranslation();
-  const { clock, system } = useDevice();
-  const { writeEdits } = useSubject();
+  const { clock } = useDevice();
   const { zone } = useSubjectDay();
   const { sound } = useViewer().preferences;
-  const showMessage = useShowMessage();
   const schema = useMemo(() => createCheckInSchema(clock, zone), [clock, zone]);
   const form = useAppForm({ schema, initialValues: toCheckInInput(null) });
 
-  async function saveEntry(checkIn: CheckIn): Promise<void> {
-    const id = system.createId();
-    const data = buildEmotionEntry(checkIn, {
-      defaultInstant: clock.now(),
-      zone,
-      knownTriggers: [],
-    });
-    await writeEdits([{ entity: 'emotionEntry', id, data }]);
-    if (listSuggestions(data).cards.length > 0) {
-      router.replace(`/emotions/suggestions?entryId=${id}`);
-    } else {
-      showMessage({ text: t('emotions.checkIn.saved') });
-      navigateBack();
-    }
-  }
+  const buildEntry = (checkIn: CheckIn) =>
+    buildEmotionEntry(checkIn, { defaultInstant: clock.now(), zone, knownTriggers: [] });
 
   return (
     <Screen
       title={t('today.checkIn')}
-      mainAction={
-        <MainButton
-          icon={Check}
-          label={t('emotions.checkIn.save')}
-          onPress={() => form.submitForm(saveEntry)}
-        />
-      }
+      mainAction={<SaveCheckInButton form={form} buildEntry={buildEntry} onFinish={navigateBack} />}
     >
       <CheckInQuestions form={form} />
       <ReadAloudButton text={getSpokenText(form.values, t)} autoPlay={sound} />

@@ -77,7 +77,11 @@ export function AsNeededRow({ medication }: { medication: RecordOf<'medication'>
         />
       )}
       {sheet && (
-        <Sheet title={joinDetails(ownerName, title)} closeLabel={t('common.cancel')} onClose={() => setSheet(null)}>
+        <Sheet
+          title={joinDetails(ownerName, title)}
+          closeLabel={t('common.cancel')}
+          onClose={() => setSheet(null)}
+        >
           <Text variant="strong">{lastTakenText}</Text>
           {!!medication.instructions && <Text>{medication.instructions}</Text>}
           {sheet === 'otherTime' ? (
