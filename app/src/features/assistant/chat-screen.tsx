@@ -2,8 +2,8 @@ import { formatMessageText } from '@steady/domain/assistant/message-text';
 import { Fragment, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type ScrollView, type LayoutChangeEvent } from 'react-native';
+import { getReadValue } from '../../data/queries/read';
 import { Button } from '../../ui/button';
-import { FormScrollView } from '../../ui/form-scroll-view';
 import { ReadView } from '../../ui/read-view';
 import { ScreenFrame } from '../../ui/screen';
 import { ScreenReaderStatus } from '../../ui/screen-reader-status';
@@ -12,6 +12,7 @@ import { AccountRequired } from '../shell/account-required';
 import { ChatIntroduction } from './chat-introduction';
 import { Composer } from './composer';
 import { MessageBubble } from './message-bubble';
+import { MessageScrollView } from './message-scroll-view';
 import { MessageSheet } from './message-sheet';
 import { SendStatus } from './send-status';
 import { Suggestions } from './suggestions';
@@ -33,7 +34,7 @@ function ScrollAnchor({ onMeasure }: { onMeasure: (y: number) => void }) {
 function Chat() {
   const { t } = useTranslation();
   const sender = useChatSender();
-  const { read, anchorId, showEarlier } = useChatHistory();
+  const { read, showEarlier } = useChatHistory();
   const [selectedMessage, setSelectedMessage] = useState<StoredMessage | null>(null);
   const scrollView = useRef<ScrollView>(null);
   const { state } = sender;
@@ -53,14 +54,14 @@ function Chat() {
     >
       {(heading, footer) => (
         <>
-          <FormScrollView
-            ref={scrollView}
-            keyboardDismissMode="on-drag"
+          <MessageScrollView
+            scrollRef={scrollView}
+            pageCount={getReadValue(read)?.pageCount ?? 1}
             contentContainerStyle={{ paddingHorizontal: 16, paddingVertical: 8, gap: MESSAGE_GAP }}
           >
             {heading}
             <ReadView read={read}>
-              {({ messages, hasEarlier }) => (
+              {({ messages, lastQuestionId, hasEarlier }) => (
                 <>
                   {messages.length === 0 && <ChatIntroduction onSend={sender.sendText} />}
                   {hasEarlier && (
@@ -68,7 +69,7 @@ function Chat() {
                   )}
                   {messages.map((message) => (
                     <Fragment key={message.id}>
-                      {message.id === anchorId && <ScrollAnchor onMeasure={scrollToOffset} />}
+                      {message.id === lastQuestionId && <ScrollAnchor onMeasure={scrollToOffset} />}
                       <MessageBubble message={message} onSelect={setSelectedMessage} />
                     </Fragment>
                   ))}
@@ -81,7 +82,7 @@ function Chat() {
             {hasUnansweredMessage && <ScrollAnchor key={state.status} onMeasure={scrollToOffset} />}
             <SendStatus sender={sender} />
             {footer}
-          </FormScrollView>
+          </MessageScrollView>
           <ScreenReaderStatus
             text={state.status === 'answered' ? formatMessageText(state.answer) : ''}
           />
