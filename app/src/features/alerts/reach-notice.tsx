@@ -12,7 +12,11 @@ export function ReachNotice() {
   const { t } = useTranslation();
   const { subject, updatePreferences } = useViewer();
   const problem = getReadValue(
-    useRemoteQuery('getAlertReach', { ownerId: subject.ownerId }),
+    useRemoteQuery(
+      'getAlertReach',
+      { ownerId: subject.ownerId },
+      { needsPolling: (reach) => !!reach.problem },
+    ),
   )?.problem;
   if (!problem) return null;
 

@@ -2,7 +2,7 @@ import { hasAnyPermission } from '@steady/domain/access/access';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { getReadValue } from '../../data/queries/read';
-import { useRemoteQuery } from '../../data/queries/use-remote-query';
+import { useRemoteQuery, WITHOUT_POLLING } from '../../data/queries/use-remote-query';
 import { useWorkspace } from '../../data/session/session-context';
 import { useSubject } from '../../data/subject/subject';
 import { Button } from '../../ui/button';
@@ -19,7 +19,7 @@ function DoseWatchToggle({ linkId }: { linkId: string }) {
   const { t } = useTranslation();
   const { callApi, signals } = useWorkspace();
   const { viewAs } = useSubject();
-  const watch = getReadValue(useRemoteQuery('getDoseWatch', { linkId }));
+  const watch = getReadValue(useRemoteQuery('getDoseWatch', { linkId }, WITHOUT_POLLING));
   if (!watch) return null;
 
   async function saveWatch(isEnabled: boolean): Promise<void> {

@@ -12,7 +12,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import { getReadValue } from '../../data/queries/read';
-import { useRemoteQuery } from '../../data/queries/use-remote-query';
+import { useRemoteQuery, WITHOUT_POLLING } from '../../data/queries/use-remote-query';
 import { Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme/theme';
 import { ChartLabel } from '../charts/chart-label';
@@ -25,7 +25,7 @@ const MAX_SCALE_BAR_WIDTH = 120;
 /** Draws nothing unless the operator has set a tile address: a tile request discloses the area. */
 export function TileLayer({ view }: { view: MapView }) {
   const { isDark } = useTheme();
-  const tileUrl = getReadValue(useRemoteQuery('getMapSettings', {}))?.tileUrl;
+  const tileUrl = getReadValue(useRemoteQuery('getMapSettings', {}, WITHOUT_POLLING))?.tileUrl;
   if (!tileUrl) return null;
   return (
     <View style={[StyleSheet.absoluteFill, isDark && { opacity: 0.5 }]}>
@@ -45,7 +45,9 @@ export function TileLayer({ view }: { view: MapView }) {
 
 /** The credit that the tiles' license requires. It is a strip, so it hides no point. */
 export function TileAttribution() {
-  const attribution = getReadValue(useRemoteQuery('getMapSettings', {}))?.attribution;
+  const attribution = getReadValue(
+    useRemoteQuery('getMapSettings', {}, WITHOUT_POLLING),
+  )?.attribution;
   if (!attribution) return null;
   return (
     <Text variant="secondary" style={{ paddingHorizontal: 12, paddingVertical: 4 }}>
