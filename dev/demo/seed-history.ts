@@ -1,5 +1,6 @@
 import { MAX_CHANGES_PER_REQUEST } from '@steady/domain/api/records';
 import { buildZoneTimeline, getValueAt } from '@steady/domain/schedule/timeline';
+import { splitIntoBatches } from '@steady/domain/split-into-batches';
 import type { ServerContext } from '@steady/server/context';
 import { applyEdits } from '@steady/server/records/apply-edits';
 import { createRecordReader } from '@steady/server/records/find-records';
@@ -19,8 +20,8 @@ export async function writeHistory(
   const origin = { ownerId, actorId: ownerId, now: options.now };
 
   await applyEdits(transaction, { ...origin, now: startedAt }, setupEdits);
-  for (let index = 0; index < dailyEdits.length; index += MAX_CHANGES_PER_REQUEST) {
-    await applyEdits(transaction, origin, dailyEdits.slice(index, index + MAX_CHANGES_PER_REQUEST));
+  for (const batch of splitIntoBatches(dailyEdits, MAX_CHANGES_PER_REQUEST)) {
+    await applyEdits(transaction, origin, batch);
   }
 }
 

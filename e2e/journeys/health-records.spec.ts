@@ -3,7 +3,7 @@ import { createTestAccount } from '@steady/dev/testing/test-account';
 import { addDays } from '@steady/domain/time/local-date';
 import { reloadApp, waitForAppIdle } from '../support/app-activity';
 import { expect, test } from '../support/fixtures';
-import { buildLogEdit } from '../support/health-edits';
+import { buildAppointmentEdit, buildLogEdit } from '../support/health-edits';
 
 test('an over-long log entry gets a message, and its draft survives a restart', async ({
   server,
@@ -80,4 +80,31 @@ test('a calendar file is previewed, imported and exported', async ({ server, ope
   expect(await readFile(await (await download).path(), 'utf8')).toContain(
     'DTSTART:20270625T090000Z',
   );
+});
+
+test('scrolling reaches the oldest of 250 past appointments', async ({ server, openApp }) => {
+  const account = await createTestAccount(server);
+  await account.writeEdits(
+    Array.from({ length: 250 }, (_, index) =>
+      buildAppointmentEdit(`visit-${index}`, {
+        title: `Visit ${index}`,
+        date: addDays('2027-06-09', -index),
+        start: null,
+      }),
+    ),
+  );
+  const page = await openApp({ account, path: '/health?tab=appointments' });
+  await page.getByRole('button', { name: 'Show past' }).click();
+  const titles = page.getByText(/^Visit/);
+  await expect(titles.first()).toHaveText('Visit 0');
+
+  await expect
+    .poll(
+      async () => {
+        await titles.last().evaluate((title) => title.scrollIntoView());
+        return titles.last().textContent();
+      },
+      { intervals: [50] },
+    )
+    .toBe('Visit 249');
 });

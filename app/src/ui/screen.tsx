@@ -141,6 +141,8 @@ export function ListScreen<Item>({
           tabIndex={SCROLL_TAB_INDEX}
           // Android's default detaches a field that the keyboard pushes out of view, which blurs it.
           removeClippedSubviews={false}
+          // The default renders 21 screens of rows.
+          windowSize={5}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[CONTENT_STYLE, { gap: 12 }]}
           ListHeaderComponent={

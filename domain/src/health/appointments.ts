@@ -1,3 +1,4 @@
+import type { RecordRange } from '../records/range';
 import type { RecordReader } from '../records/reader';
 import type { RecordOf } from '../records/record';
 import { MINUTE_MS } from '../time/clock';
@@ -11,7 +12,7 @@ const DEFAULT_DURATION_MIN = 60;
 export const DEFAULT_REMINDER_MIN = 60;
 /** The stored date is from the zone in which it was saved, which can be 26 hours from another. */
 const ZONE_MARGIN_DAYS = 2;
-const NEXT_APPOINTMENT_CANDIDATE_COUNT = 200;
+export const APPOINTMENT_PAGE_SIZE = 200;
 
 /** A timed appointment is an instant, so after travel its date can differ from the stored one. */
 export function getAppointmentDate({ date, start }: AppointmentTiming, zone: string): string {
@@ -23,19 +24,27 @@ function hasEnded({ date, start, durationMin }: AppointmentTiming, now: number, 
   return start + (durationMin ?? DEFAULT_DURATION_MIN) * MINUTE_MS < now;
 }
 
-/** Keeps the order of `appointments` for `upcoming`, and reverses it for `past`. */
+/** Both lists keep the order of `appointments`. */
 export function splitAppointments(appointments: Appointment[], now: number, today: string) {
   return {
     upcoming: appointments.filter((appointment) => !hasEnded(appointment, now, today)),
-    past: appointments.filter((appointment) => hasEnded(appointment, now, today)).reverse(),
+    past: appointments.filter((appointment) => hasEnded(appointment, now, today)),
+  };
+}
+
+/** Each range starts near `today`, and they overlap. Pass its records to `splitAppointments`. */
+export function getAppointmentRanges(today: string): Record<'upcoming' | 'past', RecordRange> {
+  return {
+    upcoming: { from: addDays(today, -ZONE_MARGIN_DAYS) },
+    past: { before: addDays(today, ZONE_MARGIN_DAYS + 1), order: 'desc' },
   };
 }
 
 /** The first appointments that can be upcoming on `today`. Pass them to `splitAppointments`. */
 export function loadNextAppointments(reader: RecordReader, today: string): Promise<Appointment[]> {
   return reader.list('appointment', {
-    from: addDays(today, -ZONE_MARGIN_DAYS),
-    limit: NEXT_APPOINTMENT_CANDIDATE_COUNT,
+    ...getAppointmentRanges(today).upcoming,
+    limit: APPOINTMENT_PAGE_SIZE,
   });
 }
 

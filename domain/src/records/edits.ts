@@ -6,7 +6,7 @@ import {
   type EntityName,
 } from '../entities/registry';
 import { computeSortKey } from './range';
-import { formatRecordKey, indexRecords, type SyncRecord } from './record';
+import { indexRecords, type SyncRecord } from './record';
 
 /** A write of one record. Null `data` deletes it. Fields that `data` omits keep their value. */
 export type RecordEdit =
@@ -56,7 +56,7 @@ export function buildRecords(
   author: EditAuthor,
 ): SyncRecord[] {
   const storedByKey = indexRecords(storedRecords);
-  const lastEditByKey = new Map(edits.map((edit) => [formatRecordKey(edit), edit]));
+  const lastEditByKey = indexRecords(edits);
 
   return [...lastEditByKey].flatMap(([key, edit]) => {
     const stored = storedByKey.get(key);

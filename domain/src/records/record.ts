@@ -32,7 +32,7 @@ export function formatRecordKey({ entity, id }: RecordKey): string {
   return `${entity}/${id}`;
 }
 
-export function indexRecords<Row extends RecordKey>(records: Row[]): Map<string, Row> {
+export function indexRecords<Row extends RecordKey>(records: readonly Row[]): Map<string, Row> {
   return new Map(records.map((record) => [formatRecordKey(record), record]));
 }
 

@@ -2,6 +2,7 @@ import type { EntityName } from '@steady/domain/entities/registry';
 import { MIN_LIVE_SORT_KEY, type RecordRange } from '@steady/domain/records/range';
 import type { RecordReader } from '@steady/domain/records/reader';
 import { parseRecord, type RecordOf } from '@steady/domain/records/record';
+import { mapPausably, runInSlices } from '@steady/domain/time/pausable';
 import type { Database } from '../database/database';
 import { decodeRow, selectRows, selectRowsByKey, type RecordRow } from './record-rows';
 import { isUnreadableRow } from './unreadable-records';
@@ -26,13 +27,11 @@ export function createLocalReader(
   ownerId: string,
   onUnreadableRow: (row: RecordRow) => void,
 ): RecordReader {
-  function parseRows<Name extends EntityName>(rows: RecordRow[]): RecordOf<Name>[] {
-    return rows.flatMap((row) => {
-      const record = decodeRow(row);
-      const parsed = record && parseRecord<Name>(record);
-      if (!parsed && isUnreadableRow(row)) onUnreadableRow(row);
-      return parsed ?? [];
-    });
+  function parseRow<Name extends EntityName>(row: RecordRow): RecordOf<Name> | null {
+    const record = decodeRow(row);
+    const parsed = record && parseRecord<Name>(record);
+    if (!parsed && isUnreadableRow(row)) onUnreadableRow(row);
+    return parsed;
   }
 
   return {
@@ -51,11 +50,12 @@ export function createLocalReader(
           limit ?? NO_LIMIT,
         ],
       );
-      return parseRows(rows);
+      const records = await runInSlices(mapPausably(rows, parseRow<typeof entity>));
+      return records.filter((record) => record !== null);
     },
     async get(entity, id) {
-      const rows = await selectRowsByKey(database.execute, ownerId, [{ entity, id }]);
-      return parseRows<typeof entity>(rows)[0] ?? null;
+      const [row] = await selectRowsByKey(database.execute, ownerId, [{ entity, id }]);
+      return row ? parseRow<typeof entity>(row) : null;
     },
   };
 }

@@ -2,14 +2,18 @@ import { ApiError } from '@steady/domain/api/errors';
 import { SINGLETON_ID } from '@steady/domain/entities/define-entity';
 import { buildRecords, type EditAuthor, type UncheckedEdit } from '@steady/domain/records/edits';
 import type { RecordReader } from '@steady/domain/records/reader';
-import type { SyncRecord } from '@steady/domain/records/record';
+import { indexRecords, type SyncRecord } from '@steady/domain/records/record';
 import { decodeRecordTuple, type RecordTuple } from '@steady/domain/records/record-tuple';
+import { splitIntoBatches } from '@steady/domain/split-into-batches';
 import type { Database, Execute } from '../database/database';
 import { createEmitter } from '../observable';
 import { hasAccountRecords } from '../session/data-loss';
 import { createLocalReader } from './local-reader';
 import { decodeRow, selectRowsByKey, upsertRecords, type RecordRow } from './record-rows';
 import { createUnreadableRecords } from './unreadable-records';
+
+/** An import is validated in batches, so that the screen responds between them. */
+const EDITS_PER_BATCH = 1000;
 
 export interface RecordChange {
   ownerId: string;
@@ -69,6 +73,21 @@ export function createRecordStore(
     }
   }
 
+  async function writeBatch(
+    execute: Execute,
+    ownerId: string,
+    edits: UncheckedEdit[],
+    author: EditAuthor,
+  ): Promise<SyncRecord[]> {
+    const rows = await selectRowsByKey(execute, ownerId, edits);
+    await requireLocalCopies(execute, ownerId, edits, rows);
+    // A damaged unsent row has no fields to keep, but the new stamp must still exceed its own.
+    const stored = rows.map((row) => decodeRow(row) ?? { ...row, data: {} });
+    const records = buildRecords(edits, stored, author);
+    await upsertRecords(execute, ownerId, records, 'pending');
+    return records;
+  }
+
   /**
    * The device's one write path: stores all of `edits` and marks them pending, or stores none.
    * No record is stamped before `minStamp`.
@@ -79,16 +98,12 @@ export function createRecordStore(
     minStamp = 0,
   ): Promise<void> {
     const written = await database.transaction(async (execute) => {
-      const rows = await selectRowsByKey(execute, ownerId, edits);
-      await requireLocalCopies(execute, ownerId, edits, rows);
-      // A damaged unsent row has no fields to keep, but the new stamp must still exceed its own.
-      const stored = rows.map((row) => decodeRow(row) ?? { ...row, data: {} });
       const author = getAuthor(ownerId);
-      const records = buildRecords(edits, stored, {
-        ...author,
-        now: Math.max(author.now, minStamp),
-      });
-      await upsertRecords(execute, ownerId, records, 'pending');
+      const now = Math.max(author.now, minStamp);
+      const records: SyncRecord[] = [];
+      for (const batch of splitIntoBatches([...indexRecords(edits).values()], EDITS_PER_BATCH)) {
+        records.push(...(await writeBatch(execute, ownerId, batch, { ...author, now })));
+      }
       return records;
     });
     announceChange(ownerId, written, 'edit');

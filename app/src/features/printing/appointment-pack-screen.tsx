@@ -1,6 +1,7 @@
 import { loadAppointmentPack } from '@steady/domain/health/appointment-pack';
 import {
   getAppointmentDate,
+  loadNextAppointments,
   splitAppointments,
   type Appointment,
 } from '@steady/domain/health/appointments';
@@ -9,7 +10,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getReadValue, mapRead, type Read } from '../../data/queries/read';
-import { useRecords } from '../../data/queries/use-records';
+import { useRecordQuery } from '../../data/queries/use-records';
 import { useSubject } from '../../data/subject/subject';
 import { useZones } from '../../data/subject/subject-provider';
 import { useSubjectTime } from '../../data/subject/use-now';
@@ -32,9 +33,14 @@ const DAY_COUNTS = [7, 30];
 /** The appointment `requestedId`, or else the next few. */
 function useOfferedAppointments(requestedId: string | undefined): Read<Appointment[]> {
   const { now, today } = useSubjectTime();
-  return mapRead(useRecords('appointment'), (appointments) =>
+  const read = useRecordQuery(['offeredAppointments', requestedId, today], async (reader) => {
+    if (!requestedId) return loadNextAppointments(reader, today);
+    const appointment = await reader.get('appointment', requestedId);
+    return appointment ? [appointment] : [];
+  });
+  return mapRead(read, (appointments) =>
     requestedId
-      ? appointments.filter(({ id }) => id === requestedId)
+      ? appointments
       : splitAppointments(appointments, now, today).upcoming.slice(0, OFFERED_APPOINTMENT_COUNT),
   );
 }

@@ -1,9 +1,13 @@
-import { splitAppointments } from '@steady/domain/health/appointments';
+import {
+  APPOINTMENT_PAGE_SIZE,
+  getAppointmentRanges,
+  splitAppointments,
+} from '@steady/domain/health/appointments';
 import CalendarSync from 'lucide-react-native/icons/calendar-sync';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getReadValue } from '../../../data/queries/read';
-import { useRecords } from '../../../data/queries/use-records';
+import { usePagedRecords } from '../../../data/queries/use-paged-records';
 import { useCanWrite } from '../../../data/subject/use-can-write';
 import { useSubjectTime } from '../../../data/subject/use-now';
 import { Button } from '../../../ui/button';
@@ -41,9 +45,10 @@ export function AppointmentsTab({ tabs }: { tabs: ReactNode }) {
   const openRoute = useOpenHealthRoute();
   const canEdit = useCanWrite('appointment');
   const [showsPast, setShowsPast] = useState(false);
-  const read = useRecords('appointment');
-  const { upcoming, past } = splitAppointments(getReadValue(read) ?? [], now, today);
-  const appointments = showsPast ? past : upcoming;
+  const listName = showsPast ? 'past' : 'upcoming';
+  const range = getAppointmentRanges(today)[listName];
+  const { read, loadNextPage } = usePagedRecords('appointment', range, APPOINTMENT_PAGE_SIZE);
+  const appointments = splitAppointments(getReadValue(read)?.records ?? [], now, today)[listName];
 
   return (
     <ListScreen
@@ -52,6 +57,7 @@ export function AppointmentsTab({ tabs }: { tabs: ReactNode }) {
       footer={canEdit && <AddButton label={t('health.appointment.add')} path="edit-appointment" />}
       list={{
         data: appointments,
+        onEndReached: loadNextPage,
         renderItem: ({ item }) => (
           <Panel style={{ paddingVertical: 4 }}>
             <AppointmentRow appointment={item} />
