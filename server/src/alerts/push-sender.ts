@@ -1,8 +1,8 @@
 import type { WordedMessage } from '@steady/domain/api/alerts';
 
-/** `deadToken`: stop using the token. `retry`: send again later. `refused`: the operator must act. */
+/** `unregisteredToken`: stop using the token. `retry`: send again later. `refused`: the operator must act. */
 export interface PushFailure {
-  status: 'deadToken' | 'retry' | 'refused';
+  status: 'unregisteredToken' | 'retry' | 'refused';
   /** The push service's own error code. */
   code: string;
 }

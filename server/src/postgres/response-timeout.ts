@@ -27,7 +27,8 @@ export function enforceResponseTimeout(pool: pg.Pool): void {
   pool.on('connect', (client) => {
     getSocket(client).on('timeout', () => {
       // After a failover the idle connections are broken too, and each would cost another timeout.
-      for (const deadClient of [client, ...idleClients]) getSocket(deadClient).destroy();
+      for (const unresponsiveClient of [client, ...idleClients])
+        getSocket(unresponsiveClient).destroy();
     });
   });
   pool.on('acquire', (client) => {

@@ -5,7 +5,7 @@ import type { PushFailure, PushSender } from '../push-sender';
 
 const TTL_SECONDS = 24 * 60 * 60;
 const FAILURE_STATUSES: Record<string, PushFailure['status']> = {
-  DeviceNotRegistered: 'deadToken',
+  DeviceNotRegistered: 'unregisteredToken',
   MessageRateExceeded: 'retry',
 };
 

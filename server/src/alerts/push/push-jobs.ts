@@ -31,7 +31,7 @@ async function handlePermanentFailure(
   tokenId: string,
   { status, code }: PushFailure,
 ) {
-  if (status === 'deadToken') await store.remove(pushTokensTable, { id: tokenId });
+  if (status === 'unregisteredToken') await store.remove(pushTokensTable, { id: tokenId });
   else log.error({ code }, 'The push service refused a message');
 }
 
