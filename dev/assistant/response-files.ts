@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import { chatMessageSchema, type ReplyAction } from '@steady/domain/entities/assistant';
 import type { Language } from '@steady/domain/fields';
 
-/** On equal scores, an entry of an earlier file wins. docs/local-assistant.md gives the format. */
+/** On equal scores, an entry of an earlier file wins. docs/reference/local-assistant.md gives the format. */
 const CATEGORIES = ['safety', 'scripts', 'tasks', 'guides', 'idioms', 'conversation'] as const;
 type Category = (typeof CATEGORIES)[number];
 

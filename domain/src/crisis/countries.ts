@@ -1,4 +1,4 @@
-/** When each row was last compared with its source. docs/emergency-numbers.md lists the sources. */
+/** When each row was last compared with its source. docs/reference/emergency-numbers.md lists the sources. */
 export const TABLE_CHECK_DATE = '2027-01-08';
 
 export interface CrisisLine {
