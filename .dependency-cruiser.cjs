@@ -34,8 +34,8 @@ module.exports = {
       {
         dynamic: true,
         path: '^app/src/features/',
-        // Each of the other two holds a large library that nothing else imports.
-        pathNot: '/(lazy-exports|bar-plot|calendar-files-screen)\\.tsx?$',
+        // The other holds a large library that nothing else imports.
+        pathNot: '/(lazy-exports|bar-plot)\\.tsx?$',
       },
     ),
     forbidImports(

@@ -3,6 +3,7 @@ import i18next from 'eslint-plugin-i18next';
 import reactHooks from 'eslint-plugin-react-hooks';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import tseslint from 'typescript-eslint';
+import usedExports from './app/bundler/used-exports.json' with { type: 'json' };
 
 const UNTYPED_FILES = ['**/*.test.{ts,tsx}', 'e2e/**', 'bench/**', 'dev/phone-tests/**', '*.ts'];
 const TEXT_PROPS = [
@@ -17,6 +18,7 @@ const TEXT_PROPS = [
   'aria-label',
 ];
 const MISSING_FROM_HERMES = ['RelativeTimeFormat', 'ListFormat', 'Segmenter', 'DisplayNames'];
+const NOT_BUNDLED_MESSAGE = 'The app bundles only the names in app/bundler/used-exports.json.';
 
 export default defineConfig(
   globalIgnores(['**/dist', '**/.expo', 'dev/public', 'e2e/test-results', '**/picture-sources.ts']),
@@ -39,6 +41,19 @@ export default defineConfig(
           property,
           message: 'Hermes lacks it.',
         })),
+        { object: 'z', allowProperties: usedExports.zod.names, message: NOT_BUNDLED_MESSAGE },
+      ],
+      '@typescript-eslint/no-restricted-imports': [
+        'error',
+        // zod is imported as the namespace `z`, which the rule above checks.
+        ...Object.entries(usedExports)
+          .filter(([name]) => name !== 'zod')
+          .map(([name, { names }]) => ({
+            name,
+            allowImportNames: names,
+            allowTypeImports: true,
+            message: NOT_BUNDLED_MESSAGE,
+          })),
       ],
     },
   },
@@ -68,7 +83,7 @@ export default defineConfig(
           importNames: ['Text', 'TextInput', 'Pressable', 'TouchableOpacity', 'Button', 'Alert'],
           message: 'Use the component in ui/, which carries the theme and requires a spoken label.',
         },
-        { name: 'lucide-react-native', message: 'Import lucide-react-native/icons/<name>.' },
+        { name: '@lucide/icons', message: 'Import @lucide/icons/icons/<name>.' },
       ],
     },
   },

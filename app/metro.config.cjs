@@ -12,5 +12,11 @@ config.resolver.nodeModulesPaths.push(
 config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
+config.transformer.babelTransformerPath = require.resolve('./bundler/tree-shaking-transformer.cjs');
+config.transformer.minifierPath = require.resolve('./bundler/minifier.cjs');
+// The minifier shortens each module's parameters, so Metro need not traverse it again to do so.
+config.transformer.optimizationSizeLimit = 0;
+// The default leaves one of two cores idle.
+config.maxWorkers = Math.max(config.maxWorkers, 2);
 
 module.exports = config;

@@ -5,7 +5,7 @@ const TRANSFORMED_PACKAGES = [
   'expo',
   '@expo',
   'standard-navigation',
-  'lucide-react-native',
+  '@lucide',
   'gifted-charts-core',
   'p-limit',
   'yocto-queue',

@@ -19,7 +19,9 @@ export const EXPO_ENVIRONMENT = {
 
 /** Exports an Expo project to its `dist`, with a service worker that opens it offline. */
 export async function exportWebApp(projectDirectory: string): Promise<string> {
-  await promisify(execFile)(process.execPath, [EXPO_CLI_PATH, 'export', '--platform', 'web'], {
+  // Babel allocates heavily, so a larger young generation saves garbage collections.
+  const nodeArguments = ['--max-semi-space-size=128', EXPO_CLI_PATH, 'export', '--platform', 'web'];
+  await promisify(execFile)(process.execPath, nodeArguments, {
     cwd: projectDirectory,
     env: { ...process.env, ...EXPO_ENVIRONMENT },
   });

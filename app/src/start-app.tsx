@@ -5,6 +5,7 @@ import { preventAutoHideAsync } from 'expo-splash-screen';
 import { AppRoot } from './app-root';
 import { createSessionManager } from './data/session/session-manager';
 import { registerLocationTask } from './features/location/location-task';
+import { releaseDeviceOnSignOut } from './features/reminders/release-device';
 import { registerReminderTask } from './features/reminders/reminder-task';
 import type { AppDependencies } from './features/shell/dependencies-context';
 import { routes } from './routes';
@@ -19,6 +20,7 @@ export function startApp({
 }: StartOptions): void {
   registerReminderTask(device, sessionManager);
   registerLocationTask(device, sessionManager);
+  releaseDeviceOnSignOut(device, sessionManager);
   // The database opens while the router loads.
   void sessionManager.openWorkspace();
   void preventAutoHideAsync();

@@ -6,7 +6,7 @@ import type {
   PermissionStatus,
   SettingsPage,
 } from '@steady/app/device/notifications/types';
-import type { Trigger } from '@steady/domain/reminders/build-triggers';
+import type { Trigger } from '@steady/domain/reminders/trigger';
 import { addDays, getWeekday } from '@steady/domain/time/local-date';
 import { getLocalDate, resolveWallTime } from '@steady/domain/time/zone';
 import type { FakeDeviceOptions } from './options';

@@ -1,5 +1,5 @@
 import { join } from 'node:path';
-import { getI18n } from '@steady/app/i18n/i18n';
+import { loadI18n } from '@steady/app/i18n/i18n';
 import { findViolations, recordPageErrors } from '../support/accessibility/audit';
 import { openVisit } from '../support/accessibility/navigation';
 import { findRouteFile, listRouteFiles } from '../support/accessibility/route-files';
@@ -33,7 +33,7 @@ for (const { viewport, ...preferences } of CONFIGURATIONS) {
     openApp,
   }) => {
     test.setTimeout(AUDIT_TIMEOUT_MS);
-    const { t } = getI18n(language);
+    const { t } = await loadI18n(language);
     const { account, ids } = await seedAccount(server, { ...preferences, setupComplete: false });
     const page = await openApp({
       path: '/welcome',

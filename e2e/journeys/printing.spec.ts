@@ -1,6 +1,6 @@
 import { renderCardSheet } from '@steady/app/features/printing/documents/card-sheet';
 import { renderPage } from '@steady/app/features/printing/documents/page';
-import { getI18n } from '@steady/app/i18n/i18n';
+import { loadI18n } from '@steady/app/i18n/i18n';
 import { createTestAccount } from '@steady/dev/testing/test-account';
 import { expect, test } from '../support/fixtures';
 import { buildAppointmentEdit, buildLogEdit, buildMedicationEdit } from '../support/health-edits';
@@ -68,7 +68,7 @@ test("markup in a card's text and SVG stays inert in print", async ({ page }) =>
     '<svg xmlns="http://www.w3.org/2000/svg" onload="top.document.title=`ran`" width="9" height="9"/>';
   const dataUri = `data:image/svg+xml;base64,${btoa(svg)}`;
   const card = { text, color: '"><hr>', picture: { kind: 'image', imageId: 'symbol' } };
-  const context = { t: getI18n('en').t, loadPicture: () => Promise.resolve(dataUri) };
+  const context = { t: (await loadI18n('en')).t, loadPicture: () => Promise.resolve(dataUri) };
   const content = await renderCardSheet([card], 'large', context);
 
   const sheet = await openDocument(page, renderPage(content, 'en', { regular: '', bold: '' }));

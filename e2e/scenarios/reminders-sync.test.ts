@@ -1,4 +1,5 @@
 import { startLiveSync } from '@steady/app/data/sync/live-sync';
+import { releaseDeviceOnSignOut } from '@steady/app/features/reminders/release-device';
 import { registerReminderTask } from '@steady/app/features/reminders/reminder-task';
 import { watchReminders } from '@steady/app/features/reminders/watch-reminders';
 import { createTestAccount, insertCareLink } from '@steady/dev/testing/test-account';
@@ -24,6 +25,7 @@ beforeEach(async () => {
   await insertCareLink(server, account, caregiver, ['routinesEdit', 'recordDoses']);
   phone = toReminderPhone(await signInTestClient(server, account));
   registerReminderTask(phone.device, phone.manager);
+  releaseDeviceOnSignOut(phone.device, phone.manager);
 });
 
 const writeAsCaregiver = (edits) =>

@@ -1,7 +1,7 @@
 import { createLinkedSubject } from '@steady/app/data/subject/subject';
 import { describeChange } from '@steady/app/features/routines/changes/describe-change';
 import { createFormatter } from '@steady/app/i18n/formatter';
-import { getI18n } from '@steady/app/i18n/i18n';
+import { loadI18n } from '@steady/app/i18n/i18n';
 import { buildRoutineEdits, LAUNDRY, MORNING } from '@steady/dev/testing/routine-edits';
 import { createTestAccount, insertCareLink } from '@steady/dev/testing/test-account';
 import { signInTestClient } from '@steady/dev/testing/test-client';
@@ -127,7 +127,7 @@ describe.each([
   test('the owner reads what changed', async () => {
     await makeChange();
     const [change] = await loadChanges();
-    const i18n = getI18n('en');
+    const i18n = await loadI18n('en');
     const formatter = createFormatter(i18n, owner.device.system.getLocaleSettings());
     // ICU versions differ on whether a British hour has a leading zero.
     const lines = describeChange(change, i18n.t, { ...formatter, formatTime: (time) => time });

@@ -1,9 +1,9 @@
 import { describe, expect, test } from 'vitest';
 import { createFormatter } from './formatter';
-import { getI18n } from './i18n';
+import { loadI18n } from './i18n';
 
 const SETTINGS = { uses24HourClock: true, firstWeekday: 1, regionCode: 'GB' };
-const { formatDueTime } = createFormatter(getI18n('en'), SETTINGS);
+const { formatDueTime } = createFormatter(await loadI18n('en'), SETTINGS);
 
 describe('formatDueTime', () => {
   const dose = { dueAt: Date.parse('2027-06-10T23:30+02:00'), zone: 'Europe/Madrid' };
@@ -17,8 +17,8 @@ describe('formatDueTime', () => {
     expect(formatDueTime(dose, { now: Date.parse(isoTime), zone })).toBe(expectedText);
   });
 
-  test('names the city in Spanish', () => {
-    const spanish = createFormatter(getI18n('es'), { ...SETTINGS, regionCode: 'ES' });
+  test('names the city in Spanish', async () => {
+    const spanish = createFormatter(await loadI18n('es'), { ...SETTINGS, regionCode: 'ES' });
     const current = { now: dose.dueAt, zone: 'Europe/Madrid' };
     expect(spanish.formatDueTime({ ...dose, zone: 'Atlantic/Canary' }, current)).toBe(
       '10 jun, 22:30, hora de Canarias',

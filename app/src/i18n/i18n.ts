@@ -1,8 +1,8 @@
 import './plural-rules';
 import type { Language } from '@steady/domain/fields';
 import { createInstance, type i18n as I18n } from 'i18next';
-import { en } from './en';
-import { es } from './es';
+import type { en } from './en';
+import type { Translation } from './translation';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -10,14 +10,17 @@ declare module 'i18next' {
   }
 }
 
-const STRINGS = { en, es };
+const STRING_LOADERS = {
+  en: async () => (await import('./en')).en,
+  es: async () => (await import('./es')).es,
+};
 const instances: Partial<Record<Language, I18n>> = {};
 
-function createI18n(language: Language): I18n {
+function createI18n(language: Language, strings: Translation<typeof en>): I18n {
   const instance = createInstance();
   void instance.init({
     lng: language,
-    resources: { [language]: { translation: STRINGS[language] } },
+    resources: { [language]: { translation: strings } },
     initAsync: false,
     // React renders text as text. Code that builds HTML escapes on its own.
     interpolation: { escapeValue: false },
@@ -26,6 +29,11 @@ function createI18n(language: Language): I18n {
 }
 
 /** One instance per language, so text for another language needs no global switch. */
-export function getI18n(language: Language): I18n {
-  return (instances[language] ??= createI18n(language));
+export async function loadI18n(language: Language): Promise<I18n> {
+  const strings = await STRING_LOADERS[language]();
+  return (instances[language] ??= createI18n(language, strings));
+}
+
+export function findLoadedI18n(language: Language): I18n | undefined {
+  return instances[language];
 }

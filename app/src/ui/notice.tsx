@@ -1,4 +1,4 @@
-import Info from 'lucide-react-native/icons/info';
+import Info from '@lucide/icons/icons/info';
 import type { ReactNode } from 'react';
 import { Icon, type IconGlyph } from './icon';
 import { Column, Panel, Row, type PanelTone } from './layout';

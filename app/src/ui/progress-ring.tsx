@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle } from 'react-native-svg';
+import { Circle, Svg } from './svg';
 import { useTheme } from './theme/theme';
 
 const TRACK_COLORS = { primary: 'tint', calm: 'calmTint' } as const;

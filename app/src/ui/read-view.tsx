@@ -1,6 +1,6 @@
 import { getErrorCode } from '@steady/domain/api/errors';
-import Lock from 'lucide-react-native/icons/lock';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
+import Lock from '@lucide/icons/icons/lock';
+import WifiOff from '@lucide/icons/icons/wifi-off';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Read } from '../data/queries/read';

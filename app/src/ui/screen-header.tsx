@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
-import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import LifeBuoy from 'lucide-react-native/icons/life-buoy';
+import ArrowLeft from '@lucide/icons/icons/arrow-left';
+import LifeBuoy from '@lucide/icons/icons/life-buoy';
 import { useTranslation } from 'react-i18next';
 import { Button } from './button';
 import { Column } from './layout';

@@ -1,17 +1,9 @@
 import { groupBy } from '../group-by';
-import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../time/clock';
+import { HOUR_MS, MINUTE_MS } from '../time/clock';
 import { countDaysBetween, getWeekday, listDates } from '../time/local-date';
 import { getLocalDate, getWallTime, resolveWallTime } from '../time/zone';
 import { getKindPriority, type Reminder } from './reminder';
-
-/** A date trigger nearer than this can be in the past by the time that the system reads it. */
-export const MIN_LEAD_TIME_MS = 5 * SECOND_MS;
-
-/** `time` is on the device's wall clock. `weekday` is 0 for Sunday. */
-export type Trigger =
-  | { type: 'date'; at: number }
-  | { type: 'daily'; time: string }
-  | { type: 'weekly'; weekday: number; time: string };
+import { MIN_LEAD_TIME_MS, type Trigger } from './trigger';
 
 /** One person's reminders of one minute, highest priority first. `date` and `time` are the device's. */
 interface Firing {

@@ -1,5 +1,5 @@
 import { CHANNEL_IDS, isAudibleChannel, type Channel } from '@steady/domain/alerts/channels';
-import type { Trigger } from '@steady/domain/reminders/build-triggers';
+import type { Trigger } from '@steady/domain/reminders/trigger';
 import { getMinuteOfDay } from '@steady/domain/time/wall-time';
 import {
   AndroidImportance,

@@ -1,5 +1,5 @@
 import type { Channel } from '@steady/domain/alerts/channels';
-import type { Trigger } from '@steady/domain/reminders/build-triggers';
+import type { Trigger } from '@steady/domain/reminders/trigger';
 import type { ReminderPlatform } from '@steady/domain/reminders/plan-reminders';
 
 /** `undetermined` can still be requested. `denied` changes only in the system's settings. */

@@ -1,4 +1,3 @@
-import { Asset } from 'expo-asset';
 import {
   computeBoundedSize,
   getMimeType,
@@ -72,8 +71,8 @@ export const photos: Photos = {
   reencodeImage: async (dataUri, maxEdge) =>
     encodeImage(await loadImage(dataUri, null), getMimeType(dataUri), maxEdge),
 
-  async readBundledImage(assetModule) {
-    const response = await fetch(Asset.fromModule(assetModule).uri);
+  async readBundledImage(assetUrl) {
+    const response = await fetch(String(assetUrl));
     return new Uint8Array(await response.arrayBuffer());
   },
 };

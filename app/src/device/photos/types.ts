@@ -24,5 +24,5 @@ export interface Photos {
   recoverPhoto: (maxEdge: number) => Promise<string | null>;
   reencodeImage: (dataUri: string, maxEdge: number) => Promise<string>;
   /** The bytes of an image that ships with the app. */
-  readBundledImage: (assetModule: number) => Promise<Uint8Array>;
+  readBundledImage: (assetModule: number | string) => Promise<Uint8Array>;
 }

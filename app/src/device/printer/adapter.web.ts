@@ -1,5 +1,4 @@
 import { base64 } from '@scure/base';
-import { Asset } from 'expo-asset';
 import type { Printer } from './types';
 
 const FRAME_ID = 'print-frame';
@@ -35,10 +34,9 @@ export const printer: Printer = {
 
   createPdf: null,
 
-  async readAssetBase64(assetId) {
-    const { uri } = Asset.fromModule(assetId);
-    const response = await fetch(uri);
-    if (!response.ok) throw new Error(`Asset ${uri} returned status ${response.status}`);
+  async readAssetBase64(assetUrl) {
+    const response = await fetch(String(assetUrl));
+    if (!response.ok) throw new Error(`Asset ${assetUrl} returned status ${response.status}`);
     return base64.encode(new Uint8Array(await response.arrayBuffer()));
   },
 };

@@ -1,24 +1,17 @@
-import { ExpoSpeechRecognitionModule as recognizer } from 'expo-speech-recognition';
-import { chooseLanguageTag } from './language-tag';
-import { listUserLanguageTags, sessionControls, startRecognition } from './shared';
 import type { SpeechRecognizer } from './types';
 
+let loadedRecognizer: SpeechRecognizer | undefined;
+
+/** Only a call needs the library, so it stays out of the entry script. */
+async function loadRecognizer(): Promise<SpeechRecognizer> {
+  return (loadedRecognizer ??= (await import('./browser-recognizer')).browserRecognizer);
+}
+
 export const speechRecognition: SpeechRecognizer = {
-  ...sessionControls,
-
-  getSupport(language) {
-    if (!recognizer.isRecognitionAvailable()) return Promise.resolve(null);
-    const languageTag = chooseLanguageTag(language, listUserLanguageTags(), []);
-    return Promise.resolve({ languageTag, isOnDevice: false, downloadModel: null });
-  },
-
-  // A browser asks when the session starts, and reports a refusal through `onEnd`.
-  requestPermission: () => Promise.resolve(true),
-
-  startSession: ({ languageTag }, listeners) =>
-    startRecognition(
-      // In continuous mode, Chrome on Android repeats the whole phrase in each final result.
-      { lang: languageTag, continuous: !navigator.userAgent.includes('Android') },
-      listeners,
-    ),
+  getSupport: async (language) => (await loadRecognizer()).getSupport(language),
+  requestPermission: async (support) => (await loadRecognizer()).requestPermission(support),
+  // `support` comes from `getSupport`, which has loaded the library.
+  startSession: (support, listeners) => loadedRecognizer?.startSession(support, listeners),
+  stopSession: () => loadedRecognizer?.stopSession(),
+  abortSession: () => loadedRecognizer?.abortSession(),
 };

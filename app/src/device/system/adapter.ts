@@ -1,3 +1,4 @@
+import { randomUUID } from 'expo-crypto';
 import { Platform } from 'react-native';
 import { sharedSystem } from './shared';
 import type { System } from './types';
@@ -9,6 +10,7 @@ function getDeviceName(): string {
 
 export const system: System = {
   ...sharedSystem,
+  createId: randomUUID,
   deviceName: getDeviceName(),
   // A phone has no app-wide setting; each text carries `accessibilityLanguage` instead.
   setInterfaceLanguage: () => undefined,

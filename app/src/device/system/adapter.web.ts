@@ -9,6 +9,7 @@ type LocaleWithWeekInfo = Intl.Locale & { getWeekInfo?: () => { firstDay: number
 
 export const system: System = {
   ...sharedSystem,
+  createId: () => crypto.randomUUID(),
   deviceName:
     Object.entries(BROWSER_TOKENS).find(([, token]) => navigator.userAgent.includes(token))?.[0] ??
     'Web',

@@ -1,4 +1,3 @@
-import { randomUUID } from 'expo-crypto';
 import { getCalendars, getLocales } from 'expo-localization';
 import { AppState } from 'react-native';
 import type { System } from './types';
@@ -6,12 +5,7 @@ import type { System } from './types';
 /** On Xiaomi phones the region is an unchecked vendor property, and Intl throws on a malformed one. */
 const REGION_CODE = /^([A-Z]{2}|\d{3})$/;
 
-export const sharedSystem: Pick<
-  System,
-  'createId' | 'getLocaleSettings' | 'isInBackground' | 'onResume'
-> = {
-  createId: randomUUID,
-
+export const sharedSystem: Pick<System, 'getLocaleSettings' | 'isInBackground' | 'onResume'> = {
   getLocaleSettings() {
     const locales = getLocales();
     const [calendar] = getCalendars();

@@ -1,6 +1,6 @@
 import type { EndpointOutput } from '@steady/domain/api/contract';
 import { router } from 'expo-router';
-import MailCheck from 'lucide-react-native/icons/mail-check';
+import MailCheck from '@lucide/icons/icons/mail-check';
 import { useTranslation } from 'react-i18next';
 import { useRemoteQuery } from '../../data/queries/use-remote-query';
 import { useWorkspace } from '../../data/session/session-context';

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import Svg, { Ellipse } from 'react-native-svg';
+import { Ellipse, Svg } from '../../ui/svg';
 import { useTheme } from '../../ui/theme/theme';
 
 /** Three balanced stones, as on the app icon. */

@@ -1,5 +1,5 @@
 import { accountEndpoints } from '@steady/domain/api/accounts';
-import Mail from 'lucide-react-native/icons/mail';
+import Mail from '@lucide/icons/icons/mail';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSession, useWorkspace } from '../../data/session/session-context';

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
-import Languages from 'lucide-react-native/icons/languages';
-import LayoutGrid from 'lucide-react-native/icons/layout-grid';
-import Waves from 'lucide-react-native/icons/waves-horizontal';
+import Languages from '@lucide/icons/icons/languages';
+import LayoutGrid from '@lucide/icons/icons/layout-grid';
+import Waves from '@lucide/icons/icons/waves-horizontal';
 import { useTranslation } from 'react-i18next';
 import { useViewer } from '../../data/subject/viewer';
 import { Button } from '../../ui/button';

@@ -1,7 +1,7 @@
 import { ALERT_NEEDS, ALERT_OPEN_DURATION_MS, type AlertNeed } from '@steady/domain/alerts/alert';
 import { router } from 'expo-router';
-import Bell from 'lucide-react-native/icons/bell';
-import BellOff from 'lucide-react-native/icons/bell-off';
+import Bell from '@lucide/icons/icons/bell';
+import BellOff from '@lucide/icons/icons/bell-off';
 import { useTranslation } from 'react-i18next';
 import { useLocalValue } from '../../data/local-values/use-local-value';
 import { getReadValue } from '../../data/queries/read';

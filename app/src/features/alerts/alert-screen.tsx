@@ -5,8 +5,8 @@ import {
 } from '@steady/domain/alerts/alert';
 import { MINUTE_MS } from '@steady/domain/time/clock';
 import { router, useLocalSearchParams } from 'expo-router';
-import Check from 'lucide-react-native/icons/check';
-import Clock from 'lucide-react-native/icons/clock';
+import Check from '@lucide/icons/icons/check';
+import Clock from '@lucide/icons/icons/clock';
 import { useTranslation } from 'react-i18next';
 import { useRemoteQuery } from '../../data/queries/use-remote-query';
 import { useWorkspace } from '../../data/session/session-context';

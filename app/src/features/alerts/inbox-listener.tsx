@@ -1,5 +1,5 @@
 import { router, usePathname } from 'expo-router';
-import BellRing from 'lucide-react-native/icons/bell-ring';
+import BellRing from '@lucide/icons/icons/bell-ring';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLocalValue } from '../../data/local-values/use-local-value';

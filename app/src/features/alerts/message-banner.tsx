@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import Bell from 'lucide-react-native/icons/bell';
+import Bell from '@lucide/icons/icons/bell';
 import { useTranslation } from 'react-i18next';
 import { getReadValue } from '../../data/queries/read';
 import { useRemoteQuery } from '../../data/queries/use-remote-query';

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import BellOff from 'lucide-react-native/icons/bell-off';
+import BellOff from '@lucide/icons/icons/bell-off';
 import { useTranslation } from 'react-i18next';
 import { getReadValue } from '../../data/queries/read';
 import { useRemoteQuery } from '../../data/queries/use-remote-query';

@@ -1,12 +1,12 @@
 import type { Update } from '@steady/domain/alerts/update';
 import { router } from 'expo-router';
 import type { TFunction } from 'i18next';
-import BellRing from 'lucide-react-native/icons/bell-ring';
-import Heart from 'lucide-react-native/icons/heart';
-import ListChecks from 'lucide-react-native/icons/list-checks';
-import Pencil from 'lucide-react-native/icons/pencil';
-import Pill from 'lucide-react-native/icons/pill';
-import StickyNote from 'lucide-react-native/icons/sticky-note';
+import BellRing from '@lucide/icons/icons/bell-ring';
+import Heart from '@lucide/icons/icons/heart';
+import ListChecks from '@lucide/icons/icons/list-checks';
+import Pencil from '@lucide/icons/icons/pencil';
+import Pill from '@lucide/icons/icons/pill';
+import StickyNote from '@lucide/icons/icons/sticky-note';
 import { useTranslation } from 'react-i18next';
 import { useSubject } from '../../data/subject/subject';
 import { joinDetails } from '../../i18n/join-details';

@@ -1,6 +1,6 @@
 import { IMAGE_EDGES } from '@steady/domain/images/image-data';
-import CameraIcon from 'lucide-react-native/icons/camera';
-import Images from 'lucide-react-native/icons/images';
+import CameraIcon from '@lucide/icons/icons/camera';
+import Images from '@lucide/icons/icons/images';
 import { Suspense, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';

@@ -1,4 +1,4 @@
-import Trash from 'lucide-react-native/icons/trash';
+import Trash from '@lucide/icons/icons/trash';
 import { useTranslation } from 'react-i18next';
 import { useSubject } from '../../data/subject/subject';
 import { Button } from '../../ui/button';

@@ -1,10 +1,10 @@
 import { FREE_DAILY_MESSAGE_COUNT } from '@steady/domain/assistant/quota';
 import { MAX_CHAT_TEXT_LENGTH } from '@steady/domain/entities/assistant';
 import { router } from 'expo-router';
-import LayoutGrid from 'lucide-react-native/icons/layout-grid';
-import MessagesSquare from 'lucide-react-native/icons/messages-square';
-import Paperclip from 'lucide-react-native/icons/paperclip';
-import Phone from 'lucide-react-native/icons/phone';
+import LayoutGrid from '@lucide/icons/icons/layout-grid';
+import MessagesSquare from '@lucide/icons/icons/messages-square';
+import Paperclip from '@lucide/icons/icons/paperclip';
+import Phone from '@lucide/icons/icons/phone';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useViewer } from '../../data/subject/viewer';

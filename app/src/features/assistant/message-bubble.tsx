@@ -1,5 +1,5 @@
 import { getLocalDate } from '@steady/domain/time/zone';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Ellipsis from '@lucide/icons/icons/ellipsis';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSubjectDay } from '../../data/subject/use-now';

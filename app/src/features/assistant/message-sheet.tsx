@@ -1,9 +1,9 @@
 import { formatMessageText } from '@steady/domain/assistant/message-text';
 import { getDefaultVoice } from '@steady/domain/speech/voices';
-import Copy from 'lucide-react-native/icons/copy';
-import Square from 'lucide-react-native/icons/square';
-import Trash from 'lucide-react-native/icons/trash';
-import Volume2 from 'lucide-react-native/icons/volume-2';
+import Copy from '@lucide/icons/icons/copy';
+import Square from '@lucide/icons/icons/square';
+import Trash from '@lucide/icons/icons/trash';
+import Volume2 from '@lucide/icons/icons/volume-2';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../device/device-context';
 import { Button } from '../../ui/button';

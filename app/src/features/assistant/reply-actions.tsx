@@ -1,9 +1,9 @@
 import type { ChatMessage, ReplyAction } from '@steady/domain/entities/assistant';
 import { router } from 'expo-router';
-import LayoutGrid from 'lucide-react-native/icons/layout-grid';
-import LifeBuoy from 'lucide-react-native/icons/life-buoy';
-import ListPlus from 'lucide-react-native/icons/list-plus';
-import Waves from 'lucide-react-native/icons/waves-horizontal';
+import LayoutGrid from '@lucide/icons/icons/layout-grid';
+import LifeBuoy from '@lucide/icons/icons/life-buoy';
+import ListPlus from '@lucide/icons/icons/list-plus';
+import Waves from '@lucide/icons/icons/waves-horizontal';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../ui/button';
 import { Panel } from '../../ui/layout';

@@ -1,6 +1,6 @@
 import { getErrorCode } from '@steady/domain/api/errors';
-import LifeBuoy from 'lucide-react-native/icons/life-buoy';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
+import LifeBuoy from '@lucide/icons/icons/life-buoy';
+import WifiOff from '@lucide/icons/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
 import { useSyncStatus } from '../../data/sync/use-sync-state';
 import { describeError } from '../../i18n/describe-error';

@@ -1,7 +1,7 @@
 import type { CardLibrary } from '@steady/domain/cards/card-library';
 import type { PictureRef } from '@steady/domain/fields';
 import { identifyImage } from '@steady/domain/images/image-data';
-import Share from 'lucide-react-native/icons/share';
+import Share from '@lucide/icons/icons/share';
 import { useTranslation } from 'react-i18next';
 import { useWorkspace } from '../../data/session/session-context';
 import { useSubjectDay } from '../../data/subject/use-now';

@@ -8,7 +8,7 @@ import {
 } from '@steady/domain/formats/open-board-limits';
 import { MEGABYTE } from '@steady/domain/images/image-data';
 import { runInSlices } from '@steady/domain/time/pausable';
-import FolderOpen from 'lucide-react-native/icons/folder-open';
+import FolderOpen from '@lucide/icons/icons/folder-open';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../device/device-context';

@@ -1,8 +1,8 @@
 import { writeCalendar } from '@steady/domain/calendar/write-calendar';
 import type { Appointment } from '@steady/domain/health/appointments';
 import { runInSlices } from '@steady/domain/time/pausable';
-import FolderOpen from 'lucide-react-native/icons/folder-open';
-import Share from 'lucide-react-native/icons/share';
+import FolderOpen from '@lucide/icons/icons/folder-open';
+import Share from '@lucide/icons/icons/share';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRecords } from '../../data/queries/use-records';

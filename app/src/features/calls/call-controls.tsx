@@ -1,8 +1,8 @@
-import Hourglass from 'lucide-react-native/icons/hourglass';
-import Mic from 'lucide-react-native/icons/mic';
-import MicOff from 'lucide-react-native/icons/mic-off';
-import PhoneOff from 'lucide-react-native/icons/phone-off';
-import Volume2 from 'lucide-react-native/icons/volume-2';
+import Hourglass from '@lucide/icons/icons/hourglass';
+import Mic from '@lucide/icons/icons/mic';
+import MicOff from '@lucide/icons/icons/mic-off';
+import PhoneOff from '@lucide/icons/icons/phone-off';
+import Volume2 from '@lucide/icons/icons/volume-2';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../ui/button';
 import { TextBox } from '../../ui/fields/text-field';

@@ -1,7 +1,7 @@
 import { getErrorCode } from '@steady/domain/api/errors';
 import { router } from 'expo-router';
-import LifeBuoy from 'lucide-react-native/icons/life-buoy';
-import MicOff from 'lucide-react-native/icons/mic-off';
+import LifeBuoy from '@lucide/icons/icons/life-buoy';
+import MicOff from '@lucide/icons/icons/mic-off';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../device/device-context';
 import type { MicrophoneProblem } from '../../device/speech-recognition/types';

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useWorkspace } from '../../data/session/session-context';
 import { useViewer } from '../../data/subject/viewer';
 import { useDevice } from '../../device/device-context';
-import { getI18n } from '../../i18n/i18n';
+import { loadI18n } from '../../i18n/i18n';
 import { useSpeaker } from '../speech/use-speech';
 import { ActiveCallScreen } from './active-call-screen';
 import { createCall, type Call } from './call';
@@ -18,9 +18,10 @@ export function CallScreen() {
   const [activeCall, setActiveCall] = useState<{ call: Call; startsMuted: boolean } | null>(null);
   const voice = getNamedVoice(preferences.voiceId, preferences.language);
 
-  function startCall(startsMuted: boolean): void {
+  async function startCall(startsMuted: boolean): Promise<void> {
     // No voice reads another language, so the voice sets the language of the whole call.
     const { language } = voice;
+    const { t } = await loadI18n(language);
     const call = createCall({
       device,
       speaker,
@@ -35,7 +36,7 @@ export function CallScreen() {
         return formatMessageText(answer);
       },
     });
-    void call.speakAnswer(getI18n(language).t('calls.greeting'));
+    void call.speakAnswer(t('calls.greeting'));
     setActiveCall({ call, startsMuted });
   }
 

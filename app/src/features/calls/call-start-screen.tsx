@@ -1,8 +1,8 @@
 import { isPaidPlanActive } from '@steady/domain/plans/entitlement';
 import type { NamedVoice } from '@steady/domain/speech/voices';
 import { router, useNavigation } from 'expo-router';
-import Keyboard from 'lucide-react-native/icons/keyboard';
-import Phone from 'lucide-react-native/icons/phone';
+import Keyboard from '@lucide/icons/icons/keyboard';
+import Phone from '@lucide/icons/icons/phone';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLocalValue } from '../../data/local-values/use-local-value';
@@ -24,7 +24,7 @@ const INSTRUCTIONS = ['talk', 'send', 'listen'] as const;
 
 interface CallStartScreenProps {
   voice: NamedVoice;
-  onStart: (startsMuted: boolean) => void;
+  onStart: (startsMuted: boolean) => Promise<void>;
 }
 
 export function CallStartScreen({ voice, onStart }: CallStartScreenProps) {
@@ -44,7 +44,7 @@ export function CallStartScreen({ voice, onStart }: CallStartScreenProps) {
       const entitlement = await callApi('getEntitlement', {});
       setFailure(null);
       if (!navigation.isFocused()) return;
-      if (isPaidPlanActive(entitlement, serverClock.now())) onStart(startsMuted);
+      if (isPaidPlanActive(entitlement, serverClock.now())) await onStart(startsMuted);
       else setNeedsPlan(true);
     } catch (error) {
       setFailure({ error, startsMuted });

@@ -1,12 +1,12 @@
 import { findCountryCode } from '@steady/domain/crisis/countries';
 import type { NamedVoice, VoiceSettings } from '@steady/domain/speech/voices';
 import type { TFunction } from 'i18next';
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import Play from 'lucide-react-native/icons/play';
-import Square from 'lucide-react-native/icons/square';
+import Circle from '@lucide/icons/icons/circle';
+import CircleCheck from '@lucide/icons/icons/circle-check';
+import Play from '@lucide/icons/icons/play';
+import Square from '@lucide/icons/icons/square';
 import { useTranslation } from 'react-i18next';
-import { getI18n } from '../../i18n/i18n';
+import { loadI18n } from '../../i18n/i18n';
 import { joinDetails } from '../../i18n/join-details';
 import { Button } from '../../ui/button';
 import { Icon } from '../../ui/icon';
@@ -41,7 +41,11 @@ export function VoiceRow({ voice, settings, isSelected, onSelect }: VoiceRowProp
   const { speakText, stopSpeaking, isSpeaking, failure } = useSpeech();
   const detail = settings ? describeSettings(settings, t) : '';
   const buttonLabel = t(isSpeaking ? 'calls.stopSpeaking' : 'calls.voices.preview');
-  const playPreview = () => speakText(getI18n(voice.language).t('calls.voices.sample'), voice);
+
+  async function playPreview() {
+    const i18n = await loadI18n(voice.language);
+    return speakText(i18n.t('calls.voices.sample'), voice);
+  }
 
   return (
     <Row wrap style={{ paddingVertical: 8, justifyContent: 'flex-end' }}>

@@ -1,9 +1,9 @@
-import Check from 'lucide-react-native/icons/check';
-import CupSoda from 'lucide-react-native/icons/cup-soda';
-import Ear from 'lucide-react-native/icons/ear';
-import Eye from 'lucide-react-native/icons/eye';
-import Flower2 from 'lucide-react-native/icons/flower-2';
-import Hand from 'lucide-react-native/icons/hand';
+import Check from '@lucide/icons/icons/check';
+import CupSoda from '@lucide/icons/icons/cup-soda';
+import Ear from '@lucide/icons/icons/ear';
+import Eye from '@lucide/icons/icons/eye';
+import Flower2 from '@lucide/icons/icons/flower-2';
+import Hand from '@lucide/icons/icons/hand';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../device/device-context';

@@ -1,4 +1,4 @@
-import Play from 'lucide-react-native/icons/play';
+import Play from '@lucide/icons/icons/play';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Panel } from '../../ui/layout';

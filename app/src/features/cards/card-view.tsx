@@ -1,5 +1,5 @@
 import type { PictureRef } from '@steady/domain/fields';
-import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import RotateCw from '@lucide/icons/icons/rotate-cw';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';

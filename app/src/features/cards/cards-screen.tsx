@@ -1,9 +1,9 @@
 import { QUIET_CARD_ID, type Card } from '@steady/domain/cards/starter-cards';
 import { router } from 'expo-router';
-import IdCard from 'lucide-react-native/icons/id-card';
-import KeyboardIcon from 'lucide-react-native/icons/keyboard';
-import Pencil from 'lucide-react-native/icons/pencil';
-import User from 'lucide-react-native/icons/user';
+import IdCard from '@lucide/icons/icons/id-card';
+import KeyboardIcon from '@lucide/icons/icons/keyboard';
+import Pencil from '@lucide/icons/icons/pencil';
+import User from '@lucide/icons/icons/user';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useViewer } from '../../data/subject/viewer';

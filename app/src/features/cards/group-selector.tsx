@@ -1,6 +1,6 @@
 import type { CardLibrary } from '@steady/domain/cards/card-library';
-import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ArrowLeft from '@lucide/icons/icons/arrow-left';
+import ChevronDown from '@lucide/icons/icons/chevron-down';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';

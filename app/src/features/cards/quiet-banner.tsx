@@ -1,5 +1,5 @@
 import { usePathname } from 'expo-router';
-import Moon from 'lucide-react-native/icons/moon';
+import Moon from '@lucide/icons/icons/moon';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../ui/banner';
 import { useQuietMode } from './quiet-mode';

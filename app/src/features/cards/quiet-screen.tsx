@@ -1,7 +1,7 @@
 import { findCard, type CardLibrary } from '@steady/domain/cards/card-library';
 import { QUIET_CARD_ID } from '@steady/domain/cards/starter-cards';
 import { router } from 'expo-router';
-import KeyboardIcon from 'lucide-react-native/icons/keyboard';
+import KeyboardIcon from '@lucide/icons/icons/keyboard';
 import { useEffectEvent, useLayoutEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';

@@ -1,8 +1,8 @@
 import { addRecentPhrase } from '@steady/domain/cards/recent-phrases';
 import { normalizeText } from '@steady/domain/fields';
 import { router } from 'expo-router';
-import Maximize from 'lucide-react-native/icons/maximize';
-import Volume2 from 'lucide-react-native/icons/volume-2';
+import Maximize from '@lucide/icons/icons/maximize';
+import Volume2 from '@lucide/icons/icons/volume-2';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';

@@ -1,4 +1,4 @@
-import Table from 'lucide-react-native/icons/table';
+import Table from '@lucide/icons/icons/table';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';

@@ -1,7 +1,7 @@
 import type { CaregiverLink } from '@steady/domain/api/circle';
 import { router } from 'expo-router';
-import Eye from 'lucide-react-native/icons/eye';
-import MessageSquare from 'lucide-react-native/icons/message-square';
+import Eye from '@lucide/icons/icons/eye';
+import MessageSquare from '@lucide/icons/icons/message-square';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../ui/button';
 import { CheckList } from '../../ui/check-list';

@@ -1,8 +1,8 @@
 import type { CaregiverLink } from '@steady/domain/api/circle';
 import { hasDuplicateName } from '@steady/domain/circle/duplicate-names';
 import { router } from 'expo-router';
-import UserPlus from 'lucide-react-native/icons/user-plus';
-import Users from 'lucide-react-native/icons/users';
+import UserPlus from '@lucide/icons/icons/user-plus';
+import Users from '@lucide/icons/icons/users';
 import { useTranslation } from 'react-i18next';
 import { joinDetails } from '../../i18n/join-details';
 import { Avatar } from '../../ui/avatar';

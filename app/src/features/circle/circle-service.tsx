@@ -1,5 +1,5 @@
 import { router, usePathname } from 'expo-router';
-import UserPlus from 'lucide-react-native/icons/user-plus';
+import UserPlus from '@lucide/icons/icons/user-plus';
 import { useTranslation } from 'react-i18next';
 import type { LocalValue } from '../../data/local-values/local-values';
 import { useLocalValue } from '../../data/local-values/use-local-value';

@@ -1,7 +1,7 @@
 import { hasAnyPermission } from '@steady/domain/access/access';
 import { router } from 'expo-router';
-import ChartColumn from 'lucide-react-native/icons/chart-column';
-import Lock from 'lucide-react-native/icons/lock';
+import ChartColumn from '@lucide/icons/icons/chart-column';
+import Lock from '@lucide/icons/icons/lock';
 import { useTranslation } from 'react-i18next';
 import type { Permission } from '@steady/domain/access/permissions';
 import { useSubject } from '../../data/subject/subject';

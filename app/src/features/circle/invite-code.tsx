@@ -1,4 +1,4 @@
-import Copy from 'lucide-react-native/icons/copy';
+import Copy from '@lucide/icons/icons/copy';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSubjectDay } from '../../data/subject/use-now';

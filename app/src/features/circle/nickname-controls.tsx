@@ -1,6 +1,6 @@
 import { circleEndpoints, type LinkedPerson } from '@steady/domain/api/circle';
-import Pencil from 'lucide-react-native/icons/pencil';
-import Users from 'lucide-react-native/icons/users';
+import Pencil from '@lucide/icons/icons/pencil';
+import Users from '@lucide/icons/icons/users';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWorkspace } from '../../data/session/session-context';

@@ -1,9 +1,9 @@
 import type { EndpointOutput } from '@steady/domain/api/contract';
 import { router } from 'expo-router';
-import Clock from 'lucide-react-native/icons/clock';
-import KeyRound from 'lucide-react-native/icons/key-round';
-import Plus from 'lucide-react-native/icons/plus';
-import Users from 'lucide-react-native/icons/users';
+import Clock from '@lucide/icons/icons/clock';
+import KeyRound from '@lucide/icons/icons/key-round';
+import Plus from '@lucide/icons/icons/plus';
+import Users from '@lucide/icons/icons/users';
 import { useTranslation } from 'react-i18next';
 import { useRemoteQuery } from '../../data/queries/use-remote-query';
 import { useWorkspace } from '../../data/session/session-context';

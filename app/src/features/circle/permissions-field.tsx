@@ -1,6 +1,6 @@
 import type { Permission } from '@steady/domain/access/permissions';
 import { addPermissions, removePermissions } from '@steady/domain/circle/permission-sets';
-import Lock from 'lucide-react-native/icons/lock';
+import Lock from '@lucide/icons/icons/lock';
 import { useTranslation } from 'react-i18next';
 import { ToggleField } from '../../ui/fields/toggle-field';
 import { Section } from '../../ui/layout';

@@ -1,5 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import Eye from 'lucide-react-native/icons/eye';
+import Eye from '@lucide/icons/icons/eye';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getReadValue } from '../../data/queries/read';

@@ -2,7 +2,7 @@ import type { Permission } from '@steady/domain/access/permissions';
 import type { CaregiverLink } from '@steady/domain/api/circle';
 import { getErrorCode } from '@steady/domain/api/errors';
 import { router } from 'expo-router';
-import Check from 'lucide-react-native/icons/check';
+import Check from '@lucide/icons/icons/check';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWorkspace } from '../../data/session/session-context';

@@ -1,5 +1,5 @@
 import type { CaregiverLink } from '@steady/domain/api/circle';
-import UserPlus from 'lucide-react-native/icons/user-plus';
+import UserPlus from '@lucide/icons/icons/user-plus';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../ui/button';
 import { Notice } from '../../ui/notice';

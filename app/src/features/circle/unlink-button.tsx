@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import Unlink from 'lucide-react-native/icons/unlink';
+import Unlink from '@lucide/icons/icons/unlink';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWorkspace } from '../../data/session/session-context';

@@ -1,4 +1,4 @@
-import WifiOff from 'lucide-react-native/icons/wifi-off';
+import WifiOff from '@lucide/icons/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
 import { getReadValue } from '../../data/queries/read';
 import { useQueuedCommands, useSyncStatus } from '../../data/sync/use-sync-state';

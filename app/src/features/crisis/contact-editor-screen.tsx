@@ -1,7 +1,7 @@
 import { supportEntities } from '@steady/domain/entities/support';
 import type { CrisisContact } from '@steady/domain/profile/support-details';
 import { useLocalSearchParams } from 'expo-router';
-import Trash from 'lucide-react-native/icons/trash';
+import Trash from '@lucide/icons/icons/trash';
 import { useTranslation } from 'react-i18next';
 import { useSubject } from '../../data/subject/subject';
 import { useDevice } from '../../device/device-context';

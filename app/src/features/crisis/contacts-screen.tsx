@@ -3,7 +3,7 @@ import {
   type SupportDetails,
 } from '@steady/domain/profile/support-details';
 import { router } from 'expo-router';
-import Plus from 'lucide-react-native/icons/plus';
+import Plus from '@lucide/icons/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { useSubject } from '../../data/subject/subject';
 import { Button } from '../../ui/button';

@@ -1,7 +1,7 @@
 import { SAFETY_PLAN_FIELDS } from '@steady/domain/entities/support';
 import { listSections, type SupportDetails } from '@steady/domain/profile/support-details';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import ChevronDown from '@lucide/icons/icons/chevron-down';
+import ChevronUp from '@lucide/icons/icons/chevron-up';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../ui/button';

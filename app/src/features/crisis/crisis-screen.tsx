@@ -1,9 +1,9 @@
 import type { SupportDetails } from '@steady/domain/profile/support-details';
 import { router } from 'expo-router';
-import IdCard from 'lucide-react-native/icons/id-card';
-import LayoutGrid from 'lucide-react-native/icons/layout-grid';
-import Plus from 'lucide-react-native/icons/plus';
-import User from 'lucide-react-native/icons/user';
+import IdCard from '@lucide/icons/icons/id-card';
+import LayoutGrid from '@lucide/icons/icons/layout-grid';
+import Plus from '@lucide/icons/icons/plus';
+import User from '@lucide/icons/icons/user';
 import { useTranslation } from 'react-i18next';
 import { useWorkspace } from '../../data/session/session-context';
 import { useViewer } from '../../data/subject/viewer';

@@ -1,7 +1,7 @@
 import { COUNTRIES } from '@steady/domain/crisis/countries';
 import { suggestCountry } from '@steady/domain/crisis/emergency-number';
 import { router } from 'expo-router';
-import Phone from 'lucide-react-native/icons/phone';
+import Phone from '@lucide/icons/icons/phone';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../device/device-context';
 import { Button } from '../../ui/button';

@@ -2,8 +2,8 @@ import { ExportFileError, MAX_EXPORT_FILE_BYTES } from '@steady/domain/export/ex
 import { readExportFile, type ExportFile } from '@steady/domain/export/export-file';
 import { runInSlices } from '@steady/domain/time/pausable';
 import { useLocalSearchParams } from 'expo-router';
-import Download from 'lucide-react-native/icons/download';
-import Upload from 'lucide-react-native/icons/upload';
+import Download from '@lucide/icons/icons/download';
+import Upload from '@lucide/icons/icons/upload';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWorkspace } from '../../data/session/session-context';

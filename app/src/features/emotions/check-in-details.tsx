@@ -1,6 +1,6 @@
 import type { CheckIn, CheckInInput } from '@steady/domain/emotions/check-in';
 import { findTag } from '@steady/domain/tags';
-import Clock from 'lucide-react-native/icons/clock';
+import Clock from '@lucide/icons/icons/clock';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../ui/button';
 import { Chip } from '../../ui/fields/chip';

@@ -1,7 +1,7 @@
 import type { RecordOf } from '@steady/domain/records/record';
 import { getValueAt } from '@steady/domain/schedule/timeline';
 import { router } from 'expo-router';
-import Lock from 'lucide-react-native/icons/lock';
+import Lock from '@lucide/icons/icons/lock';
 import { useTranslation } from 'react-i18next';
 import { useSubject } from '../../data/subject/subject';
 import { useZones } from '../../data/subject/subject-provider';

@@ -1,7 +1,7 @@
 import { toRecordRange } from '@steady/domain/records/range';
 import { getPeriodEndingOn } from '@steady/domain/time/local-date';
 import { router } from 'expo-router';
-import Plus from 'lucide-react-native/icons/plus';
+import Plus from '@lucide/icons/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getReadValue } from '../../data/queries/read';

@@ -6,7 +6,7 @@ import {
 } from '@steady/domain/insights/emotion-statistics';
 import type { Period } from '@steady/domain/time/local-date';
 import type { TFunction } from 'i18next';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronDown from '@lucide/icons/icons/chevron-down';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Read } from '../../data/queries/read';

@@ -2,7 +2,7 @@ import type { CheckIn, CheckInInput } from '@steady/domain/emotions/check-in';
 import { listSuggestions } from '@steady/domain/emotions/suggestions';
 import type { EmotionEntry } from '@steady/domain/entities/emotions';
 import { router } from 'expo-router';
-import Check from 'lucide-react-native/icons/check';
+import Check from '@lucide/icons/icons/check';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSubject } from '../../data/subject/subject';

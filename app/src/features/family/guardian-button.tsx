@@ -1,6 +1,6 @@
 import type { CaregiverLink } from '@steady/domain/api/circle';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import ShieldOff from 'lucide-react-native/icons/shield-off';
+import ShieldCheck from '@lucide/icons/icons/shield-check';
+import ShieldOff from '@lucide/icons/icons/shield-off';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getReadValue } from '../../data/queries/read';

@@ -1,6 +1,6 @@
 import { getErrorCode } from '@steady/domain/api/errors';
 import { familyEndpoints } from '@steady/domain/api/family';
-import Mail from 'lucide-react-native/icons/mail';
+import Mail from '@lucide/icons/icons/mail';
 import { useTranslation } from 'react-i18next';
 import { countUnsentChanges } from '../../data/profiles/ended-profiles';
 import { useRemoteQuery } from '../../data/queries/use-remote-query';

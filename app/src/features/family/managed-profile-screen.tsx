@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
-import Download from 'lucide-react-native/icons/download';
-import KeyRound from 'lucide-react-native/icons/key-round';
-import Lock from 'lucide-react-native/icons/lock';
-import Pencil from 'lucide-react-native/icons/pencil';
-import Trash from 'lucide-react-native/icons/trash';
-import Users from 'lucide-react-native/icons/users';
+import Download from '@lucide/icons/icons/download';
+import KeyRound from '@lucide/icons/icons/key-round';
+import Lock from '@lucide/icons/icons/lock';
+import Pencil from '@lucide/icons/icons/pencil';
+import Trash from '@lucide/icons/icons/trash';
+import Users from '@lucide/icons/icons/users';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLocalValue } from '../../data/local-values/use-local-value';

@@ -1,16 +1,20 @@
 import { router, useSegments } from 'expo-router';
-import Lock from 'lucide-react-native/icons/lock';
-import Users from 'lucide-react-native/icons/users';
+import Lock from '@lucide/icons/icons/lock';
+import Users from '@lucide/icons/icons/users';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useViewer } from '../../data/subject/viewer';
 import { Icon } from '../../ui/icon';
+import { createLazyComponent } from '../../ui/lazy-screen';
 import { Text } from '../../ui/text';
 import { TARGET_SIZE, useTheme } from '../../ui/theme/theme';
 import { Touchable } from '../../ui/touchable';
 import { PersonPicture } from './person-picture';
-import { SwitcherSheet } from './switcher-sheet';
 import { usePerson, useProfileIds } from './use-person';
+
+const SwitcherSheet = createLazyComponent(
+  async () => (await import('../lazy-exports')).SwitcherSheet,
+);
 
 /** The bar does not scroll, and must fit on one line at 320 dp. */
 const MAX_TEXT_SCALE = 1.1;

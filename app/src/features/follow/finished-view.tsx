@@ -1,7 +1,7 @@
 import type { PlannedStep } from '@steady/domain/routines/planned-step';
 import { useIsFocused } from 'expo-router';
-import Check from 'lucide-react-native/icons/check';
-import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import Check from '@lucide/icons/icons/check';
+import RotateCcw from '@lucide/icons/icons/rotate-ccw';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useViewer } from '../../data/subject/viewer';

@@ -2,7 +2,7 @@ import { localDateSchema } from '@steady/domain/fields';
 import { buildStepMarkEdit, type PlannedStep } from '@steady/domain/routines/planned-step';
 import { findRunDate, loadRoutineRun, type RoutineRun } from '@steady/domain/routines/routine-run';
 import { useLocalSearchParams } from 'expo-router';
-import Undo from 'lucide-react-native/icons/undo-2';
+import Undo from '@lucide/icons/icons/undo-2';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRecordQuery } from '../../data/queries/use-records';

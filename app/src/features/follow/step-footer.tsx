@@ -1,10 +1,10 @@
 import type { PlannedStep } from '@steady/domain/routines/planned-step';
 import { EXTRA_TIME_MIN } from '@steady/domain/routines/step-timer';
-import ArrowRight from 'lucide-react-native/icons/arrow-right';
-import Bell from 'lucide-react-native/icons/bell';
-import Check from 'lucide-react-native/icons/check';
-import ClockPlus from 'lucide-react-native/icons/clock-plus';
-import SkipForward from 'lucide-react-native/icons/skip-forward';
+import ArrowRight from '@lucide/icons/icons/arrow-right';
+import Bell from '@lucide/icons/icons/bell';
+import Check from '@lucide/icons/icons/check';
+import ClockPlus from '@lucide/icons/icons/clock-plus';
+import SkipForward from '@lucide/icons/icons/skip-forward';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../i18n/use-formatter';
 import { Button } from '../../ui/button';

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useTranslation } from 'react-i18next';
 import {
   get,
@@ -12,7 +11,7 @@ import {
 } from 'react-hook-form';
 import type * as z from 'zod';
 import { useShowMessage } from '../../ui/messages';
-import { describeIssue } from './describe-issue';
+import { createResolver } from './create-resolver';
 
 export interface FormOptions<Input, Output> {
   schema: z.ZodType<Output, Input>;
@@ -31,7 +30,7 @@ export function useAppForm<Input extends FieldValues, Output>({
   const { t } = useTranslation();
   const showMessage = useShowMessage();
   const methods = useForm<Input, unknown, Output>({
-    resolver: zodResolver(schema, { error: (issue) => describeIssue(issue, t) }),
+    resolver: createResolver(schema, t),
     defaultValues: initialValues as DefaultValues<Input>,
   });
   const values = useWatch({ control: methods.control }) as Input;

@@ -1,4 +1,4 @@
-import Plus from 'lucide-react-native/icons/plus';
+import Plus from '@lucide/icons/icons/plus';
 import { Button } from '../../ui/button';
 import { useOpenHealthRoute } from './health-routes';
 

@@ -3,8 +3,8 @@ import {
   isScheduledDose,
   type DoseOccurrence,
 } from '@steady/domain/health/dose-occurrences';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import CircleMinus from 'lucide-react-native/icons/circle-minus';
+import CircleCheck from '@lucide/icons/icons/circle-check';
+import CircleMinus from '@lucide/icons/icons/circle-minus';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSubjectTime } from '../../data/subject/use-now';

@@ -1,6 +1,6 @@
 import { getMedicationState } from '@steady/domain/health/medication-schedule';
 import { needsRefill } from '@steady/domain/health/supply';
-import PillBottle from 'lucide-react-native/icons/pill-bottle';
+import PillBottle from '@lucide/icons/icons/pill-bottle';
 import { useTranslation } from 'react-i18next';
 import { getReadValue } from '../../data/queries/read';
 import { useCanWrite } from '../../data/subject/use-can-write';

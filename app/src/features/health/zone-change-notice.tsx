@@ -4,7 +4,7 @@ import {
   type DoseGap,
   type RecentZoneChange,
 } from '@steady/domain/health/zone-change';
-import Globe from 'lucide-react-native/icons/globe';
+import Globe from '@lucide/icons/icons/globe';
 import { useTranslation } from 'react-i18next';
 import { useLocalValue } from '../../data/local-values/use-local-value';
 import { useRecordQuery } from '../../data/queries/use-records';

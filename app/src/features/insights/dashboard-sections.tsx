@@ -1,5 +1,5 @@
 import { getPeriodEndingOn } from '@steady/domain/time/local-date';
-import Lightbulb from 'lucide-react-native/icons/lightbulb';
+import Lightbulb from '@lucide/icons/icons/lightbulb';
 import { useTranslation } from 'react-i18next';
 import { getReadValue } from '../../data/queries/read';
 import { useSubjectDay } from '../../data/subject/use-now';

@@ -1,12 +1,13 @@
 import { expect, test } from 'vitest';
 import { createFormatter } from '../../i18n/formatter';
-import { getI18n } from '../../i18n/i18n';
+import { loadI18n } from '../../i18n/i18n';
 import { describePattern } from './describe-pattern';
 
 const COUNTS = { groupMatchCount: 7, groupSize: 8, otherMatchCount: 2, otherSize: 19 };
 
+const i18n = await loadI18n('en');
+
 function describeClaim(claim) {
-  const i18n = getI18n('en');
   const formatter = createFormatter(i18n, { regionCode: 'GB', firstWeekday: 1 });
   return describePattern({ ...claim, ...COUNTS }, i18n.t, formatter);
 }

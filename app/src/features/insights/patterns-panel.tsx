@@ -1,4 +1,4 @@
-import Lightbulb from 'lucide-react-native/icons/lightbulb';
+import Lightbulb from '@lucide/icons/icons/lightbulb';
 import { useTranslation } from 'react-i18next';
 import { Icon } from '../../ui/icon';
 import { Column, Row } from '../../ui/layout';

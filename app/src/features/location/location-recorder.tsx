@@ -1,5 +1,5 @@
 import { HOUR_MS } from '@steady/domain/time/clock';
-import MapPin from 'lucide-react-native/icons/map-pin';
+import MapPin from '@lucide/icons/icons/map-pin';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLocalValue } from '../../data/local-values/use-local-value';

@@ -10,9 +10,9 @@ import {
 import { Image } from 'expo-image';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle } from 'react-native-svg';
 import { getReadValue } from '../../data/queries/read';
 import { useRemoteQuery, WITHOUT_POLLING } from '../../data/queries/use-remote-query';
+import { Circle, Svg } from '../../ui/svg';
 import { Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme/theme';
 import { ChartLabel } from '../charts/chart-label';
@@ -76,7 +76,7 @@ export function PointLayer({ view, points, markedPoint }: PointLayerProps) {
   const marker = projectToScreen(markedPoint, view);
   const metersPerPixel = getMetersPerPixel(markedPoint.lat, view.zoom);
   return (
-    <Svg width={view.width} height={view.height} style={StyleSheet.absoluteFill}>
+    <Svg width={view.width} height={view.height} style={{ position: 'absolute' }}>
       {listDots(points, view).map(([key, { x, y }]) => (
         <Circle
           key={key}

@@ -1,6 +1,6 @@
 import type { LocationPoint } from '@steady/domain/entities/location';
 import { getValueAt } from '@steady/domain/schedule/timeline';
-import ExternalLink from 'lucide-react-native/icons/external-link';
+import ExternalLink from '@lucide/icons/icons/external-link';
 import { useTranslation } from 'react-i18next';
 import { useZones } from '../../data/subject/subject-provider';
 import { useDevice } from '../../device/device-context';

@@ -1,5 +1,5 @@
-import Camera from 'lucide-react-native/icons/camera';
-import Images from 'lucide-react-native/icons/images';
+import Camera from '@lucide/icons/icons/camera';
+import Images from '@lucide/icons/icons/images';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../device/device-context';
 import { MAX_PHOTO_MEGABYTES, MAX_PHOTO_MEGAPIXELS } from '../../device/photos/encoding';

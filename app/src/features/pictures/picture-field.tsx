@@ -1,5 +1,5 @@
 import type { PictureRef } from '@steady/domain/fields';
-import ImagePlus from 'lucide-react-native/icons/image-plus';
+import ImagePlus from '@lucide/icons/icons/image-plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../ui/button';

@@ -1,7 +1,7 @@
 import type { PictureRef } from '@steady/domain/fields';
-import { Image } from 'expo-image';
 import { View } from 'react-native';
 import { useImage } from '../../data/images/use-image';
+import { DecorativeImage } from '../../ui/decorative-image';
 import { PALETTES } from '../../ui/theme/palettes';
 import { RADIUS, useTheme } from '../../ui/theme/theme';
 import type { PictureName } from './picture-names';
@@ -11,34 +11,26 @@ import { PICTURE_SOURCES } from './picture-sources';
 const LOW_COLOR_STYLE = { filter: 'saturate(0.35)' };
 
 function BundledPicture({ name }: { name: string }) {
-  if (!Object.hasOwn(PICTURE_SOURCES, name)) return null;
-  return (
-    <Image
-      source={PICTURE_SOURCES[name]}
-      accessibilityLabel=""
-      contentFit="contain"
-      style={{ flex: 1 }}
-    />
-  );
+  const source = Object.hasOwn(PICTURE_SOURCES, name) && PICTURE_SOURCES[name];
+  return source ? <DecorativeImage source={source} /> : null;
 }
 
 function OwnImage({ imageId, size }: { imageId: string; size: number }) {
   const { colors, isDark } = useTheme();
   const uri = useImage(imageId);
-  const frameStyle = { flex: 1, borderRadius: Math.min(size / 6, RADIUS.control) };
+  const frameStyle = {
+    flex: 1,
+    borderRadius: Math.min(size / 6, RADIUS.control),
+    overflow: 'hidden',
+  } as const;
   if (!uri) return <View style={[frameStyle, { backgroundColor: colors.divider }]} />;
 
   // A symbol drawn in black on a transparent background would be invisible in the dark theme.
   const needsLightBackground = isDark && !uri.startsWith('data:image/jpeg');
   return (
-    <Image
-      source={{ uri, cacheKey: imageId }}
-      // The default policy would write an unencrypted copy to disk.
-      cachePolicy="none"
-      accessibilityLabel=""
-      contentFit="contain"
-      style={[frameStyle, needsLightBackground && { backgroundColor: PALETTES.light.divider }]}
-    />
+    <View style={[frameStyle, needsLightBackground && { backgroundColor: PALETTES.light.divider }]}>
+      <DecorativeImage source={{ uri, cacheKey: imageId }} />
+    </View>
   );
 }
 

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import Users from 'lucide-react-native/icons/users';
+import Users from '@lucide/icons/icons/users';
 import { useTranslation } from 'react-i18next';
 import type { BillingService } from '../../data/billing/billing-service';
 import { getReadValue } from '../../data/queries/read';

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import LifeBuoy from 'lucide-react-native/icons/life-buoy';
+import LifeBuoy from '@lucide/icons/icons/life-buoy';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../ui/button';
 import { Sheet } from '../../ui/sheet';

@@ -1,6 +1,6 @@
 import { LANGUAGES } from '@steady/domain/fields';
-import FileDown from 'lucide-react-native/icons/file-down';
-import Printer from 'lucide-react-native/icons/printer';
+import FileDown from '@lucide/icons/icons/file-down';
+import Printer from '@lucide/icons/icons/printer';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useViewer } from '../../data/subject/viewer';

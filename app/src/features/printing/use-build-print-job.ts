@@ -6,7 +6,7 @@ import { useSubject } from '../../data/subject/subject';
 import { useDevice } from '../../device/device-context';
 import type { PrintJob } from '../../device/printer/types';
 import { createFormatter } from '../../i18n/formatter';
-import { getI18n } from '../../i18n/i18n';
+import { loadI18n } from '../../i18n/i18n';
 import { PICTURE_SOURCES } from '../pictures/picture-sources';
 import { renderPage, type PrintContext, type PrintDocument } from './documents/page';
 
@@ -28,7 +28,7 @@ export function useBuildPrintJob() {
   }
 
   return async (language: Language, renderDocument: RenderDocument): Promise<PrintJob> => {
-    const i18n = getI18n(language);
+    const i18n = await loadI18n(language);
     const settings = system.getLocaleSettings();
     const [content, regular, bold] = await Promise.all([
       renderDocument({ t: i18n.t, formatter: createFormatter(i18n, settings), loadPicture }),

@@ -1,7 +1,7 @@
 import { listSections, type SupportDetails } from '@steady/domain/profile/support-details';
 import { router } from 'expo-router';
-import IdCard from 'lucide-react-native/icons/id-card';
-import Pencil from 'lucide-react-native/icons/pencil';
+import IdCard from '@lucide/icons/icons/id-card';
+import Pencil from '@lucide/icons/icons/pencil';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSubject } from '../../data/subject/subject';

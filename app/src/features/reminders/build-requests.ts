@@ -1,11 +1,7 @@
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import { SINGLETON_ID } from '@steady/domain/entities/define-entity';
-import type {
-  PlannedNotification,
-  PlanWindow,
-  Trigger,
-} from '@steady/domain/reminders/build-triggers';
+import type { PlannedNotification, PlanWindow } from '@steady/domain/reminders/build-triggers';
 import { loadReminders } from '@steady/domain/reminders/load-reminders';
 import { getPlanWindow, planReminders } from '@steady/domain/reminders/plan-reminders';
 import { applyHold } from '@steady/domain/reminders/reminder';
@@ -15,17 +11,10 @@ import { getDefaultPreferences } from '../../data/subject/default-preferences';
 import type { Device } from '../../device/device';
 import type { NotificationRequest } from '../../device/notifications/types';
 import { createFormatter } from '../../i18n/formatter';
-import { getI18n } from '../../i18n/i18n';
+import { loadI18n } from '../../i18n/i18n';
 import { describeReminders } from './describe-reminders';
 import { reminderHoldValue } from './reminder-hold';
-
-export const REMINDER_ID_PREFIX = 'reminder.';
-
-export interface ScheduleRequest {
-  request: NotificationRequest;
-  trigger: Trigger;
-  isDue: boolean;
-}
+import { REMINDER_ID_PREFIX, type ScheduleRequest } from './system-requests';
 
 type Owner = Awaited<ReturnType<typeof loadOwner>>;
 
@@ -38,7 +27,7 @@ async function loadOwner(
   const reader = workspace.records.createReader(ownerId);
   const preferences =
     (await reader.get('preferences', SINGLETON_ID)) ?? getDefaultPreferences(system);
-  const i18n = getI18n(preferences.language);
+  const i18n = await loadI18n(preferences.language);
   return {
     ownerId,
     schedule: await loadReminders(reader, { ownerId, preferences, window }),

@@ -2,7 +2,7 @@ import { SINGLETON_ID } from '@steady/domain/entities/define-entity';
 import type { Workspace } from '../../data/session/workspace';
 import { getDefaultPreferences } from '../../data/subject/default-preferences';
 import type { Device } from '../../device/device';
-import { getI18n } from '../../i18n/i18n';
+import { loadI18n } from '../../i18n/i18n';
 
 /** Android lists the channels in its settings, so they are named in the account's language. */
 export async function configureChannels(
@@ -14,6 +14,6 @@ export async function configureChannels(
     .createReader(personId)
     .get('preferences', SINGLETON_ID)
     .catch(() => null);
-  const { t } = getI18n((stored ?? getDefaultPreferences(system)).language);
+  const { t } = await loadI18n((stored ?? getDefaultPreferences(system)).language);
   await notifications.configureChannels(t('reminders.channels', { returnObjects: true }));
 }

@@ -1,4 +1,4 @@
-import BellOff from 'lucide-react-native/icons/bell-off';
+import BellOff from '@lucide/icons/icons/bell-off';
 import { useTranslation } from 'react-i18next';
 import { useLocalValue } from '../../data/local-values/use-local-value';
 import { useWorkspace } from '../../data/session/session-context';

@@ -1,5 +1,5 @@
-import AlarmClock from 'lucide-react-native/icons/alarm-clock';
-import BellOff from 'lucide-react-native/icons/bell-off';
+import AlarmClock from '@lucide/icons/icons/alarm-clock';
+import BellOff from '@lucide/icons/icons/bell-off';
 import { useTranslation } from 'react-i18next';
 import type { LocalValue } from '../../data/local-values/local-values';
 import { useLocalValue } from '../../data/local-values/use-local-value';

@@ -2,7 +2,7 @@ import { syncProfiles } from '../../data/profiles/sync-profiles';
 import type { SessionManager } from '../../data/session/session-manager';
 import { recordOnlineZone, recordZoneChanges } from '../../data/session/record-zone-change';
 import type { Device } from '../../device/device';
-import { clearNotifications, createReminderUpdater } from './update-reminders';
+import { createReminderUpdater } from './update-reminders';
 
 async function renewReminders(device: Device, sessionManager: SessionManager): Promise<void> {
   const { workspace, session, hasStorage } = await sessionManager.openWorkspace();
@@ -18,17 +18,7 @@ async function renewReminders(device: Device, sessionManager: SessionManager): P
   if (status === 'synced') await recordOnlineZone(workspace, device);
 }
 
-async function releaseDevice(device: Device): Promise<void> {
-  await Promise.all([clearNotifications(device), device.push.unregister()]);
-}
-
-/** The work on reminders that needs no screen: the background refresh, and clearing at sign-out. */
+/** Keeps reminders scheduled while the app stays closed. */
 export function registerReminderTask(device: Device, sessionManager: SessionManager): void {
   device.notifications.registerBackgroundTask(() => renewReminders(device, sessionManager));
-  sessionManager.state.subscribe((state) => {
-    // A session that storage failed to read has not ended, and keeps its reminders.
-    if (state.status !== 'open' || state.session || !state.hasStorage) return;
-    // Each signed-out launch tries again.
-    releaseDevice(device).catch(() => undefined);
-  });
 }

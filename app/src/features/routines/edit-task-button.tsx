@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import Pencil from 'lucide-react-native/icons/pencil';
+import Pencil from '@lucide/icons/icons/pencil';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../ui/button';
 import { HiddenInSimpleMode } from '../simple-mode/hidden-in-simple-mode';

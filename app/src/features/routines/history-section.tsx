@@ -1,7 +1,7 @@
 import { buildEraseHistoryEdits } from '@steady/domain/routines/erase-history';
 import { router } from 'expo-router';
-import Eraser from 'lucide-react-native/icons/eraser';
-import Users from 'lucide-react-native/icons/users';
+import Eraser from '@lucide/icons/icons/eraser';
+import Users from '@lucide/icons/icons/users';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSubject } from '../../data/subject/subject';

@@ -1,7 +1,7 @@
 import { groupBy } from '@steady/domain/group-by';
 import { loadSavedRoutines, type SavedRoutine } from '@steady/domain/routines/saved-routine';
 import { router } from 'expo-router';
-import Plus from 'lucide-react-native/icons/plus';
+import Plus from '@lucide/icons/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { useRecordQuery } from '../../data/queries/use-records';
 import { useSubject } from '../../data/subject/subject';

@@ -1,5 +1,5 @@
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from '@lucide/icons/icons/circle-check';
+import Circle from '@lucide/icons/icons/circle';
 import { FieldFrame } from '../../ui/fields/field';
 import { Icon } from '../../ui/icon';
 import { Column } from '../../ui/layout';

@@ -12,6 +12,7 @@ import { QuietBanner } from '../cards/quiet-banner';
 import { ProfileBar } from '../family/profile-bar';
 import { AfterFirstReads } from './after-first-reads';
 import { CrashBoundary } from './crash-boundary';
+import { LiveSync } from './live-sync';
 import { MessageReset } from './message-reset';
 import { NavigationBar } from './navigation-bar';
 import { StackLayout } from './stack-layout';
@@ -40,16 +41,19 @@ export function AppFrame() {
           <ProfileBar />
           <StorageBanner />
           <QuietBanner />
-          <CrashBoundary
-            renderFallback={(retry) => (
-              <Banner
-                text={t('shell.servicesStopped')}
-                actions={[{ label: t('common.retry'), onPress: retry }]}
-              />
-            )}
-          >
-            <AfterFirstReads>{account && <AccountServices />}</AfterFirstReads>
-          </CrashBoundary>
+          <AfterFirstReads>
+            <LiveSync />
+            <CrashBoundary
+              renderFallback={(retry) => (
+                <Banner
+                  text={t('shell.servicesStopped')}
+                  actions={[{ label: t('common.retry'), onPress: retry }]}
+                />
+              )}
+            >
+              {account && <AccountServices />}
+            </CrashBoundary>
+          </AfterFirstReads>
           <StackLayout />
           <MessageReset />
         </View>

@@ -2,7 +2,7 @@ import type { Preferences } from '@steady/domain/entities/person';
 import { useEffect, type ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { useDevice } from '../../device/device-context';
-import { getI18n } from '../../i18n/i18n';
+import { useI18n } from '../../i18n/use-i18n';
 import { MessageProvider } from '../../ui/messages';
 import { ThemeProvider } from '../../ui/theme/theme';
 
@@ -16,9 +16,12 @@ export function AppearanceProvider({
 }) {
   const { system } = useDevice();
   const { language } = preferences;
+  const i18n = useI18n(language);
   useEffect(() => system.setInterfaceLanguage(language), [system, language]);
+  if (!i18n) return null;
+
   return (
-    <I18nextProvider i18n={getI18n(language)}>
+    <I18nextProvider i18n={i18n}>
       <ThemeProvider preferences={preferences}>
         <MessageProvider>{children}</MessageProvider>
       </ThemeProvider>

@@ -1,10 +1,10 @@
-import House from 'lucide-react-native/icons/house';
-import LayoutGrid from 'lucide-react-native/icons/layout-grid';
-import Menu from 'lucide-react-native/icons/menu';
-import MessageCircle from 'lucide-react-native/icons/message-circle';
-import Sun from 'lucide-react-native/icons/sun';
-import Users from 'lucide-react-native/icons/users';
-import Waves from 'lucide-react-native/icons/waves-horizontal';
+import House from '@lucide/icons/icons/house';
+import LayoutGrid from '@lucide/icons/icons/layout-grid';
+import Menu from '@lucide/icons/icons/menu';
+import MessageCircle from '@lucide/icons/icons/message-circle';
+import Sun from '@lucide/icons/icons/sun';
+import Users from '@lucide/icons/icons/users';
+import Waves from '@lucide/icons/icons/waves-horizontal';
 import { useWorkspace } from '../../data/session/session-context';
 import { useViewer } from '../../data/subject/viewer';
 

@@ -4,7 +4,6 @@ import { createQueryClient, refreshQueriesOnChange } from '../../data/queries/qu
 import { watchDeviceZone } from '../../data/session/record-zone-change';
 import { SessionContext } from '../../data/session/session-context';
 import type { OpenSessionState } from '../../data/session/session-manager';
-import { startLiveSync } from '../../data/sync/live-sync';
 import { useDependencies } from './dependencies-context';
 
 export function WorkspaceProvider({
@@ -15,7 +14,7 @@ export function WorkspaceProvider({
   children: ReactNode;
 }) {
   const { device, sessionManager } = useDependencies();
-  const { workspace, session } = state;
+  const { workspace } = state;
   const [queryClient] = useState(createQueryClient);
   const contextValue = useMemo(
     () => ({ ...state, manager: sessionManager }),
@@ -25,10 +24,6 @@ export function WorkspaceProvider({
   // A layout effect subscribes before any child's effect can write.
   useLayoutEffect(() => refreshQueriesOnChange(queryClient, workspace), [queryClient, workspace]);
   useEffect(() => watchDeviceZone(workspace, device), [workspace, device]);
-  useEffect(
-    () => (session ? startLiveSync(workspace, session.token, device) : undefined),
-    [workspace, session, device],
-  );
 
   return (
     <SessionContext value={contextValue}>

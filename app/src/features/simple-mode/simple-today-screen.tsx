@@ -2,7 +2,7 @@ import { buildSimpleDay, loadOnDemandRoutines } from '@steady/domain/family/simp
 import type { PlannedStep } from '@steady/domain/routines/planned-step';
 import type { TodayItem } from '@steady/domain/routines/today';
 import { router } from 'expo-router';
-import Play from 'lucide-react-native/icons/play';
+import Play from '@lucide/icons/icons/play';
 import { useTranslation } from 'react-i18next';
 import { getReadValue, mapRead } from '../../data/queries/read';
 import { useRecordQuery } from '../../data/queries/use-records';

@@ -1,5 +1,5 @@
-import Square from 'lucide-react-native/icons/square';
-import Volume2 from 'lucide-react-native/icons/volume-2';
+import Square from '@lucide/icons/icons/square';
+import Volume2 from '@lucide/icons/icons/volume-2';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, type ButtonProps } from '../../ui/button';

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
-import Cloud from 'lucide-react-native/icons/cloud';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
+import Cloud from '@lucide/icons/icons/cloud';
+import CloudOff from '@lucide/icons/icons/cloud-off';
 import { useTranslation } from 'react-i18next';
 import { List, ListRow } from '../../ui/list';
 import { useSyncSummary } from './use-sync-summary';

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import Cloud from 'lucide-react-native/icons/cloud';
+import Cloud from '@lucide/icons/icons/cloud';
 import { useTranslation } from 'react-i18next';
 import { useWorkspace } from '../../data/session/session-context';
 import { useSubjectDay } from '../../data/subject/use-now';

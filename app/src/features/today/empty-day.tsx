@@ -1,6 +1,6 @@
 import type { TodayAgenda } from '@steady/domain/routines/today';
 import { router } from 'expo-router';
-import Plus from 'lucide-react-native/icons/plus';
+import Plus from '@lucide/icons/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { useSyncStatus } from '../../data/sync/use-sync-state';
 import { Button } from '../../ui/button';

@@ -1,14 +1,18 @@
 import type { DayPlan } from '@steady/domain/routines/day-plan';
 import { router } from 'expo-router';
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import ListChecks from 'lucide-react-native/icons/list-checks';
-import Plus from 'lucide-react-native/icons/plus';
-import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import CalendarDays from '@lucide/icons/icons/calendar-days';
+import ListChecks from '@lucide/icons/icons/list-checks';
+import Plus from '@lucide/icons/icons/plus';
+import SlidersHorizontal from '@lucide/icons/icons/sliders-horizontal';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Section } from '../../ui/layout';
+import { createLazyComponent } from '../../ui/lazy-screen';
 import { List, ListRow } from '../../ui/list';
-import { AdjustDaySheet } from './adjust/adjust-day-sheet';
+
+const AdjustDaySheet = createLazyComponent(
+  async () => (await import('../lazy-exports')).AdjustDaySheet,
+);
 
 export function PlanSection({ plan }: { plan: DayPlan }) {
   const { t } = useTranslation();

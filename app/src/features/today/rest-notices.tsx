@@ -1,7 +1,7 @@
 import { buildAdjustmentEdit, buildLowEnergyEdit } from '@steady/domain/routines/adjustments';
 import { listAdjustableRuns, type DayPlan } from '@steady/domain/routines/day-plan';
-import BatteryLow from 'lucide-react-native/icons/battery-low';
-import CalendarOff from 'lucide-react-native/icons/calendar-off';
+import BatteryLow from '@lucide/icons/icons/battery-low';
+import CalendarOff from '@lucide/icons/icons/calendar-off';
 import { useTranslation } from 'react-i18next';
 import { useSubject } from '../../data/subject/subject';
 import { Button } from '../../ui/button';

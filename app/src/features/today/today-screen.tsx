@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
-import Heart from 'lucide-react-native/icons/heart';
-import Waves from 'lucide-react-native/icons/waves-horizontal';
+import Heart from '@lucide/icons/icons/heart';
+import Waves from '@lucide/icons/icons/waves-horizontal';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getReadValue } from '../../data/queries/read';

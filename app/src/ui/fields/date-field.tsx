@@ -1,4 +1,4 @@
-import Calendar from 'lucide-react-native/icons/calendar';
+import Calendar from '@lucide/icons/icons/calendar';
 import { useState } from 'react';
 import { useFormatter } from '../../i18n/use-formatter';
 import { Icon } from '../icon';

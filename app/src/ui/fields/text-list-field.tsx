@@ -1,5 +1,5 @@
-import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import Plus from 'lucide-react-native/icons/plus';
+import ArrowUp from '@lucide/icons/icons/arrow-up';
+import Plus from '@lucide/icons/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../button';

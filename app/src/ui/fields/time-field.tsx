@@ -1,5 +1,5 @@
 import { parseWallTime } from '@steady/domain/time/wall-time';
-import Clock from 'lucide-react-native/icons/clock';
+import Clock from '@lucide/icons/icons/clock';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../i18n/use-formatter';

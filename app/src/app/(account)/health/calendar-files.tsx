@@ -1,6 +1,5 @@
 import { createLazyScreen } from '../../../ui/lazy-screen';
 
 export default createLazyScreen(
-  async () =>
-    (await import('../../../features/calendar-files/calendar-files-screen')).CalendarFilesScreen,
+  async () => (await import('../../../features/lazy-exports')).CalendarFilesScreen,
 );

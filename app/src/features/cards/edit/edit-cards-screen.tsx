@@ -1,6 +1,6 @@
 import type { CardLibrary } from '@steady/domain/cards/card-library';
 import { router } from 'expo-router';
-import Plus from 'lucide-react-native/icons/plus';
+import Plus from '@lucide/icons/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { useWorkspace } from '../../../data/session/session-context';
 import { Button } from '../../../ui/button';

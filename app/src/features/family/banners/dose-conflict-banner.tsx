@@ -1,4 +1,4 @@
-import Pill from 'lucide-react-native/icons/pill';
+import Pill from '@lucide/icons/icons/pill';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLocalValue } from '../../../data/local-values/use-local-value';

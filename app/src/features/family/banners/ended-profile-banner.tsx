@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
+import CloudOff from '@lucide/icons/icons/cloud-off';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { countUnsentChanges, eraseProfile } from '../../../data/profiles/ended-profiles';

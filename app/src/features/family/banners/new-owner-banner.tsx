@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import KeyRound from 'lucide-react-native/icons/key-round';
+import KeyRound from '@lucide/icons/icons/key-round';
 import { useTranslation } from 'react-i18next';
 import type { LocalValue } from '../../../data/local-values/local-values';
 import { useLocalValue } from '../../../data/local-values/use-local-value';

@@ -1,5 +1,5 @@
 import { getWallTime } from '@steady/domain/time/zone';
-import Globe from 'lucide-react-native/icons/globe';
+import Globe from '@lucide/icons/icons/globe';
 import { useTranslation } from 'react-i18next';
 import { setFollowsDeviceZone } from '../../../data/session/record-zone-change';
 import { useWorkspace } from '../../../data/session/session-context';

@@ -1,11 +1,11 @@
 import type { Appointment } from '@steady/domain/health/appointments';
 import { router, useLocalSearchParams } from 'expo-router';
-import Bell from 'lucide-react-native/icons/bell';
-import Calendar from 'lucide-react-native/icons/calendar';
-import Lock from 'lucide-react-native/icons/lock';
-import MapPin from 'lucide-react-native/icons/map-pin';
-import Pencil from 'lucide-react-native/icons/pencil';
-import Printer from 'lucide-react-native/icons/printer';
+import Bell from '@lucide/icons/icons/bell';
+import Calendar from '@lucide/icons/icons/calendar';
+import Lock from '@lucide/icons/icons/lock';
+import MapPin from '@lucide/icons/icons/map-pin';
+import Pencil from '@lucide/icons/icons/pencil';
+import Printer from '@lucide/icons/icons/printer';
 import { useTranslation } from 'react-i18next';
 import { useRecord } from '../../../data/queries/use-records';
 import { useCanWrite } from '../../../data/subject/use-can-write';

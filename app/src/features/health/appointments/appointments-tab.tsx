@@ -3,7 +3,7 @@ import {
   getAppointmentRanges,
   splitAppointments,
 } from '@steady/domain/health/appointments';
-import CalendarSync from 'lucide-react-native/icons/calendar-sync';
+import CalendarSync from '@lucide/icons/icons/calendar-sync';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getReadValue } from '../../../data/queries/read';

@@ -1,5 +1,5 @@
 import { loadRestOfSeries, type Appointment } from '@steady/domain/health/appointments';
-import Trash from 'lucide-react-native/icons/trash';
+import Trash from '@lucide/icons/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSubject } from '../../../data/subject/subject';

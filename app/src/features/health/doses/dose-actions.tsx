@@ -5,7 +5,7 @@ import {
   type DoseOccurrence,
 } from '@steady/domain/health/dose-occurrences';
 import { getLocalDate } from '@steady/domain/time/zone';
-import Check from 'lucide-react-native/icons/check';
+import Check from '@lucide/icons/icons/check';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSubjectTime } from '../../../data/subject/use-now';

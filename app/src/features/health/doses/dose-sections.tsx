@@ -3,7 +3,7 @@ import {
   isScheduledDose,
   type DoseOccurrence,
 } from '@steady/domain/health/dose-occurrences';
-import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import CalendarCheck from '@lucide/icons/icons/calendar-check';
 import { useTranslation } from 'react-i18next';
 import { useSubjectTime } from '../../../data/subject/use-now';
 import { Section } from '../../../ui/layout';

@@ -1,5 +1,5 @@
 import { buildEraseHistoryEdits } from '@steady/domain/health/erase-history';
-import Eraser from 'lucide-react-native/icons/eraser';
+import Eraser from '@lucide/icons/icons/eraser';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSubject } from '../../../data/subject/subject';

@@ -2,7 +2,7 @@ import { healthEntities } from '@steady/domain/entities/health';
 import type { LogEntry } from '@steady/domain/health/log-search';
 import { listUniqueTags } from '@steady/domain/tags';
 import { useLocalSearchParams } from 'expo-router';
-import Trash from 'lucide-react-native/icons/trash';
+import Trash from '@lucide/icons/icons/trash';
 import { useTranslation } from 'react-i18next';
 import type * as z from 'zod';
 import { getReadValue } from '../../../data/queries/read';

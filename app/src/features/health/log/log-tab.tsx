@@ -1,5 +1,5 @@
 import type { LogEntry } from '@steady/domain/health/log-search';
-import Pencil from 'lucide-react-native/icons/pencil';
+import Pencil from '@lucide/icons/icons/pencil';
 import { memo, useDeferredValue, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getReadValue } from '../../../data/queries/read';

@@ -1,5 +1,5 @@
 import { MAX_DOSES_PER_DAY } from '@steady/domain/entities/health';
-import Plus from 'lucide-react-native/icons/plus';
+import Plus from '@lucide/icons/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../ui/button';
 import type { FieldProps } from '../../../ui/fields/field';

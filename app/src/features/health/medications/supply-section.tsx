@@ -1,7 +1,7 @@
 import { healthEntities } from '@steady/domain/entities/health';
 import { buildRecountEdit, type Supply } from '@steady/domain/health/supply';
 import { router, useLocalSearchParams } from 'expo-router';
-import PillBottle from 'lucide-react-native/icons/pill-bottle';
+import PillBottle from '@lucide/icons/icons/pill-bottle';
 import { useTranslation } from 'react-i18next';
 import { useSubject } from '../../../data/subject/subject';
 import { useCanWrite } from '../../../data/subject/use-can-write';

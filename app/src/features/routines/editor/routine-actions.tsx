@@ -4,11 +4,11 @@ import {
   type SavedRoutine,
 } from '@steady/domain/routines/saved-routine';
 import { router } from 'expo-router';
-import Copy from 'lucide-react-native/icons/copy';
-import Pause from 'lucide-react-native/icons/pause';
-import Play from 'lucide-react-native/icons/play';
-import Printer from 'lucide-react-native/icons/printer';
-import Trash from 'lucide-react-native/icons/trash';
+import Copy from '@lucide/icons/icons/copy';
+import Pause from '@lucide/icons/icons/pause';
+import Play from '@lucide/icons/icons/play';
+import Printer from '@lucide/icons/icons/printer';
+import Trash from '@lucide/icons/icons/trash';
 import { useTranslation } from 'react-i18next';
 import { useSubject } from '../../../data/subject/subject';
 import { Section } from '../../../ui/layout';

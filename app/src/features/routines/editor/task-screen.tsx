@@ -6,7 +6,7 @@ import {
   toTaskDraft,
 } from '@steady/domain/routines/task-draft';
 import { useLocalSearchParams } from 'expo-router';
-import Trash from 'lucide-react-native/icons/trash';
+import Trash from '@lucide/icons/icons/trash';
 import { useTranslation } from 'react-i18next';
 import { useRecord } from '../../../data/queries/use-records';
 import { useSubject } from '../../../data/subject/subject';

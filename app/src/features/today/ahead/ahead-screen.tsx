@@ -1,8 +1,8 @@
 import { loadWeekAhead, type UpcomingDay } from '@steady/domain/routines/week-ahead';
 import { router, useLocalSearchParams } from 'expo-router';
-import Clock from 'lucide-react-native/icons/clock';
-import Plus from 'lucide-react-native/icons/plus';
-import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import Clock from '@lucide/icons/icons/clock';
+import Plus from '@lucide/icons/icons/plus';
+import SlidersHorizontal from '@lucide/icons/icons/sliders-horizontal';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRecordQuery } from '../../../data/queries/use-records';

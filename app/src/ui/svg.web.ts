@@ -1,0 +1,9 @@
+// A browser's own elements take the same props, and need no script.
+export const Circle = 'circle';
+export const Ellipse = 'ellipse';
+export const Line = 'line';
+export const Path = 'path';
+export const Polygon = 'polygon';
+export const Polyline = 'polyline';
+export const Rect = 'rect';
+export const Svg = 'svg';
