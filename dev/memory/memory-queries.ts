@@ -1,5 +1,6 @@
+import { groupBy } from '@steady/domain/group-by';
 import { listConditions, type Condition } from '@steady/server/store/conditions';
-import type { Queries, RowTuple, Table } from '@steady/server/store/store';
+import type { Queries, Table } from '@steady/server/store/store';
 
 /** Rows by table name, then by primary key. In a transaction's overlay, null marks a removal. */
 export type TableRows = Map<string, Map<string, object | null>>;
@@ -25,11 +26,6 @@ function meetsCondition(row: object, { column, operator, value }: Condition): bo
 
 function getRowKey<Row>(table: Table<Row>, row: Row): string {
   return JSON.stringify(table.primaryKey.map((column) => row[column]));
-}
-
-function toTupleValue(value: unknown): unknown {
-  const isJson = typeof value === 'object' && value !== null && !(value instanceof Uint8Array);
-  return isJson ? JSON.stringify(value) : value;
 }
 
 /** Reads `committed` through `overlay`, and writes to `overlay` alone. */
@@ -69,10 +65,14 @@ export function createMemoryQueries(committed: TableRows, overlay: TableRows): Q
 
   return {
     find,
-    async findTuples(table, columns, filter, options) {
-      const rows = await find(table, filter, options);
-      const tuples = rows.map((row) => columns.map((column) => toTupleValue(row[column])));
-      return tuples as RowTuple<(typeof rows)[number], typeof columns>[];
+    async findGroups(table, filter, { groupColumns, tupleColumns, limit }) {
+      const found = await find(table, filter, { limit });
+      const groups = groupBy(found, (row) => JSON.stringify(row, [...groupColumns]));
+      return [...groups].map(([groupJson, rows]) => ({
+        ...(JSON.parse(groupJson) as (typeof rows)[number]),
+        rowCount: rows.length,
+        tuples: JSON.stringify(rows.map((row) => tupleColumns.map((column) => row[column]))),
+      }));
     },
     put: (table, rows) => writeRows(table, rows, (row) => row),
     update: (table, filter, patch) =>

@@ -34,8 +34,8 @@ export function createMemoryStore(committed: TableRows, addJob: (job: JobRequest
 
   return {
     find: (table, filter, options) => runTransaction(({ find }) => find(table, filter, options)),
-    findTuples: (table, columns, filter, options) =>
-      runTransaction(({ findTuples }) => findTuples(table, columns, filter, options)),
+    findGroups: (table, filter, options) =>
+      runTransaction(({ findGroups }) => findGroups(table, filter, options)),
     put: (table, rows) => runTransaction(({ put }) => put(table, rows)),
     update: (table, filter, patch) => runTransaction(({ update }) => update(table, filter, patch)),
     remove: (table, filter) => runTransaction(({ remove }) => remove(table, filter)),

@@ -34,9 +34,10 @@ export function defineRequiredText(maxLength: number) {
   return defineText(maxLength).min(1);
 }
 
-const MAX_INSTANT = Date.UTC(2999, 11, 31);
+export const ID_PATTERN = /^[\w.:-]{1,160}$/;
+export const MAX_INSTANT = Date.UTC(2999, 11, 31);
 
-export const idSchema = z.string().regex(/^[\w.:-]{1,160}$/);
+export const idSchema = z.string().regex(ID_PATTERN);
 /** Milliseconds since the Unix epoch. */
 export const instantSchema = z.int().min(0).max(MAX_INSTANT);
 /** A calendar date, `YYYY-MM-DD`. */

@@ -78,21 +78,30 @@ for (const name of ['in-memory', 'PostgreSQL']) {
       expect(rows.map(({ id }) => id)).toEqual(['match']);
     });
 
-    test('findTuples returns the named columns, with JSON as text', async () => {
+    test('findGroups serializes the rows of each group', async () => {
       const stamp = { version: 1, sortKey: '', updatedAt: 2 ** 42, updatedBy: 'a', deviceId: 'a' };
-      const buildRecord = (id, data) => ({ ownerId: 'a', entity: 'card', id, data, ...stamp });
-      await store.put(recordsTable, [buildRecord('a', { text: 'Sí' }), buildRecord('b', null)]);
-      expect(
-        await store.findTuples(
-          recordsTable,
-          ['data', 'updatedAt'],
-          { ownerId: 'a' },
-          { orderBy: 'id' },
-        ),
-      ).toEqual([
-        ['{"text":"Sí"}', 2 ** 42],
-        [null, 2 ** 42],
+      const buildRecord = (entity, id, data) => ({ ownerId: 'a', entity, id, data, ...stamp });
+      const data = { text: 'Sí "\\ \0 \ud800' };
+      await store.put(recordsTable, [
+        buildRecord('card', 'a', data),
+        buildRecord('card', 'b', data),
+        buildRecord('routine', 'c', null),
       ]);
+      const options = { groupColumns: ['entity'], tupleColumns: ['data', 'updatedAt'] };
+      const groups = await store.findGroups(recordsTable, { ownerId: 'a' }, options);
+      expect(
+        new Set(groups.map((group) => ({ ...group, tuples: JSON.parse(group.tuples) }))),
+      ).toEqual(
+        new Set([
+          { entity: 'card', rowCount: 2, tuples: Array(2).fill([data, 2 ** 42]) },
+          { entity: 'routine', rowCount: 1, tuples: [[null, 2 ** 42]] },
+        ]),
+      );
+    });
+
+    test('the limit of findGroups counts rows', async () => {
+      const options = { groupColumns: ['key'], tupleColumns: ['key'], limit: 2 };
+      expect(await store.findGroups(table, {}, options)).toHaveLength(2);
     });
 
     test('statements that start together run in order', async () => {

@@ -8,6 +8,7 @@ import type { Device } from '@steady/app/device/device';
 import { receiveMessages } from '@steady/app/features/alerts/watch-inbox';
 import { syncLinks } from '@steady/app/features/circle/sync-links';
 import { createFakeDevice } from '@steady/dev/device/fake-device';
+import { executeBatchWith } from '@steady/dev/device/node-databases';
 import type { SessionGrant } from '@steady/domain/api/accounts';
 import { ApiError } from '@steady/domain/api/errors';
 import type { Clock } from '@steady/domain/time/clock';
@@ -61,7 +62,11 @@ export async function createSimulatedDevice(options: DeviceOptions) {
         state.statementsUntilKill -= 1;
         return connection.execute(sql, parameters);
       }
-      return { ...connection, execute };
+      return {
+        ...connection,
+        execute,
+        executeBatch: (statements) => executeBatchWith(execute, statements),
+      };
     };
 
     const device: Device = {

@@ -3,7 +3,7 @@ import { entityNameSchema } from '../entities/registry';
 import { idSchema, instantSchema } from '../fields';
 import { recordRangeSchema } from '../records/range';
 import { recordDataSchema, syncRecordSchema } from '../records/record';
-import { recordTupleSchema } from '../records/record-tuple';
+import { recordGroupSchema } from '../records/record-group';
 import { writeConditionFields, writeOutcomeSchema } from './conditional-write';
 import { defineEndpoints } from './endpoint';
 
@@ -38,10 +38,10 @@ const syncOutputSchema = z.object({
   restamped: z.array(recordKeySchema.extend({ updatedAt: instantSchema })),
   /** Changes to records that the device had yet to pull. It sends them again after the pull. */
   deferred: z.array(recordKeySchema),
-  records: z.array(recordTupleSchema),
+  recordGroups: z.array(recordGroupSchema),
   cursor: syncCursorSchema,
   latestVersion: z.int(),
-  /** The device must upload every record again; `records` restarts from the first version. */
+  /** The device must upload every record again; the pull restarts from the first version. */
   wasRestored: z.boolean(),
   serverTime: instantSchema,
 });

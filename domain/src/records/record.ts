@@ -2,9 +2,13 @@ import * as z from 'zod';
 import { getEntity, isEntityName, type EntityData, type EntityName } from '../entities/registry';
 import { idSchema, instantSchema } from '../fields';
 
-export const recordDataSchema = z
-  .custom<object>((data) => typeof data === 'object' && data !== null && !Array.isArray(data))
-  .nullable();
+export const MAX_SORT_KEY_LENGTH = 80;
+
+export function isRecordData(data: unknown): data is object | null {
+  return typeof data === 'object' && !Array.isArray(data);
+}
+
+export const recordDataSchema = z.custom<object>(isRecordData).nullable();
 
 /**
  * A record as it is stored and synced. `data` is null for a tombstone. `entity` may be one that
@@ -17,7 +21,7 @@ export const syncRecordSchema = z.object({
   updatedAt: instantSchema,
   updatedBy: idSchema,
   deviceId: idSchema,
-  sortKey: z.string().max(80),
+  sortKey: z.string().max(MAX_SORT_KEY_LENGTH),
 });
 export type SyncRecord = z.infer<typeof syncRecordSchema>;
 

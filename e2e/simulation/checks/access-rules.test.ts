@@ -1,4 +1,4 @@
-import { encodeRecordTuple } from '@steady/domain/records/record-tuple';
+import { encodeRecordGroups } from '@steady/domain/records/record-group';
 import { expect, test } from 'vitest';
 import { findEditIndexes } from './access-rules';
 
@@ -6,7 +6,7 @@ const record = { entity: 'card', id: 'a', data: { editIndex: 7 } };
 
 test.each([
   ['read', record],
-  ['pulled', encodeRecordTuple(record)],
+  ['pulled', encodeRecordGroups([record])[0]],
 ])('the leak check finds the edit of a %s record', (_kind, wireRecord) => {
   expect(findEditIndexes(JSON.stringify({ records: [wireRecord] }))).toEqual([7]);
 });

@@ -2,32 +2,15 @@ import { randomUUID } from 'node:crypto';
 import type { SessionGrant } from '@steady/domain/api/accounts';
 import { ApiError } from '@steady/domain/api/errors';
 import { DAY_MS, HOUR_MS } from '@steady/domain/time/clock';
-import { jwtVerify, SignJWT } from 'jose';
 import type { ServerContext } from '../context';
 import { recordsTable, toSyncRecord } from '../records/tables';
 import type { Queries } from '../store/store';
 import { computeKeyedHash } from './keyed-hash';
+import { signToken, verifyToken, type Identity } from './session-token';
 import { deletedAccountsTable, sessionsTable, type AccountRow } from './tables';
 
 export const SESSION_IDLE_TIMEOUT_MS = 90 * DAY_MS;
 const LAST_SEEN_RESOLUTION_MS = HOUR_MS;
-
-export interface Identity {
-  accountId: string;
-  sessionId: string;
-}
-
-const signingKeys = new Map<string, Promise<CryptoKey>>();
-
-/** Given the secret's bytes, jose would import the key again for every request. */
-function loadSigningKey(tokenSecret: string): Promise<CryptoKey> {
-  const algorithm = { name: 'HMAC', hash: 'SHA-256' };
-  const key =
-    signingKeys.get(tokenSecret) ??
-    crypto.subtle.importKey('raw', Buffer.from(tokenSecret), algorithm, false, ['sign', 'verify']);
-  signingKeys.set(tokenSecret, key);
-  return key;
-}
 
 export async function startSession(
   queries: Queries,
@@ -40,11 +23,7 @@ export async function startSession(
   await queries.put(sessionsTable, [
     { id, accountId, deviceName, createdAt: now, lastSeenAt: now },
   ]);
-  const token = await new SignJWT()
-    .setProtectedHeader({ alg: 'HS256' })
-    .setJti(id)
-    .setSubject(accountId)
-    .sign(await loadSigningKey(tokenSecret));
+  const token = signToken({ accountId, sessionId: id }, tokenSecret);
   const rows = await queries.find(recordsTable, {
     ownerId: accountId,
     entity: { in: ['preferences', 'zoneChange'] },
@@ -62,11 +41,9 @@ export async function authenticateToken(
   token: string,
   { store, clock, tokenSecret }: ServerContext,
 ): Promise<Identity> {
-  const verified = await jwtVerify(token, await loadSigningKey(tokenSecret), {
-    algorithms: ['HS256'],
-  }).catch(() => null);
-  const { jti: id, sub: accountId } = verified?.payload ?? {};
-  if (!id || !accountId) throw new ApiError('unauthorized', 'Bearer token is missing or invalid');
+  const identity = verifyToken(token, tokenSecret);
+  if (!identity) throw new ApiError('unauthorized', 'Bearer token is missing or invalid');
+  const { accountId, sessionId: id } = identity;
 
   const now = clock.now();
   const [session] = await store.find(sessionsTable, {
@@ -81,5 +58,5 @@ export async function authenticateToken(
   if (now - session.lastSeenAt > LAST_SEEN_RESOLUTION_MS) {
     await store.update(sessionsTable, { id }, { lastSeenAt: now });
   }
-  return { accountId, sessionId: id };
+  return identity;
 }

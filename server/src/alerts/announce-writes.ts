@@ -1,7 +1,6 @@
 import { canReadRecord } from '@steady/domain/access/access';
 import { getEntity, type EntityName } from '@steady/domain/entities/registry';
 import { DAY_MS } from '@steady/domain/time/clock';
-import { findActiveLinks } from '../access/active-links';
 import type { CareLinkRow } from '../access/care-links-table';
 import { getLinkAccess } from '../access/resolve-access';
 import type { RecordWrite, WriteOrigin } from '../records/record-write';
@@ -63,15 +62,15 @@ async function announceToCaregiver(
 
 export async function announceWrites(
   transaction: Transaction,
-  { ownerId, actorId, now }: WriteOrigin,
+  { actorId, now }: WriteOrigin,
+  links: CareLinkRow[],
   writes: RecordWrite[],
 ): Promise<void> {
   // Old stamps come from a backlog or from the upload after a restore, and trigger no message.
   const recent = writes.filter(
     ({ record }) => ANNOUNCED_ENTITIES.has(record.entity) && record.updatedAt > now - DAY_MS,
   );
-  if (recent.length === 0) return;
-  for (const link of await findActiveLinks(transaction, { recipientId: ownerId })) {
+  for (const link of links) {
     const announce = link.caregiverId === actorId ? announceToOwner : announceToCaregiver;
     await announce(transaction, link, recent, now);
   }

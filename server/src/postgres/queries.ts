@@ -1,6 +1,6 @@
 import pg from 'pg';
 import { listConditions } from '../store/conditions';
-import type { FindOptions, Queries, RowTuple } from '../store/store';
+import type { FindOptions, Queries, RowGroup } from '../store/store';
 import type { RunStatement, Statement } from './statements';
 
 type Row = Record<string, unknown>;
@@ -70,12 +70,11 @@ function buildUpsert(tableName: string, primaryKey: readonly string[], rows: Row
 }
 
 function buildSelect<TableRow>(
-  selectList: string,
   tableName: string,
   filter: object,
   { orderBy, order, limit }: FindOptions<TableRow> = {},
 ): Statement {
-  const statement = addFilter(`select ${selectList} from ${quoteName(tableName)}`, filter);
+  const statement = addFilter(`select * from ${quoteName(tableName)}`, filter);
   const direction = order === 'desc' ? 'desc' : 'asc';
   if (orderBy) statement.text += ` order by ${quoteName(orderBy)} ${direction}`;
   if (limit !== undefined) statement.text += ` limit ${bindValue(statement.values, limit)}`;
@@ -85,14 +84,19 @@ function buildSelect<TableRow>(
 export function createQueries(run: RunStatement): Queries {
   return {
     async find(table, filter, options) {
-      const rows = await run(buildSelect('*', table.name, filter, options));
+      const rows = await run(buildSelect(table.name, filter, options));
       return rows as NonNullable<typeof table.rowType>[];
     },
 
-    async findTuples(table, columns, filter, options) {
-      const statement = buildSelect(columns.map(quoteName).join(), table.name, filter, options);
-      const tuples = await run({ ...statement, returnsTuples: true });
-      return tuples as RowTuple<NonNullable<typeof table.rowType>, typeof columns>[];
+    async findGroups(table, filter, { groupColumns, tupleColumns, limit }) {
+      const select = buildSelect(table.name, filter, { limit });
+      const groupNames = groupColumns.map(quoteName).join();
+      const text = `
+        select ${groupNames}, count(*) as row_count,
+          json_agg(json_build_array(${tupleColumns.map(quoteName).join()}))::text as tuples
+        from (${select.text}) as found group by ${groupNames}`;
+      const groups = await run({ ...select, text });
+      return groups as RowGroup<NonNullable<typeof table.rowType>, (typeof groupColumns)[number]>[];
     },
 
     async put(table, rows) {

@@ -1,14 +1,11 @@
 import { createHash } from 'node:crypto';
 import type pg from 'pg';
-import { JSON_AS_TEXT_PARSERS } from './type-parsers';
 
 export interface Statement {
   text: string;
   values?: unknown[];
   /** Set it if the best plan depends on `values`. Other statements are prepared once a connection. */
   needsCustomPlan?: boolean;
-  /** Set it to get each row as an array, with JSON columns as text. */
-  returnsTuples?: boolean;
 }
 
 /** Resolves to the rows, with their column names in camelCase. */
@@ -18,13 +15,17 @@ function toCamelCase(columnName: string): string {
   return columnName.replace(/_(.)/g, (_match, letter: string) => letter.toUpperCase());
 }
 
-async function runStatement(client: pg.PoolClient, statement: Statement): Promise<unknown[]> {
-  const { text, values, needsCustomPlan, returnsTuples } = statement;
-  const name = needsCustomPlan ? undefined : createHash('sha256').update(text).digest('base64url');
-  const query = { name, text, values, rowMode: 'array' } as const;
-  if (returnsTuples) return (await client.query({ ...query, types: JSON_AS_TEXT_PARSERS })).rows;
+/** Statements that start together leave in one packet, and wake PostgreSQL once. */
+function corkUntilNextTick({ connection: { stream } }: pg.PoolClient): void {
+  stream.cork();
+  process.nextTick(() => stream.uncork());
+}
 
-  const { fields, rows } = await client.query<unknown[]>(query);
+async function runStatement(client: pg.PoolClient, statement: Statement): Promise<unknown[]> {
+  const { text, values, needsCustomPlan } = statement;
+  const name = needsCustomPlan ? undefined : createHash('sha256').update(text).digest('base64url');
+  corkUntilNextTick(client);
+  const { fields, rows } = await client.query<unknown[]>({ name, text, values, rowMode: 'array' });
   const keys = fields.map((field) => toCamelCase(field.name));
   return rows.map((cells) => {
     const row: Record<string, unknown> = {};

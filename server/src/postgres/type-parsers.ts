@@ -5,7 +5,3 @@ const { builtins } = pg.types;
 export const DEFAULT_PARSERS = new pg.TypeOverrides();
 // Every bigint column holds an instant or a counter, both far below 2^53.
 DEFAULT_PARSERS.setTypeParser(builtins.INT8, Number);
-
-export const JSON_AS_TEXT_PARSERS = new pg.TypeOverrides(DEFAULT_PARSERS);
-JSON_AS_TEXT_PARSERS.setTypeParser(builtins.JSON, String);
-JSON_AS_TEXT_PARSERS.setTypeParser(builtins.JSONB, String);

@@ -1,8 +1,7 @@
 import { buildRecords, type UncheckedEdit } from '@steady/domain/records/edits';
 import { formatRecordKey, indexRecords } from '@steady/domain/records/record';
 import type { Transaction } from '../store/store';
-import { findRecordsByKey } from './find-records';
-import { requirePerson } from './people';
+import { loadWriteState } from './load-write-state';
 import type { WriteOrigin } from './record-write';
 import { saveRecords } from './save-records';
 
@@ -12,13 +11,12 @@ export async function applyEdits(
   origin: WriteOrigin,
   edits: readonly UncheckedEdit[],
 ): Promise<void> {
-  const owner = await requirePerson(transaction, origin.ownerId);
-  const stored = await findRecordsByKey(transaction, origin.ownerId, edits);
+  const { owner, links, stored } = await loadWriteState(transaction, origin.ownerId, edits);
   const storedByKey = indexRecords(stored);
   const author = { personId: origin.actorId, deviceId: 'server', now: origin.now };
   const writes = buildRecords(edits, stored, author).map((record) => ({
     record,
     previous: storedByKey.get(formatRecordKey(record)),
   }));
-  await saveRecords(transaction, origin, owner, writes);
+  await saveRecords(transaction, origin, { owner, links }, writes);
 }

@@ -15,17 +15,18 @@ import { recordsTable, toSyncRecord, type RecordRow } from './tables';
 
 // These functions check no permission. Whatever leaves the server goes through `canReadRecord`.
 
-/** Includes tombstones, and may include other records that share an id with a key. */
-export function findRecordsByKey(
+/** Includes tombstones. One query for all entities would look up every id in every partition. */
+export async function findRecordsByKey(
   queries: Queries,
   ownerId: string,
   keys: readonly RecordKey[],
 ): Promise<RecordRow[]> {
-  return queries.find(recordsTable, {
-    ownerId,
-    entity: { in: [...new Set(keys.map(({ entity }) => entity))] },
-    id: { in: keys.map(({ id }) => id) },
-  });
+  const rowLists = await Promise.all(
+    [...groupBy(keys, ({ entity }) => entity)].map(([entity, entityKeys]) =>
+      queries.find(recordsTable, { ownerId, entity, id: { in: entityKeys.map(({ id }) => id) } }),
+    ),
+  );
+  return rowLists.flat();
 }
 
 function buildRangeFilter(range: RecordRange): Filter<RecordRow> {

@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { canReadRecord, type Access } from '@steady/domain/access/access';
 import type { EntityName } from '@steady/domain/entities/registry';
-import { findActiveLinks } from '../access/active-links';
+import type { CareLinkRow } from '../access/care-links-table';
 import { getLinkAccess } from '../access/resolve-access';
 import { announceWrites } from '../alerts/announce-writes';
 import { applyLocationRules } from '../location/apply-location-rules';
 import type { Transaction } from '../store/store';
+import type { WriteState } from './load-write-state';
 import type { RecordWrite, WriteOrigin } from './record-write';
 import { checkpointsTable, peopleTable, recordsTable, type PersonRow } from './tables';
 
@@ -17,16 +18,16 @@ function isVisibleWrite(access: Access, { record, previous }: RecordWrite): bool
 }
 
 /** A caregiver is signalled only about writes that they may read; timing alone would leak data. */
-async function signalReaders(
+function signalReaders(
   transaction: Transaction,
   { id: ownerId, checkpoint }: PersonRow,
+  links: CareLinkRow[],
   writes: RecordWrite[],
-) {
-  const links = await findActiveLinks(transaction, { recipientId: ownerId });
+): Promise<void> {
   const caregiverIds = links
     .filter((link) => writes.some((write) => isVisibleWrite(getLinkAccess(link), write)))
     .map(({ caregiverId }) => caregiverId);
-  await transaction.notify([ownerId, ...caregiverIds], { topic: 'records', ownerId, checkpoint });
+  return transaction.notify([ownerId, ...caregiverIds], { topic: 'records', ownerId, checkpoint });
 }
 
 /**
@@ -36,7 +37,7 @@ async function signalReaders(
 export async function saveRecords(
   transaction: Transaction,
   origin: WriteOrigin,
-  owner: PersonRow,
+  { owner, links }: Pick<WriteState, 'owner' | 'links'>,
   requestedWrites: RecordWrite[],
 ): Promise<PersonRow> {
   const { ownerId, now } = origin;
@@ -49,15 +50,15 @@ export async function saveRecords(
     transaction.put(
       recordsTable,
       writes.map(({ record }, index) => ({
-        ...record,
         ownerId,
         version: owner.version + index + 1,
+        ...record,
       })),
     ),
     transaction.put(peopleTable, [updatedOwner]),
     transaction.put(checkpointsTable, [{ ownerId, checkpoint, createdAt: now }]),
-    signalReaders(transaction, updatedOwner, writes),
-    announceWrites(transaction, origin, writes),
+    signalReaders(transaction, updatedOwner, links, writes),
+    announceWrites(transaction, origin, links, writes),
   ]);
   return updatedOwner;
 }

@@ -6,7 +6,7 @@ import type { Handler } from '../api/handler';
 import { findDoseConflicts, recordDoseConflicts } from '../family/record-dose-conflicts';
 import type { Store } from '../store/store';
 import { classifyChanges, type ChangeAnswers } from './classify-changes';
-import { findRecordsByKey } from './find-records';
+import { loadWriteState } from './load-write-state';
 import { getPersonLockKey, INITIAL_CHECKPOINT, requirePerson } from './people';
 import { pullPage } from './pull-page';
 import type { WriteOrigin } from './record-write';
@@ -32,10 +32,11 @@ async function pushChanges(
   }
   return store.transaction([getPersonLockKey(ownerId)], async (transaction) => {
     await requireFullAccess(transaction, actorId, ownerId);
-    const [ownerBefore, stored] = await Promise.all([
-      requirePerson(transaction, ownerId),
-      findRecordsByKey(transaction, ownerId, changes),
-    ]);
+    const {
+      owner: ownerBefore,
+      links,
+      stored,
+    } = await loadWriteState(transaction, ownerId, changes);
     const knownVersion = cursor?.version ?? 0;
     const { writes, ...answers } = classifyChanges(changes, stored, knownVersion, now);
     const unseenRecords = stored.filter(({ version }) => version > knownVersion);
@@ -43,7 +44,7 @@ async function pushChanges(
     const owner = await saveRecords(
       transaction,
       origin,
-      { ...ownerBefore, lastSyncAt: now },
+      { owner: { ...ownerBefore, lastSyncAt: now }, links },
       writes,
     );
     if (conflicts.length === 0) return { ownerBefore, owner, ...answers };

@@ -33,11 +33,17 @@ export interface FindOptions<Row> {
   limit?: number;
 }
 
-type TupleValue<Value> = Value extends Uint8Array ? Value : Value extends object ? string : Value;
+export interface GroupOptions<Row, GroupColumn> {
+  groupColumns: readonly GroupColumn[];
+  tupleColumns: readonly Column<Row>[];
+  /** The most rows in all groups together. */
+  limit?: number;
+}
 
-/** The values of `Columns`, with each JSON column as its text. */
-export type RowTuple<Row, Columns extends readonly Column<Row>[]> = {
-  -readonly [Index in keyof Columns]: TupleValue<Row[Columns[Index]]>;
+export type RowGroup<Row, GroupColumn extends keyof Row> = Pick<Row, GroupColumn> & {
+  rowCount: number;
+  /** The JSON text of an array that holds each row's `tupleColumns`, in no particular order. */
+  tuples: string;
 };
 
 export interface Queries {
@@ -46,13 +52,12 @@ export interface Queries {
     filter: NoInfer<Filter<Row>>,
     options?: NoInfer<FindOptions<Row>>,
   ) => Promise<Row[]>;
-  /** For bulk reads: like `find`, but it builds no row objects and parses no JSON. */
-  findTuples: <Row, const Columns extends readonly Column<Row>[]>(
+  /** For bulk reads: the store serializes the rows, so the server handles none of them. */
+  findGroups: <Row, GroupColumn extends Column<Row>>(
     table: Table<Row>,
-    columns: Columns,
     filter: NoInfer<Filter<Row>>,
-    options?: NoInfer<FindOptions<Row>>,
-  ) => Promise<RowTuple<Row, Columns>[]>;
+    options: GroupOptions<NoInfer<Row>, GroupColumn>,
+  ) => Promise<RowGroup<Row, GroupColumn>[]>;
   /** Inserts, or replaces by primary key. */
   put: <Row>(table: Table<Row>, rows: NoInfer<readonly Row[]>) => Promise<void>;
   /** Changes existing rows only, so it cannot recreate a row that was just removed. */

@@ -1,13 +1,11 @@
 import pLimit from 'p-limit';
-import type { SqlConnection, SqlValue } from '../../device/databases/types';
+import type { SqlConnection } from '../../device/databases/types';
 
 export type Execute = SqlConnection['execute'];
 
-export interface Database {
-  execute: Execute;
+export interface Database extends SqlConnection {
   /** `work` must use the `execute` that it is given; the outer one would deadlock. */
   transaction: <Result>(work: (execute: Execute) => Promise<Result>) => Promise<Result>;
-  close: () => Promise<void>;
 }
 
 export class StorageError extends Error {
@@ -18,20 +16,24 @@ export class StorageError extends Error {
   }
 }
 
+async function runOperation<Result>(operation: () => Promise<Result>): Promise<Result> {
+  try {
+    return await operation();
+  } catch (error) {
+    throw new StorageError(error);
+  }
+}
+
 /** Queues all access, because a bare statement would otherwise join another caller's transaction. */
 export function createDatabase(connection: SqlConnection): Database {
   const enqueue = pLimit(1);
-
-  async function execute<Row>(sql: string, parameters?: SqlValue[]): Promise<Row[]> {
-    try {
-      return await connection.execute<Row>(sql, parameters);
-    } catch (error) {
-      throw new StorageError(error);
-    }
-  }
+  const execute: Execute = (sql, parameters) =>
+    runOperation(() => connection.execute(sql, parameters));
 
   return {
     execute: (sql, parameters) => enqueue(() => execute(sql, parameters)),
+    executeBatch: (statements) =>
+      enqueue(() => runOperation(() => connection.executeBatch(statements))),
     transaction: (work) =>
       enqueue(async () => {
         await execute('BEGIN IMMEDIATE');
@@ -52,5 +54,10 @@ export function createDatabase(connection: SqlConnection): Database {
 /** For storage that would not open: every read and write fails, and nothing is overwritten. */
 export function createUnavailableDatabase(cause: unknown): Database {
   const rejectAccess = () => Promise.reject(new StorageError(cause));
-  return { execute: rejectAccess, transaction: rejectAccess, close: () => Promise.resolve() };
+  return {
+    execute: rejectAccess,
+    executeBatch: rejectAccess,
+    transaction: rejectAccess,
+    close: () => Promise.resolve(),
+  };
 }

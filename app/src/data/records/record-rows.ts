@@ -1,18 +1,21 @@
-import type { RecordKey, SyncRecord } from '@steady/domain/records/record';
-import {
-  decodeRecordTuple,
-  encodeRecordTuple,
-  type RecordTuple,
-} from '@steady/domain/records/record-tuple';
-import type { SqlValue } from '../../device/databases/types';
+import { isRecordData, type RecordKey, type SyncRecord } from '@steady/domain/records/record';
+import { encodeRecordGroups, type RecordGroup } from '@steady/domain/records/record-group';
+import type { SqlStatement, SqlValue } from '../../device/databases/types';
 import type { Execute } from '../database/database';
 
 export type RecordRow = Omit<SyncRecord, 'data'> & { data: string | null; syncState: string };
 
 /** Null if the row's JSON is damaged. */
 export function decodeRow(row: RecordRow): SyncRecord | null {
-  const { entity, id, data, updatedAt, updatedBy, deviceId, sortKey } = row;
-  return decodeRecordTuple([entity, id, data, updatedAt, updatedBy, deviceId, sortKey]);
+  const { entity, id, updatedAt, updatedBy, deviceId, sortKey } = row;
+  try {
+    const data: unknown = JSON.parse(row.data ?? 'null');
+    return isRecordData(data)
+      ? { entity, id, data, updatedAt, updatedBy, deviceId, sortKey }
+      : null;
+  } catch {
+    return null;
+  }
 }
 
 export function selectRows(
@@ -47,40 +50,40 @@ export function selectRowsByKey(
     execute,
     // CROSS JOIN fixes the join order: one primary-key lookup for each key.
     `WHERE rowid IN (
-       SELECT stored.rowid FROM json_each(?) CROSS JOIN records AS stored
+       SELECT stored.rowid FROM jsonb_each(?) CROSS JOIN records AS stored
        WHERE stored.owner_id = ? AND stored.entity = value ->> 0 AND stored.id = value ->> 1
      )`,
     [JSON.stringify(keys.map(({ entity, id }) => [entity, id])), ownerId],
   );
 }
 
-/** Stores each record unless the stored one is newer. One statement: each call has a high fixed cost. */
-export async function upsertTuples(
-  execute: Execute,
+/** Stores each record of `group` unless the stored one is newer. */
+export function buildUpsert(
   ownerId: string,
-  tuples: RecordTuple[],
+  { entity, updatedBy, deviceId, tuples }: RecordGroup,
   syncState: 'pending' | 'synced',
-): Promise<void> {
-  if (tuples.length === 0) return;
-  await execute(
+): SqlStatement {
+  return [
     `INSERT INTO records
-       (owner_id, entity, id, data, updated_at, updated_by, device_id, sort_key, sync_state)
-     SELECT ?, value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5,
-       value ->> 6, ?
+       (owner_id, sync_state, entity, updated_by, device_id, id, data, updated_at, sort_key)
+     SELECT ?, ?, ?, ?, ?, value ->> 0, value ->> 1, value ->> 2, value ->> 3
      FROM jsonb_each(?) WHERE true
      ON CONFLICT DO UPDATE SET
        data = excluded.data, updated_at = excluded.updated_at, updated_by = excluded.updated_by,
        device_id = excluded.device_id, sort_key = excluded.sort_key, sync_state = excluded.sync_state
      WHERE (excluded.updated_at, excluded.device_id) >= (updated_at, device_id)`,
-    [ownerId, syncState, JSON.stringify(tuples)],
-  );
+    [ownerId, syncState, entity, updatedBy, deviceId, tuples],
+  ];
 }
 
-export function upsertRecords(
+/** `execute` must be a transaction's, because each group of records takes a statement. */
+export async function upsertRecords(
   execute: Execute,
   ownerId: string,
   records: SyncRecord[],
   syncState: 'pending' | 'synced',
 ): Promise<void> {
-  return upsertTuples(execute, ownerId, records.map(encodeRecordTuple), syncState);
+  for (const group of encodeRecordGroups(records)) {
+    await execute(...buildUpsert(ownerId, group, syncState));
+  }
 }

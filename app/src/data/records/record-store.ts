@@ -3,7 +3,7 @@ import { SINGLETON_ID } from '@steady/domain/entities/define-entity';
 import { buildRecords, type EditAuthor, type UncheckedEdit } from '@steady/domain/records/edits';
 import type { RecordReader } from '@steady/domain/records/reader';
 import { indexRecords, type SyncRecord } from '@steady/domain/records/record';
-import { decodeRecordTuple, type RecordTuple } from '@steady/domain/records/record-tuple';
+import { decodeRecordGroup, type RecordGroup } from '@steady/domain/records/record-group';
 import { splitIntoBatches } from '@steady/domain/split-into-batches';
 import type { Database, Execute } from '../database/database';
 import { createEmitter } from '../observable';
@@ -44,13 +44,13 @@ export function createRecordStore(
     });
   }
 
-  /** Parses the `data` of `tuples` only if a subscriber lists the records. */
-  function announcePull(ownerId: string, tuples: RecordTuple[]) {
-    if (tuples.length === 0) return;
+  /** Decodes `groups` only if a subscriber lists the records. */
+  function announcePull(ownerId: string, groups: RecordGroup[]) {
+    if (groups.length === 0) return;
     emit({
       ownerId,
-      entities: new Set(tuples.map(([entity]) => entity)),
-      listWrittenRecords: () => tuples.flatMap((tuple) => decodeRecordTuple(tuple) ?? []),
+      entities: new Set(groups.map(({ entity }) => entity)),
+      listWrittenRecords: () => groups.flatMap(decodeRecordGroup),
       source: 'sync',
     });
   }

@@ -69,7 +69,9 @@ export function createSessionManager(device: Device) {
       }
       if (grant) {
         await serverClock.calibrate(grant.serverTime, serverClock.now());
-        await upsertRecords(database.execute, workspace.personId, grant.records, 'synced');
+        await database.transaction((execute) =>
+          upsertRecords(execute, workspace.personId, grant.records, 'synced'),
+        );
       }
       return { status: 'open', session, workspace, hasStorage: true };
     } catch (error) {

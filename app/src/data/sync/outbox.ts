@@ -8,8 +8,8 @@ import { isRevisionEntity } from '@steady/domain/entities/registry';
 import { groupBy } from '@steady/domain/group-by';
 import { restampRecord } from '@steady/domain/records/edits';
 import { formatRecordKey, type RecordKey, type SyncRecord } from '@steady/domain/records/record';
-import type { Database, Execute } from '../database/database';
-import { selectRecords } from '../records/record-rows';
+import type { SqlStatement } from '../../device/databases/types';
+import type { Database } from '../database/database';
 
 // The outbox is the set of records whose `sync_state` is not 'synced'.
 
@@ -24,22 +24,38 @@ export interface UnsentRecord extends RecordKey {
 }
 
 /** Skips any record that was edited again after it was read. */
-export async function setSyncStates(
-  execute: Execute,
+function buildStateUpdate(
   ownerId: string,
-  states: [SyncRecord, SyncState][],
-) {
-  for (const [syncState, group] of groupBy(states, ([, state]) => state)) {
-    const keys = group.map(([{ entity, id, updatedAt }]) => [entity, id, updatedAt]);
-    await execute(
-      `UPDATE records SET sync_state = ? WHERE rowid IN (
-         SELECT stored.rowid FROM json_each(?) CROSS JOIN records AS stored
-         WHERE stored.owner_id = ? AND stored.entity = value ->> 0 AND stored.id = value ->> 1
-           AND stored.updated_at = value ->> 2
-       )`,
-      [syncState, JSON.stringify(keys), ownerId],
-    );
-  }
+  records: SyncRecord[],
+  syncState: SyncState,
+): SqlStatement {
+  const keys = records.map(({ entity, id, updatedAt }) => [entity, id, updatedAt]);
+  return [
+    `UPDATE records SET sync_state = ? WHERE rowid IN (
+       SELECT stored.rowid FROM jsonb_each(?) CROSS JOIN records AS stored
+       WHERE stored.owner_id = ? AND stored.entity = value ->> 0 AND stored.id = value ->> 1
+         AND stored.updated_at = value ->> 2
+     )`,
+    [syncState, JSON.stringify(keys), ownerId],
+  ];
+}
+
+function buildStampUpdate(ownerId: string, record: SyncRecord, stamp: number): SqlStatement {
+  const { entity, id, data, sortKey } = restampRecord(record, stamp);
+  return [
+    `UPDATE records SET updated_at = ?, data = ?, sort_key = ?
+     WHERE owner_id = ? AND entity = ? AND id = ? AND updated_at = ?`,
+    [stamp, data && JSON.stringify(data), sortKey, ownerId, entity, id, record.updatedAt],
+  ];
+}
+
+export async function markRejected(
+  database: Database,
+  ownerId: string,
+  record: SyncRecord,
+  reason: RejectionReason,
+): Promise<void> {
+  await database.execute(...buildStateUpdate(ownerId, [record], reason));
 }
 
 /** The oldest pending records that fit in one request. */
@@ -48,67 +64,58 @@ export async function takePendingBatch(
   ownerId: string,
   maxCount: number,
 ): Promise<SyncRecord[]> {
-  const pending = await selectRecords(
-    database.execute,
+  const rows = await database.execute<{ json: string }>(
     // The first condition on sync_state selects the partial index.
-    `WHERE owner_id = ? AND sync_state <> 'synced' AND sync_state = 'pending'
+    `SELECT json_object('entity', entity, 'id', id, 'data', json(data), 'updatedAt', updated_at,
+       'updatedBy', updated_by, 'deviceId', device_id, 'sortKey', sort_key) AS json
+     FROM records WHERE owner_id = ? AND sync_state <> 'synced' AND sync_state = 'pending'
        AND (data IS NULL OR json_valid(data))
      ORDER BY updated_at LIMIT ?`,
     [ownerId, maxCount],
   );
   const batch: SyncRecord[] = [];
   let batchLength = 0;
-  for (const record of pending) {
-    const { length } = JSON.stringify(record);
-    if (length > MAX_RECORD_LENGTH) {
-      await setSyncStates(database.execute, ownerId, [[record, 'tooLarge']]);
+  for (const { json } of rows) {
+    const record = JSON.parse(json) as SyncRecord;
+    if (json.length > MAX_RECORD_LENGTH) {
+      await markRejected(database, ownerId, record, 'tooLarge');
       continue;
     }
-    batchLength += length;
+    batchLength += json.length;
     if (batchLength > MAX_CHANGES_LENGTH) break;
     batch.push(record);
   }
   return batch;
 }
 
-/** Applies the server's answer to each sent record. Returns those that were given a new stamp. */
-export async function settleBatch(
-  execute: Execute,
+/** The statements that apply the server's answer to each of `sent`, and the records they restamp. */
+export function buildSettlement(
   ownerId: string,
   sent: SyncRecord[],
   { rejected, restamped, deferred }: SyncOutput,
-): Promise<SyncRecord[]> {
+): { statements: SqlStatement[]; restampedRecords: SyncRecord[] } {
   const reasons = new Map(rejected.map((answer) => [formatRecordKey(answer), answer.reason]));
   const stamps = new Map(restamped.map((answer) => [formatRecordKey(answer), answer.updatedAt]));
   const deferredKeys = new Set(deferred.map(formatRecordKey));
-  const states: [SyncRecord, SyncState][] = [];
+  const statements: SqlStatement[] = [];
   const restampedRecords: SyncRecord[] = [];
+  const settledRecords: SyncRecord[] = [];
 
   for (const record of sent) {
-    if (deferredKeys.has(formatRecordKey(record))) continue;
-    const stamp = stamps.get(formatRecordKey(record));
-    if (stamp === undefined) {
-      states.push([record, reasons.get(formatRecordKey(record)) ?? 'synced']);
-      continue;
+    const key = formatRecordKey(record);
+    const stamp = stamps.get(key);
+    if (stamp !== undefined) {
+      statements.push(buildStampUpdate(ownerId, record, stamp));
+      restampedRecords.push(record);
+    } else if (!deferredKeys.has(key)) {
+      settledRecords.push(record);
     }
-    const { data, sortKey } = restampRecord(record, stamp);
-    await execute(
-      `UPDATE records SET updated_at = ?, data = ?, sort_key = ?
-       WHERE owner_id = ? AND entity = ? AND id = ? AND updated_at = ?`,
-      [
-        stamp,
-        data && JSON.stringify(data),
-        sortKey,
-        ownerId,
-        record.entity,
-        record.id,
-        record.updatedAt,
-      ],
-    );
-    restampedRecords.push(record);
   }
-  await setSyncStates(execute, ownerId, states);
-  return restampedRecords;
+  const getState = (record: SyncRecord) => reasons.get(formatRecordKey(record)) ?? 'synced';
+  for (const [syncState, records] of groupBy(settledRecords, getState)) {
+    statements.push(buildStateUpdate(ownerId, records, syncState));
+  }
+  return { statements, restampedRecords };
 }
 
 export function listUnsentRecords(database: Database): Promise<UnsentRecord[]> {

@@ -1,14 +1,15 @@
 import { getErrorCode } from '@steady/domain/api/errors';
 import { isSameCursor, type SyncCursor, type SyncOutput } from '@steady/domain/api/records';
 import type { SyncRecord } from '@steady/domain/records/record';
-import { encodeRecordTuple } from '@steady/domain/records/record-tuple';
+import { encodeRecordGroups } from '@steady/domain/records/record-group';
+import type { SqlStatement } from '../../device/databases/types';
 import type { CallApi } from '../api/api-client';
 import type { Database } from '../database/database';
-import { upsertTuples } from '../records/record-rows';
+import { buildUpsert } from '../records/record-rows';
 import type { RecordStore } from '../records/record-store';
 import type { BatchLimit } from './batch-limit';
 import type { CommandQueue } from './command-queue';
-import { setSyncStates, settleBatch, takePendingBatch } from './outbox';
+import { buildSettlement, markRejected, takePendingBatch } from './outbox';
 import { createPagePrefetcher } from './page-prefetcher';
 import type { ServerClock } from './server-clock';
 
@@ -56,24 +57,26 @@ export async function syncOwner(
       // This throws if the server refuses the request even without the change.
       await requestPage(cursor, []);
       const reason = code === 'tooLarge' ? code : 'invalid';
-      await setSyncStates(database.execute, ownerId, [[firstChange, reason]]);
+      await markRejected(database, ownerId, firstChange, reason);
       return null;
     }
   }
 
   /** One transaction, so the cursor never gets ahead of the records. */
   async function storePage(page: SyncOutput, sent: SyncRecord[]): Promise<void> {
-    const restamped = await database.transaction(async (execute) => {
-      if (page.wasRestored) {
-        await execute("UPDATE records SET sync_state = 'pending' WHERE owner_id = ?", [ownerId]);
-      }
-      const restampedRecords = await settleBatch(execute, ownerId, sent, page);
-      await upsertTuples(execute, ownerId, page.records, 'synced');
-      const { version, checkpoint } = page.cursor;
-      await execute('REPLACE INTO sync_cursors VALUES (?, ?, ?)', [ownerId, version, checkpoint]);
-      return restampedRecords;
-    });
-    records.announcePull(ownerId, [...page.records, ...restamped.map(encodeRecordTuple)]);
+    const { recordGroups, cursor, wasRestored } = page;
+    const { statements, restampedRecords } = buildSettlement(ownerId, sent, page);
+    const requeue: SqlStatement = [
+      "UPDATE records SET sync_state = 'pending' WHERE owner_id = ?",
+      [ownerId],
+    ];
+    await database.executeBatch([
+      ...(wasRestored ? [requeue] : []),
+      ...statements,
+      ...recordGroups.map((group) => buildUpsert(ownerId, group, 'synced')),
+      ['REPLACE INTO sync_cursors VALUES (?, ?, ?)', [ownerId, cursor.version, cursor.checkpoint]],
+    ]);
+    records.announcePull(ownerId, [...recordGroups, ...encodeRecordGroups(restampedRecords)]);
   }
 
   /** Stores `firstPage` and every page after it. Resolves to the last cursor. */

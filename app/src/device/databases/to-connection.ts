@@ -5,6 +5,7 @@ export function toConnection(database: DB): SqlConnection {
   return {
     execute: async <Row>(sql: string, parameters?: SqlValue[]) =>
       (await database.execute(sql, parameters)).rows as Row[],
+    executeBatch: async (statements) => void (await database.executeBatch(statements)),
     close: () => database.closeAsync(),
   };
 }
