@@ -15,6 +15,7 @@ import {
   completeCall,
   delayPacket,
   deliverPacket,
+  deliverSignalPage,
   dropPacket,
   repeatRequests,
 } from './actions/network-actions';
@@ -36,6 +37,7 @@ const SYNC_ACTIONS: WeightedAction[] = [
   [triggerSync, 8],
   [completeCall, 30],
   [deliverPacket, 10],
+  [deliverSignalPage, 8],
   [advanceTime, 6],
 ];
 

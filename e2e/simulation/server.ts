@@ -10,6 +10,7 @@ import { applyEdits } from '@steady/server/records/apply-edits';
 import { createPerson } from '@steady/server/records/people';
 import { recordsTable, toSyncRecord } from '@steady/server/records/tables';
 import { handlers, tables } from '@steady/server/registry';
+import type { WriteBatch } from '@steady/server/store/store';
 
 export const PASSWORD = 'plum kettle window';
 /** Argon2id of `PASSWORD` at the lowest cost, which keeps a seed fast. */
@@ -28,6 +29,12 @@ export function createSimulatedServer(clock: Clock) {
   const tableRows: TableRows = new Map();
   const store = createMemoryStore(tableRows, () => undefined);
   const context = { store, clock, tables, pushSender: null, tokenSecret: 'simulation-secret' };
+  /** Every write batch that has been signalled, including those that a restore has undone. */
+  const batches = new Set<WriteBatch>();
+  void store.subscribe({
+    onSignal: (_accountId, { batch }) => batch && batches.add(batch),
+    onReconnect: () => undefined,
+  });
 
   async function handleRequest(
     accountId: string,
@@ -81,5 +88,5 @@ export function createSimulatedServer(clock: Clock) {
     };
   }
 
-  return { store, handleRequest, listRecords, insertPerson, insertAccount, takeBackup };
+  return { store, batches, handleRequest, listRecords, insertPerson, insertAccount, takeBackup };
 }

@@ -26,20 +26,24 @@ export function isSameCursor(first: SyncCursor, second: SyncCursor | null): bool
   return first.checkpoint === second?.checkpoint && first.version === second.version;
 }
 
+export const recordPageSchema = z.object({
+  recordGroups: z.array(recordGroupSchema),
+  cursor: syncCursorSchema,
+});
+export type RecordPage = z.infer<typeof recordPageSchema>;
+
 const rejectionReasonSchema = z.enum(['invalid', 'tooLarge', 'unknownEntity']);
 export type RejectionReason = z.infer<typeof rejectionReasonSchema>;
 
 const recordKeySchema = syncRecordSchema.pick({ entity: true, id: true });
 
-const syncOutputSchema = z.object({
+const syncOutputSchema = recordPageSchema.extend({
   /** Changes that can never succeed. */
   rejected: z.array(recordKeySchema.extend({ reason: rejectionReasonSchema })),
   /** Changes stamped in the future, each with the stamp to send it again with. */
   restamped: z.array(recordKeySchema.extend({ updatedAt: instantSchema })),
   /** Changes to records that the device had yet to pull. It sends them again after the pull. */
   deferred: z.array(recordKeySchema),
-  recordGroups: z.array(recordGroupSchema),
-  cursor: syncCursorSchema,
   latestVersion: z.int(),
   /** The device must upload every record again; the pull restarts from the first version. */
   wasRestored: z.boolean(),

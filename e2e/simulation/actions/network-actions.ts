@@ -1,8 +1,10 @@
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@steady/domain/time/clock';
+import { pullSignalPage } from '@steady/server/records/pull-page';
 import type { ApiCall, Packet } from '../network';
 import type { Action, World } from '../world';
 
 const READ_ENDPOINTS = ['readRecords', 'listInbox', 'listProfiles'];
+const RECENT_BATCH_COUNT = 3;
 const DELAYS_MS = [9 * SECOND_MS, 40 * SECOND_MS, 3 * MINUTE_MS];
 const PAUSES_MS = [
   2 * SECOND_MS,
@@ -53,6 +55,17 @@ export const repeatRequests: Action = async ({ network, random }) => {
   const calls = network.sentCalls.filter((call) => isWrite(call) && random.drawBoolean(0.3));
   for (const call of calls) await network.completeCall({ call, heldUntil: 0 });
   return `network repeats ${calls.length} requests`;
+};
+
+/** A recent batch reaches one of its owner's devices on the socket, in any order or again. */
+export const deliverSignalPage: Action = async ({ server, devices, random }) => {
+  const { name, accountId, app } = random.drawItem(devices);
+  const batches = [...server.batches].filter(({ ownerId }) => ownerId === accountId);
+  const batch = random.drawItem(batches.slice(-RECENT_BATCH_COUNT));
+  const page = await pullSignalPage(server.store, batch);
+  if (!page) return null;
+  app.workspace.sync.applySignalPage(accountId, page);
+  return `socket sends ${name} the page up to version ${page.cursor.version}`;
 };
 
 export const advanceTime: Action = ({ clock, random }) => {

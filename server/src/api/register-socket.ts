@@ -1,30 +1,16 @@
 import type { WebSocket } from '@fastify/websocket';
-import { isSessionEndedError } from '@steady/domain/api/errors';
-import {
-  SOCKET_PATH,
-  SOCKET_UNAUTHORIZED_CODE,
-  socketHelloSchema,
-  type ChangeSignal,
-} from '@steady/domain/api/socket';
+import { SOCKET_PATH, socketHelloSchema, type ChangeSignal } from '@steady/domain/api/socket';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { authenticateToken } from '../accounts/sessions';
 import type { ServerContext } from '../context';
 import { normalizeClientAddress } from './client-address';
+import { closeWithError, deliverSignal, type Connection } from './deliver-signal';
 import type { CountRequest } from './request-limiter';
 
 const HELLO_TIMEOUT_MS = 10_000;
 const PING_INTERVAL_MS = 30_000;
 /** On each server. One more closes the oldest, which is the most likely to be stale. */
 export const MAX_SOCKETS_PER_ACCOUNT = 20;
-
-interface Connection {
-  socket: WebSocket;
-  token: string;
-}
-
-function closeWithError(socket: WebSocket, error: unknown): void {
-  socket.close(isSessionEndedError(error) ? SOCKET_UNAUTHORIZED_CODE : undefined);
-}
 
 /** Pings keep proxies from closing an idle socket, and detect an unreachable peer. */
 function startHeartbeat(socket: WebSocket): void {
@@ -51,22 +37,13 @@ export async function registerSocket(
 ): Promise<void> {
   const connectionsByAccount = new Map<string, Set<Connection>>();
 
-  function sendSignal(accountId: string, signal: ChangeSignal): void {
-    for (const { socket, token } of connectionsByAccount.get(accountId) ?? []) {
-      socket.send(JSON.stringify(signal));
-      if (signal.topic !== 'account') continue;
-      // The change may be the end of this session.
-      authenticateToken(token, context).catch((error: unknown) => closeWithError(socket, error));
-    }
-  }
-
   async function acceptHello(socket: WebSocket, message: Buffer): Promise<void> {
     const { token } = socketHelloSchema.parse(JSON.parse(message.toString()));
-    const { accountId } = await authenticateToken(token, context);
+    const { accountId, sessionId } = await authenticateToken(token, context);
     await countRequest(accountId);
     if (socket.readyState !== socket.OPEN) return;
 
-    const connection = { socket, token };
+    const connection = { socket, token, accountId, sessionId };
     const connections = connectionsByAccount.get(accountId) ?? new Set<Connection>();
     connectionsByAccount.set(accountId, connections.add(connection));
     socket.on('close', () => {
@@ -93,10 +70,12 @@ export async function registerSocket(
   });
 
   const unsubscribe = await context.store.subscribe({
-    onSignal: sendSignal,
+    onSignal: (accountId, signal) =>
+      deliverSignal(context, connectionsByAccount.get(accountId) ?? [], signal),
     onReconnect() {
-      for (const accountId of connectionsByAccount.keys())
-        sendSignal(accountId, { topic: 'account' });
+      for (const connections of connectionsByAccount.values()) {
+        deliverSignal(context, connections, { topic: 'account' });
+      }
     },
   });
   app.addHook('onClose', unsubscribe);

@@ -1,6 +1,5 @@
-import type { ChangeSignal } from '@steady/domain/api/socket';
 import pg from 'pg';
-import type { SignalListener } from '../store/store';
+import type { ServerSignal, SignalListener } from '../store/store';
 
 export const SIGNAL_CHANNEL = 'change_signals';
 const RECONNECT_DELAY_MS = 1000;
@@ -10,7 +9,7 @@ const RESPONSE_TIMEOUT_MS = 5000;
 
 export interface SignalPayload {
   accountId: string;
-  signal: ChangeSignal;
+  signal: ServerSignal;
 }
 
 /** Holds a LISTEN connection and reopens it whenever it fails. Resolves to the stop function. */

@@ -4,6 +4,8 @@ export interface WriteOrigin {
   ownerId: string;
   /** The signed-in account that sent the write. */
   actorId: string;
+  /** The session whose device pushed the records, and so has them already. */
+  sourceSessionId?: string;
   now: number;
 }
 

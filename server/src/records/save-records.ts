@@ -5,7 +5,7 @@ import type { CareLinkRow } from '../access/care-links-table';
 import { getLinkAccess } from '../access/resolve-access';
 import { announceWrites } from '../alerts/announce-writes';
 import { applyLocationRules } from '../location/apply-location-rules';
-import type { Transaction } from '../store/store';
+import type { Transaction, WriteBatch } from '../store/store';
 import type { WriteState } from './load-write-state';
 import type { RecordWrite, WriteOrigin } from './record-write';
 import { checkpointsTable, peopleTable, recordsTable, type PersonRow } from './tables';
@@ -18,16 +18,10 @@ function isVisibleWrite(access: Access, { record, previous }: RecordWrite): bool
 }
 
 /** A caregiver is signalled only about writes that they may read; timing alone would leak data. */
-function signalReaders(
-  transaction: Transaction,
-  { id: ownerId, checkpoint }: PersonRow,
-  links: CareLinkRow[],
-  writes: RecordWrite[],
-): Promise<void> {
-  const caregiverIds = links
+function listSignaledCaregiverIds(links: CareLinkRow[], writes: RecordWrite[]): string[] {
+  return links
     .filter((link) => writes.some((write) => isVisibleWrite(getLinkAccess(link), write)))
     .map(({ caregiverId }) => caregiverId);
-  return transaction.notify([ownerId, ...caregiverIds], { topic: 'records', ownerId, checkpoint });
 }
 
 /**
@@ -40,12 +34,20 @@ export async function saveRecords(
   { owner, links }: Pick<WriteState, 'owner' | 'links'>,
   requestedWrites: RecordWrite[],
 ): Promise<PersonRow> {
-  const { ownerId, now } = origin;
+  const { ownerId, sourceSessionId, now } = origin;
   const writes = await applyLocationRules(transaction, origin, requestedWrites);
   if (writes.length === 0) return owner;
 
   const checkpoint = randomUUID();
-  const updatedOwner = { ...owner, checkpoint, version: owner.version + writes.length };
+  const batch: WriteBatch = {
+    ownerId,
+    entities: [...new Set(writes.map(({ record }) => record.entity))],
+    previousCursor: { version: owner.version, checkpoint: owner.checkpoint },
+    cursor: { version: owner.version + writes.length, checkpoint },
+    sourceSessionId,
+  };
+  const updatedOwner = { ...owner, ...batch.cursor };
+  const readerIds = [ownerId, ...listSignaledCaregiverIds(links, writes)];
   await Promise.all([
     transaction.put(
       recordsTable,
@@ -57,7 +59,7 @@ export async function saveRecords(
     ),
     transaction.put(peopleTable, [updatedOwner]),
     transaction.put(checkpointsTable, [{ ownerId, checkpoint, createdAt: now }]),
-    signalReaders(transaction, updatedOwner, links, writes),
+    transaction.notify(readerIds, { topic: 'records', ownerId, checkpoint, batch }),
     announceWrites(transaction, origin, links, writes),
   ]);
   return updatedOwner;

@@ -61,10 +61,10 @@ async function isKnownCheckpoint(store: Store, owner: PersonRow, { checkpoint }:
 
 export const syncRecords: Handler<'syncRecords'> = async (
   { ownerId, cursor, changes },
-  { store, clock, accountId },
+  { store, clock, accountId, sessionId },
 ) => {
   const now = clock.now();
-  const origin = { ownerId, actorId: accountId, now };
+  const origin = { ownerId, actorId: accountId, sourceSessionId: sessionId, now };
   const { ownerBefore, owner, ...answers } = await pushChanges(store, origin, changes, cursor);
   if (now - owner.lastSyncAt >= MINUTE_MS) {
     await store.update(peopleTable, { id: ownerId }, { lastSyncAt: now });

@@ -1,3 +1,4 @@
+import type { SyncCursor } from '@steady/domain/api/records';
 import type { ChangeSignal } from '@steady/domain/api/socket';
 
 type Column<Row> = keyof Row & string;
@@ -77,14 +78,25 @@ export interface JobRequest {
   key?: string;
 }
 
+export interface WriteBatch {
+  ownerId: string;
+  entities: string[];
+  previousCursor: SyncCursor;
+  cursor: SyncCursor;
+  sourceSessionId?: string;
+}
+
+/** It holds no record's data, because any PostgreSQL role that can connect can LISTEN. */
+export type ServerSignal = ChangeSignal & { batch?: WriteBatch; page?: never };
+
 /** Signals and jobs take effect only if the transaction commits. */
 export interface Transaction extends Queries {
-  notify: (accountIds: readonly string[], signal: ChangeSignal) => Promise<void>;
+  notify: (accountIds: readonly string[], signal: ServerSignal) => Promise<void>;
   enqueue: (job: JobRequest) => Promise<void>;
 }
 
 export interface SignalListener {
-  onSignal: (accountId: string, signal: ChangeSignal) => void;
+  onSignal: (accountId: string, signal: ServerSignal) => void;
   /** The subscription was interrupted, so signals may have been lost. */
   onReconnect: () => void;
 }

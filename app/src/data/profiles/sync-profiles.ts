@@ -1,5 +1,6 @@
 import { createSerialTask } from '../serial-task';
 import { managedOwnerIdsValue, type Workspace } from '../session/workspace';
+import { buildRequeue } from '../sync/outbox';
 import { getRegistrationId, queueRegistration } from './create-profile';
 import { endedProfileIdsValue, eraseEndedProfiles } from './ended-profiles';
 import { resetStaleViewer } from './switch-profile';
@@ -13,10 +14,7 @@ async function registerMissing(workspace: Workspace, missingIds: string[]): Prom
     if (!command) await queueRegistration(workspace, ownerId);
     if (!command?.errorCode) continue;
     // This may be the only copy, so all of it counts as unsent.
-    await workspace.database.execute(
-      "UPDATE records SET sync_state = 'pending' WHERE owner_id = ?",
-      [ownerId],
-    );
+    await workspace.database.execute(...buildRequeue(ownerId));
     refusedIds.push(ownerId);
   }
   return refusedIds;

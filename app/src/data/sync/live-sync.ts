@@ -37,8 +37,9 @@ export function startLiveSync(
 
   async function handleSignal(signal: ChangeSignal): Promise<void> {
     if (signal.topic === 'records') {
-      const { ownerId, checkpoint } = signal;
+      const { ownerId, checkpoint, page } = signal;
       if (!workspace.listOwnerIds().includes(ownerId)) return;
+      if (page) workspace.sync.applySignalPage(ownerId, page);
       if (checkpoint && (await workspace.sync.isAtCheckpoint(ownerId, checkpoint))) return;
     }
     if (!isStopped) requestSync();

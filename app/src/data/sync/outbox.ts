@@ -49,6 +49,11 @@ function buildStampUpdate(ownerId: string, record: SyncRecord, stamp: number): S
   ];
 }
 
+/** Marks every record of `ownerId` as unsent. */
+export function buildRequeue(ownerId: string): SqlStatement {
+  return ["UPDATE records SET sync_state = 'pending' WHERE owner_id = ?", [ownerId]];
+}
+
 export async function markRejected(
   database: Database,
   ownerId: string,
@@ -92,12 +97,12 @@ export async function takePendingBatch(
 export function buildSettlement(
   ownerId: string,
   sent: SyncRecord[],
-  { rejected, restamped, deferred }: SyncOutput,
+  { rejected, restamped, deferred, wasRestored }: SyncOutput,
 ): { statements: SqlStatement[]; restampedRecords: SyncRecord[] } {
   const reasons = new Map(rejected.map((answer) => [formatRecordKey(answer), answer.reason]));
   const stamps = new Map(restamped.map((answer) => [formatRecordKey(answer), answer.updatedAt]));
   const deferredKeys = new Set(deferred.map(formatRecordKey));
-  const statements: SqlStatement[] = [];
+  const statements = wasRestored ? [buildRequeue(ownerId)] : [];
   const restampedRecords: SyncRecord[] = [];
   const settledRecords: SyncRecord[] = [];
 

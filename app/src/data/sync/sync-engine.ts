@@ -1,7 +1,10 @@
 import { getErrorCode } from '@steady/domain/api/errors';
+import { isSameCursor, type SyncCursor } from '@steady/domain/api/records';
+import type { SignalPage } from '@steady/domain/api/socket';
 import { StorageError } from '../database/database';
 import { createEmitter, createObservable } from '../observable';
 import { createBatchLimit } from './batch-limit';
+import { storePage } from './store-page';
 import { syncOwner, type SyncDependencies } from './sync-owner';
 
 /** The result of the latest attempt. It does not flicker while the next one runs. */
@@ -34,25 +37,31 @@ export function createSyncEngine(options: SyncEngineOptions) {
   const pullProgress = createObservable<number | null>(null);
   const runEnds = createEmitter<SyncStatus>();
   const batchLimit = createBatchLimit();
-  const checkpointsByOwner = new Map<string, string>();
+  /** The stored cursor of each owner whose latest sync succeeded. */
+  const cursorsByOwner = new Map<string, SyncCursor>();
   let lastRun: Promise<unknown> = Promise.resolve();
   let queuedRun: Promise<SyncStatus> | null = null;
 
+  function startImageSync(): void {
+    // The next run retries whatever transfer fails.
+    options.syncImages(options.listOwnerIds()).catch(() => undefined);
+  }
+
   async function syncAllOwners(): Promise<SyncStatus> {
+    cursorsByOwner.clear();
     await options.commands.sendCommands(options.callApi);
     let result: SyncStatus = 'synced';
     for (const ownerId of options.listOwnerIds()) {
       try {
-        const { checkpoint } = await syncOwner(options, ownerId, batchLimit, pullProgress.set);
-        checkpointsByOwner.set(ownerId, checkpoint);
+        const cursor = await syncOwner(options, ownerId, batchLimit, pullProgress.set);
+        cursorsByOwner.set(ownerId, cursor);
       } catch (error) {
         // One owner's failure must not block the others. An ended guardianship is no failure.
         if (getFailureStatus(error) !== 'failed') throw error;
         if (getErrorCode(error) !== 'forbidden') result = 'failed';
       }
     }
-    // The next run retries whatever transfer fails.
-    options.syncImages(options.listOwnerIds()).catch(() => undefined);
+    startImageSync();
     return result;
   }
 
@@ -70,11 +79,32 @@ export function createSyncEngine(options: SyncEngineOptions) {
     return queuedRun;
   }
 
+  async function storeSignalPage(ownerId: string, page: SignalPage): Promise<void> {
+    // Unsent edits must go first, or the server could not detect a dose that was marked twice.
+    if (queuedRun || !isSameCursor(page.previousCursor, cursorsByOwner.get(ownerId) ?? null))
+      return;
+    await storePage(options, ownerId, page);
+    cursorsByOwner.set(ownerId, page.cursor);
+    startImageSync();
+  }
+
+  /** Stores `page` after the current run if it is all that is missing. See `isAtCheckpoint`. */
+  function applySignalPage(ownerId: string, page: SignalPage): void {
+    lastRun = lastRun.then(() => storeSignalPage(ownerId, page)).catch(() => undefined);
+  }
+
   /** Waits for the current run, because the signal of a push can arrive before its response. */
   async function isAtCheckpoint(ownerId: string, checkpoint: string): Promise<boolean> {
     await lastRun;
-    return checkpointsByOwner.get(ownerId) === checkpoint;
+    return cursorsByOwner.get(ownerId)?.checkpoint === checkpoint;
   }
 
-  return { status, pullProgress, syncNow, isAtCheckpoint, onRunEnd: runEnds.subscribe };
+  return {
+    status,
+    pullProgress,
+    syncNow,
+    applySignalPage,
+    isAtCheckpoint,
+    onRunEnd: runEnds.subscribe,
+  };
 }

@@ -1,17 +1,15 @@
 import { getErrorCode } from '@steady/domain/api/errors';
 import { isSameCursor, type SyncCursor, type SyncOutput } from '@steady/domain/api/records';
 import type { SyncRecord } from '@steady/domain/records/record';
-import { encodeRecordGroups } from '@steady/domain/records/record-group';
-import type { SqlStatement } from '../../device/databases/types';
 import type { CallApi } from '../api/api-client';
 import type { Database } from '../database/database';
-import { buildUpsert } from '../records/record-rows';
 import type { RecordStore } from '../records/record-store';
 import type { BatchLimit } from './batch-limit';
 import type { CommandQueue } from './command-queue';
-import { buildSettlement, markRejected, takePendingBatch } from './outbox';
+import { markRejected, takePendingBatch } from './outbox';
 import { createPagePrefetcher } from './page-prefetcher';
 import type { ServerClock } from './server-clock';
+import { storeResponse } from './store-page';
 
 export interface SyncDependencies {
   database: Database;
@@ -23,11 +21,13 @@ export interface SyncDependencies {
 
 /** Pushes an owner's outbox and pulls their records until both are exhausted. Resolves to the cursor. */
 export async function syncOwner(
-  { database, records, commands, serverClock, callApi }: SyncDependencies,
+  dependencies: SyncDependencies,
   ownerId: string,
   batchLimit: BatchLimit,
   onPullProgress: (fraction: number) => void,
 ): Promise<SyncCursor> {
+  const { database, records, commands, serverClock, callApi } = dependencies;
+
   async function fetchPage(cursor: SyncCursor | null, changes: SyncRecord[] = []) {
     const sentAt = serverClock.now();
     const page = await callApi('syncRecords', { ownerId, cursor, changes });
@@ -62,23 +62,6 @@ export async function syncOwner(
     }
   }
 
-  /** One transaction, so the cursor never gets ahead of the records. */
-  async function storePage(page: SyncOutput, sent: SyncRecord[]): Promise<void> {
-    const { recordGroups, cursor, wasRestored } = page;
-    const { statements, restampedRecords } = buildSettlement(ownerId, sent, page);
-    const requeue: SqlStatement = [
-      "UPDATE records SET sync_state = 'pending' WHERE owner_id = ?",
-      [ownerId],
-    ];
-    await database.executeBatch([
-      ...(wasRestored ? [requeue] : []),
-      ...statements,
-      ...recordGroups.map((group) => buildUpsert(ownerId, group, 'synced')),
-      ['REPLACE INTO sync_cursors VALUES (?, ?, ?)', [ownerId, cursor.version, cursor.checkpoint]],
-    ]);
-    records.announcePull(ownerId, [...recordGroups, ...encodeRecordGroups(restampedRecords)]);
-  }
-
   /** Stores `firstPage` and every page after it. Resolves to the last cursor. */
   async function storePages(firstPage: SyncOutput, sent: SyncRecord[]): Promise<SyncCursor> {
     const fetchNextPage = createPagePrefetcher(fetchPage);
@@ -88,10 +71,13 @@ export async function syncOwner(
       onPullProgress(page.cursor.version / page.latestVersion);
       await commands.sendCommands(callApi);
       // The next pages are in flight while this one is written.
-      [page] = await Promise.all([fetchNextPage(page), storePage(page, unsettled)]);
+      [page] = await Promise.all([
+        fetchNextPage(page),
+        storeResponse(dependencies, ownerId, page, unsettled),
+      ]);
       unsettled = [];
     }
-    await storePage(page, unsettled);
+    await storeResponse(dependencies, ownerId, page, unsettled);
     return page.cursor;
   }
 
