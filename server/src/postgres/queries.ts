@@ -1,15 +1,16 @@
 import pg from 'pg';
 import { listConditions } from '../store/conditions';
 import type { FindOptions, Queries, RowGroup } from '../store/store';
+import { memoizeText } from './memoize';
 import type { RunStatement, Statement } from './statements';
 
 type Row = Record<string, unknown>;
 
 const SQL_OPERATORS = { eq: '=', gt: '>', gte: '>=', lt: '<', lte: '<=' } as const;
 
-function quoteName(name: string): string {
-  return pg.escapeIdentifier(name.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`));
-}
+const quoteName = memoizeText((name) =>
+  pg.escapeIdentifier(name.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`)),
+);
 
 /** Appends `value` to `values`, and returns its placeholder. */
 function bindValue(values: unknown[], value: unknown): string {

@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
 import type pg from 'pg';
+import { memoizeText } from './memoize';
 
 export interface Statement {
   text: string;
@@ -11,9 +12,13 @@ export interface Statement {
 /** Resolves to the rows, with their column names in camelCase. */
 export type RunStatement = (statement: Statement) => Promise<unknown[]>;
 
-function toCamelCase(columnName: string): string {
-  return columnName.replace(/_(.)/g, (_match, letter: string) => letter.toUpperCase());
-}
+const toCamelCase = memoizeText((columnName) =>
+  columnName.replace(/_(.)/g, (_match, letter: string) => letter.toUpperCase()),
+);
+
+const getStatementName = memoizeText((text) =>
+  createHash('sha256').update(text).digest('base64url'),
+);
 
 /** Statements that start together leave in one packet, and wake PostgreSQL once. */
 function corkUntilNextTick({ connection: { stream } }: pg.PoolClient): void {
@@ -23,7 +28,7 @@ function corkUntilNextTick({ connection: { stream } }: pg.PoolClient): void {
 
 async function runStatement(client: pg.PoolClient, statement: Statement): Promise<unknown[]> {
   const { text, values, needsCustomPlan } = statement;
-  const name = needsCustomPlan ? undefined : createHash('sha256').update(text).digest('base64url');
+  const name = needsCustomPlan ? undefined : getStatementName(text);
   corkUntilNextTick(client);
   const { fields, rows } = await client.query<unknown[]>({ name, text, values, rowMode: 'array' });
   const keys = fields.map((field) => toCamelCase(field.name));
