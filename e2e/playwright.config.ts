@@ -2,13 +2,20 @@ import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { CHROMIUM_ARGUMENTS, findChromium } from './support/chromium';
 
+/** Most pages close within seconds, before optimized code has repaid its compilation. */
+const V8_FLAGS = [
+  '--invocation-count-for-maglev=10000',
+  '--invocation-count-for-turbofan=100000',
+  '--no-wasm-dynamic-tiering',
+  '--no-wasm-tier-up',
+];
+
 export default defineConfig({
   testDir: 'journeys',
   outputDir: 'test-results',
-  globalSetup: './support/build-dev-app.ts',
+  globalSetup: ['../dev/testing/set-up-databases.ts', './support/build-dev-app.ts'],
   fullyParallel: true,
   forbidOnly: true,
-  retries: process.env.CI ? 1 : 0,
   workers: Math.min(availableParallelism(), 4),
   timeout: 120_000,
   expect: { timeout: 20_000 },
@@ -19,6 +26,13 @@ export default defineConfig({
     timezoneId: 'Europe/Madrid',
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromium(), args: CHROMIUM_ARGUMENTS },
+    launchOptions: {
+      executablePath: findChromium(),
+      args: [
+        ...CHROMIUM_ARGUMENTS,
+        `--js-flags=${V8_FLAGS.join(' ')}`,
+        '--use-fake-device-for-media-stream',
+      ],
+    },
   },
 });

@@ -7,7 +7,8 @@ let serverProcess;
 
 async function sendCommand(name, argument) {
   serverProcess.send({ name, argument });
-  await once(serverProcess, 'message');
+  const [{ result }] = await once(serverProcess, 'message');
+  return result;
 }
 
 /** The real server that all phone tests share. Each test makes accounts of its own. */
@@ -29,6 +30,7 @@ export const server = {
     server.clock.setTime(isoTime);
   },
   resetTime: () => server.setTime(new Date(TEST_START_TIME).toISOString()),
+  signUp: (input) => sendCommand('signUp', input),
   /** Gives the person the demo's records for the last week. */
   seedHistory: (ownerId) => sendCommand('seedHistory', ownerId),
 };

@@ -29,5 +29,3 @@ const logError = console.error;
 console.error = (...parts) => {
   if (!String(parts[0]).includes('act(')) logError(...parts);
 };
-
-if (process.env.CI) jest.retryTimes(1, { logErrorsBeforeRetry: true });

@@ -6,6 +6,7 @@ import type { Preferences } from '@steady/domain/entities/person';
 import type { RecordEdit } from '@steady/domain/records/edits';
 import { careLinksTable, type CareLinkRow } from '@steady/server/access/care-links-table';
 import { createNodeNetwork } from '../device/node-network';
+import { TEST_PASSWORD } from './test-password';
 import type { TestServer } from './test-server';
 
 export type TestAccount = Awaited<ReturnType<typeof createTestAccount>>;
@@ -22,18 +23,21 @@ export function createTestApiClient(apiUrl: string, token: string | null = null)
   return createApiClient({ ...network, fetch: fetchAsClient }, token);
 }
 
-/** Signs up through the API, in Madrid, with setup already complete. */
+/** Signs up in Madrid, with setup already complete. A server in another process has only a `url`. */
 export async function createTestAccount(
-  { url }: { url: string },
+  {
+    url,
+    signUp = (input) => createTestApiClient(url)('signUp', input),
+  }: { url: string; signUp?: TestServer['signUp'] },
   preferences: Partial<Preferences> = {},
 ) {
   const { displayName = 'Sam', language = 'en' } = preferences;
   const credentials = {
     email: `${randomUUID().slice(0, 8)}@example.org`,
-    password: 'plum kettle window',
+    password: TEST_PASSWORD,
     deviceName: 'Test client',
   };
-  const { token, account } = await createTestApiClient(url)('signUp', {
+  const { token, account } = await signUp({
     ...credentials,
     displayName,
     language,

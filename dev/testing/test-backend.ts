@@ -8,6 +8,17 @@ import { createMemoryBackend } from '../memory/memory-backend';
 const { DATABASE_URL = '' } = process.env;
 export const HAS_POSTGRES = DATABASE_URL !== '';
 const DRAIN_POLL_INTERVAL_MS = 15;
+const NAME_PREFIX = 'steady_test_';
+/** Every table but the lists of applied migrations. */
+const LIST_TABLES_SQL = `
+  select oid::regclass::text as name from pg_class
+  where relkind = 'r' and relnamespace::regnamespace::text in ('public', 'graphile_worker')
+    and relname not like '%migration%'`;
+
+type ScratchDatabase = Awaited<ReturnType<typeof createScratchDatabase>>;
+
+/** Migrated, empty and not in use. To create and migrate one costs more than most tests do. */
+const idleDatabases: ScratchDatabase[] = [];
 
 export interface TestBackend extends Backend {
   /** Null on the in-memory store. */
@@ -30,16 +41,37 @@ export async function queryDatabase<Row extends object>(
   }
 }
 
+async function dropDatabase(name: string): Promise<void> {
+  await queryDatabase(DATABASE_URL, `drop database ${name} with (force)`);
+}
+
 /** An empty database beside the one that DATABASE_URL names, which is itself left untouched. */
 export async function createScratchDatabase() {
-  const name = `steady_test_${randomUUID().replaceAll('-', '')}`;
+  const name = `${NAME_PREFIX}${process.env.TEST_RUN_ID ?? ''}${randomUUID().replaceAll('-', '')}`;
   await queryDatabase(DATABASE_URL, `create database ${name} template template0 encoding 'UTF8'`);
   const url = new URL(DATABASE_URL);
   url.pathname = name;
-  return {
-    databaseUrl: url.href,
-    dropDatabase: () => queryDatabase(DATABASE_URL, `drop database ${name} with (force)`),
-  };
+  return { databaseUrl: url.href, dropDatabase: () => dropDatabase(name) };
+}
+
+export async function dropRunDatabases(runId: string): Promise<void> {
+  const sql = `select datname from pg_database where starts_with(datname, '${NAME_PREFIX}${runId}')`;
+  const rows = await queryDatabase<{ datname: string }>(DATABASE_URL, sql);
+  for (const { datname } of rows) await dropDatabase(datname);
+}
+
+async function deleteAllRows(databaseUrl: string): Promise<void> {
+  const tables = await queryDatabase<{ name: string }>(databaseUrl, LIST_TABLES_SQL);
+  // One statement, so that foreign keys are checked only at its end.
+  const deletions = tables.map(({ name }, index) => `deletion_${index} as (delete from ${name})`);
+  await queryDatabase(databaseUrl, `with ${deletions.join(', ')} select`);
+}
+
+/** With no TEST_RUN_ID, no global teardown follows, so the database is dropped now. */
+async function releaseDatabase(database: ScratchDatabase): Promise<void> {
+  if (!process.env.TEST_RUN_ID) return database.dropDatabase();
+  await deleteAllRows(database.databaseUrl);
+  idleDatabases.push(database);
 }
 
 export async function drainPostgresJobs(databaseUrl: string): Promise<void> {
@@ -52,7 +84,8 @@ export async function openTestBackend(usePostgres = HAS_POSTGRES): Promise<TestB
     const backend = createMemoryBackend();
     return { ...backend, databaseUrl: null, close: backend.store.close };
   }
-  const { databaseUrl, dropDatabase } = await createScratchDatabase();
+  const database = idleDatabases.pop() ?? (await createScratchDatabase());
+  const { databaseUrl } = database;
   const backend = await openPostgresBackend(databaseUrl);
   return {
     ...backend,
@@ -60,7 +93,7 @@ export async function openTestBackend(usePostgres = HAS_POSTGRES): Promise<TestB
     drainJobs: () => drainPostgresJobs(databaseUrl),
     async close() {
       await backend.store.close();
-      await dropDatabase();
+      await releaseDatabase(database);
     },
   };
 }

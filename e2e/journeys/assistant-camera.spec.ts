@@ -1,11 +1,7 @@
 import { createTestAccount } from '@steady/dev/testing/test-account';
-import { CHROMIUM_ARGUMENTS, findChromium } from '../support/chromium';
 import { expect, test } from '../support/fixtures';
 
 // Chromium's test camera shows a moving pattern with no instructions in it.
-const args = [...CHROMIUM_ARGUMENTS, '--use-fake-device-for-media-stream'];
-test.use({ launchOptions: { executablePath: findChromium(), args } });
-
 test('a camera photo with no instructions gets a plain answer', async ({ server, openApp }) => {
   const account = await createTestAccount(server);
   const page = await openApp({ account, path: '/assistant', permissions: ['camera'] });

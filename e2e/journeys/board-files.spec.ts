@@ -16,7 +16,7 @@ function chooseBoard(page, board) {
 
 test('offline: a board is previewed, imported, exported and undone', async ({ openApp }) => {
   const page = await openApp({ path: '/cards/files' });
-  await goOffline(page);
+  await goOffline(page, { cacheImages: true });
   await reloadApp(page);
 
   await chooseBoard(page, {

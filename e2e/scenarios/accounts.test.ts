@@ -30,7 +30,8 @@ describe('sign-up and sign-in', () => {
     });
 
   test('the password is stored as an Argon2id hash', async () => {
-    const [{ passwordHash }] = await server.store.find(accountsTable, { id: account.id });
+    const grant = await signUp({ email: 'hashed@example.org' });
+    const [{ passwordHash }] = await server.store.find(accountsTable, { id: grant.account.id });
     expect(passwordHash).toMatch(/^\$argon2id\$v=19\$m=19456,t=2,/);
   });
 

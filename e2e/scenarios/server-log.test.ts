@@ -59,12 +59,17 @@ test('the URL of a socket is not logged', async () => {
   expectCleanLog('websocket');
 });
 
-test.runIf(HAS_POSTGRES)('a PostgreSQL error is logged without the failing row', async () => {
-  const sql = `alter table records add check (entity <> 'crisisContact' or owner_id <> '${account.id}')`;
-  await queryDatabase(server.databaseUrl, sql);
-  expect(await getOutcome(writeContact('555'))).toBe('serverError');
-  expectCleanLog('"code":"23514"');
-});
+test.runIf(HAS_POSTGRES)(
+  'a PostgreSQL error is logged without the failing row',
+  async ({ onTestFinished }) => {
+    const alterRecords = (action) =>
+      queryDatabase(server.databaseUrl, `alter table records ${action}`);
+    await alterRecords("add constraint no_contacts check (entity <> 'crisisContact') not valid");
+    onTestFinished(() => alterRecords('drop constraint no_contacts'));
+    expect(await getOutcome(writeContact('555'))).toBe('serverError');
+    expectCleanLog('"code":"23514"');
+  },
+);
 
 test('a failed email is logged without its address', async () => {
   await account.callApi('requestEmailVerification', {});

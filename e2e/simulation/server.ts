@@ -1,5 +1,6 @@
 import { createMemoryStore } from '@steady/dev/memory/memory-store';
 import type { TableRows } from '@steady/dev/memory/memory-queries';
+import { TEST_PASSWORD_HASH } from '@steady/dev/testing/test-password';
 import type { SessionGrant } from '@steady/domain/api/accounts';
 import { endpoints, type EndpointName } from '@steady/domain/api/contract';
 import { ApiError, ERROR_STATUS, type ServerErrorCode } from '@steady/domain/api/errors';
@@ -11,11 +12,6 @@ import { createPerson } from '@steady/server/records/people';
 import { recordsTable, toSyncRecord } from '@steady/server/records/tables';
 import { handlers, tables } from '@steady/server/registry';
 import type { WriteBatch } from '@steady/server/store/store';
-
-export const PASSWORD = 'plum kettle window';
-/** Argon2id of `PASSWORD` at the lowest cost, which keeps a seed fast. */
-const PASSWORD_HASH =
-  '$argon2id$v=19$m=8,t=1,p=1$LKlFJ+JkJ58mkDmRQrD18w$TouO/KybK/BtGMlcV2cTbSDki4W1r7vuikqY5p+5nX4';
 
 export interface ApiResponse {
   status: number;
@@ -73,7 +69,7 @@ export function createSimulatedServer(clock: Clock) {
     const account = { id, email: `${id}@example.org` };
     const now = clock.now();
     await store.put(accountsTable, [
-      { ...account, isEmailVerified: true, passwordHash: PASSWORD_HASH, createdAt: now },
+      { ...account, isEmailVerified: true, passwordHash: TEST_PASSWORD_HASH, createdAt: now },
     ]);
     await insertPerson(id);
     return { token: id, account, records: await listRecords(id), serverTime: now };

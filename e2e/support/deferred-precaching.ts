@@ -1,23 +1,28 @@
 // Both functions run in the page. Precaching takes hundreds of requests for each new browser
 // profile, so a journey runs it only when it goes offline.
 
-/** Makes the app register a worker that handles notifications and caches nothing. */
+export const WORKER_PATH = '/service-worker.js';
+/** The same worker without the images, which are nine tenths of its files. */
+export const IMAGELESS_WORKER_PATH = '/service-worker-without-images.js';
+
+/** Until `activatePrecachingWorker` runs, the app registers a worker that caches nothing. */
 export function deferPrecaching() {
   // A sandboxed frame throws on access to `serviceWorker`, and `about:blank` has none.
-  if (window !== window.top || !navigator.serviceWorker || localStorage.isPrecached) return;
+  if (window !== window.top || !navigator.serviceWorker) return;
+  const workerPath = localStorage.workerPath ?? '/notification-clicks.js';
   const register = navigator.serviceWorker.register.bind(navigator.serviceWorker);
-  navigator.serviceWorker.register = () => register('/notification-clicks.js');
+  navigator.serviceWorker.register = () => register(workerPath);
 }
 
-/** Replaces that worker with the app's own, and resolves once it controls the page. */
-export async function activatePrecachingWorker() {
+/** Replaces that worker with the one at `workerPath`, and resolves once it controls the page. */
+export async function activatePrecachingWorker(workerPath) {
   const { serviceWorker } = navigator;
   await serviceWorker.ready;
-  if (localStorage.isPrecached) return;
-  localStorage.isPrecached = 'true';
+  if (localStorage.workerPath === workerPath) return;
+  localStorage.workerPath = workerPath;
   delete serviceWorker.register;
 
-  const { installing: worker } = await serviceWorker.register('/service-worker.js');
+  const { installing: worker } = await serviceWorker.register(workerPath);
   await new Promise((resolve, reject) => {
     worker.addEventListener('statechange', () => {
       if (worker.state === 'installed') worker.postMessage({ type: 'SKIP_WAITING' });

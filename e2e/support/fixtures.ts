@@ -1,8 +1,14 @@
 import { fileURLToPath } from 'node:url';
 import { test as base, expect } from '@playwright/test';
+import { createTestApiClient } from '@steady/dev/testing/test-account';
 import { startTestServer } from '@steady/dev/testing/test-server';
 import { trackAppActivity, waitForAppIdle } from './app-activity';
-import { activatePrecachingWorker, deferPrecaching } from './deferred-precaching';
+import {
+  activatePrecachingWorker,
+  deferPrecaching,
+  IMAGELESS_WORKER_PATH,
+  WORKER_PATH,
+} from './deferred-precaching';
 
 export { expect };
 
@@ -16,9 +22,18 @@ export async function signIn(page, { credentials }) {
   await page.waitForURL(({ pathname }) => pathname !== '/sign-in');
 }
 
+/** Launches the app with a session from the API, which the dev entry point stores first. */
+async function launchSignedIn(page, server, { credentials }, path) {
+  const grant = await createTestApiClient(server.url)('signIn', credentials);
+  const script = await page.addInitScript((value) => (window.DEV_SESSION_GRANT = value), grant);
+  await page.goto(path);
+  await script.dispose();
+  await page.locator('h1').first().waitFor({ state: 'attached' });
+}
+
 /** Caches the app, then turns the network off. Reload afterwards for a cold start. */
-export async function goOffline(page) {
-  await page.evaluate(activatePrecachingWorker);
+export async function goOffline(page, { cacheImages = false } = {}) {
+  await page.evaluate(activatePrecachingWorker, cacheImages ? WORKER_PATH : IMAGELESS_WORKER_PATH);
   await page.context().setOffline(true);
 }
 
@@ -60,11 +75,8 @@ export const test = base.extend({
       await context.clock.install({ time: server.clock.now() });
       const page = await context.newPage();
       await context.clock.setSystemTime(server.clock.now());
-      if (account) {
-        await page.goto('/sign-in');
-        await signIn(page, account);
-      }
-      if (!account || path !== '/') await page.goto(path);
+      if (account) await launchSignedIn(page, server, account, path);
+      else await page.goto(path);
       return page;
     });
     for (const context of contexts) await context.close();

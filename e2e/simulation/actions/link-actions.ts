@@ -4,11 +4,11 @@ import {
   queuePermissionRevocation,
 } from '@steady/app/features/circle/reduce-access';
 import { knownLinksValue } from '@steady/app/features/circle/sync-links';
+import { TEST_PASSWORD } from '@steady/dev/testing/test-password';
 import type { Permission } from '@steady/domain/access/permissions';
 import type { LinkState } from '@steady/domain/api/circle';
 import { isClockCalibrated, type SimulatedDevice } from '../device';
 import { CLOCK_TOLERANCE_MS, type Link } from '../model';
-import { PASSWORD } from '../server';
 import type { Action, World } from '../world';
 
 /** The owner's devices or, for a profile, those of its first guardian, who is never removed. */
@@ -89,7 +89,10 @@ export const removeGuardian: Action = (world) => {
   if (!link) return null;
   const device = world.random.drawItem(listControllingDevices(world, link.recipientId));
   const { workspace, triggers } = device.app;
-  const removing = workspace.callApi('removeGuardian', { linkId: link.id, password: PASSWORD });
+  const removing = workspace.callApi('removeGuardian', {
+    linkId: link.id,
+    password: TEST_PASSWORD,
+  });
   void trackRevocation(world, { link, device }, null, removing).then(triggers.links);
   return `${device.name} ends ${link.id}`;
 };

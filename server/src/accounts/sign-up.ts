@@ -1,7 +1,10 @@
 import { randomUUID } from 'node:crypto';
+import type { SessionGrant } from '@steady/domain/api/accounts';
+import type { EndpointInput } from '@steady/domain/api/contract';
 import { ApiError } from '@steady/domain/api/errors';
 import { SINGLETON_ID } from '@steady/domain/entities/define-entity';
 import type { Handler } from '../api/handler';
+import type { ServerContext } from '../context';
 import { applyEdits } from '../records/apply-edits';
 import { createPerson } from '../records/people';
 import { PUBLIC_CALLS_PER_ADDRESS } from './limits';
@@ -10,12 +13,14 @@ import { consumeAttempt } from './rate-limit';
 import { startSession } from './sessions';
 import { accountsTable } from './tables';
 
-export const signUp: Handler<'signUp'> = async (input, context) => {
+export async function createAccount(
+  input: EndpointInput<'signUp'>,
+  passwordHash: string,
+  context: ServerContext,
+): Promise<SessionGrant> {
   const { email, displayName, language, zone } = input;
-  await consumeAttempt(context, PUBLIC_CALLS_PER_ADDRESS, context.clientAddress);
   const id = randomUUID();
   const now = context.clock.now();
-  const passwordHash = await hashNewPassword(input.password, email);
   const account = {
     id,
     email,
@@ -36,4 +41,9 @@ export const signUp: Handler<'signUp'> = async (input, context) => {
     ]);
     return startSession(transaction, account, input.deviceName, context);
   });
+}
+
+export const signUp: Handler<'signUp'> = async (input, context) => {
+  await consumeAttempt(context, PUBLIC_CALLS_PER_ADDRESS, context.clientAddress);
+  return createAccount(input, await hashNewPassword(input.password, input.email), context);
 };
