@@ -4,11 +4,17 @@ import { useImage } from '../../data/images/use-image';
 import { DecorativeImage } from '../../ui/decorative-image';
 import { PALETTES } from '../../ui/theme/palettes';
 import { RADIUS, useTheme } from '../../ui/theme/theme';
+import { DARK_PICTURE_NAMES } from './dark-picture-names';
 import type { PictureName } from './picture-names';
 import { PICTURE_SOURCES } from './picture-sources';
 
 /** Photos keep their colours, which a user may need to recognise them. */
 const LOW_COLOR_STYLE = { filter: 'saturate(0.35)' };
+
+/** Shown in the dark theme behind a picture that would be invisible without it. */
+const BACKDROP_COLOR = PALETTES.dark.mutedForeground;
+
+const getCornerRadius = (size: number) => Math.min(size / 6, RADIUS.control);
 
 function BundledPicture({ name }: { name: string }) {
   const source = Object.hasOwn(PICTURE_SOURCES, name) && PICTURE_SOURCES[name];
@@ -20,15 +26,15 @@ function OwnImage({ imageId, size }: { imageId: string; size: number }) {
   const uri = useImage(imageId);
   const frameStyle = {
     flex: 1,
-    borderRadius: Math.min(size / 6, RADIUS.control),
+    borderRadius: getCornerRadius(size),
     overflow: 'hidden',
   } as const;
   if (!uri) return <View style={[frameStyle, { backgroundColor: colors.divider }]} />;
 
-  // A symbol drawn in black on a transparent background would be invisible in the dark theme.
-  const needsLightBackground = isDark && !uri.startsWith('data:image/jpeg');
+  // An image with transparency can be a symbol drawn in black.
+  const needsBackdrop = isDark && !uri.startsWith('data:image/jpeg');
   return (
-    <View style={[frameStyle, needsLightBackground && { backgroundColor: PALETTES.light.divider }]}>
+    <View style={[frameStyle, needsBackdrop && { backgroundColor: BACKDROP_COLOR }]}>
       <DecorativeImage source={{ uri, cacheKey: imageId }} />
     </View>
   );
@@ -42,15 +48,22 @@ export function Picture({
   picture: PictureRef | PictureName | null;
   size: number;
 }) {
-  const { isLowColor } = useTheme();
+  const { isDark, isLowColor } = useTheme();
   const reference: PictureRef | null =
     typeof picture === 'string' ? { kind: 'bundled', name: picture } : picture;
+  const needsBackdrop =
+    isDark && reference?.kind === 'bundled' && DARK_PICTURE_NAMES.has(reference.name);
   return (
     <View
       aria-hidden
       style={[
         { width: size, height: size },
         isLowColor && reference?.kind === 'bundled' && LOW_COLOR_STYLE,
+        needsBackdrop && {
+          padding: size / 12,
+          borderRadius: getCornerRadius(size),
+          backgroundColor: BACKDROP_COLOR,
+        },
       ]}
     >
       {reference?.kind === 'bundled' && <BundledPicture name={reference.name} />}
