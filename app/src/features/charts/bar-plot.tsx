@@ -1,26 +1,27 @@
 import { BarChart } from 'react-native-gifted-charts';
 import { useTheme } from '../../ui/theme/theme';
-import { BAR_HEIGHT, PLOT_HEIGHT, type ChartDay } from './chart-day';
+import { BAR_HEIGHT, MIN_BAR_LENGTH, type ChartDay } from './chart-day';
 import { ChartLabel } from './chart-label';
 
 const MAX_BAR_WIDTH = 36;
 const BAR_WIDTH_RATIO = 0.64;
-const ZERO_BAR_HEIGHT = 3;
 
 interface BarPlotProps {
   days: ChartDay[];
   maxValue: number;
   width: number;
+  /** Includes the label above the tallest bar. */
+  height: number;
   showsLabels: boolean;
 }
 
 /** The only importer of the chart library, so that the library stays in one lazy chunk. */
-export function BarPlot({ days, maxValue, width, showsLabels }: BarPlotProps) {
+export function BarPlot({ days, maxValue, width, height, showsLabels }: BarPlotProps) {
   const { colors } = useTheme();
   const slotWidth = width / days.length;
   const barWidth = Math.min(slotWidth * BAR_WIDTH_RATIO, MAX_BAR_WIDTH);
   const spacing = slotWidth - barWidth;
-  const zeroBarValue = (maxValue * ZERO_BAR_HEIGHT) / BAR_HEIGHT;
+  const zeroBarValue = (maxValue * MIN_BAR_LENGTH) / BAR_HEIGHT;
   const bars = days.map(({ value, label }) => ({
     value: Math.max(value ?? 0, zeroBarValue),
     frontColor: value === null ? 'transparent' : colors.primary,
@@ -35,7 +36,7 @@ export function BarPlot({ days, maxValue, width, showsLabels }: BarPlotProps) {
       maxValue={maxValue}
       width={width}
       height={BAR_HEIGHT}
-      yAxisExtraHeight={PLOT_HEIGHT - BAR_HEIGHT}
+      yAxisExtraHeight={height - BAR_HEIGHT}
       barWidth={barWidth}
       barBorderRadius={barWidth / 4}
       spacing={spacing}

@@ -9,6 +9,7 @@ export interface ChartDay {
 }
 
 export const NO_VALUE_LABEL = '—';
-/** The height of the tallest bar, and of the plot with that bar's label. */
+/** The height of the tallest bar. */
 export const BAR_HEIGHT = 100;
-export const PLOT_HEIGHT = 124;
+/** The length of the bar for a zero. */
+export const MIN_BAR_LENGTH = 3;

@@ -4,12 +4,14 @@ import { useFormatter } from '../../i18n/use-formatter';
 import { Column, Row } from '../../ui/layout';
 import { createLazyComponent } from '../../ui/lazy-screen';
 import { useTheme } from '../../ui/theme/theme';
-import { BAR_HEIGHT, PLOT_HEIGHT, type ChartDay } from './chart-day';
-import { ChartLabel } from './chart-label';
+import { BAR_HEIGHT, type ChartDay } from './chart-day';
+import { ChartLabel, estimateLabelWidth, getLabelHeight } from './chart-label';
+import { DayRows } from './day-rows';
 
 const BarPlot = createLazyComponent(async () => (await import('./bar-plot')).BarPlot);
 
 const MAX_LABELED_DAY_COUNT = 7;
+const LABEL_GAP = 4;
 /** The library's views are pressable; `inert` keeps them out of a browser's tab order. */
 const DECORATIVE_PROPS = { 'aria-hidden': true, inert: true };
 
@@ -26,7 +28,8 @@ function WeekdayAxis({ days }: { days: ChartDay[] }) {
 
 function DateAxis({ days }: { days: ChartDay[] }) {
   const { formatDate } = useFormatter();
-  const labeledDays = [days[0], days[Math.floor(days.length / 2)], days.at(-1)];
+  const middleDay = useTheme().isLargeText ? undefined : days[Math.floor(days.length / 2)];
+  const labeledDays = [days[0], middleDay, days.at(-1)];
   return (
     <Row style={{ justifyContent: 'space-between' }}>
       {labeledDays.map(
@@ -59,25 +62,49 @@ export interface DayBarsProps {
   maxLabel: string;
 }
 
-/** Hidden from screen readers, which get the same values from the chart's table. */
-export function DayBars({ days, maxValue, maxLabel }: DayBarsProps) {
-  const [width, setWidth] = useState(0);
+function DayColumns({ days, maxValue, maxLabel, width }: DayBarsProps & { width: number }) {
+  const height = BAR_HEIGHT + getLabelHeight(useTheme().textScale) + LABEL_GAP;
   const showsLabels = days.length <= MAX_LABELED_DAY_COUNT;
   return (
-    <Column
-      {...DECORATIVE_PROPS}
-      gap={4}
-      style={{ pointerEvents: 'none' }}
-      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-    >
-      <View style={{ height: PLOT_HEIGHT, overflow: 'hidden' }}>
+    <Column gap={LABEL_GAP}>
+      <View style={{ height, overflow: 'hidden' }}>
         {!showsLabels && <MaxValueRule label={maxLabel} />}
-
         {width > 0 && (
-          <BarPlot days={days} maxValue={maxValue} width={width} showsLabels={showsLabels} />
+          <BarPlot
+            days={days}
+            maxValue={maxValue}
+            width={width}
+            height={height}
+            showsLabels={showsLabels}
+          />
         )}
       </View>
       {showsLabels ? <WeekdayAxis days={days} /> : <DateAxis days={days} />}
     </Column>
+  );
+}
+
+/** Hidden from screen readers, which get the same values from the chart's table. */
+export function DayBars(props: DayBarsProps) {
+  const { days, maxValue } = props;
+  const { textScale, isLargeText } = useTheme();
+  const [width, setWidth] = useState(0);
+  const labelWidth = estimateLabelWidth(
+    days.map(({ label }) => label),
+    textScale,
+  );
+  const areColumnsTooNarrow = isLargeText || (width > 0 && width / days.length < labelWidth);
+  return (
+    <View
+      {...DECORATIVE_PROPS}
+      style={{ pointerEvents: 'none' }}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+    >
+      {days.length <= MAX_LABELED_DAY_COUNT && areColumnsTooNarrow ? (
+        <DayRows days={days} maxValue={maxValue} labelWidth={labelWidth} />
+      ) : (
+        <DayColumns {...props} width={width} />
+      )}
+    </View>
   );
 }

@@ -1,17 +1,15 @@
 import type { EmotionEntry } from '@steady/domain/entities/emotions';
 import { countTriggers } from '@steady/domain/insights/emotion-statistics';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
-import { RADIUS, useTheme } from '../../ui/theme/theme';
+import { HorizontalBar } from '../charts/horizontal-bar';
 
 const MAX_TRIGGER_COUNT = 5;
 
 /** Horizontal bars under real text, so a long trigger wraps and the chart is its own table. */
 export function TriggerChart({ entries }: { entries: EmotionEntry[] }) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const triggers = countTriggers(entries).slice(0, MAX_TRIGGER_COUNT);
   const [mostFrequent] = triggers;
   if (!mostFrequent) return <Text>{t('insights.triggers.empty')}</Text>;
@@ -36,14 +34,7 @@ export function TriggerChart({ entries }: { entries: EmotionEntry[] }) {
                 {count}
               </Text>
             </Row>
-            <View
-              style={{
-                width: `${(100 * count) / mostFrequent.count}%`,
-                height: 12,
-                borderRadius: RADIUS.pill,
-                backgroundColor: colors.primary,
-              }}
-            />
+            <HorizontalBar fraction={count / mostFrequent.count} />
           </Column>
         ))}
       </Column>

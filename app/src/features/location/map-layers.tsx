@@ -112,19 +112,20 @@ export function ScaleBar({ view }: { view: MapView }) {
   const { colors } = useTheme();
   const { meters, width } = computeScaleBar(view, MAX_SCALE_BAR_WIDTH);
   return (
-    <View
-      style={{
-        position: 'absolute',
-        left: 12,
-        bottom: 12,
-        width,
-        borderWidth: 1,
-        borderTopWidth: 0,
-        borderColor: colors.mutedForeground,
-        backgroundColor: colors.tint,
-      }}
-    >
-      <ChartLabel text={describeDistance(meters, t)} />
+    <View style={{ position: 'absolute', left: 12, bottom: 12, alignItems: 'flex-start' }}>
+      <ChartLabel
+        text={describeDistance(meters, t)}
+        style={{ minWidth: width, backgroundColor: colors.tint }}
+      />
+      <View
+        style={{
+          width,
+          height: 6,
+          borderWidth: 1,
+          borderTopWidth: 0,
+          borderColor: colors.mutedForeground,
+        }}
+      />
     </View>
   );
 }

@@ -3,6 +3,7 @@ import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { AccessibilityInfo, useColorScheme, useWindowDimensions } from 'react-native';
 import { createRequiredContext } from '../../required-context';
 import { PALETTES, type Palette } from './palettes';
+import { useSystemTextScale } from './use-system-text-scale';
 
 export const RADIUS = { control: 16, panel: 20, pill: 999 };
 export const TARGET_SIZE = { small: 48, medium: 56, large: 64 };
@@ -52,10 +53,11 @@ interface ThemeProviderProps {
 
 export function ThemeProvider({ preferences, children }: ThemeProviderProps) {
   const systemTheme = useColorScheme() === 'dark' ? 'dark' : 'light';
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const systemTextScale = Math.max(useSystemTextScale(), 1);
   const reduceMotion = useSystemReduceMotion() || preferences.reduceMotion;
   const paletteName = preferences.theme === 'system' ? systemTheme : preferences.theme;
-  const textScale = Math.min(Math.max(fontScale, 1) * preferences.textScale, MAX_TEXT_SCALE);
+  const textScale = Math.min(systemTextScale * preferences.textScale, MAX_TEXT_SCALE);
   const isWide = width >= WIDE_LAYOUT_WIDTH;
   const isLargeText = width / textScale < MIN_WIDTH_FOR_ROWS;
   const { language } = preferences;
