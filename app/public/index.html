@@ -23,6 +23,9 @@
       #root {
         display: flex;
       }
+      textarea {
+        field-sizing: content;
+      }
       :focus-visible {
         outline: 3px solid #6479ad;
         outline-offset: 2px;

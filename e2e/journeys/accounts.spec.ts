@@ -45,7 +45,7 @@ test('a forgotten password is reset with an emailed code', async ({ server, open
   await expect(page.getByRole('heading', { name: 'Today', exact: true })).toBeVisible();
 });
 
-test('the address is checked with an emailed code', async ({ server, openApp }) => {
+test('the address is confirmed with an emailed code', async ({ server, openApp }) => {
   const account = await createTestAccount(server);
   const page = await openApp({ account, path: '/settings/account' });
   await findButton(page, 'Email me a code').click();
@@ -54,7 +54,7 @@ test('the address is checked with an emailed code', async ({ server, openApp }) 
     .getByRole('textbox', { name: 'Code' })
     .fill(await readEmailedCode(server, account.email));
   await findButton(page, 'Check my address').click();
-  await expect(page.getByText('Your email address is checked')).toBeVisible();
+  await expect(page.getByText('Your email address is confirmed')).toBeVisible();
 });
 
 test('signing out with an unsent edit says so first', async ({ server, openApp }) => {

@@ -26,6 +26,7 @@ test('offline: a card is made, put first, deleted and restored', async ({ server
   await getButton(page, 'Save card').click();
 
   await getButton(page, 'Reorder').click();
+  await page.getByRole('button', { name: /^\d+\. I want to go home/ }).click();
   await getButton(page, 'Put first: I want to go home').click();
   await expect(page.getByText('1. I want to go home')).toBeAttached();
   await getButton(page, 'Back').click();

@@ -6,8 +6,11 @@ import { useZones } from '../data/subject/subject-provider';
 import { useSubjectDay } from '../data/subject/use-now';
 import { useFormatter } from './use-formatter';
 
-/** Returns a function that formats an instant in the subject's zone, with its day unless that is today. */
-export function useFormatInstant(): (instant: number) => string {
+/**
+ * Returns a function that formats an instant in the subject's zone, with its day unless that is
+ * today or `omitsDay` is set.
+ */
+export function useFormatInstant({ omitsDay = false } = {}): (instant: number) => string {
   const { t } = useTranslation();
   const { formatInstantTime, formatDateTime } = useFormatter();
   const { today } = useSubjectDay();
@@ -16,7 +19,7 @@ export function useFormatInstant(): (instant: number) => string {
     const zone = getValueAt(zones, instant);
     const date = getLocalDate(instant, zone);
     const time = formatInstantTime(instant, zone);
-    if (date === today) return time;
+    if (omitsDay || date === today) return time;
     return date === addDays(today, -1)
       ? `${t('common.yesterday')}, ${time}`
       : formatDateTime(instant, zone);

@@ -34,12 +34,29 @@ export function Panel({ tone = 'surface', style, ...props }: LayoutProps & { ton
   );
 }
 
-export function Section({ title, children }: { title: string; children: ReactNode }) {
+interface SectionProps {
+  title: string;
+  /** A small plain button, beside the title. */
+  action?: ReactNode;
+  children: ReactNode;
+}
+
+export function Section({ title, action, children }: SectionProps) {
+  const heading = (
+    <Text variant="label" headingLevel={2}>
+      {title}
+    </Text>
+  );
   return (
     <Column gap={8}>
-      <Text variant="label" headingLevel={2}>
-        {title}
-      </Text>
+      {action ? (
+        <Row wrap gap={0} style={{ justifyContent: 'space-between', marginVertical: -8 }}>
+          {heading}
+          {action}
+        </Row>
+      ) : (
+        heading
+      )}
       {children}
     </Column>
   );

@@ -1,4 +1,6 @@
+import ChevronDown from '@lucide/icons/icons/chevron-down';
 import ChevronRight from '@lucide/icons/icons/chevron-right';
+import ChevronUp from '@lucide/icons/icons/chevron-up';
 import { Children, isValidElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon, type IconGlyph } from './icon';
@@ -7,7 +9,7 @@ import { Text } from './text';
 import { RADIUS, TARGET_SIZE, useTheme } from './theme/theme';
 import { Touchable } from './touchable';
 
-/** A short list on one surface. A list that grows with use belongs in a `FlatList`. */
+/** A short list on one surface. A list that grows with use belongs in a `ListScreen`. */
 export function List({ children }: { children: ReactNode }) {
   const { colors } = useTheme();
   return (
@@ -30,18 +32,58 @@ export function List({ children }: { children: ReactNode }) {
   );
 }
 
+interface ListSegmentProps {
+  isFirst: boolean;
+  isLast: boolean;
+  children: ReactNode;
+}
+
+/** An item of a `ListScreen` with `isJoined`. Consecutive segments look like one `List`. */
+export function ListSegment({ isFirst, isLast, children }: ListSegmentProps) {
+  const { colors } = useTheme();
+  return (
+    <View
+      style={[
+        { backgroundColor: colors.surface, paddingHorizontal: 16 },
+        isFirst && { borderTopLeftRadius: RADIUS.panel, borderTopRightRadius: RADIUS.panel },
+        isLast && { borderBottomLeftRadius: RADIUS.panel, borderBottomRightRadius: RADIUS.panel },
+      ]}
+    >
+      <View style={!isFirst && { borderTopWidth: 1, borderColor: colors.divider }}>{children}</View>
+    </View>
+  );
+}
+
 interface ListRowProps {
   title: string;
   detail?: string;
+  /** Replaces `detail` for screen readers, where it relies on a heading above the row. */
+  spokenDetail?: string;
   icon?: IconGlyph;
   /** A picture, in place of `icon`. */
   leading?: ReactNode;
   /** Small buttons. They move below the text when there is no space beside it. */
   actions?: ReactNode;
+  /** Set for a row that shows more below itself when pressed. */
+  isExpanded?: boolean;
   onPress?: () => unknown;
 }
 
-export function ListRow({ title, detail, icon, leading, actions, onPress }: ListRowProps) {
+function getChevron(isExpanded: boolean | undefined): IconGlyph {
+  if (isExpanded === undefined) return ChevronRight;
+  return isExpanded ? ChevronUp : ChevronDown;
+}
+
+export function ListRow({
+  title,
+  detail,
+  spokenDetail = detail,
+  icon,
+  leading,
+  actions,
+  isExpanded,
+  onPress,
+}: ListRowProps) {
   const { textScale, isLargeText } = useTheme();
   const mainStyle = { flexGrow: 1, flexShrink: 1, flexBasis: 150 * textScale };
   const Layout = isLargeText ? Column : Row;
@@ -52,7 +94,9 @@ export function ListRow({ title, detail, icon, leading, actions, onPress }: List
         <Text variant="strong">{title}</Text>
         {!!detail && <Text variant="secondary">{detail}</Text>}
       </Column>
-      {onPress && !actions && !isLargeText && <Icon glyph={ChevronRight} color="mutedForeground" />}
+      {onPress && !actions && !isLargeText && (
+        <Icon glyph={getChevron(isExpanded)} color="mutedForeground" />
+      )}
     </Layout>
   );
 
@@ -60,7 +104,8 @@ export function ListRow({ title, detail, icon, leading, actions, onPress }: List
     <Row wrap style={{ paddingVertical: 8, justifyContent: 'flex-end' }}>
       {onPress ? (
         <Touchable
-          label={detail ? `${title}, ${detail}` : title}
+          label={spokenDetail ? `${title}, ${spokenDetail}` : title}
+          aria-expanded={isExpanded}
           onPress={onPress}
           style={mainStyle}
         >

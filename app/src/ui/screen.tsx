@@ -126,12 +126,19 @@ export function Screen({
   );
 }
 
+interface ListScreenProps<Item> extends ScreenProps {
+  list: FlatListProps<Item>;
+  /** Leaves no gap between the items, which are `ListSegment`s. */
+  isJoined?: boolean;
+}
+
 /** A screen whose main content is a virtualized list. `children` goes above the items. */
 export function ListScreen<Item>({
   children,
   list,
+  isJoined,
   ...frameProps
-}: ScreenProps & { list: FlatListProps<Item> }) {
+}: ListScreenProps<Item>) {
   return (
     <ScreenFrame {...frameProps}>
       {(heading, footer) => (
@@ -144,7 +151,9 @@ export function ListScreen<Item>({
           // The default renders 21 screens of rows.
           windowSize={5}
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[CONTENT_STYLE, { gap: 12 }]}
+          contentContainerStyle={[CONTENT_STYLE, !isJoined && { gap: 12 }]}
+          ListHeaderComponentStyle={isJoined && { paddingBottom: 16 }}
+          ListFooterComponentStyle={isJoined && { paddingTop: 16 }}
           ListHeaderComponent={
             <Column gap={16}>
               {heading}

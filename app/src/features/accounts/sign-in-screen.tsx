@@ -31,6 +31,7 @@ export function SignInScreen() {
         <EmailField {...form.bindField('email')} />
         <PasswordField {...form.bindField('password')} onSubmit={signIn} />
         <Button
+          variant="plain"
           label={t('accounts.forgotPassword')}
           onPress={() => router.push('/reset-password')}
         />

@@ -50,7 +50,6 @@ export function WelcomeScreen() {
             <Button
               grow={1}
               size="large"
-              variant="calm"
               icon={Waves}
               label={t('shell.tabs.calm')}
               onPress={() => router.push('/calm')}
@@ -58,7 +57,6 @@ export function WelcomeScreen() {
             <Button
               grow={1}
               size="large"
-              variant="calm"
               icon={LayoutGrid}
               label={t('shell.tabs.cards')}
               onPress={() => router.push('/cards')}

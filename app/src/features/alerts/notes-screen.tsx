@@ -19,6 +19,7 @@ import { Text } from '../../ui/text';
 import { useLinkedPerson } from '../circle/linked-person-context';
 import { useDraftForm } from '../forms/use-draft-form';
 import { useFormatInstant } from '../../i18n/use-format-instant';
+import { Picture } from '../pictures/picture';
 
 const noteFormSchema = z.object({ text: noteTextSchema });
 
@@ -85,7 +86,11 @@ export function NotesScreen() {
       <ReadView read={read}>
         {({ notes }) =>
           notes.length === 0 && (
-            <EmptyState title={t('alerts.notes.empty')} text={t('alerts.notes.emptyHint')} />
+            <EmptyState
+              picture={<Picture picture="envelope" size={64} />}
+              title={t('alerts.notes.empty')}
+              text={t('alerts.notes.emptyHint')}
+            />
           )
         }
       </ReadView>

@@ -60,9 +60,9 @@ export function getUpdateKey({ kind, id }: Update): string {
   return `${kind}/${id}`;
 }
 
-export function UpdateRow({ update }: { update: Update }) {
+export function UpdateRow({ update, omitsDay }: { update: Update; omitsDay?: boolean }) {
   const { t } = useTranslation();
-  const formatInstant = useFormatInstant();
+  const formatInstant = useFormatInstant({ omitsDay });
   const { viewAs } = useSubject();
   const [title, detail] = describeUpdate(update, t, usePersonName());
   const time = formatInstant(update.at);

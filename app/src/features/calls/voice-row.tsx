@@ -1,19 +1,16 @@
 import { findCountryCode } from '@steady/domain/crisis/countries';
 import type { NamedVoice, VoiceSettings } from '@steady/domain/speech/voices';
 import type { TFunction } from 'i18next';
-import Circle from '@lucide/icons/icons/circle';
-import CircleCheck from '@lucide/icons/icons/circle-check';
 import Play from '@lucide/icons/icons/play';
 import Square from '@lucide/icons/icons/square';
 import { useTranslation } from 'react-i18next';
 import { loadI18n } from '../../i18n/i18n';
 import { joinDetails } from '../../i18n/join-details';
 import { Button } from '../../ui/button';
-import { Icon } from '../../ui/icon';
-import { Column, Row } from '../../ui/layout';
+import { RadioRow } from '../../ui/fields/radio-row';
+import { Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
-import { TARGET_SIZE, useTheme } from '../../ui/theme/theme';
-import { Touchable } from '../../ui/touchable';
+import { useTheme } from '../../ui/theme/theme';
 import { describeSpeechFailure } from '../speech/describe-speech-failure';
 import { useSpeech } from '../speech/use-speech';
 
@@ -49,25 +46,13 @@ export function VoiceRow({ voice, settings, isSelected, onSelect }: VoiceRowProp
 
   return (
     <Row wrap style={{ paddingVertical: 8, justifyContent: 'flex-end' }}>
-      <Touchable
-        role="radio"
-        aria-checked={isSelected}
-        label={detail ? `${voice.name}, ${detail}` : voice.name}
-        onPress={onSelect}
+      <RadioRow
+        title={voice.name}
+        detail={detail}
+        isSelected={isSelected}
+        onSelect={onSelect}
         style={{ flexGrow: 1, flexShrink: 1, flexBasis: 130 * textScale }}
-      >
-        <Row gap={12} style={{ minHeight: TARGET_SIZE.small }}>
-          <Icon
-            glyph={isSelected ? CircleCheck : Circle}
-            color={isSelected ? 'primary' : 'line'}
-            size={28}
-          />
-          <Column gap={0} style={{ flex: 1 }}>
-            <Text variant="strong">{voice.name}</Text>
-            {!!detail && <Text variant="secondary">{detail}</Text>}
-          </Column>
-        </Row>
-      </Touchable>
+      />
       <Button
         size="small"
         icon={isSpeaking ? Square : Play}

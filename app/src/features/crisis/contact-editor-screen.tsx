@@ -1,11 +1,11 @@
 import { supportEntities } from '@steady/domain/entities/support';
 import type { CrisisContact } from '@steady/domain/profile/support-details';
 import { useLocalSearchParams } from 'expo-router';
-import Trash from '@lucide/icons/icons/trash';
 import { useTranslation } from 'react-i18next';
 import { useSubject } from '../../data/subject/subject';
 import { useDevice } from '../../device/device-context';
 import { Button } from '../../ui/button';
+import { DeleteButton } from '../../ui/delete-button';
 import { TextField } from '../../ui/fields/text-field';
 import { useShowMessage } from '../../ui/messages';
 import { navigateBack } from '../../ui/navigation';
@@ -64,11 +64,7 @@ function ContactForm({ title, contactId, contacts }: ContactFormProps) {
       />
       <TextField label={t('crisis.contacts.phone')} inputMode="tel" {...form.bindField('phone')} />
       {contact && (
-        <Button
-          icon={Trash}
-          label={t('crisis.contacts.delete')}
-          onPress={() => deleteContact(contact)}
-        />
+        <DeleteButton label={t('crisis.contacts.delete')} onPress={() => deleteContact(contact)} />
       )}
     </Screen>
   );

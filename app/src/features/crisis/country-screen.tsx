@@ -6,8 +6,9 @@ import { useTranslation } from 'react-i18next';
 import { useViewer } from '../../data/subject/viewer';
 import { useFormatter } from '../../i18n/use-formatter';
 import { Button } from '../../ui/button';
+import { RadioRow } from '../../ui/fields/radio-row';
 import { TextField } from '../../ui/fields/text-field';
-import { List, ListRow } from '../../ui/list';
+import { List } from '../../ui/list';
 import { navigateBack } from '../../ui/navigation';
 import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
@@ -83,11 +84,13 @@ function CountryList() {
       )}
       <List>
         {matches.map(({ code, name }) => (
-          <ListRow
+          <RadioRow
             key={code}
             title={name}
             detail={COUNTRIES[code].emergencyNumber}
-            onPress={() => saveAndClose({ countryCode: code, customNumber: '' })}
+            isSelected={code === countryCode && !customNumber}
+            onSelect={() => saveAndClose({ countryCode: code, customNumber: '' })}
+            style={{ paddingVertical: 8 }}
           />
         ))}
       </List>

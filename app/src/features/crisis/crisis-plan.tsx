@@ -29,7 +29,7 @@ export function CrisisPlan({ details, isCollapsible = false }: CrisisPlanProps) 
   const collapsedCount = steps.length > 0 ? 0 : 1;
 
   return (
-    <Panel>
+    <Panel gap={16}>
       {steps.length > 0 && <TextList isNumbered items={steps} />}
       <DetailSections sections={isExpanded ? sections : sections.slice(0, collapsedCount)} />
       {isCollapsible && sections.length > collapsedCount && (

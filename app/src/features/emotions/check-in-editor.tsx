@@ -11,13 +11,13 @@ import { getValueAt } from '@steady/domain/schedule/timeline';
 import { getLocalDate, getWallTime } from '@steady/domain/time/zone';
 import { router } from 'expo-router';
 import Plus from '@lucide/icons/icons/plus';
-import Trash from '@lucide/icons/icons/trash';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSubject } from '../../data/subject/subject';
 import { useZones } from '../../data/subject/subject-provider';
 import { useDevice } from '../../device/device-context';
 import { Button } from '../../ui/button';
+import { DeleteButton } from '../../ui/delete-button';
 import { ToggleField } from '../../ui/fields/toggle-field';
 import { useShowMessage } from '../../ui/messages';
 import { Screen } from '../../ui/screen';
@@ -101,11 +101,7 @@ export function CheckInEditor({ entry }: { entry: RecordOf<'emotionEntry'> | nul
         {...form.bindField('onlyMe')}
       />
       {entry && (
-        <Button
-          icon={Trash}
-          label={t('emotions.checkIn.delete')}
-          onPress={() => deleteEntry(entry.id)}
-        />
+        <DeleteButton label={t('emotions.checkIn.delete')} onPress={() => deleteEntry(entry.id)} />
       )}
     </Screen>
   );

@@ -16,8 +16,9 @@ import { EmptyState } from '../../ui/empty-state';
 import { ListScreen } from '../../ui/screen';
 import { DEFAULT_DAY_COUNT, PeriodTabs } from '../charts/period-tabs';
 import { useLinkedPerson } from '../circle/linked-person-context';
+import { DayGroupItem } from '../history/day-group-item';
 import { Picture } from '../pictures/picture';
-import { EntryCard } from './entry-card';
+import { EntryRow } from './entry-row';
 import { IntensityChart } from './intensity-chart';
 import { PeriodPager } from './period-pager';
 
@@ -31,7 +32,7 @@ export function HistoryScreen() {
   const [lastDate, setLastDate] = useState<string | null>(null);
   const period = getPeriodEndingOn(lastDate ?? today, dayCount);
   const read = useRecords('emotionEntry', { ...toRecordRange(period), order: 'desc' });
-  const entries = getReadValue(read);
+  const entries = getReadValue(read) ?? [];
   const canEdit = useCanWrite('emotionEntry');
   const dateRange = `${formatDate(period.firstDate, 'short')} – ${formatDate(period.lastDate, 'medium')}`;
 
@@ -42,6 +43,7 @@ export function HistoryScreen() {
 
   return (
     <ListScreen
+      isJoined
       title={t('emotions.history.title')}
       subtitle={joinDetails(person?.name, dateRange)}
       footer={
@@ -54,10 +56,17 @@ export function HistoryScreen() {
           />
         )
       }
-      list={{ data: entries, renderItem: ({ item }) => <EntryCard entry={item} /> }}
+      list={{
+        data: entries,
+        renderItem: ({ item, index }) => (
+          <DayGroupItem items={entries} index={index}>
+            <EntryRow entry={item} />
+          </DayGroupItem>
+        ),
+      }}
     >
       <PeriodTabs value={dayCount} onChange={setDayCount} />
-      {entries?.length === 0 ? (
+      {read.status === 'ready' && entries.length === 0 ? (
         <EmptyState
           picture={<Picture picture="thought-balloon" size={64} />}
           title={t('emotions.history.emptyTitle')}

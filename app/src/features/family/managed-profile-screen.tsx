@@ -3,7 +3,6 @@ import Download from '@lucide/icons/icons/download';
 import KeyRound from '@lucide/icons/icons/key-round';
 import Lock from '@lucide/icons/icons/lock';
 import Pencil from '@lucide/icons/icons/pencil';
-import Trash from '@lucide/icons/icons/trash';
 import Users from '@lucide/icons/icons/users';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,6 +15,7 @@ import {
 import { useWorkspace } from '../../data/session/session-context';
 import { useDevice } from '../../device/device-context';
 import { Button } from '../../ui/button';
+import { DeleteButton } from '../../ui/delete-button';
 import { ToggleField } from '../../ui/fields/toggle-field';
 import { Panel } from '../../ui/layout';
 import { List, ListRow } from '../../ui/list';
@@ -54,11 +54,7 @@ function DeleteProfileButton({ profile: { id, name } }: { profile: Person }) {
 
   return (
     <>
-      <Button
-        icon={Trash}
-        label={t('family.deletion.title')}
-        onPress={() => setIsConfirming(true)}
-      />
+      <DeleteButton label={t('family.deletion.title')} onPress={() => setIsConfirming(true)} />
       {isConfirming && (
         <PasswordSheet
           title={t('family.deletion.title')}

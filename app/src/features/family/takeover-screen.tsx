@@ -51,7 +51,7 @@ export function TakeoverScreen() {
           {...form.bindField('password')}
           onSubmit={acceptHandover}
         />
-        <Button label={t('family.takeover.resend')} onPress={requestCode} />
+        <Button variant="plain" label={t('family.takeover.resend')} onPress={requestCode} />
       </Screen>
     </SignedOutOnly>
   );

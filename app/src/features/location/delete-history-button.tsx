@@ -1,10 +1,9 @@
-import Trash from '@lucide/icons/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWorkspace } from '../../data/session/session-context';
 import { useDevice } from '../../device/device-context';
-import { Button } from '../../ui/button';
 import { ConfirmSheet } from '../../ui/confirm-sheet';
+import { DeleteButton } from '../../ui/delete-button';
 import { useShowMessage } from '../../ui/messages';
 import { Text } from '../../ui/text';
 import { recordLocationEvent } from './location-history';
@@ -25,12 +24,7 @@ export function DeleteHistoryButton() {
 
   return (
     <>
-      <Button
-        size="small"
-        icon={Trash}
-        label={t('location.deletion.start')}
-        onPress={() => setIsConfirming(true)}
-      />
+      <DeleteButton label={t('location.deletion.start')} onPress={() => setIsConfirming(true)} />
       {isConfirming && (
         <ConfirmSheet
           isDestructive

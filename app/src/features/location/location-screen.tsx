@@ -12,6 +12,7 @@ import { ListScreen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { PeriodTabs } from '../charts/period-tabs';
 import { useLinkedPerson } from '../circle/linked-person-context';
+import { DayGroupItem } from '../history/day-group-item';
 import { Picture } from '../pictures/picture';
 import { DeleteHistoryButton } from './delete-history-button';
 import { PointMap } from './point-map';
@@ -64,12 +65,15 @@ export function LocationScreen() {
   return (
     <>
       <ListScreen
+        isJoined
         title={t('location.title')}
         subtitle={person?.name}
         list={{
           data: points,
-          renderItem: ({ item }) => (
-            <PointRow point={item} now={now} onPress={() => setOpenInstant(item.at)} />
+          renderItem: ({ item, index }) => (
+            <DayGroupItem items={points} index={index}>
+              <PointRow point={item} now={now} onPress={() => setOpenInstant(item.at)} />
+            </DayGroupItem>
           ),
         }}
       >
@@ -82,12 +86,12 @@ export function LocationScreen() {
           />
         )}
         <ReadView read={read}>{renderMap}</ReadView>
-        {isOwn && allPoints.length > 0 && <DeleteHistoryButton />}
         {latestPoint && (
-          <Text variant="label" headingLevel={2}>
+          <Text centered variant="secondary">
             {t('location.pointCount', { count: points.length })}
           </Text>
         )}
+        {isOwn && allPoints.length > 0 && <DeleteHistoryButton />}
       </ListScreen>
       {openPoint && <PointSheet point={openPoint} now={now} onClose={() => setOpenInstant(null)} />}
     </>

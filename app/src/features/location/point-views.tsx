@@ -4,9 +4,9 @@ import ExternalLink from '@lucide/icons/icons/external-link';
 import { useTranslation } from 'react-i18next';
 import { useZones } from '../../data/subject/subject-provider';
 import { useDevice } from '../../device/device-context';
+import { useFormatInstant } from '../../i18n/use-format-instant';
 import { useFormatter } from '../../i18n/use-formatter';
 import { Button } from '../../ui/button';
-import { Panel } from '../../ui/layout';
 import { ListRow } from '../../ui/list';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
@@ -24,11 +24,9 @@ function usePointTitle({ at }: LocationPoint): string {
 
 export function PointRow({ point, now, onPress }: PointProps & { onPress: () => void }) {
   const { t } = useTranslation();
-  const title = usePointTitle(point);
+  const formatTime = useFormatInstant({ omitsDay: true });
   return (
-    <Panel style={{ paddingVertical: 0 }}>
-      <ListRow title={title} detail={describePoint(point, now, t)} onPress={onPress} />
-    </Panel>
+    <ListRow title={formatTime(point.at)} detail={describePoint(point, now, t)} onPress={onPress} />
   );
 }
 

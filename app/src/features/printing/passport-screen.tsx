@@ -10,6 +10,7 @@ import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { Notice } from '../../ui/notice';
 import { ReadView } from '../../ui/read-view';
+import { Picture } from '../pictures/picture';
 import { DocumentScreen } from './document-screen';
 import { renderPassport } from './documents/passport';
 import { layOutPassport } from './documents/passport-layout';
@@ -59,6 +60,7 @@ export function PassportScreen() {
             <SectionsField options={options} value={fields} onChange={setChosenFields} />
           ) : (
             <EmptyState
+              picture={<Picture picture="identification-card" size={64} />}
               title={t('printing.passport.emptyTitle')}
               text={t('printing.passport.emptyText')}
             />

@@ -8,6 +8,7 @@ import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { ChoiceField } from '../../ui/fields/choice-field';
 import { ReadView } from '../../ui/read-view';
+import { Picture } from '../pictures/picture';
 import { DocumentScreen } from './document-screen';
 import { renderPictureSchedule, SCHEDULE_SECTIONS } from './documents/picture-schedule';
 import { SectionsField } from './sections-field';
@@ -52,6 +53,7 @@ export function PictureScheduleScreen() {
             </>
           ) : (
             <EmptyState
+              picture={<Picture picture="clipboard" size={64} />}
               title={t('printing.schedule.emptyTitle')}
               text={t('printing.schedule.emptyText')}
             >

@@ -32,8 +32,18 @@ interface ProfileSectionProps {
 function ProfileSection({ name, isEmpty, children }: ProfileSectionProps) {
   const { t } = useTranslation();
   const canEdit = useCanWrite('profile');
+  const editButton = (
+    <Button
+      size="small"
+      variant="plain"
+      icon={Pencil}
+      label={t('common.edit')}
+      spokenLabel={t(`profile.sections.${name}.edit`)}
+      onPress={() => router.push(EDITOR_ROUTES[name])}
+    />
+  );
   return (
-    <Section title={t(`profile.sections.${name}.title`)}>
+    <Section title={t(`profile.sections.${name}.title`)} action={canEdit && editButton}>
       {isEmpty ? (
         <Panel>
           <Text color="mutedForeground">
@@ -42,15 +52,6 @@ function ProfileSection({ name, isEmpty, children }: ProfileSectionProps) {
         </Panel>
       ) : (
         children
-      )}
-      {canEdit && (
-        <Button
-          size="small"
-          icon={Pencil}
-          label={t(`profile.sections.${name}.edit`)}
-          onPress={() => router.push(EDITOR_ROUTES[name])}
-          style={{ alignSelf: 'flex-start' }}
-        />
       )}
     </Section>
   );

@@ -34,12 +34,12 @@ export const accounts = {
     codeSentTo: 'If {{email}} has an account, we sent a code to it. The code works for 15 minutes.',
   },
   verification: {
-    title: 'Your email address is not checked yet',
+    title: 'Your email address is not confirmed yet',
     reason:
-      'Steady emails alerts and updates only to a checked address. Everything else works now.',
+      'Steady emails alerts and updates only to a confirmed address. Everything else works now.',
     codeSent: 'We sent you a code. It works for 15 minutes.',
     submit: 'Check my address',
-    done: 'Your email address is checked',
+    done: 'Your email address is confirmed',
   },
   signOut: {
     title: 'Sign out of this device?',

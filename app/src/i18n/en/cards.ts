@@ -97,7 +97,7 @@ export const cards = {
     delete: 'Delete card',
     deleted: 'Card deleted.',
   },
-  reorder: { title: 'Reorder', putFirst: 'Put first' },
+  reorder: { title: 'Reorder', hint: 'Tap a card to move it.', putFirst: 'Put first' },
   groups: {
     title: 'Groups',
     current: 'Group: {{name}}',

@@ -101,7 +101,7 @@ export const cards: Translation<typeof en.cards> = {
     delete: 'Eliminar tarjeta',
     deleted: 'Tarjeta eliminada.',
   },
-  reorder: { title: 'Ordenar', putFirst: 'Al principio' },
+  reorder: { title: 'Ordenar', hint: 'Toca una tarjeta para moverla.', putFirst: 'Al principio' },
   groups: {
     title: 'Grupos',
     current: 'Grupo: {{name}}',

@@ -1,10 +1,8 @@
-import Check from '@lucide/icons/icons/check';
 import type { ViewStyle } from 'react-native';
-import { Icon } from '../icon';
-import { Row } from '../layout';
 import { Text } from '../text';
 import { RADIUS, TARGET_SIZE, useTheme } from '../theme/theme';
 import { Touchable } from '../touchable';
+import { SelectionMark } from './selection-mark';
 
 export interface ChoiceOption<Value> {
   value: Value;
@@ -50,12 +48,7 @@ export function Chip({ label, spokenLabel, role, isSelected, onPress, style }: C
       <Text centered variant="label" color={isSelected ? 'primary' : 'foreground'}>
         {label}
       </Text>
-      {/* Out of the flow, so that choosing one chip never moves the others. */}
-      {isSelected && !isTab && (
-        <Row style={{ position: 'absolute', top: 1, right: 4 }}>
-          <Icon glyph={Check} size={13} color="primary" />
-        </Row>
-      )}
+      {isSelected && !isTab && <SelectionMark />}
     </Touchable>
   );
 }

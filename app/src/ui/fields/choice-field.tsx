@@ -1,28 +1,11 @@
-import { useWindowDimensions, type ViewStyle } from 'react-native';
-import { Row } from '../layout';
-import { useTheme } from '../theme/theme';
 import { Chip, type ChoiceOption } from './chip';
-import { countChipColumns } from './chip-columns';
+import { ChipGrid } from './chip-grid';
 import { FieldFrame, type FieldProps } from './field';
-
-const SCREEN_PADDING = 32;
-const MAX_ROW_WIDTH = 648;
-/** The part of each column that the gap between chips can take. */
-const GAP_PERCENT = 3;
 
 export interface ChoiceProps<Value, Selection> extends FieldProps<Selection> {
   options: readonly ChoiceOption<Value>[];
   /** May save at once: a rejected promise is shown to the user. */
   onChange: (value: Selection) => unknown;
-}
-
-/** Fills each row with chips of about equal width. A long label still gets the width it needs. */
-function useChipStyle(options: readonly ChoiceOption<unknown>[]): ViewStyle {
-  const { textScale } = useTheme();
-  const rowWidth = Math.min(useWindowDimensions().width - SCREEN_PADDING, MAX_ROW_WIDTH);
-  const labels = options.map(({ label }) => label);
-  const columnCount = countChipColumns(labels, rowWidth, textScale);
-  return { flexGrow: 1, minWidth: `${100 / columnCount - GAP_PERCENT}%` };
 }
 
 export function ChoiceField<Value>({
@@ -31,21 +14,19 @@ export function ChoiceField<Value>({
   onChange,
   ...frame
 }: ChoiceProps<Value, Value>) {
-  const chipStyle = useChipStyle(options);
   return (
     <FieldFrame {...frame}>
-      <Row wrap role="radiogroup" aria-label={frame.label}>
-        {options.map((option) => (
+      <ChipGrid role="radiogroup" label={frame.label} options={options}>
+        {(option) => (
           <Chip
             {...option}
-            key={String(option.value)}
             role="radio"
-            style={chipStyle}
+            style={{ flexGrow: 1 }}
             isSelected={option.value === value}
             onPress={() => onChange(option.value)}
           />
-        ))}
-      </Row>
+        )}
+      </ChipGrid>
     </FieldFrame>
   );
 }
@@ -56,25 +37,23 @@ export function MultiChoiceField<Value>({
   onChange,
   ...frame
 }: ChoiceProps<Value, Value[]>) {
-  const chipStyle = useChipStyle(options);
   const toggleValue = (toggled: Value) =>
     onChange(
       value.includes(toggled) ? value.filter((item) => item !== toggled) : [...value, toggled],
     );
   return (
     <FieldFrame {...frame}>
-      <Row wrap role="group" aria-label={frame.label}>
-        {options.map((option) => (
+      <ChipGrid role="group" label={frame.label} options={options}>
+        {(option) => (
           <Chip
             {...option}
-            key={String(option.value)}
             role="checkbox"
-            style={chipStyle}
+            style={{ flexGrow: 1 }}
             isSelected={value.includes(option.value)}
             onPress={() => toggleValue(option.value)}
           />
-        ))}
-      </Row>
+        )}
+      </ChipGrid>
     </FieldFrame>
   );
 }

@@ -15,6 +15,15 @@ export interface FieldProps<Value> extends FieldFrameProps {
   onChange: (value: Value) => void;
 }
 
+export function FieldError({ error }: { error: string | undefined }) {
+  if (!error) return null;
+  return (
+    <Text role="alert" variant="label" color="help">
+      {error}
+    </Text>
+  );
+}
+
 export function FieldFrame({
   label,
   hint,
@@ -25,11 +34,7 @@ export function FieldFrame({
     <Column gap={4}>
       <Text variant="label">{label}</Text>
       {children}
-      {!!error && (
-        <Text role="alert" variant="label" color="help">
-          {error}
-        </Text>
-      )}
+      <FieldError error={error} />
       {!!hint && <Text variant="secondary">{hint}</Text>}
     </Column>
   );

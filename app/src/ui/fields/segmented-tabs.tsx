@@ -30,7 +30,7 @@ export function SegmentedTabs<Value>({
           {...option}
           key={String(option.value)}
           role="tab"
-          style={{ flexGrow: 1 }}
+          style={options.length === 2 ? { flexGrow: 1, minWidth: '49%' } : { flexGrow: 1 }}
           isSelected={option.value === value}
           onPress={() => onChange(option.value)}
         />

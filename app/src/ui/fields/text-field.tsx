@@ -1,6 +1,6 @@
 import { TextInput, type TextInputProps } from 'react-native';
 import { useTextStyle } from '../text';
-import { useTheme } from '../theme/theme';
+import { TARGET_SIZE, useTheme } from '../theme/theme';
 import { FieldFrame, useInputBoxStyle, type FieldProps } from './field';
 
 type TextFieldProps = FieldProps<string> & Omit<TextInputProps, 'value' | 'onChange'>;
@@ -20,11 +20,27 @@ export function TextBox({ label, hint, error, onChange, style, ...props }: TextF
       style={[
         useTextStyle('body'),
         useInputBoxStyle(error),
-        { minWidth: 0 },
+        // The focus ring covers the border, so it stays clear of the label.
+        { minWidth: 0, outlineOffset: -2 },
         props.multiline && { minHeight: 100 * textScale, textAlignVertical: 'top' },
         style,
       ]}
       {...props}
+    />
+  );
+}
+
+/** One line of text, which wraps where it is wider than the box. */
+export function WrappingTextBox({ onChange, ...props }: Omit<TextFieldProps, 'style'>) {
+  return (
+    <TextBox
+      {...props}
+      multiline
+      scrollEnabled={false}
+      returnKeyType="done"
+      submitBehavior="blurAndSubmit"
+      onChange={(text) => onChange(text.replaceAll('\n', ' '))}
+      style={{ minHeight: TARGET_SIZE.medium, paddingTop: 15, paddingBottom: 15 }}
     />
   );
 }

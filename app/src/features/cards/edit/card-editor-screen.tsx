@@ -9,6 +9,7 @@ import { View } from 'react-native';
 import { useSubject } from '../../../data/subject/subject';
 import { useDevice } from '../../../device/device-context';
 import { Button } from '../../../ui/button';
+import { DeleteButton } from '../../../ui/delete-button';
 import { TextField } from '../../../ui/fields/text-field';
 import { ToggleField } from '../../../ui/fields/toggle-field';
 import { useShowMessage } from '../../../ui/messages';
@@ -130,7 +131,7 @@ function CardForm({ library, card, initialText }: CardFormProps) {
             hint={t('cards.editor.hideHint')}
             {...form.bindField('isHidden')}
           />
-          <Button label={t('cards.editor.delete')} onPress={() => deleteCard(card)} />
+          <DeleteButton label={t('cards.editor.delete')} onPress={() => deleteCard(card)} />
         </>
       )}
     </Screen>

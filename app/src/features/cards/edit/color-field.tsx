@@ -1,6 +1,7 @@
 import { CARD_COLOR_NAMES } from '@steady/domain/cards/card-colors';
 import { useTranslation } from 'react-i18next';
 import { FieldFrame, type FieldProps } from '../../../ui/fields/field';
+import { SelectionMark } from '../../../ui/fields/selection-mark';
 import { Row } from '../../../ui/layout';
 import { Text } from '../../../ui/text';
 import { RADIUS, TARGET_SIZE, useTheme } from '../../../ui/theme/theme';
@@ -27,7 +28,7 @@ export function ColorField({ value, onChange, ...frame }: FieldProps<string>) {
                 justifyContent: 'center',
                 minHeight: TARGET_SIZE.small,
                 borderRadius: RADIUS.control,
-                borderWidth: name === value ? 3 : 1,
+                borderWidth: name === value ? 2 : 1,
                 borderColor: name === value ? colors.primary : colors.line,
               },
               getCardSurfaceStyle(name, colors),
@@ -36,6 +37,7 @@ export function ColorField({ value, onChange, ...frame }: FieldProps<string>) {
             <Text centered variant="label" color="foreground">
               {t(`cards.colors.${name}`)}
             </Text>
+            {name === value && <SelectionMark />}
           </Touchable>
         ))}
       </Row>

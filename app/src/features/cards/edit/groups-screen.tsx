@@ -6,6 +6,7 @@ import { EmptyState } from '../../../ui/empty-state';
 import { Panel } from '../../../ui/layout';
 import { ListRow } from '../../../ui/list';
 import { ListScreen } from '../../../ui/screen';
+import { Picture } from '../../pictures/picture';
 import { LibraryGate } from '../library-gate';
 import { GroupEditor } from './group-editor';
 
@@ -40,7 +41,11 @@ export function GroupsScreen() {
             }}
           >
             {groups.length === 0 && (
-              <EmptyState title={t('cards.groups.emptyTitle')} text={t('cards.groups.emptyText')} />
+              <EmptyState
+                picture={<Picture picture="books" size={64} />}
+                title={t('cards.groups.emptyTitle')}
+                text={t('cards.groups.emptyText')}
+              />
             )}
           </ListScreen>
           {editorTarget && (

@@ -3,7 +3,9 @@ import {
   getAppointmentRanges,
   splitAppointments,
 } from '@steady/domain/health/appointments';
+import Calendar from '@lucide/icons/icons/calendar';
 import CalendarSync from '@lucide/icons/icons/calendar-sync';
+import RotateCcwClock from '@lucide/icons/icons/rotate-ccw-clock';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getReadValue } from '../../../data/queries/read';
@@ -12,10 +14,9 @@ import { useCanWrite } from '../../../data/subject/use-can-write';
 import { useSubjectTime } from '../../../data/subject/use-now';
 import { Button } from '../../../ui/button';
 import { EmptyState } from '../../../ui/empty-state';
-import { Column, Panel, Row } from '../../../ui/layout';
+import { Panel, Section } from '../../../ui/layout';
 import { ReadView } from '../../../ui/read-view';
 import { ListScreen } from '../../../ui/screen';
-import { Text } from '../../../ui/text';
 import { useLinkedPerson } from '../../circle/linked-person-context';
 import { Picture } from '../../pictures/picture';
 import { AddButton } from '../add-button';
@@ -54,7 +55,19 @@ export function AppointmentsTab({ tabs }: { tabs: ReactNode }) {
     <ListScreen
       title={t('health.title')}
       subtitle={linkedPerson?.name}
-      footer={canEdit && <AddButton label={t('health.appointment.add')} path="edit-appointment" />}
+      footer={
+        canEdit && (
+          <>
+            <AddButton label={t('health.appointment.add')} path="edit-appointment" />
+            <Button
+              size="small"
+              icon={CalendarSync}
+              label={t('health.appointment.calendarFiles')}
+              onPress={() => openRoute('calendar-files')}
+            />
+          </>
+        )
+      }
       list={{
         data: appointments,
         onEndReached: loadNextPage,
@@ -66,33 +79,22 @@ export function AppointmentsTab({ tabs }: { tabs: ReactNode }) {
       }}
     >
       {tabs}
-      <Row wrap>
-        <Button
-          size="small"
-          grow={1}
-          label={t(showsPast ? 'health.appointment.showUpcoming' : 'health.appointment.showPast')}
-          onPress={() => setShowsPast(!showsPast)}
-        />
-        {canEdit && (
+      <Section
+        title={t(showsPast ? 'health.appointment.past' : 'health.appointment.upcoming')}
+        action={
           <Button
             size="small"
-            grow={1}
-            icon={CalendarSync}
-            label={t('health.appointment.calendarFiles')}
-            onPress={() => openRoute('calendar-files')}
+            variant="plain"
+            icon={showsPast ? Calendar : RotateCcwClock}
+            label={t(showsPast ? 'health.appointment.showUpcoming' : 'health.appointment.showPast')}
+            onPress={() => setShowsPast(!showsPast)}
           />
-        )}
-      </Row>
-      <ReadView read={read}>
-        {() => (
-          <Column gap={8}>
-            <Text variant="label" headingLevel={2}>
-              {t(showsPast ? 'health.appointment.past' : 'health.appointment.upcoming')}
-            </Text>
-            {appointments.length === 0 && <NoAppointments showsPast={showsPast} />}
-          </Column>
-        )}
-      </ReadView>
+        }
+      >
+        <ReadView read={read}>
+          {() => appointments.length === 0 && <NoAppointments showsPast={showsPast} />}
+        </ReadView>
+      </Section>
     </ListScreen>
   );
 }

@@ -1,9 +1,9 @@
 import { loadRestOfSeries, type Appointment } from '@steady/domain/health/appointments';
-import Trash from '@lucide/icons/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSubject } from '../../../data/subject/subject';
 import { Button } from '../../../ui/button';
+import { DeleteButton } from '../../../ui/delete-button';
 import { useShowMessage } from '../../../ui/messages';
 import { navigateBack } from '../../../ui/navigation';
 import { Sheet } from '../../../ui/sheet';
@@ -33,7 +33,7 @@ export function DeleteAppointmentButton({ appointment }: { appointment: Appointm
 
   return (
     <>
-      <Button icon={Trash} label={t('health.appointment.delete')} onPress={handlePress} />
+      <DeleteButton label={t('health.appointment.delete')} onPress={handlePress} />
       {series && (
         <Sheet
           title={t('health.appointment.repeats')}

@@ -20,6 +20,7 @@ import { List } from '../../../ui/list';
 import { ReadView } from '../../../ui/read-view';
 import { Screen } from '../../../ui/screen';
 import { useLinkedPerson } from '../../circle/linked-person-context';
+import { Picture } from '../../pictures/picture';
 import { DoseRow } from '../dose-row';
 import { useDayFormatter } from '../use-day-formatter';
 import { EraseHistoryButton } from './erase-history-button';
@@ -32,7 +33,11 @@ function DosesByDay({ doses }: { doses: DoseOccurrence[] }) {
   const { formatDay } = useDayFormatter();
   if (doses.length === 0) {
     return (
-      <EmptyState title={t('health.history.emptyTitle')} text={t('health.history.emptyText')} />
+      <EmptyState
+        picture={<Picture picture="pill" size={64} />}
+        title={t('health.history.emptyTitle')}
+        text={t('health.history.emptyText')}
+      />
     );
   }
   return [...groupBy(doses, ({ date }) => date)].reverse().map(([date, dayDoses]) => (

@@ -2,7 +2,6 @@ import { healthEntities } from '@steady/domain/entities/health';
 import type { LogEntry } from '@steady/domain/health/log-search';
 import { listUniqueTags } from '@steady/domain/tags';
 import { useLocalSearchParams } from 'expo-router';
-import Trash from '@lucide/icons/icons/trash';
 import { useTranslation } from 'react-i18next';
 import type * as z from 'zod';
 import { getReadValue } from '../../../data/queries/read';
@@ -11,6 +10,7 @@ import { useSubject } from '../../../data/subject/subject';
 import { useSubjectDay } from '../../../data/subject/use-now';
 import { useDevice } from '../../../device/device-context';
 import { Button } from '../../../ui/button';
+import { DeleteButton } from '../../../ui/delete-button';
 import { DateField } from '../../../ui/fields/date-field';
 import { TagsField } from '../../../ui/fields/tags-field';
 import { TextField } from '../../../ui/fields/text-field';
@@ -90,7 +90,7 @@ function LogEditor({ stored }: { stored: LogEntry | null }) {
         {...bindField('onlyMe')}
       />
       {stored && (
-        <Button icon={Trash} label={t('health.log.delete')} onPress={() => deleteEntry(stored)} />
+        <DeleteButton label={t('health.log.delete')} onPress={() => deleteEntry(stored)} />
       )}
     </Screen>
   );

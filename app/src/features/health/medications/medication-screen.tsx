@@ -6,7 +6,6 @@ import { useLocalSearchParams } from 'expo-router';
 import Pause from '@lucide/icons/icons/pause';
 import Pencil from '@lucide/icons/icons/pencil';
 import Play from '@lucide/icons/icons/play';
-import Trash from '@lucide/icons/icons/trash';
 import { useTranslation } from 'react-i18next';
 import { useSubject } from '../../../data/subject/subject';
 import { useCanWrite } from '../../../data/subject/use-can-write';
@@ -14,6 +13,7 @@ import { useSubjectDay } from '../../../data/subject/use-now';
 import { joinDetails } from '../../../i18n/join-details';
 import { useFormatter } from '../../../i18n/use-formatter';
 import { Button } from '../../../ui/button';
+import { DeleteButton } from '../../../ui/delete-button';
 import { Column } from '../../../ui/layout';
 import { List, ListRow } from '../../../ui/list';
 import { useShowMessage } from '../../../ui/messages';
@@ -64,7 +64,7 @@ function MedicationActions({ medication, supply }: MedicationWithSupply) {
           writeEdits([{ entity: 'medication', id, data: { ...medication, active: !active } }])
         }
       />
-      <Button icon={Trash} label={t('health.medication.delete')} onPress={deleteMedication} />
+      <DeleteButton label={t('health.medication.delete')} onPress={deleteMedication} />
     </Column>
   );
 }

@@ -3,6 +3,7 @@ import { getReadValue } from '../../../data/queries/read';
 import { EmptyState } from '../../../ui/empty-state';
 import { ReadView } from '../../../ui/read-view';
 import { ListScreen } from '../../../ui/screen';
+import { Picture } from '../../pictures/picture';
 import { ChangePanel } from './change-panel';
 import { CHANGE_HISTORY_DAYS, useRoutineChanges } from './use-routine-changes';
 
@@ -21,6 +22,7 @@ export function ChangesScreen() {
         {({ changes }) =>
           changes.length === 0 && (
             <EmptyState
+              picture={<Picture picture="clipboard" size={64} />}
               title={t('routines.changes.emptyTitle')}
               text={t('routines.changes.emptyText', { count: CHANGE_HISTORY_DAYS })}
             />

@@ -6,13 +6,13 @@ import {
   toTaskDraft,
 } from '@steady/domain/routines/task-draft';
 import { useLocalSearchParams } from 'expo-router';
-import Trash from '@lucide/icons/icons/trash';
 import { useTranslation } from 'react-i18next';
 import { useRecord } from '../../../data/queries/use-records';
 import { useSubject } from '../../../data/subject/subject';
 import { useSubjectDay } from '../../../data/subject/use-now';
 import { useDevice } from '../../../device/device-context';
 import { Button } from '../../../ui/button';
+import { DeleteButton } from '../../../ui/delete-button';
 import { DateField } from '../../../ui/fields/date-field';
 import { useShowMessage } from '../../../ui/messages';
 import { MissingRecordScreen } from '../../../ui/missing-record-screen';
@@ -67,9 +67,7 @@ function TaskEditor({ saved }: { saved: RecordOf<'oneOffTask'> | null }) {
         reminder={form.bindField('reminder')}
         essential={form.bindField('essential')}
       />
-      {saved && (
-        <Button icon={Trash} label={t('today.task.delete')} onPress={() => deleteTask(saved)} />
-      )}
+      {saved && <DeleteButton label={t('today.task.delete')} onPress={() => deleteTask(saved)} />}
     </Screen>
   );
 }

@@ -59,7 +59,12 @@ export function AdjustDaySheet({ date, onClose }: { date: string; onClose: () =>
             <LowEnergyToggle plan={plan} />
             {listRuns(plan).map((run) => (
               <Panel key={run.id} gap={8} role="group" aria-label={run.name}>
-                <Text variant="label" headingLevel={3}>
+                <Text
+                  variant="strong"
+                  color="primary"
+                  headingLevel={3}
+                  style={{ marginBottom: -8 }}
+                >
                   {joinDetails(run.name, run.date < date && t('common.yesterday'))}
                 </Text>
                 <ToggleField
@@ -69,7 +74,7 @@ export function AdjustDaySheet({ date, onClose }: { date: string; onClose: () =>
                 />
                 {isToday && !run.isResting && run.steps.some(({ dueAt }) => dueAt) && (
                   <>
-                    <Text variant="strong">{t('today.adjust.runningLate')}</Text>
+                    <Text variant="label">{t('today.adjust.runningLate')}</Text>
                     <DelayButtons run={run} onDelay={delayRun} />
                   </>
                 )}
