@@ -1,4 +1,5 @@
-import { createTestAccount } from '@steady/dev/testing/test-account';
+import { randomUUID } from 'node:crypto';
+import { createTestAccount, insertCareLink } from '@steady/dev/testing/test-account';
 import { reloadApp } from '../support/app-activity';
 import { addCaregiver, listInboxTitles, listNotificationEmails } from '../support/alerts';
 import { expect, goOffline, readNotifications, test } from '../support/fixtures';
@@ -90,4 +91,21 @@ test("a caregiver's note opens from its notification", async ({ server, openApp 
   await tapNotification(samPage, 'Ana sent you a note');
 
   await expect(samPage.getByText('Home at 6')).toBeVisible();
+});
+
+test("a notification opens its own person while another person's screen is open", async ({
+  server,
+  openApp,
+}) => {
+  const sam = await createTestAccount(server);
+  const robin = await createTestAccount(server, { displayName: 'Robin' });
+  const ana = await addCaregiver(server, sam, []);
+  await insertCareLink(server, robin, ana, []);
+  const page = await openApp({ account: ana, path: `/people/${robin.id}` });
+  await expect(page.getByRole('heading', { name: 'Robin', exact: true })).toBeVisible();
+
+  await sam.callApi('sendNote', { linkId: ana.linkId, id: randomUUID(), text: 'Home at 6' });
+  await tapNotification(page, 'Sam sent you a note');
+
+  await expect(page.getByText(/^Between you and/)).toHaveText('Between you and Sam');
 });
