@@ -39,6 +39,8 @@ export function Button({
   const { fill, outline, foreground } = VARIANTS[variant];
   // With large text the label needs the icon's width to keep its words whole.
   const hasIconSpace = !isLargeText || maxTextScale !== undefined;
+  // Without an outline or an icon, a large label would look like a heading.
+  const isUnderlined = variant === 'plain' && !hasIconSpace;
   return (
     <Touchable
       label={spokenLabel ?? label}
@@ -66,7 +68,13 @@ export function Button({
       {icon && hasIconSpace && (
         <Icon glyph={icon} color={foreground} size={size === 'large' ? 26 : 22} />
       )}
-      <Text centered variant={TEXT_VARIANTS[size]} color={foreground} maxScale={maxTextScale}>
+      <Text
+        centered
+        variant={TEXT_VARIANTS[size]}
+        color={foreground}
+        maxScale={maxTextScale}
+        style={isUnderlined && { textDecorationLine: 'underline' }}
+      >
         {label}
       </Text>
     </Touchable>

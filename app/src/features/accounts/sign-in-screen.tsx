@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useSession } from '../../data/session/session-context';
 import { useDevice } from '../../device/device-context';
 import { Button } from '../../ui/button';
+import { Column } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
 import { useAppForm } from '../forms/use-app-form';
 import { EmailField, PasswordField } from './credential-fields';
@@ -30,16 +31,18 @@ export function SignInScreen() {
       >
         <EmailField {...form.bindField('email')} />
         <PasswordField {...form.bindField('password')} onSubmit={signIn} />
-        <Button
-          variant="plain"
-          label={t('accounts.forgotPassword')}
-          onPress={() => router.push('/reset-password')}
-        />
-        <Button
-          variant="plain"
-          label={t('family.takeover.title')}
-          onPress={() => router.push('/take-over')}
-        />
+        <Column gap={0}>
+          <Button
+            variant="plain"
+            label={t('accounts.forgotPassword')}
+            onPress={() => router.push('/reset-password')}
+          />
+          <Button
+            variant="plain"
+            label={t('family.takeover.title')}
+            onPress={() => router.push('/take-over')}
+          />
+        </Column>
       </Screen>
     </SignedOutOnly>
   );

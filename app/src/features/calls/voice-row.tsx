@@ -51,7 +51,7 @@ export function VoiceRow({ voice, settings, isSelected, onSelect }: VoiceRowProp
         detail={detail}
         isSelected={isSelected}
         onSelect={onSelect}
-        style={{ flexGrow: 1, flexShrink: 1, flexBasis: 130 * textScale }}
+        style={{ flexGrow: 1, flexShrink: 1, flexBasis: 130 * textScale, paddingVertical: 0 }}
       />
       <Button
         size="small"

@@ -2,7 +2,7 @@ import type { PictureRef } from '@steady/domain/fields';
 import RotateCw from '@lucide/icons/icons/rotate-cw';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../ui/button';
 import { Row } from '../../ui/layout';
@@ -39,13 +39,24 @@ function CardContent({ text, picture }: ShownCard) {
     windowSize.width - insets.left - insets.right - FRAME_SIZE.width,
     MAX_TEXT_WIDTH,
   );
-  const height = windowSize.height - insets.top - insets.bottom - FRAME_SIZE.height;
+  const fullHeight = windowSize.height - insets.top - insets.bottom - FRAME_SIZE.height;
+  // A message or a banner takes some of that height.
+  const [heightLimit, setHeightLimit] = useState(Infinity);
+  const height = Math.min(fullHeight, heightLimit);
   const pictureSize = Math.min(width, height * (picture?.kind === 'image' ? 0.5 : 0.3));
   const textBox = { width, height: picture ? height - pictureSize - GAP : height };
   const fontSize = computeFittedFontSize(text, textBox, MIN_FONT_SIZE * textScale);
 
+  function handleLayout({ nativeEvent }: LayoutChangeEvent): void {
+    const availableHeight = nativeEvent.layout.height - 2 * GAP;
+    setHeightLimit(
+      availableHeight > 0 && availableHeight < fullHeight ? availableHeight : Infinity,
+    );
+  }
+
   return (
     <ScrollView
+      onLayout={handleLayout}
       contentContainerStyle={{
         flexGrow: 1,
         alignItems: 'center',

@@ -61,7 +61,12 @@ export function GroupSelector({ library }: { library: CardLibrary }) {
         style={{ flexBasis: 150 * textScale }}
       />
       {isSheetOpen && (
-        <GroupSheet groups={groups} onSelect={selectGroup} onClose={() => setIsSheetOpen(false)} />
+        <GroupSheet
+          groups={groups}
+          selectedId={group.id}
+          onSelect={selectGroup}
+          onClose={() => setIsSheetOpen(false)}
+        />
       )}
     </Row>
   );

@@ -5,7 +5,7 @@ import UserPlus from '@lucide/icons/icons/user-plus';
 import Users from '@lucide/icons/icons/users';
 import { useTranslation } from 'react-i18next';
 import { joinDetails } from '../../i18n/join-details';
-import { Avatar } from '../../ui/avatar';
+import { Avatar, IconAvatar } from '../../ui/avatar';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { Icon } from '../../ui/icon';
@@ -36,14 +36,7 @@ function CaregiverList({ links, isPrimary }: { links: CaregiverLink[]; isPrimary
   const requests = links.filter(({ status }) => status === 'pending');
   const activeLinks = links.filter(({ status }) => status === 'active');
   const showsEmptyState = isPrimary && requests.length + activeLinks.length === 0;
-  const inviteButton = (
-    <Button
-      variant={showsEmptyState ? 'primary' : 'secondary'}
-      icon={UserPlus}
-      label={t('circle.invite.title')}
-      onPress={() => router.push('/circle/invite')}
-    />
-  );
+  const openInvite = () => router.push('/circle/invite');
 
   if (showsEmptyState) {
     return (
@@ -52,7 +45,12 @@ function CaregiverList({ links, isPrimary }: { links: CaregiverLink[]; isPrimary
         title={t('circle.caregivers.emptyTitle')}
         text={t('circle.caregivers.emptyText')}
       >
-        {inviteButton}
+        <Button
+          variant="primary"
+          icon={UserPlus}
+          label={t('circle.invite.title')}
+          onPress={openInvite}
+        />{' '}
       </EmptyState>
     );
   }
@@ -61,18 +59,20 @@ function CaregiverList({ links, isPrimary }: { links: CaregiverLink[]; isPrimary
       {requests.map((link) => (
         <RequestNotice key={link.id} link={link} onOpen={() => router.push(`/circle/${link.id}`)} />
       ))}
-      {activeLinks.length > 0 && (
-        <List>
-          {activeLinks.map((link) => (
-            <CaregiverRow
-              key={link.id}
-              link={link}
-              showsEmail={hasDuplicateName(link, activeLinks)}
-            />
-          ))}
-        </List>
-      )}
-      {inviteButton}
+      <List>
+        {activeLinks.map((link) => (
+          <CaregiverRow
+            key={link.id}
+            link={link}
+            showsEmail={hasDuplicateName(link, activeLinks)}
+          />
+        ))}
+        <ListRow
+          leading={<IconAvatar glyph={UserPlus} />}
+          title={t('circle.invite.title')}
+          onPress={openInvite}
+        />
+      </List>
     </>
   );
 }

@@ -7,10 +7,12 @@ import Users from '@lucide/icons/icons/users';
 import { useTranslation } from 'react-i18next';
 import { useRemoteQuery } from '../../data/queries/use-remote-query';
 import { useWorkspace } from '../../data/session/session-context';
+import { IconAvatar } from '../../ui/avatar';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { Icon } from '../../ui/icon';
 import { Section } from '../../ui/layout';
+import { List, ListRow } from '../../ui/list';
 import { Notice } from '../../ui/notice';
 import { ReadView } from '../../ui/read-view';
 import { PeopleList } from './people-list';
@@ -45,21 +47,8 @@ function PeopleAndRequests({
 }: EndpointOutput<'listLinkedPeople'> & { isPrimary: boolean }) {
   const { t } = useTranslation();
   const showsEmptyState = isPrimary && people.length + requests.length === 0;
-  const addButtons = (
-    <>
-      <Button
-        variant={showsEmptyState ? 'primary' : 'secondary'}
-        icon={KeyRound}
-        label={t('circle.join.title')}
-        onPress={() => router.push('/circle/join')}
-      />
-      <Button
-        icon={Plus}
-        label={t('family.list.addForChild')}
-        onPress={() => router.push('/family/new')}
-      />
-    </>
-  );
+  const openJoin = () => router.push('/circle/join');
+  const openNewProfile = () => router.push('/family/new');
 
   if (showsEmptyState) {
     return (
@@ -68,7 +57,13 @@ function PeopleAndRequests({
         title={t('circle.people.emptyTitle')}
         text={t('circle.people.emptyText')}
       >
-        {addButtons}
+        <Button
+          variant="primary"
+          icon={KeyRound}
+          label={t('circle.join.title')}
+          onPress={openJoin}
+        />
+        <Button icon={Plus} label={t('family.list.addForChild')} onPress={openNewProfile} />{' '}
       </EmptyState>
     );
   }
@@ -78,7 +73,18 @@ function PeopleAndRequests({
       {requests.map((request) => (
         <SentRequest key={request.linkId} {...request} />
       ))}
-      {addButtons}
+      <List>
+        <ListRow
+          leading={<IconAvatar glyph={KeyRound} />}
+          title={t('circle.join.title')}
+          onPress={openJoin}
+        />
+        <ListRow
+          leading={<IconAvatar glyph={Plus} />}
+          title={t('family.list.addForChild')}
+          onPress={openNewProfile}
+        />
+      </List>
     </>
   );
 }

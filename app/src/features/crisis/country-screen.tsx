@@ -90,7 +90,6 @@ function CountryList() {
             detail={COUNTRIES[code].emergencyNumber}
             isSelected={code === countryCode && !customNumber}
             onSelect={() => saveAndClose({ countryCode: code, customNumber: '' })}
-            style={{ paddingVertical: 8 }}
           />
         ))}
       </List>

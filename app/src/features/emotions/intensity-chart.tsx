@@ -12,14 +12,13 @@ import { useTranslation } from 'react-i18next';
 import type { Read } from '../../data/queries/read';
 import { joinDetails } from '../../i18n/join-details';
 import { Button } from '../../ui/button';
-import { List, ListRow } from '../../ui/list';
+import { RadioRow } from '../../ui/fields/radio-row';
+import { List } from '../../ui/list';
 import { Sheet } from '../../ui/sheet';
 import { NO_VALUE_LABEL } from '../charts/chart-day';
 import { DayChart } from '../charts/day-chart';
 import { FigurePanel, FigureSummary } from '../charts/figure-panel';
-import { Picture } from '../pictures/picture';
 import { describeIntensity } from './describe-entry';
-import { EMOTION_PICTURES } from './emotion-pictures';
 
 const MAX_INTENSITY = 5;
 
@@ -65,12 +64,12 @@ function EmotionPicker({ entries, value, onChange }: EmotionPickerProps) {
         <Sheet title={t('insights.intensity.chooseEmotion')} onClose={() => setIsOpen(false)}>
           <List>
             {[null, ...presentEmotions].map((filter) => (
-              <ListRow
+              <RadioRow
                 key={String(filter)}
                 title={getLabel(filter)}
                 detail={describeMean(computeMeanIntensity(filterEntries(entries, filter)), t)}
-                leading={filter && <Picture picture={EMOTION_PICTURES[filter]} size={32} />}
-                onPress={() => {
+                isSelected={filter === value}
+                onSelect={() => {
                   onChange(filter);
                   setIsOpen(false);
                 }}

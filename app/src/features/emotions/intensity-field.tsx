@@ -2,6 +2,8 @@ import { INTENSITIES, type Intensity } from '@steady/domain/entities/emotions';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { FieldFrame, type FieldProps } from '../../ui/fields/field';
+import { SelectionMark } from '../../ui/fields/selection-mark';
+import { getSelectionStyle } from '../../ui/fields/selection-style';
 import { Text } from '../../ui/text';
 import { RADIUS, TARGET_SIZE, useTheme } from '../../ui/theme/theme';
 import { Touchable } from '../../ui/touchable';
@@ -51,7 +53,6 @@ export function IntensityField({ value, onChange, ...frame }: FieldProps<Intensi
   function renderOption(intensity: Intensity) {
     const isSelected = intensity === value;
     const word = getIntensityWord(intensity, t);
-    const color = isSelected ? 'onAccent' : 'foreground';
     return (
       <Touchable
         key={intensity}
@@ -65,28 +66,22 @@ export function IntensityField({ value, onChange, ...frame }: FieldProps<Intensi
             minHeight: TARGET_SIZE.small,
             paddingVertical: 8,
             borderRadius: RADIUS.control,
-            borderWidth: 1,
-            borderColor: isSelected ? colors.primary : colors.line,
-            backgroundColor: isSelected ? colors.primary : colors.surface,
+            ...getSelectionStyle(isSelected, colors),
           },
           isRow ? { flex: 1 } : { flexDirection: 'row', gap: 12, paddingHorizontal: 16 },
         ]}
       >
-        <IntensityBars
-          intensity={intensity}
-          color={isSelected ? colors.onAccent : colors.primary}
-        />
-        <Text variant="heading" color={color}>
-          {intensity}
-        </Text>
+        <IntensityBars intensity={intensity} color={colors.primary} />
+        <Text variant="heading">{intensity}</Text>
         <Text
           centered
           variant="secondary"
-          color={color}
+          color="foreground"
           style={isRow && { maxWidth: MAX_WORD_WIDTH * textScale }}
         >
           {word}
         </Text>
+        {isSelected && <SelectionMark />}
       </Touchable>
     );
   }

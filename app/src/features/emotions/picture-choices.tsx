@@ -1,6 +1,5 @@
-import Check from '@lucide/icons/icons/check';
-import { View } from 'react-native';
-import { Icon } from '../../ui/icon';
+import { SelectionMark } from '../../ui/fields/selection-mark';
+import { getSelectionStyle } from '../../ui/fields/selection-style';
 import { Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { RADIUS, TARGET_SIZE, useTheme } from '../../ui/theme/theme';
@@ -49,20 +48,14 @@ export function PictureChoices<Value extends string>({
             gap: 4,
             paddingVertical: 12,
             borderRadius: RADIUS.control,
-            borderWidth: 1,
-            borderColor: isSelected ? colors.primary : colors.line,
-            backgroundColor: isSelected ? colors.primary : colors.surface,
+            ...getSelectionStyle(isSelected, colors),
           }}
         >
           <Picture picture={picture} size={44} />
-          <Text centered variant="secondary" color={isSelected ? 'onAccent' : 'foreground'}>
+          <Text centered variant="secondary" color="foreground">
             {label}
           </Text>
-          {isSelected && (
-            <View style={{ position: 'absolute', top: 8, right: 8 }}>
-              <Icon glyph={Check} size={18} color="onAccent" />
-            </View>
-          )}
+          {isSelected && <SelectionMark />}
         </Touchable>
       ))}
     </Row>

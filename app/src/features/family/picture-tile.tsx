@@ -1,7 +1,6 @@
-import Check from '@lucide/icons/icons/check';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { Icon } from '../../ui/icon';
+import { SelectionMark } from '../../ui/fields/selection-mark';
+import { getSelectionStyle } from '../../ui/fields/selection-style';
 import { Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { RADIUS, useTheme } from '../../ui/theme/theme';
@@ -35,9 +34,7 @@ export function PictureTile({ title, detail, picture, isSelected, onPress }: Pic
         gap: 4,
         padding: 12,
         borderRadius: RADIUS.panel,
-        borderWidth: 1,
-        borderColor: isSelected ? colors.primary : colors.line,
-        backgroundColor: isSelected ? colors.tint : colors.surface,
+        ...getSelectionStyle(isSelected, colors),
       }}
     >
       {picture}
@@ -49,11 +46,7 @@ export function PictureTile({ title, detail, picture, isSelected, onPress }: Pic
           {detail}
         </Text>
       )}
-      {isSelected && (
-        <View style={{ position: 'absolute', top: 12, right: 12 }}>
-          <Icon glyph={Check} color="primary" />
-        </View>
-      )}
+      {isSelected && <SelectionMark />}
     </Touchable>
   );
 }

@@ -11,7 +11,8 @@ import { useWorkspace } from '../../data/session/session-context';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { ToggleField } from '../../ui/fields/toggle-field';
-import { Column, Panel, Row } from '../../ui/layout';
+import { Panel, Row } from '../../ui/layout';
+import { List } from '../../ui/list';
 import { Screen } from '../../ui/screen';
 import { Sheet } from '../../ui/sheet';
 import { useWakeLock } from '../../ui/use-wake-lock';
@@ -35,7 +36,7 @@ function FieldsSheet({ details, onClose }: { details: SupportDetails; onClose: (
 
   return (
     <Sheet title={t('profile.aboutMe.choose')} onClose={onClose}>
-      <Column gap={0}>
+      <List>
         {listSections(details, ABOUT_ME_FIELDS).map(({ field }) => (
           <ToggleField
             key={field}
@@ -45,7 +46,7 @@ function FieldsSheet({ details, onClose }: { details: SupportDetails; onClose: (
             onChange={(isShown) => setFieldShown(field, isShown)}
           />
         ))}
-      </Column>
+      </List>
     </Sheet>
   );
 }

@@ -1,6 +1,7 @@
 import CircleCheck from '@lucide/icons/icons/circle-check';
 import Circle from '@lucide/icons/icons/circle';
 import { FieldFrame } from '../../ui/fields/field';
+import { getSelectionStyle } from '../../ui/fields/selection-style';
 import { Icon } from '../../ui/icon';
 import { Column } from '../../ui/layout';
 import { Text } from '../../ui/text';
@@ -37,11 +38,8 @@ export function PictureChoice<Value extends string>({
               aria-checked={isSelected}
               onPress={() => onChange(option.value)}
               style={[
-                { gap: 12, padding: 16, borderRadius: RADIUS.panel, borderWidth: 1 },
-                {
-                  borderColor: isSelected ? colors.primary : colors.line,
-                  backgroundColor: isSelected ? colors.tint : colors.surface,
-                },
+                { gap: 12, padding: 16, borderRadius: RADIUS.panel },
+                getSelectionStyle(isSelected, colors),
                 !isLargeText && { flexDirection: 'row', alignItems: 'center' },
               ]}
             >

@@ -5,6 +5,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { getDefaultPreferences } from '../../data/subject/default-preferences';
 import { useDevice } from '../../device/device-context';
 import { useTheme } from '../../ui/theme/theme';
+import { Logo } from '../accounts/logo';
 import { AppearanceProvider } from './appearance-provider';
 
 function CenteredContent({ children }: { children: ReactNode }) {
@@ -16,9 +17,11 @@ function CenteredContent({ children }: { children: ReactNode }) {
           flexGrow: 1,
           alignItems: 'center',
           justifyContent: 'center',
+          gap: 24,
           padding: 16,
         }}
       >
+        <Logo />
         {children}
       </ScrollView>
     </SafeAreaView>

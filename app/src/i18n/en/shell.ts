@@ -33,7 +33,8 @@ export const shell = {
   },
   notFound: {
     title: 'Nothing is here',
-    text: 'This address is not part of Steady. Use Back to go to the start.',
+    text: 'This address is not part of Steady.',
+    action: 'Go to the start',
   },
   servicesStopped: 'Reminders and alerts stopped updating.',
   openElsewhere: {

@@ -36,7 +36,8 @@ export const shell: Translation<typeof en.shell> = {
   },
   notFound: {
     title: 'Aquí no hay nada',
-    text: 'Esta dirección no es parte de Steady. Usa Atrás para ir al inicio.',
+    text: 'Esta dirección no es parte de Steady.',
+    action: 'Ir al inicio',
   },
   servicesStopped: 'Los recordatorios y las alertas dejaron de actualizarse.',
   openElsewhere: {

@@ -3,6 +3,7 @@ import { Text } from '../text';
 import { RADIUS, TARGET_SIZE, useTheme } from '../theme/theme';
 import { Touchable } from '../touchable';
 import { SelectionMark } from './selection-mark';
+import { getSelectionStyle } from './selection-style';
 
 export interface ChoiceOption<Value> {
   value: Value;
@@ -17,12 +18,10 @@ interface ChipProps extends Omit<ChoiceOption<unknown>, 'value'> {
   style?: ViewStyle;
 }
 
-/** Tinted when selected, because a solid fill is kept for the screen's main action. */
 export function Chip({ label, spokenLabel, role, isSelected, onPress, style }: ChipProps) {
   const { colors } = useTheme();
   const isTab = role === 'tab';
   const borderWidth = isSelected ? 2 : 1;
-  const unselectedBorderColor = isTab ? colors.surface : colors.line;
   return (
     <Touchable
       role={role}
@@ -38,10 +37,10 @@ export function Chip({ label, spokenLabel, role, isSelected, onPress, style }: C
           paddingHorizontal: (isTab ? 8 : 14) - borderWidth,
           paddingVertical: 8 - borderWidth,
           borderRadius: RADIUS.control,
+          ...getSelectionStyle(isSelected, colors),
           borderWidth,
-          borderColor: isSelected ? colors.primary : unselectedBorderColor,
-          backgroundColor: isSelected ? colors.tint : colors.surface,
         },
+        isTab && !isSelected && { borderColor: colors.surface },
         style,
       ]}
     >

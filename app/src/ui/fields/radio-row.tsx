@@ -25,7 +25,7 @@ export function RadioRow({ title, detail, isSelected, onSelect, style }: RadioRo
       aria-checked={isSelected}
       label={detail ? `${title}, ${detail}` : title}
       onPress={onSelect}
-      style={style}
+      style={[{ paddingVertical: 8 }, style]}
     >
       <Layout gap={isLargeText ? 4 : 12} style={{ minHeight: TARGET_SIZE.small }}>
         <Icon

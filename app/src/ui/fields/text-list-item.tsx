@@ -53,8 +53,8 @@ export function TextListItem({ position, onMoveUp, onRemove, ...boxProps }: Text
           centered
           variant="strong"
           color="primary"
-          maxScale={1}
-          style={{ width: 24 }}
+          maxScale={1.5}
+          style={{ minWidth: 24, flexShrink: 0 }}
         >
           {position}
         </Text>

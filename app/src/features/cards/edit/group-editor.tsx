@@ -11,6 +11,7 @@ import { useTranslation } from 'react-i18next';
 import { useSubject } from '../../../data/subject/subject';
 import { useDevice } from '../../../device/device-context';
 import { Button } from '../../../ui/button';
+import { DeleteButton } from '../../../ui/delete-button';
 import { TextField } from '../../../ui/fields/text-field';
 import { Section } from '../../../ui/layout';
 import { useShowMessage } from '../../../ui/messages';
@@ -61,7 +62,6 @@ export function GroupEditor({ groups, groupId, onClose }: GroupEditorProps) {
     <Sheet title={t(groupId ? 'cards.groups.edit' : 'cards.groups.add')} onClose={onClose}>
       <DraftNotice form={form} />
       <TextField autoFocus={!groupId} label={t('cards.groups.name')} {...form.bindField('name')} />
-      <Button variant="primary" label={t('cards.groups.save')} onPress={saveGroup} />
       {group && groups.length > 1 && (
         <Section title={t('cards.groups.position', { position: index + 1, total: groups.length })}>
           <MoveButtons
@@ -74,8 +74,9 @@ export function GroupEditor({ groups, groupId, onClose }: GroupEditorProps) {
           />
         </Section>
       )}
+      <Button variant="primary" label={t('cards.groups.save')} onPress={saveGroup} />
       {group && (
-        <Button
+        <DeleteButton
           label={t('cards.groups.delete', { count: group.cards.length })}
           onPress={() => deleteGroup(group)}
         />

@@ -1,8 +1,8 @@
 import type { CardGroup } from '@steady/domain/cards/card-library';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../ui/button';
 import { FieldFrame, type FieldProps } from '../../../ui/fields/field';
+import { SelectBox } from '../../../ui/fields/select-box';
 import { GroupSheet } from '../group-sheet';
 
 /** A sheet, because an import can add hundreds of groups. */
@@ -17,13 +17,19 @@ export function GroupField({
   const name = groups.find(({ id }) => id === value)?.name ?? t('cards.groups.choose');
   return (
     <FieldFrame {...frame}>
-      <Button
-        label={name}
-        spokenLabel={`${frame.label}: ${name}`}
+      <SelectBox
+        label={frame.label}
+        valueText={name}
+        error={frame.error}
         onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && (
-        <GroupSheet groups={groups} onSelect={onChange} onClose={() => setIsSheetOpen(false)} />
+        <GroupSheet
+          groups={groups}
+          selectedId={value}
+          onSelect={onChange}
+          onClose={() => setIsSheetOpen(false)}
+        />
       )}
     </FieldFrame>
   );

@@ -3,8 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../ui/button';
 import { EmptyState } from '../../../ui/empty-state';
-import { Panel } from '../../../ui/layout';
-import { ListRow } from '../../../ui/list';
+import { ListRow, ListSegment } from '../../../ui/list';
 import { ListScreen } from '../../../ui/screen';
 import { Picture } from '../../pictures/picture';
 import { LibraryGate } from '../library-gate';
@@ -18,6 +17,7 @@ export function GroupsScreen() {
       {({ groups: [, ...groups] }) => (
         <>
           <ListScreen
+            isJoined
             title={t('cards.groups.title')}
             footer={
               <Button
@@ -29,14 +29,14 @@ export function GroupsScreen() {
             }
             list={{
               data: groups,
-              renderItem: ({ item: { id, name, cards } }) => (
-                <Panel style={{ paddingVertical: 4 }}>
+              renderItem: ({ item: { id, name, cards }, index }) => (
+                <ListSegment isFirst={index === 0} isLast={index === groups.length - 1}>
                   <ListRow
                     title={name}
                     detail={t('cards.cardCount', { count: cards.length })}
                     onPress={() => setEditorTarget({ groupId: id })}
                   />
-                </Panel>
+                </ListSegment>
               ),
             }}
           >
