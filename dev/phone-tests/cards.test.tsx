@@ -56,7 +56,7 @@ test('a card is moved into a new group', async () => {
 
   await pressButton('It is too loud');
   await pressButton('Group: My cards');
-  await pressButton('School, 0 cards');
+  await userEvent.press(await screen.findByRole('radio', { name: 'School, 0 cards' }));
   await pressButton('Save card');
   await userEvent.press(await screen.findByRole('tab', { name: 'School' }));
 

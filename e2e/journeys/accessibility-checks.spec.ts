@@ -1,5 +1,5 @@
 import { expect, test } from '@playwright/test';
-import { findViolations } from '../support/accessibility/audit';
+import { findViolations, injectAxe } from '../support/accessibility/audit';
 
 const FAULTY_PAGE = `<html lang="en"><title>Faults</title>
   <p style="width: 40px; overflow-wrap: break-word">Medicamentos</p>
@@ -12,6 +12,7 @@ const FAULTY_PAGE = `<html lang="en"><title>Faults</title>
 
 test('accessibility: the audit reports each kind of violation', async ({ page }) => {
   await page.setContent(FAULTY_PAGE);
+  await injectAxe(page);
 
   expect(await findViolations(page)).toEqual([
     'axe button-name: <button></button>',

@@ -1,8 +1,9 @@
-import { buildRoutineEdits, MORNING } from '@steady/dev/testing/routine-edits';
+import { buildRoutineEdits, MORNING, VITAMIN_EDIT } from '@steady/dev/testing/routine-edits';
 import { createTestAccount } from '@steady/dev/testing/test-account';
 import { activateByKeyboard, typeByKeyboard } from '../support/accessibility/keyboard';
 import { addCaregiver, listInboxTitles } from '../support/alerts';
 import { expect, test } from '../support/fixtures';
+import { requestLink } from '../support/links';
 
 const findButton = (page, name) => page.getByRole('button', { name, exact: true });
 const findField = (page, name) => page.getByRole('textbox', { name, exact: true });
@@ -43,6 +44,49 @@ test('accessibility: save a check-in by keyboard', async ({ server, openApp }) =
   await activateByKeyboard(findButton(page, 'Save check-in'));
 
   await expect(page.getByText('Check-in saved.')).toBeVisible();
+});
+
+test('accessibility: mark a dose by keyboard', async ({ server, openApp }) => {
+  const account = await createTestAccount(server);
+  await account.writeEdits([VITAMIN_EDIT]);
+  const page = await openApp({ account });
+
+  await activateByKeyboard(findButton(page, /^Taken: Vitamin D/));
+
+  await expect(findButton(page, /^Vitamin D.*Taken at/)).toBeVisible();
+});
+
+test('accessibility: finish a calming activity by keyboard', async ({ openApp }) => {
+  const page = await openApp({ path: '/calm' });
+
+  await activateByKeyboard(findButton(page, /^Paced breathing/));
+  await activateByKeyboard(findButton(page, 'Start'));
+  await activateByKeyboard(findButton(page, 'Finish'));
+
+  await expect(findHeading(page, 'How do you feel now?')).toBeFocused();
+});
+
+test('accessibility: write to the assistant by keyboard', async ({ server, openApp }) => {
+  const page = await openApp({ account: await createTestAccount(server) });
+
+  await activateByKeyboard(page.getByRole('tab', { name: 'Assistant' }));
+  await typeByKeyboard(findField(page, 'Message to Alba'), 'Hello');
+  await activateByKeyboard(findButton(page, 'Send'));
+
+  await expect(page.getByRole('article', { name: /^Alba/ })).toBeVisible();
+});
+
+test('accessibility: accept a caregiver by keyboard', async ({ server, openApp }) => {
+  const account = await createTestAccount(server);
+  await requestLink(account, await createTestAccount(server, { displayName: 'Ana' }));
+  const page = await openApp({ account });
+
+  await activateByKeyboard(findButton(page, 'See request'));
+  await activateByKeyboard(page.getByRole('checkbox', { name: 'See my routines' }), 'Space');
+  await activateByKeyboard(findButton(page, 'Accept'));
+
+  await expect(findHeading(page, 'What Ana can do')).toBeVisible();
+  await expect(page.getByText('See my routines')).toBeVisible();
 });
 
 test('accessibility: alert a caregiver by keyboard', async ({ server, openApp }) => {

@@ -1,11 +1,21 @@
-import { join } from 'node:path';
 import { loadI18n } from '@steady/app/i18n/i18n';
-import { findViolations, recordPageErrors } from '../support/accessibility/audit';
-import { openVisit } from '../support/accessibility/navigation';
-import { findRouteFile, listRouteFiles } from '../support/accessibility/route-files';
-import { seedAccount } from '../support/accessibility/seed';
-import { SIGNED_IN_VISITS, SIGNED_OUT_VISITS } from '../support/accessibility/visits';
-import { expect, signIn, test } from '../support/fixtures';
+import { PALETTES } from '@steady/app/ui/theme/palettes';
+import { recordPageErrors } from '../support/accessibility/audit';
+import { auditSteps } from '../support/accessibility/audit-steps';
+import { loadWithTextScale } from '../support/accessibility/browser-text-scale';
+import {
+  findRouteFile,
+  listDialogModules,
+  listRouteFiles,
+} from '../support/accessibility/source-files';
+import { changeScreen, waitForText } from '../support/accessibility/steps';
+import {
+  CIRCLE_AND_FAMILY_STEPS,
+  seedCircleAndFamily,
+} from '../support/accessibility/tours/circle-and-family';
+import { FIRST_USE_STEPS, seedNewAccount } from '../support/accessibility/tours/first-use';
+import { OWN_RECORD_STEPS, seedOwnRecords } from '../support/accessibility/tours/own-records';
+import { expect, test } from '../support/fixtures';
 
 const CONFIGURATIONS = [
   { language: 'en', theme: 'light', textScale: 1, viewport: { width: 390, height: 844 } },
@@ -13,55 +23,71 @@ const CONFIGURATIONS = [
   { language: 'es', theme: 'lowColor', textScale: 1, viewport: { width: 1280, height: 800 } },
 ];
 const LOCALES = { en: 'en-GB', es: 'es-ES' };
-const AUDIT_TIMEOUT_MS = 600_000;
-const { SCREENSHOT_DIRECTORY } = process.env;
 
-test('accessibility: the visits cover every route file', () => {
+const SIGNED_IN_TOURS = [
+  { name: 'own records', seedAccount: seedOwnRecords, steps: OWN_RECORD_STEPS },
+  { name: 'circle and family', seedAccount: seedCircleAndFamily, steps: CIRCLE_AND_FAMILY_STEPS },
+];
+const ALL_STEPS = [...FIRST_USE_STEPS, ...SIGNED_IN_TOURS.flatMap(({ steps }) => steps)];
+const SECOND_TAB_STEPS = [changeScreen('second tab', waitForText('shell.openElsewhere.title'))];
+
+test('accessibility: the tours open every route', () => {
   const routeFiles = listRouteFiles();
-  const visitedFiles = [...SIGNED_OUT_VISITS, ...SIGNED_IN_VISITS].map(({ path }) =>
-    findRouteFile(routeFiles, path),
+  const openedFiles = ALL_STEPS.flatMap(({ path }) =>
+    path ? findRouteFile(routeFiles, path) : [],
   );
 
-  expect([...new Set(visitedFiles)].sort()).toEqual(routeFiles.sort());
+  expect(new Set(openedFiles)).toEqual(new Set(routeFiles));
+});
+
+test('accessibility: the tours open every dialog', () => {
+  const openedModules = ALL_STEPS.flatMap(({ dialogModule }) => dialogModule ?? []);
+
+  expect(openedModules.sort()).toEqual(listDialogModules().sort());
+});
+
+test('accessibility: the configurations include every theme', () => {
+  expect(new Set(CONFIGURATIONS.map(({ theme }) => theme))).toEqual(new Set(Object.keys(PALETTES)));
 });
 
 for (const { viewport, ...preferences } of CONFIGURATIONS) {
   const { language, theme, textScale } = preferences;
+  const { t } = await loadI18n(language);
+  const description = `at ${viewport.width} px, ${language}, ${theme}, text scale ${textScale}`;
+  const browserOptions = {
+    viewport,
+    locale: LOCALES[language],
+    colorScheme: theme === 'dark' ? 'dark' : 'light',
+  };
 
-  test(`accessibility: every screen at ${viewport.width} px, ${language}, ${theme}, text scale ${textScale}`, async ({
-    server,
-    openApp,
-  }) => {
-    test.setTimeout(AUDIT_TIMEOUT_MS);
-    const { t } = await loadI18n(language);
-    const { account, ids } = await seedAccount(server, { ...preferences, setupComplete: false });
-    const page = await openApp({
-      path: '/welcome',
-      viewport,
-      locale: LOCALES[language],
-      colorScheme: theme === 'dark' ? 'dark' : 'light',
-    });
+  test(`accessibility: first use ${description}`, async ({ server, openApp }) => {
+    const { account, ids } = await seedNewAccount(server, { language, theme });
+    const page = await openApp({ ...browserOptions, path: 'about:blank' });
     const pageErrors = recordPageErrors(page, server.url);
-    const violations = [];
+    // Signed-out screens have no text size setting of their own.
+    await loadWithTextScale(page, '/welcome', textScale);
 
-    async function auditVisits(visits) {
-      for (const visit of visits) {
-        const visitName = [visit.path, ...visit.buttonKeys].join(' ');
-        await test.step(visitName, () => openVisit(page, visit, { t, ids }));
-        const lines = [...(await findViolations(page)), ...pageErrors.splice(0)];
-        violations.push(...new Set(lines.map((line) => `${visitName}: ${line}`)));
-        if (SCREENSHOT_DIRECTORY) {
-          const fileName = `${viewport.width}${visitName.replace(/\W+/g, '-')}.png`;
-          await page.screenshot({ path: join(SCREENSHOT_DIRECTORY, fileName) });
-        }
-      }
-    }
+    expect
+      .soft(await auditSteps({ page, pageErrors, t, account, ids }, FIRST_USE_STEPS))
+      .toEqual([]);
 
-    await auditVisits(SIGNED_OUT_VISITS);
-    await signIn(page, account);
-    await expect(page).toHaveURL('/setup');
-    await auditVisits(SIGNED_IN_VISITS);
+    const secondTab = await page.context().newPage();
+    const secondTabErrors = recordPageErrors(secondTab, server.url);
+    await loadWithTextScale(secondTab, '/', textScale);
 
-    expect(violations).toEqual([]);
+    expect(
+      await auditSteps({ page: secondTab, pageErrors: secondTabErrors, t }, SECOND_TAB_STEPS),
+    ).toEqual([]);
   });
+
+  for (const { name, seedAccount, steps } of SIGNED_IN_TOURS) {
+    test(`accessibility: ${name} ${description}`, async ({ server, openApp }) => {
+      const { account, ids } = await seedAccount(server, preferences);
+      const page = await openApp({ ...browserOptions, account });
+      const pageErrors = recordPageErrors(page, server.url);
+      await page.getByText('Get dressed').first().waitFor();
+
+      expect(await auditSteps({ page, pageErrors, t, account, ids }, steps)).toEqual([]);
+    });
+  }
 }

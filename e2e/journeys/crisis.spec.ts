@@ -16,7 +16,7 @@ test('offline: with no account, the emergency number follows the confirmed count
   await expect(page.getByText('Spain: are you there now?')).toBeVisible();
 
   await page.getByRole('button', { name: 'Another country' }).click();
-  await page.getByRole('button', { name: /^Australia/ }).click();
+  await page.getByRole('radio', { name: /^Australia/ }).click();
   await expect(page.getByRole('button', { name: 'Call emergency: 000' })).toBeVisible();
   await expect(page.getByText('0477 13 11 14')).toBeVisible();
 

@@ -52,7 +52,7 @@ test('the history chart shows a day with no check-in as a gap', async ({ server,
 
   await test.step('also when it is split by emotion', async () => {
     await page.getByRole('button', { name: 'Feeling to show' }).click();
-    await page.getByRole('dialog').getByRole('button', { name: 'Anxious' }).click();
+    await page.getByRole('dialog').getByRole('radio', { name: 'Anxious' }).click();
     await expect(barLabels).toHaveText(['—', '—', '—', '4', '—', '—', '—']);
   });
 });

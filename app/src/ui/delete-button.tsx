@@ -1,4 +1,4 @@
-import Trash from 'lucide-react-native/icons/trash';
+import Trash from '@lucide/icons/icons/trash';
 import { Button, type ButtonProps } from './button';
 
 /** It has no outline, so it does not compete with the screen's main action. */

@@ -1,5 +1,5 @@
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Circle from '@lucide/icons/icons/circle';
+import CircleCheck from '@lucide/icons/icons/circle-check';
 import type { ViewStyle } from 'react-native';
 import { Icon } from '../icon';
 import { Column, Row } from '../layout';

@@ -1,4 +1,4 @@
-import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import ArrowUp from '@lucide/icons/icons/arrow-up';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../button';
 import { Column, Panel, Row } from '../layout';

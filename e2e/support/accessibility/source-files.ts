@@ -1,7 +1,9 @@
-import { readdirSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 import { sep } from 'node:path';
 
 const ROUTES_DIRECTORY = new URL('../../../app/src/app', import.meta.url);
+const FEATURES_DIRECTORY = new URL('../../../app/src/features/', import.meta.url);
+const DIALOG_TAG_PATTERN = /<(Sheet|ConfirmSheet|ModalLayer)\s/g;
 
 /** `(account)/routines/[routineId].tsx` gives `['routines', '[routineId]']`. */
 function getRouteSegments(routeFile) {
@@ -32,4 +34,16 @@ export function findRouteFile(routeFiles, path) {
   return routeFiles
     .filter(matchesPath)
     .sort((first, second) => countParameters(first) - countParameters(second))[0];
+}
+
+/** Each feature module that renders a dialog, such as `plans/upgrade-sheet`, once for each dialog. */
+export function listDialogModules() {
+  return readdirSync(FEATURES_DIRECTORY, { recursive: true })
+    .filter((file) => file.endsWith('.tsx'))
+    .flatMap((file) => {
+      const tags = readFileSync(new URL(file, FEATURES_DIRECTORY), 'utf8').match(
+        DIALOG_TAG_PATTERN,
+      );
+      return (tags ?? []).map(() => file.replace(/\.tsx$/, '').replaceAll(sep, '/'));
+    });
 }
