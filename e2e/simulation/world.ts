@@ -1,4 +1,5 @@
 import { setImmediate as waitForMicrotasks } from 'node:timers/promises';
+import { loadI18n } from '@steady/app/i18n/i18n';
 import { createSeededRandom, type SeededRandom } from '@steady/dev/demo/seeded-random';
 import { TEST_START_TIME } from '@steady/dev/testing/test-clock';
 import type { Clock } from '@steady/domain/time/clock';
@@ -51,6 +52,8 @@ function buildLinkRow(link: Link, now: number): CareLinkRow {
 
 /** The first account and every profile are the owners. */
 export async function createWorld(seed: number, population: Population): Promise<World> {
+  // A step waits only for microtasks, so no module may load during one.
+  await loadI18n('en');
   const { deviceNamesByAccount, profileIds, links } = population;
   let now = TEST_START_TIME;
   const clock = { now: () => now, advance: (durationMs: number) => void (now += durationMs) };

@@ -30,6 +30,7 @@ function createI18n(language: Language, strings: Translation<typeof en>): I18n {
 
 /** One instance per language, so text for another language needs no global switch. */
 export async function loadI18n(language: Language): Promise<I18n> {
+  if (instances[language]) return instances[language];
   const strings = await STRING_LOADERS[language]();
   return (instances[language] ??= createI18n(language, strings));
 }

@@ -52,6 +52,7 @@ function* parseExportFile(bytes: Uint8Array): Pausable<ExportFile> {
     maxUnpackedBytes: MAX_EXPORT_FILE_BYTES,
     isIncluded: (path) => DOCUMENT_PATH.test(path) || IMAGE_PATH.test(path),
   });
+  yield;
   const imageFiles: ExportFile['imageFiles'] = new Map();
   let json: unknown;
   for (const [path, entryBytes] of entries) {

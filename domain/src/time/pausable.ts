@@ -7,14 +7,15 @@ export type Pausable<Result> = Generator<void, Result, void>;
 
 const SLICE_MS = 25;
 
+/** Yields between items, so one item never pauses. */
 export function* mapPausably<Item, Result>(
   items: Iterable<Item>,
   transform: (item: Item) => Result,
 ): Pausable<Result[]> {
   const results: Result[] = [];
   for (const item of items) {
+    if (results.length > 0) yield;
     results.push(transform(item));
-    yield;
   }
   return results;
 }

@@ -2,6 +2,7 @@ import type { EntityName } from '@steady/domain/entities/registry';
 import { MIN_LIVE_SORT_KEY, type RecordRange } from '@steady/domain/records/range';
 import type { RecordReader } from '@steady/domain/records/reader';
 import { parseRecord, type RecordOf } from '@steady/domain/records/record';
+import { splitIntoBatches } from '@steady/domain/split-into-batches';
 import { mapPausably, runInSlices } from '@steady/domain/time/pausable';
 import type { Database } from '../database/database';
 import { decodeRow, selectRows, selectRowsByKey, type RecordRow } from './record-rows';
@@ -9,6 +10,7 @@ import { isUnreadableRow } from './unreadable-records';
 
 const ABOVE_EVERY_SORT_KEY = '~';
 const NO_LIMIT = -1;
+const ROWS_PER_BATCH = 500;
 
 /** A row whose JSON is damaged passes, so that it is still reported. */
 function buildFilter(hint: RecordRange['filterHint']) {
@@ -27,11 +29,13 @@ export function createLocalReader(
   ownerId: string,
   onUnreadableRow: (row: RecordRow) => void,
 ): RecordReader {
-  function parseRow<Name extends EntityName>(row: RecordRow): RecordOf<Name> | null {
-    const record = decodeRow(row);
-    const parsed = record && parseRecord<Name>(record);
-    if (!parsed && isUnreadableRow(row)) onUnreadableRow(row);
-    return parsed;
+  function parseRows<Name extends EntityName>(rows: RecordRow[]): RecordOf<Name>[] {
+    return rows.flatMap((row) => {
+      const record = decodeRow(row);
+      const parsed = record && parseRecord<Name>(record);
+      if (!parsed && isUnreadableRow(row)) onUnreadableRow(row);
+      return parsed ?? [];
+    });
   }
 
   return {
@@ -50,12 +54,12 @@ export function createLocalReader(
           limit ?? NO_LIMIT,
         ],
       );
-      const records = await runInSlices(mapPausably(rows, parseRow<typeof entity>));
-      return records.filter((record) => record !== null);
+      const batches = splitIntoBatches(rows, ROWS_PER_BATCH);
+      return (await runInSlices(mapPausably(batches, parseRows<typeof entity>))).flat();
     },
     async get(entity, id) {
-      const [row] = await selectRowsByKey(database.execute, ownerId, [{ entity, id }]);
-      return row ? parseRow<typeof entity>(row) : null;
+      const rows = await selectRowsByKey(database.execute, ownerId, [{ entity, id }]);
+      return parseRows<typeof entity>(rows)[0] ?? null;
     },
   };
 }
