@@ -2,7 +2,8 @@ import { createLinkedSubject } from '@steady/app/data/subject/subject';
 import { createTestAccount, insertCareLink } from '@steady/dev/testing/test-account';
 import { loadLastTakenMark } from '@steady/domain/health/medications';
 import { linkViewsTable } from '@steady/server/access/link-views';
-import { beforeEach, expect, onTestFinished, test, vi } from 'vitest';
+import { beforeEach, describe, expect, onTestFinished, test, vi } from 'vitest';
+import { listInboxTitles } from '../support/alerts';
 import { buildDailyMedicationEdit, buildTakenEdit } from '../support/reminder-edits';
 import { startFileServer } from '../support/scenario-server';
 
@@ -95,4 +96,35 @@ test('a caregiver\'s "last taken" receives no other medication\'s marks', async 
   expect(callApi.mock.settledResults).toMatchObject([
     { value: { records: [{ id: 'rare-mark' }] } },
   ]);
+});
+
+describe('a caregiver marks a dose that the owner has marked', () => {
+  const readRecords = async (entity) =>
+    (await sam.callApi('readRecords', { ownerId: sam.id, entity, range: {} })).records;
+
+  function markDose(seenUntil) {
+    const workspace = { callApi: alex.callApi, signals: { emit: vi.fn() } };
+    const subject = createLinkedSubject(workspace, { ownerId: sam.id });
+    return subject.writeEdits([buildTakenEdit(server)], { seenUntil });
+  }
+
+  beforeEach(async () => {
+    await insertCareLink(server, sam, alex, ['recordDoses']);
+    await sam.writeEdits([buildTakenEdit(server)]);
+  });
+
+  test('both are notified if the first mark was not on screen', async () => {
+    await markDose(0);
+    expect(await readRecords('doseConflict')).toMatchObject([
+      { data: { marks: [{ authorId: sam.id }, { authorId: alex.id }] } },
+    ]);
+    expect(await listInboxTitles(alex)).toContain('Sam: one reminder was marked twice');
+    expect(await listInboxTitles(sam)).toContain('Alex: one reminder was marked twice');
+  });
+
+  test('correcting a mark that was on screen is no conflict', async () => {
+    const [{ updatedAt }] = await readRecords('doseRecord');
+    await markDose(updatedAt);
+    expect(await readRecords('doseConflict')).toEqual([]);
+  });
 });

@@ -86,6 +86,8 @@ export const recordEndpoints = defineEndpoints({
       edits: z
         .array(z.object({ entity: entityNameSchema, id: idSchema, data: recordDataSchema }))
         .max(MAX_CHANGES_PER_REQUEST),
+      /** The latest `updatedAt` that the user saw. Replacing a later dose mark records a conflict. */
+      seenUntil: instantSchema.optional(),
       ...writeConditionFields,
     }),
     output: writeOutcomeSchema,

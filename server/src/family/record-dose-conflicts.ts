@@ -28,7 +28,7 @@ function buildConflictEdit(pushed: SyncRecord, stored: SyncRecord): ConflictEdit
 
 /**
  * The pushed dose marks that meet someone else's mark in `unseenRecords`, the stored records that
- * the device had not pulled. Call it before `changes` are saved.
+ * their author had not seen, as they were before `changes`.
  */
 export async function findDoseConflicts(
   queries: Queries,

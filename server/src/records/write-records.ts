@@ -3,12 +3,13 @@ import { ApiError } from '@steady/domain/api/errors';
 import { formatRecordKey, indexRecords } from '@steady/domain/records/record';
 import { resolveAccess } from '../access/resolve-access';
 import type { Handler } from '../api/handler';
+import { findDoseConflicts, recordDoseConflicts } from '../family/record-dose-conflicts';
 import { applyEdits } from './apply-edits';
 import { findRecordsByKey } from './find-records';
 import { getPersonLockKey } from './people';
 
 export const writeRecords: Handler<'writeRecords'> = (
-  { ownerId, edits, ifUnmodifiedSince = Infinity },
+  { ownerId, edits, seenUntil = Infinity, ifUnmodifiedSince = Infinity },
   { store, clock, accountId },
 ) =>
   store.transaction([getPersonLockKey(ownerId)], async (transaction) => {
@@ -22,6 +23,11 @@ export const writeRecords: Handler<'writeRecords'> = (
       ...edits.map((edit) => storedByKey.get(formatRecordKey(edit))?.updatedAt ?? 0),
     );
     if (modifiedAt > ifUnmodifiedSince) return { modifiedAt };
-    await applyEdits(transaction, { ownerId, actorId: accountId, now: clock.now() }, edits);
+
+    const origin = { ownerId, actorId: accountId, now: clock.now() };
+    const saved = await applyEdits(transaction, origin, edits);
+    const unseen = [...storedByKey.values()].filter(({ updatedAt }) => updatedAt > seenUntil);
+    const conflicts = await findDoseConflicts(transaction, ownerId, saved, unseen);
+    if (conflicts.length > 0) await recordDoseConflicts(transaction, origin, conflicts);
     return {};
   });

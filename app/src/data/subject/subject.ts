@@ -21,8 +21,11 @@ export interface Subject extends SubjectInput {
   /** The prefix of this person's routes, such as `/people/<id>`; empty for the viewer. */
   basePath: string;
   reader: RecordReader;
-  /** Saves all of `edits` or none. */
-  writeEdits: (edits: RecordEdit[]) => Promise<void>;
+  /**
+   * Saves all of `edits` or none. `seenUntil` is the `updatedAt` of the dose mark on screen, or 0.
+   * Only a linked subject uses it, because it has no sync cursor to detect a conflict with.
+   */
+  writeEdits: (edits: RecordEdit[], options?: { seenUntil: number }) => Promise<void>;
 }
 
 export const [SubjectContext, useSubject] = createRequiredContext<Subject>('SubjectContext');
@@ -64,10 +67,10 @@ export function createLinkedSubject(
       list: readRecords,
       get: async (entity, id) => (await readRecords(entity, {}, id))[0] ?? null,
     },
-    async writeEdits(edits) {
+    async writeEdits(edits, options) {
       if (viewAs) throw new ApiError('forbidden', 'A subject with viewAs is read-only');
       await sendConditionalWrite(0, (ifUnmodifiedSince) =>
-        callApi('writeRecords', { ownerId, edits, ifUnmodifiedSince }),
+        callApi('writeRecords', { ownerId, edits, ...options, ifUnmodifiedSince }),
       );
       signals.emit({ topic: 'records', ownerId });
     },

@@ -35,7 +35,7 @@ export function useDoseActions() {
   const { tapLockStyle, lockTaps } = useTapLock();
 
   async function setMark(dose: MarkTarget, mark: MarkValues | null): Promise<void> {
-    await writeEdits([buildDoseMarkEdit(dose, mark)]);
+    await writeEdits([buildDoseMarkEdit(dose, mark)], { seenUntil: dose.mark?.updatedAt ?? 0 });
     lockTaps();
     showMessage({
       text: joinDetails(
