@@ -93,6 +93,15 @@ test('a duplicate is a second routine with steps of its own', async () => {
   expect(screen.getByRole('button', { name: 'Laundry, 3 steps' })).toBeOnTheScreen();
 });
 
+test('Today gives notice two minutes before a step', async () => {
+  const edits = buildRoutineEdits({ ...MORNING, changeNotice: true });
+  const phone = await renderSignedInApp(server, { edits });
+  await screen.findByText('Get dressed');
+  await resumeAppAt(phone, '2027-06-10T08:08+02:00');
+  expect(await screen.findByText('Soon: Breakfast')).toBeOnTheScreen();
+  expect(phone.haptics.tapCount).toBe(1);
+});
+
 describe('step by step', () => {
   const edits = buildRoutineEdits({ ...LAUNDRY, readAloud: true, changeNotice: true });
   const listSpokenTexts = ({ speech }) => speech.audibleUtterances.map(({ text }) => text);

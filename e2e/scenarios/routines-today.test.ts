@@ -117,6 +117,15 @@ describe('midnight', () => {
     expect((await client.describeToday()).overdue).toEqual(expectedDoses);
   });
 
+  test.each([
+    ['00:10', ['22:00 Start work']],
+    ['07:31', ['02:00 Meal break', '06:30 Go home']],
+  ])("at %s, a night shift's missed steps are %j", async (time, expectedSteps) => {
+    await client.createRoutine(NIGHT_SHIFT);
+    client.setLocalTime(FRIDAY, time);
+    expect((await client.describeToday()).overdue).toEqual(expectedSteps);
+  });
+
   test("a dose within tonight's shift is listed before midnight", async () => {
     await client.createRoutine(NIGHT_SHIFT);
     await client.writeEdits([buildDailyMedicationEdit(['03:00', '08:00'])]);

@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { HOUR_MS } from '../time/clock';
 import { buildSimpleDay } from './simple-day';
 
 const NOW = 1000;
@@ -17,11 +18,20 @@ test('a due dose does not replace the current step', () => {
 });
 
 test('the whole day lists every other item in order', () => {
-  const { next } = buildSimpleDay(AGENDA, 'wholeDay', NOW);
-  expect(listIds(next)).toEqual(['due-dose', 'eat', 'later-dose']);
+  const { due, next } = buildSimpleDay(AGENDA, 'wholeDay', NOW);
+  expect(listIds(due)).toEqual(['due-dose']);
+  expect(listIds(next)).toEqual(['eat', 'later-dose']);
 });
 
 test('one step at a time still shows due and missed doses', () => {
-  const { next, overdue } = buildSimpleDay(AGENDA, 'oneAtATime', NOW);
-  expect(listIds([...next, ...overdue])).toEqual(['due-dose', 'missed-dose']);
+  const { due, next, overdue } = buildSimpleDay(AGENDA, 'oneAtATime', NOW);
+  expect(listIds([...due, ...next, ...overdue])).toEqual(['due-dose', 'missed-dose']);
+});
+
+test.each([
+  [HOUR_MS, { id: 'pajamas' }],
+  [HOUR_MS + 1, null],
+])('a step that is due in %i ms gives the current step %j', (leadMs, expected) => {
+  const agenda = { ...AGENDA, current: buildStep('pajamas', NOW + leadMs), pending: [] };
+  expect(buildSimpleDay(agenda, 'wholeDay', NOW).currentStep).toEqual(expected);
 });

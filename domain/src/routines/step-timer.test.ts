@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { HOUR_MS, MINUTE_MS } from '../time/clock';
-import { extendTimer, readTimer, resumeOrStartTimer } from './step-timer';
+import { extendTimer, findUpcomingStep, readTimer, resumeOrStartTimer } from './step-timer';
 
 const STEP = {
   routineId: 'r',
@@ -41,4 +41,17 @@ test.each([
   ['a step that was opened long before it came due', { dueAt: HOUR_MS }],
 ])('%s starts a new timer', (_name, fields) => {
   expect(resumeOrStartTimer({ ...STEP, ...fields }, TIMER, HOUR_MS).startedAt).toBe(HOUR_MS);
+});
+
+test.each([
+  [{}, true],
+  [{ dueAt: 2 * MINUTE_MS + 1 }, false],
+  [{ dueAt: 0 }, false],
+  [{ dueAt: null }, false],
+  [{ isResting: true }, false],
+  [{ mark: { status: 'done' } }, false],
+  [{ routine: { changeNotice: false } }, false],
+])('a step due in two minutes with %j is upcoming: %s', (overrides, expected) => {
+  const step = { ...STEP, dueAt: 2 * MINUTE_MS, routine: { changeNotice: true }, ...overrides };
+  expect(findUpcomingStep([step], 0) === step).toBe(expected);
 });

@@ -60,3 +60,10 @@ export function readTimer(
   const isEnding = remainingMs <= Math.min(CHANGE_NOTICE_MS, totalMs / 4);
   return { phase: isEnding ? 'ending' : 'running', remainingMin, remainingFraction };
 }
+
+/** The unmarked step that is due within two minutes, if its routine gives notice of a change. */
+export function findUpcomingStep(steps: PlannedStep[], now: number): PlannedStep | undefined {
+  return steps
+    .filter(({ routine, mark, isResting }) => routine?.changeNotice && !mark && !isResting)
+    .find(({ dueAt }) => dueAt !== null && dueAt > now && dueAt - now <= CHANGE_NOTICE_MS);
+}

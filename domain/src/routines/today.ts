@@ -10,7 +10,7 @@ import type { RecordReader } from '../records/reader';
 import type { Timeline } from '../schedule/timeline';
 import { addDays } from '../time/local-date';
 import { resolveWallTime } from '../time/zone';
-import { buildAgenda, toAgendaItem, type Agenda, type AgendaItem } from './agenda';
+import { buildAgenda, isStepPending, toAgendaItem, type Agenda, type AgendaItem } from './agenda';
 import { loadDayPlan, type DayPlan } from './day-plan';
 import type { PlannedStep } from './planned-step';
 
@@ -79,6 +79,13 @@ function findCurrentItem({ pending, untimed }: Agenda<TodayItem>, now: number): 
   return [...pending, ...untimed].find(isCandidate) ?? null;
 }
 
+/** The unmarked steps of each run that has not ended, so that a night shift keeps them past midnight. */
+function listOpenSteps({ runs }: DayPlan, now: number): PlannedStep[] {
+  return runs
+    .filter(({ steps }) => steps.some((step) => !step.isResting && isStepPending(step, now)))
+    .flatMap(({ steps }) => steps.filter(({ mark }) => !mark));
+}
+
 export function buildTodayAgenda(
   { plan, doses, appointments }: TodayRecords,
   { now, zone }: { now: number; zone: string },
@@ -87,10 +94,16 @@ export function buildTodayAgenda(
   const { upcoming } = splitAppointments(appointments, now, today);
   const todayAppointments = upcoming.filter((item) => getAppointmentDate(item, zone) <= today);
 
+  const openSteps = new Set(listOpenSteps(plan, now));
   const items = [
     ...plan.steps
       .filter(({ isResting }) => !isResting)
-      .map((step): TodayItem => ({ ...toAgendaItem(step), kind: 'step', step })),
+      .map((step): TodayItem => ({
+        ...toAgendaItem(step),
+        isCarriedOver: openSteps.has(step),
+        kind: 'step',
+        step,
+      })),
     ...doses.map((dose): TodayItem => {
       const { id, date, dueAt, snoozedUntil: endsAt, mark } = dose;
       const timing = { date, dueAt, endsAt, markedAt: mark?.at ?? null };

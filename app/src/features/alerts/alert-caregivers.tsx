@@ -2,6 +2,8 @@ import { ALERT_NEEDS, ALERT_OPEN_DURATION_MS, type AlertNeed } from '@steady/dom
 import { router } from 'expo-router';
 import Bell from '@lucide/icons/icons/bell';
 import BellOff from '@lucide/icons/icons/bell-off';
+import ThumbsUp from '@lucide/icons/icons/thumbs-up';
+import X from '@lucide/icons/icons/x';
 import { useTranslation } from 'react-i18next';
 import { useLocalValue } from '../../data/local-values/use-local-value';
 import { getReadValue } from '../../data/queries/read';
@@ -119,11 +121,18 @@ function AlertControls() {
         <Button
           grow={1}
           size="large"
+          icon={isSent ? ThumbsUp : X}
           label={t(isSent ? 'alerts.send.resolve' : 'alerts.send.cancel')}
           onPress={() => endAlert(workspace, alert)}
         />
         {isSent && (
-          <Button grow={1} size="large" label={t('alerts.send.again')} onPress={sendNewAlert} />
+          <Button
+            grow={1}
+            size="large"
+            icon={Bell}
+            label={t('alerts.send.again')}
+            onPress={sendNewAlert}
+          />
         )}
       </Row>
     </Column>

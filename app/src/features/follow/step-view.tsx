@@ -1,10 +1,9 @@
 import type { PlannedStep } from '@steady/domain/routines/planned-step';
 import { useIsFocused } from 'expo-router';
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { useViewer } from '../../data/subject/viewer';
-import { useDevice } from '../../device/device-context';
 import { useFormatter } from '../../i18n/use-formatter';
 import { Column, Row } from '../../ui/layout';
 import { ProgressRing } from '../../ui/progress-ring';
@@ -16,7 +15,8 @@ import { useWakeLock } from '../../ui/use-wake-lock';
 import { EditTaskButton } from '../routines/edit-task-button';
 import { StepPicture } from '../routines/step-picture';
 import { ReadAloudButton } from '../speech/read-aloud-button';
-import { DoneButton, NextStepPanel, StepFooter } from './step-footer';
+import { NextStepPanel } from './next-step-panel';
+import { DoneButton, StepFooter } from './step-footer';
 import { useStepTimer } from './use-step-timer';
 
 /** The height that the text and controls around the ring need at the standard text size. */
@@ -26,15 +26,6 @@ const RING_SIZE = { min: 160, max: 400 };
 function useRingSize(): number {
   const { width, height } = useWindowDimensions();
   return Math.max(Math.min(height - RESERVED_HEIGHT, width * 0.72, RING_SIZE.max), RING_SIZE.min);
-}
-
-/** One gentle vibration each time `isActive` becomes true, if the user allows it. */
-function useHapticCue(isActive: boolean): void {
-  const { haptics } = useDevice();
-  const isAllowed = useViewer().preferences.haptics;
-  useEffect(() => {
-    if (isActive && isAllowed) haptics.playTap();
-  }, [isActive, isAllowed, haptics]);
 }
 
 interface StepViewProps {
@@ -64,7 +55,6 @@ export function StepView({ steps, current, undoButton }: StepViewProps) {
     <NextStepPanel next={next} changeNotice={isChangeNear ? soonText : null} />
   );
   useWakeLock(timer.phase !== 'ended');
-  useHapticCue(isChangeNear && isFocused);
   useAnnouncement(isFocused ? spokenText : undefined);
 
   return (

@@ -27,6 +27,7 @@ import { getFollowPath } from '../routines/follow-path';
 import { StepPicture } from '../routines/step-picture';
 import { ReadAloudButton } from '../speech/read-aloud-button';
 import { SyncNotice } from '../sync/sync-row';
+import { UpcomingStepNotice } from '../today/upcoming-step-notice';
 import { useStepTimeText } from '../today/use-step-time-text';
 import { useToday } from '../today/use-today';
 import { ItemTile } from './item-tile';
@@ -121,9 +122,10 @@ export function SimpleTodayScreen() {
   const hasEnded = !useProfileIds().includes(subject.ownerId) && subject.kind === 'managed';
   // Being offline needs nobody to act. An expired session stops alerts until a guardian signs in.
   const hasSessionExpired = useSyncStatus() === 'sessionExpired';
-  const read = mapRead(useToday(), ({ agenda }) =>
-    buildSimpleDay(agenda, preferences.dayStructure, now),
-  );
+  const read = mapRead(useToday(), ({ agenda, plan }) => ({
+    ...buildSimpleDay(agenda, preferences.dayStructure, now),
+    plan,
+  }));
 
   return (
     <Screen kind="tab" width="full" title={t('shell.tabs.today')} subtitle={formatDate(today)}>
@@ -131,19 +133,20 @@ export function SimpleTodayScreen() {
         <Notice title={t('family.profile.missingTitle')} text={t('family.profile.missingText')} />
       )}
       <ReadView read={read}>
-        {({ currentStep, next, overdue }) => (
+        {({ currentStep, due, next, overdue, plan }) => (
           <TwoColumns
             first={
               <>
-                {currentStep ? (
-                  <CurrentStep plannedStep={currentStep} now={now} />
-                ) : (
+                {currentStep && <CurrentStep plannedStep={currentStep} now={now} />}
+                {!currentStep && due.length === 0 && (
                   <EmptyState
                     picture={<Picture picture="couch-and-lamp" size={120} />}
                     title={t('family.simpleMode.freeTitle')}
                     text={t('family.simpleMode.freeText')}
                   />
                 )}
+                <UpcomingStepNotice plan={plan} now={now} />
+                <ItemSection title={t('today.now')} items={due} />
                 <CheckInRow />
               </>
             }

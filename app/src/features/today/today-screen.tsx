@@ -22,6 +22,7 @@ import { CurrentPanel } from './current-panel';
 import { EmptyDay } from './empty-day';
 import { PlanSection } from './plan-section';
 import { RestNotices } from './rest-notices';
+import { UpcomingStepNotice } from './upcoming-step-notice';
 import { useToday } from './use-today';
 
 function CalmButton() {
@@ -65,6 +66,7 @@ export function TodayScreen({ kind = 'tab' }: { kind?: 'tab' | 'page' }) {
                 ) : (
                   <EmptyDay agenda={agenda} hasRoutines={hasRoutines} />
                 )}
+                <UpcomingStepNotice plan={plan} now={now} />
                 <ContinueRows />
                 <ReminderNotice />
                 <HealthNotices />
