@@ -1,4 +1,5 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { VITAMIN_EDIT } from '../testing/routine-edits';
 import { pressButton, renderSignedInApp } from './phone-app';
 import { server } from './server';
 
@@ -17,6 +18,18 @@ test('an as-needed medication shows when it was last taken', async () => {
   await pressButton('Save as taken');
 
   expect(await screen.findByText(/^Last taken: Today, 5:30/)).toBeOnTheScreen();
+});
+
+test('Taken on a dose from hours ago asks when it was taken', async () => {
+  const phone = await renderSignedInApp(server, { edits: [VITAMIN_EDIT] });
+  await screen.findByText(/^Vitamin D/);
+  await server.setTime('2027-06-10T20:00+02:00');
+  await act(async () => phone.system.resumeApp());
+
+  await pressButton(/^Taken: Vitamin D/);
+  await pressButton(/^Taken at 0?8:20/);
+
+  expect(await screen.findByText(/· Taken at 0?8:20/)).toBeOnTheScreen();
 });
 
 test('a deleted appointment comes back with Undo', async () => {

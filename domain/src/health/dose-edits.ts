@@ -4,6 +4,7 @@ import type { DoseMark, DoseOccurrence } from './dose-occurrences';
 
 export const SNOOZE_MINUTES = 10;
 const EARLY_MARK_THRESHOLD_MS = 2 * HOUR_MS;
+const LATE_MARK_THRESHOLD_MS = 2 * HOUR_MS;
 
 type DoseKey = Pick<DoseOccurrence, 'id' | 'medicationId' | 'slotId' | 'date'>;
 export type MarkValues = Pick<DoseMark, 'status' | 'at'>;
@@ -25,4 +26,9 @@ export function buildDoseSnoozeEdit({ id, medicationId, date }: DoseKey, now: nu
 /** A mark this early is more likely a tap on the wrong dose, and it would cancel the reminder. */
 export function isEarlyMark({ dueAt }: DoseOccurrence, now: number): boolean {
   return dueAt - now > EARLY_MARK_THRESHOLD_MS;
+}
+
+/** A mark this late may be meant for the next dose, or for one that was taken on time. */
+export function isLateMark({ dueAt }: DoseOccurrence, now: number): boolean {
+  return now - dueAt > LATE_MARK_THRESHOLD_MS;
 }

@@ -1,3 +1,4 @@
+import { isLateMark } from '@steady/domain/health/dose-edits';
 import {
   getDoseStatus,
   isScheduledDose,
@@ -17,6 +18,7 @@ import { ListRow } from '../../ui/list';
 import { Picture } from '../pictures/picture';
 import { formatMedicationTitle } from './describe-medication';
 import { getDosePath, useOpenHealthRoute } from './health-routes';
+import { LateTakenButton } from './late-taken-button';
 import { TakenButton } from './taken-button';
 import { useDoseActions } from './use-dose-actions';
 import { useDoseStatusText } from './use-dose-status-text';
@@ -58,6 +60,12 @@ export function DoseRow({ dose, isInHistory }: DoseRowProps) {
     spokenLabel: `${label}: ${dose.medication.name}, ${time}`,
     size: 'small' as const,
   });
+  const takenProps = { ...getButtonProps(t('health.dose.take')), dose };
+  const takenButton = isLateMark(dose, now) ? (
+    <LateTakenButton {...takenProps} dueText={time} />
+  ) : (
+    <TakenButton {...takenProps} />
+  );
   const singleAction = dose.mark ? (
     <Button
       {...getButtonProps(t('common.undo'))}
@@ -65,7 +73,7 @@ export function DoseRow({ dose, isInHistory }: DoseRowProps) {
       onPress={() => setMark(dose, null)}
     />
   ) : (
-    <TakenButton {...getButtonProps(t('health.dose.take'))} dose={dose} />
+    takenButton
   );
 
   return (
@@ -83,12 +91,7 @@ export function DoseRow({ dose, isInHistory }: DoseRowProps) {
       />
       {hasActions && status === 'due' && (
         <Row wrap style={{ paddingBottom: 12 }}>
-          <TakenButton
-            {...getButtonProps(t('health.dose.take'))}
-            dose={dose}
-            variant="primary"
-            grow={3}
-          />
+          <TakenButton {...takenProps} variant="primary" grow={3} />
           <Button
             {...getButtonProps(t('health.dose.skip'))}
             grow={1}

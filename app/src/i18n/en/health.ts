@@ -31,6 +31,7 @@ export const health = {
     timeTitle: 'When was it taken?',
     saveTime: 'Save as taken',
     futureTime: 'This time is in the future. Choose an earlier time.',
+    lateTitle: 'This dose was for earlier',
     earlyTitle: 'This dose is for later',
     earlyText: 'If you mark it now, there will be no reminder for it.',
     earlyConfirm: 'Mark as taken now',

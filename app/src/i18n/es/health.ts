@@ -34,6 +34,7 @@ export const health: Translation<typeof en.health> = {
     timeTitle: '¿Cuándo se tomó?',
     saveTime: 'Guardar como tomada',
     futureTime: 'Esta hora aún no ha llegado. Elige una hora anterior.',
+    lateTitle: 'Esta dosis era para antes',
     earlyTitle: 'Esta dosis es para más tarde',
     earlyText: 'Si la marcas ahora, no habrá recordatorio para esta dosis.',
     earlyConfirm: 'Marcar como tomada ahora',
