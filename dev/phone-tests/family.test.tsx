@@ -127,3 +127,11 @@ test('the PIN ends simple mode, and two taps then change person', async () => {
   await userEvent.press(await screen.findByRole('radio', { name: 'Ana' }));
   expect(await screen.findByText(/Examplol/)).toBeOnTheScreen();
 });
+
+test('a new profile cannot have the name of someone else on the device', async () => {
+  await act(async () => router.navigate('/family/new'));
+  await typePin();
+  await userEvent.paste(await screen.findByLabelText('Name'), 'ana');
+  await pressButton('Save profile');
+  expect(await screen.findByText(/^Someone else on this device has this name/)).toBeOnTheScreen();
+});

@@ -18,20 +18,24 @@ import { PictureField } from '../pictures/picture-field';
 import type { PictureName } from '../pictures/picture-names';
 import { ProfileRoute } from './profile-route';
 import { useProfileIds } from './use-person';
+import { useUniqueNameSchema } from './use-unique-name-schema';
 
 /** Each new profile starts with the next one, so that siblings' pictures differ. */
 const DEFAULT_PICTURES: PictureName[] = ['fox', 'panda', 'turtle', 'penguin', 'sauropod', 'rocket'];
 
 interface ProfileEditorProps {
+  /** Absent for a new profile. */
+  profileId?: string;
   title: string;
   draftName: string;
   initialValues: ProfileDetails;
   onSave: (details: ProfileDetails) => Promise<void>;
 }
 
-function ProfileEditor({ title, draftName, initialValues, onSave }: ProfileEditorProps) {
+function ProfileEditor({ profileId, title, draftName, initialValues, onSave }: ProfileEditorProps) {
   const { t } = useTranslation();
-  const form = useDraftForm(draftName, { schema: profileDetailsSchema, initialValues });
+  const schema = useUniqueNameSchema(profileDetailsSchema, profileId);
+  const form = useDraftForm(draftName, { schema, initialValues });
   return (
     <Screen
       title={title}
@@ -89,8 +93,9 @@ export function EditProfileScreen() {
   const { language } = useViewer().preferences;
   return (
     <ProfileRoute>
-      {({ subject, name, picture, preferences }) => (
+      {({ id, subject, name, picture, preferences }) => (
         <ProfileEditor
+          profileId={id}
           title={t('family.editor.editTitle')}
           draftName="profileDetails"
           initialValues={{

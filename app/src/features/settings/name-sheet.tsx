@@ -4,15 +4,16 @@ import { useViewer } from '../../data/subject/viewer';
 import { Button } from '../../ui/button';
 import { TextField } from '../../ui/fields/text-field';
 import { Sheet } from '../../ui/sheet';
+import { useUniqueNameSchema } from '../family/use-unique-name-schema';
 import { useAppForm } from '../forms/use-app-form';
 
 const nameSchema = accountEndpoints.signUp.input.pick({ displayName: true });
 
 export function NameSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();
-  const { preferences, updatePreferences } = useViewer();
+  const { subject, preferences, updatePreferences } = useViewer();
   const form = useAppForm({
-    schema: nameSchema,
+    schema: useUniqueNameSchema(nameSchema, subject.ownerId),
     initialValues: { displayName: preferences.displayName },
   });
   const saveName = () => form.submitForm((values) => updatePreferences(values).then(onClose));

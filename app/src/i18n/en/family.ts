@@ -17,6 +17,8 @@ export const family = {
   editor: {
     editTitle: 'Name, picture and language',
     name: 'Name',
+    nameInUse:
+      'Someone else on this device has this name. Add a surname or a nickname, so that each reminder says who it is for.',
     picture: 'Picture',
     pictureHint: 'They tap this picture to find their profile.',
     language: 'Language of this profile',

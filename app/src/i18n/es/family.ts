@@ -20,6 +20,8 @@ export const family: Translation<typeof en.family> = {
   editor: {
     editTitle: 'Nombre, imagen e idioma',
     name: 'Nombre',
+    nameInUse:
+      'Otra persona de este dispositivo tiene este nombre. Añade un apellido o un apodo para saber de quién es cada recordatorio.',
     picture: 'Imagen',
     pictureHint: 'Tocará esta imagen para encontrar su perfil.',
     language: 'Idioma de este perfil',
