@@ -1,5 +1,5 @@
 import { createTestAccount } from '@steady/dev/testing/test-account';
-import { reloadApp } from '../support/app-activity';
+import { waitForAppIdle } from '../support/app-activity';
 import { expect, goOffline, test } from '../support/fixtures';
 import { linkAccounts } from '../support/links';
 
@@ -95,7 +95,9 @@ test('circle: a reduction made offline says that it is not yet in effect, then a
   await goOffline(samPage);
   await removeEmotionsPermission(samPage);
   await expect(getButton(samPage, 'Change permissions')).toBeVisible();
-  await reloadApp(samPage);
+  await waitForAppIdle(samPage);
+  await samPage.goto('/');
+  await getButton(samPage, 'See details').click();
   await expect(samPage.getByText('Not yet in effect')).toBeVisible();
   await expect(alexPage.getByText(/Anxious/).first()).toBeVisible();
   await samPage.context().setOffline(false);

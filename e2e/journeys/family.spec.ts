@@ -209,6 +209,24 @@ test('guardians: both are notified when both marked one dose offline', async ({
   }
 });
 
+test("offline: a guardian's Circle shows a child's unmarked dose and opens their day", async ({
+  server,
+  openApp,
+  advanceTimeTo,
+}) => {
+  const ana = await createTestAccount(server, { role: 'caregiver' });
+  const leo = await createTestProfile(ana);
+  await leo.writeEdits([VITAMIN_EDIT]);
+  const page = await openApp({ account: ana });
+  await expect(getButton(page, 'Leo, Open their day')).toBeVisible();
+  await goOffline(page);
+
+  await advanceTimeTo('2027-06-10T08:21+02:00');
+  await getButton(page, 'Leo, 8:20 dose not marked').click();
+
+  await expect(getButton(page, /^Taken: Vitamin D/)).toBeVisible();
+});
+
 test('guardians: a sole guardian deletes the profile before the account', async ({
   server,
   openApp,

@@ -11,6 +11,7 @@ import { navigateBack } from '../../ui/navigation';
 import { Notice } from '../../ui/notice';
 import { ListScreen } from '../../ui/screen';
 import { Text } from '../../ui/text';
+import { OnlyMeField } from '../circle/only-me-field';
 import { useDayFormatter } from '../health/use-day-formatter';
 import type { ImportPreview } from './use-import-preview';
 
@@ -143,12 +144,7 @@ export function ImportPreviewScreen({ preview, onIncludePast, onClose }: ImportP
           onChange={onIncludePast}
         />
         {plans.length > 0 && (
-          <ToggleField
-            label={t('common.onlyMe')}
-            hint={t('calendarFiles.onlyMeHint')}
-            value={onlyMe}
-            onChange={setOnlyMe}
-          />
+          <OnlyMeField permission="health" value={onlyMe} onChange={setOnlyMe} />
         )}
       </Panel>
       {plans.length > 1 && (

@@ -1,9 +1,12 @@
 import { useTranslation } from 'react-i18next';
+import { getReadValue } from '../../data/queries/read';
+import { useRemoteQuery } from '../../data/queries/use-remote-query';
 import { useViewer } from '../../data/subject/viewer';
 import { TwoColumns } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
 import { OpenAlerts } from '../alerts/open-alerts';
 import { CaregiverSection } from './caregiver-section';
+import { MIN_LONG_LIST_LENGTH } from './people-list';
 import { PeopleSection } from './people-section';
 import { UnsentReductions } from './unsent-reductions';
 
@@ -16,15 +19,23 @@ export function CircleScreen({ kind = 'tab' }: { kind?: 'tab' | 'page' }) {
   // A managed profile must not see the people whom its guardian supports.
   const isAccountHolder = subject.kind === 'own';
   const people = isAccountHolder && <PeopleSection isPrimary={isCaregiver} />;
+  const [first, second] = isCaregiver ? [people, caregivers] : [caregivers, people];
+  // A long list has two columns of its own.
+  const peopleCount = getReadValue(useRemoteQuery('listLinkedPeople', {}))?.people.length ?? 0;
+  const hasLongList = peopleCount >= MIN_LONG_LIST_LENGTH;
 
   return (
     <Screen kind={kind} width="full" title={t('circle.title')}>
       {isAccountHolder && <OpenAlerts />}
       <UnsentReductions />
-      <TwoColumns
-        first={isCaregiver ? people : caregivers}
-        second={isCaregiver ? caregivers : people}
-      />
+      {hasLongList ? (
+        <>
+          {first}
+          {second}
+        </>
+      ) : (
+        <TwoColumns first={first} second={second} />
+      )}
     </Screen>
   );
 }

@@ -7,11 +7,12 @@ import { getReadValue } from '../../data/queries/read';
 import { useViewer } from '../../data/subject/viewer';
 import { Banner } from '../../ui/banner';
 import { useEntitlement } from '../plans/use-entitlement';
+import { UnsentReductionsBanner } from './unsent-reductions';
 import { useCaregiverLinks } from './use-caregiver-links';
 
 const postponedLinkIdsValue: LocalValue<string[]> = { key: 'postponedLinkIds', defaultValue: [] };
 
-/** Keeps the cached links and entitlement current, and shows a new request above Today. */
+/** Keeps the cached links and entitlement current, and shows Circle's banners above Today. */
 export function CircleService() {
   const { t } = useTranslation();
   const { preferences, isSimpleMode } = useViewer();
@@ -22,7 +23,8 @@ export function CircleService() {
 
   const requests = links.filter(({ status }) => status === 'pending');
   const request = requests.find(({ id }) => !postponedIds.includes(id));
-  if (!request || !isOnToday || isSimpleMode) return null;
+  if (!isOnToday || isSimpleMode) return null;
+  if (!request) return <UnsentReductionsBanner />;
   return (
     <Banner
       icon={UserPlus}

@@ -15,7 +15,9 @@ import { Section } from '../../ui/layout';
 import { List, ListRow } from '../../ui/list';
 import { Notice } from '../../ui/notice';
 import { ReadView } from '../../ui/read-view';
+import { useProfileIds } from '../family/use-person';
 import { PeopleList } from './people-list';
+import { ProfileList } from './profile-list';
 import { useFormatAge } from './use-format-age';
 
 function SentRequest({ linkId, createdAt }: { linkId: string; createdAt: number }) {
@@ -92,10 +94,19 @@ function PeopleAndRequests({
 export function PeopleSection({ isPrimary }: { isPrimary: boolean }) {
   const { t } = useTranslation();
   const read = useRemoteQuery('listLinkedPeople', {});
+  const profileIds = useProfileIds();
+  const hasProfiles = profileIds.length > 0;
   return (
     <Section title={t('circle.people.title')}>
+      {hasProfiles && <ProfileList profileIds={profileIds} />}
       <ReadView read={read}>
-        {(output) => <PeopleAndRequests {...output} isPrimary={isPrimary} />}
+        {({ people, requests }) => (
+          <PeopleAndRequests
+            people={people.filter(({ id }) => !profileIds.includes(id))}
+            requests={requests}
+            isPrimary={isPrimary && !hasProfiles}
+          />
+        )}
       </ReadView>
     </Section>
   );

@@ -6,6 +6,7 @@ import { ToggleField } from '../../ui/fields/toggle-field';
 import { Section } from '../../ui/layout';
 import { List } from '../../ui/list';
 import { Notice } from '../../ui/notice';
+import { Text } from '../../ui/text';
 
 const GROUPS = [
   { name: 'help', permissions: ['crisisAlerts', 'supportDetails'] },
@@ -45,6 +46,7 @@ export function PermissionsField({ value, onChange }: PermissionsFieldProps) {
           </List>
         </Section>
       ))}
+      <Text variant="secondary">{t('circle.lastSyncShared')}</Text>
       <Notice
         tone="tint"
         icon={Lock}

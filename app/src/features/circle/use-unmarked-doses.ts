@@ -4,13 +4,18 @@ import { getReadValue } from '../../data/queries/read';
 import { useRemoteQuery } from '../../data/queries/use-remote-query';
 import { useWorkspace } from '../../data/session/session-context';
 
-/** The latest unmarked dose by owner id, for the people whose doses the account may mark. */
+/**
+ * The latest unmarked dose by owner id, for the people whose doses the account may mark.
+ * Undefined until it has been read.
+ */
 export function useUnmarkedDoses() {
   const { signals } = useWorkspace();
   const queryClient = useQueryClient();
   const people = getReadValue(useRemoteQuery('listUnmarkedDoses', {}))?.people;
   const dosesByOwner = useMemo(
-    () => new Map(people?.flatMap(({ ownerId, dose }) => (dose ? [[ownerId, dose] as const] : []))),
+    () =>
+      people &&
+      new Map(people.flatMap(({ ownerId, dose }) => (dose ? [[ownerId, dose] as const] : []))),
     [people],
   );
 
@@ -18,7 +23,7 @@ export function useUnmarkedDoses() {
   useEffect(
     () =>
       signals.subscribe((signal) => {
-        if (signal.topic !== 'records' || !dosesByOwner.has(signal.ownerId)) return;
+        if (signal.topic !== 'records' || !dosesByOwner?.has(signal.ownerId)) return;
         void queryClient.invalidateQueries({ queryKey: ['remote', null, 'listUnmarkedDoses'] });
       }),
     [signals, queryClient, dosesByOwner],

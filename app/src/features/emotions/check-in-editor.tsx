@@ -18,9 +18,9 @@ import { useZones } from '../../data/subject/subject-provider';
 import { useDevice } from '../../device/device-context';
 import { Button } from '../../ui/button';
 import { DeleteButton } from '../../ui/delete-button';
-import { ToggleField } from '../../ui/fields/toggle-field';
 import { useShowMessage } from '../../ui/messages';
 import { Screen } from '../../ui/screen';
+import { OnlyMeField } from '../circle/only-me-field';
 import { DraftNotice } from '../forms/draft-notice';
 import { useDraftForm } from '../forms/use-draft-form';
 import { CheckInDetails } from './check-in-details';
@@ -95,11 +95,7 @@ export function CheckInEditor({ entry }: { entry: RecordOf<'emotionEntry'> | nul
           onPress={() => setAreDetailsOpen(true)}
         />
       )}
-      <ToggleField
-        label={t('common.onlyMe')}
-        hint={t('common.onlyMeHint')}
-        {...form.bindField('onlyMe')}
-      />
+      <OnlyMeField permission="emotions" {...form.bindField('onlyMe')} />
       {entry && (
         <DeleteButton label={t('emotions.checkIn.delete')} onPress={() => deleteEntry(entry.id)} />
       )}

@@ -33,7 +33,9 @@ function StepsFigure({ occurrences }: FigureProps) {
 function DosesFigure({ occurrences }: FigureProps) {
   const { t } = useTranslation();
   const formatInstant = useFormatInstant();
-  const { numerator, denominator } = scoreOccurrences(occurrences, useNow());
+  const now = useNow();
+  const { numerator, denominator } = scoreOccurrences(occurrences, now);
+  const nextDose = occurrences.find(({ mark, dueAt }) => !mark && dueAt > now);
   const takenInstants = occurrences.flatMap(({ mark }) =>
     mark?.status === 'taken' ? mark.at : [],
   );
@@ -50,6 +52,11 @@ function DosesFigure({ occurrences }: FigureProps) {
         {denominator === 0 ? NO_VALUE_LABEL : t('insights.ratio', { numerator, denominator })}
       </Text>
       <Text variant="secondary">{describeDoses()}</Text>
+      {nextDose && (
+        <Text variant="secondary">
+          {t('health.medication.nextDose', { time: formatInstant(nextDose.dueAt) })}
+        </Text>
+      )}
       <NoNewsNote occurrences={occurrences} />
     </Column>
   );

@@ -8,7 +8,6 @@ export const calendarFiles = {
     'A file can have up to {{megabytes}} MB and {{maxCount, number}} appointments. Dates more than 2 years from today are left out.',
   previewTitle: 'Check before you import',
   includePast: 'Include past appointments',
-  onlyMeHint: 'No caregiver can see the new appointments.',
   choose: 'Choose what to import',
   selectAll: 'Select all',
   selectNone: 'Select none',

@@ -25,6 +25,11 @@ export const circle = {
     emptyTitle: 'Nobody is linked yet',
     emptyText: 'Ask the person you support to open Circle and create an invite code.',
     search: 'Search',
+    filter: 'Who to show',
+    everyone: 'Everyone ({{count}})',
+    withUnmarkedDose: 'Dose not marked ({{count}})',
+    noUnmarkedDose: 'No dose from the last 6 hours is waiting for your mark.',
+    openDay: 'Open their day',
     overview: 'Overview',
     openAlert: 'Open alert',
     unmarkedDose: '{{time}} dose not marked',
@@ -117,6 +122,14 @@ export const circle = {
     title: 'Never shared',
     text: 'Your chats, your calls, your cards, and anything marked "Only me".',
   },
+  lastSyncShared:
+    'With routines, health, emotions, activity or location, they also see when Steady last connected on your device.',
+  onlyMe: {
+    hidden: 'No caregiver can see this.',
+    guardiansOnly: 'Only you and your guardians can see this.',
+    sharedWith: '{{names}} can see this unless you turn this on.',
+    off: 'Turn this on to hide it from caregivers.',
+  },
   topics: {
     routinesView: 'Routines',
     health: 'Health',
@@ -151,6 +164,8 @@ export const circle = {
   },
   unsent: {
     title: 'Not yet in effect',
+    banner: 'A change to what you share is not yet in effect.',
+    open: 'See details',
     reduction: '{{name}} still has the permissions that you removed.',
     unlink: '{{name}} is still linked.',
     unnamedUnlink: 'A link that you ended is still active.',

@@ -19,7 +19,6 @@ export const common = {
   needsConnection: 'This needs an internet connection.',
   notShared: 'Not shared',
   onlyMe: 'Only me',
-  onlyMeHint: 'No caregiver can see this.',
   draftRestored: 'These changes are not saved yet',
   discardDraft: 'Discard changes',
   today: 'Today',

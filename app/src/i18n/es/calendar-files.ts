@@ -11,7 +11,6 @@ export const calendarFiles: Translation<typeof en.calendarFiles> = {
     'Un archivo puede tener hasta {{megabytes}} MB y {{maxCount, number}} citas. No se incluyen las fechas a más de 2 años de hoy.',
   previewTitle: 'Revisa antes de importar',
   includePast: 'Incluir citas pasadas',
-  onlyMeHint: 'Ninguna persona de apoyo puede ver las citas nuevas.',
   choose: 'Elige qué importar',
   selectAll: 'Marcar todas',
   selectNone: 'Desmarcar todas',

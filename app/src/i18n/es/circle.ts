@@ -28,6 +28,11 @@ export const circle: Translation<typeof en.circle> = {
     emptyTitle: 'Aún no hay vínculos',
     emptyText: 'Pide a la persona a la que apoyas que abra Círculo y cree un código de invitación.',
     search: 'Buscar',
+    filter: 'A quién mostrar',
+    everyone: 'Todas ({{count}})',
+    withUnmarkedDose: 'Dosis sin marcar ({{count}})',
+    noUnmarkedDose: 'No tienes ninguna dosis por marcar de las últimas 6 horas.',
+    openDay: 'Abrir su día',
     overview: 'Resumen',
     openAlert: 'Alerta abierta',
     unmarkedDose: 'Dosis sin marcar: {{time}}',
@@ -124,6 +129,14 @@ export const circle: Translation<typeof en.circle> = {
     title: 'Nunca se comparte',
     text: 'Tus chats, tus llamadas, tus tarjetas y todo lo marcado como «Solo yo».',
   },
+  lastSyncShared:
+    'Con las rutinas, la salud, las emociones, la actividad o la ubicación, también ve cuándo se conectó Steady por última vez en tu dispositivo.',
+  onlyMe: {
+    hidden: 'Ninguna persona de apoyo puede ver esto.',
+    guardiansOnly: 'Solo tú y tus responsables pueden ver esto.',
+    sharedWith: 'Si no lo activas, se comparte con {{names}}.',
+    off: 'Actívalo para ocultarlo a las personas de apoyo.',
+  },
   topics: {
     routinesView: 'Rutinas',
     health: 'Salud',
@@ -158,6 +171,8 @@ export const circle: Translation<typeof en.circle> = {
   },
   unsent: {
     title: 'Aún no tiene efecto',
+    banner: 'Un cambio en lo que compartes aún no se aplicó.',
+    open: 'Ver detalles',
     reduction: '{{name}} todavía tiene los permisos que quitaste.',
     unlink: 'El vínculo con {{name}} sigue activo.',
     unnamedUnlink: 'Un vínculo que terminaste sigue activo.',

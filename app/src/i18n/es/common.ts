@@ -22,7 +22,6 @@ export const common: Translation<typeof en.common> = {
   needsConnection: 'Esto necesita conexión a internet.',
   notShared: 'No compartido',
   onlyMe: 'Solo yo',
-  onlyMeHint: 'Ninguna persona de apoyo puede ver esto.',
   draftRestored: 'Estos cambios aún no están guardados',
   discardDraft: 'Descartar cambios',
   today: 'Hoy',

@@ -21,6 +21,7 @@ import { ToggleField } from '../../../ui/fields/toggle-field';
 import { useShowMessage } from '../../../ui/messages';
 import { navigateBack } from '../../../ui/navigation';
 import { Screen } from '../../../ui/screen';
+import { OnlyMeField } from '../../circle/only-me-field';
 import { DraftNotice } from '../../forms/draft-notice';
 import { useDraftForm } from '../../forms/use-draft-form';
 import { RecordGate } from '../record-gate';
@@ -96,11 +97,7 @@ function AppointmentEditor({ stored }: { stored: Appointment | null }) {
         {...bindField('questions')}
       />
       <TextField multiline label={t('health.appointment.notesField')} {...bindField('notes')} />
-      <ToggleField
-        label={t('common.onlyMe')}
-        hint={t('common.onlyMeHint')}
-        {...bindField('onlyMe')}
-      />
+      <OnlyMeField permission="health" {...bindField('onlyMe')} />
     </Screen>
   );
 }

@@ -16,6 +16,7 @@ import { List, ListRow } from '../../../ui/list';
 import { Screen } from '../../../ui/screen';
 import { Text } from '../../../ui/text';
 import { TextList } from '../../../ui/text-list';
+import { useOnlyMeText } from '../../circle/only-me-field';
 import { useLinkedPerson } from '../../circle/linked-person-context';
 import { useOpenHealthRoute } from '../health-routes';
 import { RecordGate } from '../record-gate';
@@ -28,6 +29,7 @@ function AppointmentFacts({ appointment }: { appointment: Appointment }) {
   const { formatDuration } = useFormatter();
   const { formatAppointmentTime } = useDayFormatter();
   const { start, durationMin, place, reminderMin, onlyMe } = appointment;
+  const onlyMeText = useOnlyMeText();
   const getReminderText = useReminderText(start === null);
   return (
     <List>
@@ -42,7 +44,7 @@ function AppointmentFacts({ appointment }: { appointment: Appointment }) {
         title={t('health.appointment.reminder')}
         detail={getReminderText(reminderMin)}
       />
-      {onlyMe && <ListRow icon={Lock} title={t('common.onlyMe')} detail={t('common.onlyMeHint')} />}
+      {onlyMe && <ListRow icon={Lock} title={t('common.onlyMe')} detail={onlyMeText} />}
     </List>
   );
 }

@@ -14,10 +14,10 @@ import { DeleteButton } from '../../../ui/delete-button';
 import { DateField } from '../../../ui/fields/date-field';
 import { TagsField } from '../../../ui/fields/tags-field';
 import { TextField } from '../../../ui/fields/text-field';
-import { ToggleField } from '../../../ui/fields/toggle-field';
 import { useShowMessage } from '../../../ui/messages';
 import { navigateBack } from '../../../ui/navigation';
 import { Screen } from '../../../ui/screen';
+import { OnlyMeField } from '../../circle/only-me-field';
 import { DraftNotice } from '../../forms/draft-notice';
 import { useDraftForm } from '../../forms/use-draft-form';
 import { RecordGate } from '../record-gate';
@@ -84,11 +84,7 @@ function LogEditor({ stored }: { stored: LogEntry | null }) {
         error={bindField('tags').error ?? tagErrors.find(Boolean)}
       />
       <DateField label={t('health.date')} {...bindField('date')} />
-      <ToggleField
-        label={t('common.onlyMe')}
-        hint={t('common.onlyMeHint')}
-        {...bindField('onlyMe')}
-      />
+      <OnlyMeField permission="health" {...bindField('onlyMe')} />
       {stored && (
         <DeleteButton label={t('health.log.delete')} onPress={() => deleteEntry(stored)} />
       )}
