@@ -15,7 +15,9 @@ function CenteredContent({ children }: { children: ReactNode }) {
       <ScrollView
         contentContainerStyle={{
           flexGrow: 1,
-          alignItems: 'center',
+          alignSelf: 'center',
+          width: '100%',
+          maxWidth: 480,
           justifyContent: 'center',
           gap: 24,
           padding: 16,

@@ -102,6 +102,7 @@ export const CIRCLE_AND_FAMILY_STEPS = [
   openScreen('/notes/:linkId'),
 
   openScreen('/people/:alertSenderId'),
+  openDialog('circle/nickname-controls', 'circle.nickname.choose'),
   openScreen('/people/:personId'),
   openScreen('/people/:personId/emotions'),
   openScreen('/people/:personId/health'),

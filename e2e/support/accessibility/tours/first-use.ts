@@ -1,6 +1,7 @@
 import { createTestAccount } from '@steady/dev/testing/test-account';
 import { FREE_DAILY_MESSAGE_COUNT } from '@steady/domain/assistant/quota';
 import { chatQuotasTable } from '@steady/server/assistant/tables';
+import { buildCheckInEdit } from '../../insight-records';
 import { createTestAccounts, linkAccounts, requestLink } from '../../links';
 import {
   allowConsoleError,
@@ -14,9 +15,10 @@ import {
   waitForText,
 } from '../steps';
 
-/** A free account with no records, at its limits of caregivers and of messages. */
+/** A free account with one check-in, at its limits of caregivers and of messages. */
 export async function seedNewAccount(server, preferences) {
   const account = await createTestAccount(server, { ...preferences, setupComplete: false });
+  await account.writeEdits([buildCheckInEdit('2027-06-09T20:00Z', 'calm', 2)]);
   const [caregiver, applicant] = await createTestAccounts(server, 2);
   const pendingLinkId = await requestLink(account, applicant);
   await linkAccounts(account, caregiver);
@@ -50,7 +52,7 @@ async function downloadExport({ page, t }) {
   return (await download).path();
 }
 
-const blockScripts = ({ page }) => page.route('**/*.js', (route) => route.abort());
+const blockChartScript = ({ page }) => page.route('**/bar-plot-*.js', (route) => route.abort());
 
 export const FIRST_USE_STEPS = [
   openScreen('/welcome'),
@@ -108,11 +110,11 @@ export const FIRST_USE_STEPS = [
   openDialog('plans/purchase-button', 'plans.choose'),
   openScreen('/sync'),
   allowConsoleError(
-    /calendar-files/,
+    /bar-plot/,
     changeScreen(
       'screen crashed',
-      blockScripts,
-      navigateTo('/health/calendar-files'),
+      blockChartScript,
+      navigateTo('/emotions'),
       waitForText('shell.crashed.title'),
     ),
   ),
