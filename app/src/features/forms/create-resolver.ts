@@ -9,8 +9,10 @@ export function createResolver<Input extends FieldValues, Output>(
   schema: z.ZodType<Output, Input>,
   t: TFunction,
 ): Resolver<Input, unknown, Output> {
-  function validate(values: unknown) {
-    const result = schema.safeParse(values, { error: (issue) => describeIssue(issue, t) });
+  async function validate(values: unknown) {
+    const result = await schema.safeParseAsync(values, {
+      error: (issue) => describeIssue(issue, t),
+    });
     return result.success ? { value: result.data } : { issues: result.error.issues };
   }
   return standardSchemaResolver<Input, unknown, Output>({
