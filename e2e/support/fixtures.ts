@@ -1,3 +1,4 @@
+import '@steady/app/i18n/add-lazy-strings';
 import { fileURLToPath } from 'node:url';
 import { test as base, expect } from '@playwright/test';
 import { createTestApiClient } from '@steady/dev/testing/test-account';

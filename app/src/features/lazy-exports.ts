@@ -1,5 +1,7 @@
 // All the code that the first screens do not need, behind one dynamic import. There must be only
 // one: Metro moves any module that two lazy chunks share into a script that every visit waits for.
+import '../i18n/add-lazy-strings';
+
 export { AccountScreen } from './accounts/account-screen';
 export { ChangePasswordScreen } from './accounts/change-password-screen';
 export { DeleteAccountScreen } from './accounts/delete-account-screen';

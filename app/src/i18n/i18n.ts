@@ -2,11 +2,12 @@ import './plural-rules';
 import type { Language } from '@steady/domain/fields';
 import { createInstance, type i18n as I18n } from 'i18next';
 import type { en } from './en';
+import type { lazyEn } from './en/lazy';
 import type { Translation } from './translation';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
-    resources: { translation: typeof en };
+    resources: { translation: typeof en & typeof lazyEn };
   }
 }
 
@@ -15,12 +16,13 @@ const STRING_LOADERS = {
   es: async () => (await import('./es')).es,
 };
 const instances: Partial<Record<Language, I18n>> = {};
+const addedStrings: Partial<Record<Language, object>> = {};
 
 function createI18n(language: Language, strings: Translation<typeof en>): I18n {
   const instance = createInstance();
   void instance.init({
     lng: language,
-    resources: { [language]: { translation: strings } },
+    resources: { [language]: { translation: { ...strings, ...addedStrings[language] } } },
     initAsync: false,
     // React renders text as text. Code that builds HTML escapes on its own.
     interpolation: { escapeValue: false },
@@ -37,4 +39,9 @@ export async function loadI18n(language: Language): Promise<I18n> {
 
 export function findLoadedI18n(language: Language): I18n | undefined {
   return instances[language];
+}
+
+export function addStrings(language: Language, strings: Translation<typeof lazyEn>): void {
+  addedStrings[language] = strings;
+  instances[language]?.addResourceBundle(language, 'translation', strings);
 }

@@ -1,6 +1,8 @@
 import { expect, test } from 'vitest';
 import { en } from './en';
+import { lazyEn } from './en/lazy';
 import { es } from './es';
+import { lazyEs } from './es/lazy';
 
 function listPlaceholders(strings, prefix = '') {
   return Object.entries(strings).flatMap(([key, value]) =>
@@ -11,5 +13,7 @@ function listPlaceholders(strings, prefix = '') {
 }
 
 test('each Spanish string has the placeholders of its English string', () => {
-  expect(listPlaceholders(es).sort()).toEqual(listPlaceholders(en).sort());
+  expect(listPlaceholders({ ...es, ...lazyEs }).sort()).toEqual(
+    listPlaceholders({ ...en, ...lazyEn }).sort(),
+  );
 });

@@ -1,3 +1,4 @@
+import '../../i18n/add-lazy-strings';
 import { expect, test } from 'vitest';
 import { createFormatter } from '../../i18n/formatter';
 import { loadI18n } from '../../i18n/i18n';

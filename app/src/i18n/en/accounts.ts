@@ -58,13 +58,3 @@ export const accounts = {
     action: 'Delete my account',
   },
 };
-
-export const accountsErrors = {
-  emailTaken: 'This email already has an account. Go back and sign in.',
-  wrongCredentials: 'The email or the password is not right.',
-  wrongPassword: 'The password is not right.',
-  commonPassword: 'Many people use this password, so it is easy to guess. Choose another one.',
-  wrongEmailCode: 'This code is not right, or it no longer works. Check it, or ask for a new one.',
-  soleGuardian: 'You are the only guardian of a profile. Hand it over or delete it first.',
-  accountDeleted: 'This account was deleted.',
-};

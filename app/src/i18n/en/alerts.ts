@@ -105,5 +105,3 @@ export const alerts = {
   doseWatch: 'Tell me if a dose is not marked',
   doseWatchHint: 'About an hour after its time. It follows your push and email settings.',
 };
-
-export const alertsErrors = {};

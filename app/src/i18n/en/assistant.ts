@@ -63,9 +63,3 @@ export const assistant = {
     unavailableHint: 'Close other apps that use it, or choose a photo.',
   },
 };
-
-export const assistantErrors = {
-  assistantUnavailable: 'The assistant is unavailable, try again',
-  quotaExhausted: 'You have no free messages left today.',
-  callNeedsPlan: 'Calls need Premium or Family.',
-};

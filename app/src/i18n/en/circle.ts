@@ -177,10 +177,3 @@ export const circle = {
     insights: 'Insights',
   },
 };
-
-export const circleErrors = {
-  inviteInvalid: 'This code is wrong or was already used. Check it, or ask for a new code.',
-  inviteExpired: 'Code expired',
-  inviteOwn: 'This is your own code. Give it to the person who supports you.',
-  alreadyLinked: 'You already have a link or a request with this person.',
-};

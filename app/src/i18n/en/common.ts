@@ -55,19 +55,3 @@ export const validation = {
   minItems: 'Choose or add at least {{count}}.',
   maxItems: 'There are too many. Keep {{count}} or fewer.',
 };
-
-export const commonErrors = {
-  offline: "You're offline. Try again when you have a connection.",
-  timeout: 'The server is taking too long. Try again.',
-  invalidInput: 'The server did not accept this. Check what you typed.',
-  unauthorized: 'Sign in again to use this. Your data is still on this device.',
-  forbidden: 'You do not have permission to do this.',
-  notFound: 'This no longer exists.',
-  tooLarge: 'This is too large to send.',
-  rateLimited: 'There were too many tries. Wait a few minutes, then try again.',
-  serverError: 'The server had a problem. Try again.',
-  unavailable: 'The server is not available. Try again.',
-  storage: 'This device could not save or read your data. Check that it has free space.',
-  fileTooLarge: '“{{name}}” is too large. The limit is {{megabytes}} MB.',
-  unknown: 'That did not work. Try again.',
-};

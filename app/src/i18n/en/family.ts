@@ -140,8 +140,3 @@ export const family = {
     resetAction: 'Reset PIN',
   },
 };
-
-export const familyErrors = {
-  tooManyProfiles: 'One account can manage at most 10 profiles.',
-  lastGuardian: 'A profile needs a guardian. Add another guardian first.',
-};

@@ -65,5 +65,3 @@ export const location = {
   accuracy: 'within {{distance}}',
   unknownAccuracy: 'accuracy not known',
 };
-
-export const locationErrors = {};

@@ -28,8 +28,3 @@ export const pictures = {
     notAnImage: 'This file is not an image that this device can open. Choose a JPEG or PNG photo.',
   },
 };
-
-export const picturesErrors = {
-  invalidImage: 'The server could not read this photo. Choose another one.',
-  imageStorageFull: 'There is no room for more photos. Remove some that you do not need.',
-};

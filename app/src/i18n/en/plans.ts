@@ -89,9 +89,3 @@ export const plans = {
     notNow: 'Not now',
   },
 };
-
-export const plansErrors = {
-  circleFull: 'Circle full – add a seat',
-  addOnNeedsPlan: 'Extra seats need an active Premium or Family plan.',
-  familyPlanRequired: 'This needs an active Family plan.',
-};

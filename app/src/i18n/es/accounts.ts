@@ -63,14 +63,3 @@ export const accounts: Translation<typeof en.accounts> = {
     action: 'Eliminar mi cuenta',
   },
 };
-
-export const accountsErrors: Translation<typeof en.accountsErrors> = {
-  emailTaken: 'Este correo ya tiene una cuenta. Vuelve atrás e inicia sesión.',
-  wrongCredentials: 'El correo o la contraseña no son correctos.',
-  wrongPassword: 'La contraseña no es correcta.',
-  commonPassword: 'Mucha gente usa esta contraseña y es fácil de adivinar. Elige otra.',
-  wrongEmailCode: 'Este código no es correcto o ya no sirve. Revísalo o pide otro.',
-  soleGuardian:
-    'Eres la única persona responsable de un perfil. Antes tienes que entregarlo o eliminarlo.',
-  accountDeleted: 'Esta cuenta se eliminó.',
-};

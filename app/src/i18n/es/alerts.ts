@@ -110,5 +110,3 @@ export const alerts: Translation<typeof en.alerts> = {
   doseWatchHint:
     'Alrededor de una hora después. Depende de tus ajustes de notificaciones y correo.',
 };
-
-export const alertsErrors: Translation<typeof en.alertsErrors> = {};

@@ -68,9 +68,3 @@ export const assistant: Translation<typeof en.assistant> = {
     unavailableHint: 'Cierra otras apps que la usen, o elige una foto.',
   },
 };
-
-export const assistantErrors: Translation<typeof en.assistantErrors> = {
-  assistantUnavailable: 'El asistente no está disponible, inténtalo de nuevo',
-  quotaExhausted: 'Hoy no te quedan mensajes gratis.',
-  callNeedsPlan: 'Para llamar necesitas Premium o Familia.',
-};

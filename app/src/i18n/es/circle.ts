@@ -184,10 +184,3 @@ export const circle: Translation<typeof en.circle> = {
     insights: 'Tendencias',
   },
 };
-
-export const circleErrors: Translation<typeof en.circleErrors> = {
-  inviteInvalid: 'Este código es incorrecto o ya se usó. Revísalo o pide un código nuevo.',
-  inviteExpired: 'Código caducado',
-  inviteOwn: 'Este es tu propio código. Dáselo a la persona que te apoya.',
-  alreadyLinked: 'Ya tienes un vínculo o una solicitud con esta persona.',
-};

@@ -58,19 +58,3 @@ export const validation: Translation<typeof en.validation> = {
   minItems: 'Elige o añade al menos {{count}}.',
   maxItems: 'Hay demasiados. Deja {{count}} o menos.',
 };
-
-export const commonErrors: Translation<typeof en.commonErrors> = {
-  offline: 'No tienes conexión. Inténtalo de nuevo cuando tengas internet.',
-  timeout: 'El servidor tarda demasiado. Inténtalo de nuevo.',
-  invalidInput: 'El servidor no aceptó esto. Revisa lo que escribiste.',
-  unauthorized: 'Vuelve a iniciar sesión para usar esto. Tus datos siguen en este dispositivo.',
-  forbidden: 'No tienes permiso para hacer esto.',
-  notFound: 'Esto ya no existe.',
-  tooLarge: 'Es demasiado grande para enviarlo.',
-  rateLimited: 'Hubo demasiados intentos. Espera unos minutos e inténtalo de nuevo.',
-  serverError: 'El servidor tuvo un problema. Inténtalo de nuevo.',
-  unavailable: 'El servidor no está disponible. Inténtalo de nuevo.',
-  storage: 'Este dispositivo no pudo guardar o leer tus datos. Comprueba que tenga espacio libre.',
-  fileTooLarge: '«{{name}}» es demasiado grande. El límite es de {{megabytes}} MB.',
-  unknown: 'No funcionó. Inténtalo de nuevo.',
-};

@@ -147,8 +147,3 @@ export const family: Translation<typeof en.family> = {
     resetAction: 'Restablecer el PIN',
   },
 };
-
-export const familyErrors: Translation<typeof en.familyErrors> = {
-  tooManyProfiles: 'Una cuenta puede gestionar 10 perfiles como máximo.',
-  lastGuardian: 'Un perfil necesita una persona responsable. Añade otra antes.',
-};

@@ -70,5 +70,3 @@ export const location: Translation<typeof en.location> = {
   accuracy: 'margen de {{distance}}',
   unknownAccuracy: 'precisión desconocida',
 };
-
-export const locationErrors: Translation<typeof en.locationErrors> = {};

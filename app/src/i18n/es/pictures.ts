@@ -32,8 +32,3 @@ export const pictures: Translation<typeof en.pictures> = {
       'Este archivo no es una imagen que este dispositivo pueda abrir. Elige una foto JPEG o PNG.',
   },
 };
-
-export const picturesErrors: Translation<typeof en.picturesErrors> = {
-  invalidImage: 'El servidor no pudo leer esta foto. Elige otra.',
-  imageStorageFull: 'No queda espacio para más fotos. Quita algunas que no necesites.',
-};

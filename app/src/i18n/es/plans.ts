@@ -92,9 +92,3 @@ export const plans: Translation<typeof en.plans> = {
     notNow: 'Ahora no',
   },
 };
-
-export const plansErrors: Translation<typeof en.plansErrors> = {
-  circleFull: 'Círculo lleno – añade un cupo',
-  addOnNeedsPlan: 'Para tener cupos extra necesitas un plan Premium o Familia activo.',
-  familyPlanRequired: 'Esto necesita un plan Familia activo.',
-};
