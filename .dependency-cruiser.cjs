@@ -61,7 +61,7 @@ module.exports = {
   ],
   options: {
     doNotFollow: { path: 'node_modules' },
-    exclude: { path: '^(app|server|dev)/dist/|^e2e/test-results/' },
+    exclude: { path: '^(app|server|dev|bench)/dist/|^e2e/test-results/' },
     tsPreCompilationDeps: true,
     enhancedResolveOptions: {
       exportsFields: ['exports'],

@@ -21,7 +21,14 @@ const MISSING_FROM_HERMES = ['RelativeTimeFormat', 'ListFormat', 'Segmenter', 'D
 const NOT_BUNDLED_MESSAGE = 'The app bundles only the names in app/bundler/used-exports.json.';
 
 export default defineConfig(
-  globalIgnores(['**/dist', '**/.expo', 'dev/public', 'e2e/test-results', '**/picture-sources.ts']),
+  globalIgnores([
+    '**/dist',
+    '**/.expo',
+    'dev/public',
+    'bench/public',
+    'e2e/test-results',
+    '**/picture-sources.ts',
+  ]),
   js.configs.recommended,
   { files: ['**/*.{js,cjs}'], rules: { 'no-undef': 'off' } },
   { files: ['**/*.{ts,tsx}'], extends: [tseslint.configs.strict], rules: { eqeqeq: 'error' } },

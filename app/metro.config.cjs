@@ -1,12 +1,13 @@
-const { dirname } = require('node:path');
+const { join } = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 
 // The working directory is the project root, so `dev/` can use this file too.
 const config = getDefaultConfig(process.cwd());
 config.resolver.assetExts.push('wasm');
 // sqlite-wasm names its worker with a bare specifier.
-config.resolver.nodeModulesPaths.push(
-  dirname(require.resolve('@sqlite.org/sqlite-wasm/sqlite3.wasm')),
+config.resolver.extraNodeModules['sqlite3-worker1.mjs'] = join(
+  require.resolve('@sqlite.org/sqlite-wasm/sqlite3.wasm'),
+  '../sqlite3-worker1.mjs',
 );
 // A module runs when it is first used rather than at launch.
 config.transformer.getTransformOptions = async () => ({

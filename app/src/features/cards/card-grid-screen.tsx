@@ -13,6 +13,8 @@ const SCREEN_PADDING = 16;
 const CELL_PADDING = 6;
 const MIN_CELL_WIDTH = 150;
 const MAX_COLUMN_COUNT = 4;
+/** A row's height, plus its share of the header and the bars. */
+const WINDOW_HEIGHT_PER_ROW = 200;
 
 interface CardGridScreenProps {
   title: string;
@@ -38,7 +40,8 @@ export function CardGridScreen({
 }: CardGridScreenProps) {
   const { t } = useTranslation();
   const { textScale } = useTheme();
-  const fittingCount = Math.floor(useWindowDimensions().width / (MIN_CELL_WIDTH * textScale));
+  const { width, height } = useWindowDimensions();
+  const fittingCount = Math.floor(width / (MIN_CELL_WIDTH * textScale));
   const columnCount = Math.min(Math.max(fittingCount, 1), MAX_COLUMN_COUNT);
 
   const formatLabel = ({ text, linkedGroupId, isHidden }: Card) =>
@@ -67,7 +70,7 @@ export function CardGridScreen({
             key={`${columnCount} ${groupId}`}
             data={cards}
             numColumns={columnCount}
-            initialNumToRender={6}
+            initialNumToRender={Math.round(height / WINDOW_HEIGHT_PER_ROW)}
             windowSize={5}
             renderItem={renderCell}
             contentContainerStyle={{ paddingHorizontal: SCREEN_PADDING - CELL_PADDING }}

@@ -1,8 +1,15 @@
-import { useQueryClient } from '@tanstack/react-query';
+import { useQueryClient, type QueryClient } from '@tanstack/react-query';
 import { useEffect, useState, type ReactNode } from 'react';
 
 /** Long enough for the result of the last read to be drawn. */
 const SETTLE_DELAY_MS = 50;
+
+async function waitForFirstReads(client: QueryClient): Promise<void> {
+  // The screen starts its reads in effects that run later in the same commit.
+  await Promise.resolve();
+  const queries = client.getQueryCache().findAll({ queryKey: ['local'] });
+  await Promise.allSettled(queries.flatMap(({ promise }) => promise ?? []));
+}
 
 /** Mounts `children` once the first screen has its data, so that they do not compete with it. */
 export function AfterFirstReads({ children }: { children: ReactNode }) {
@@ -10,8 +17,7 @@ export function AfterFirstReads({ children }: { children: ReactNode }) {
   const [isSettled, setIsSettled] = useState(false);
 
   useEffect(() => {
-    const firstReads = client.getQueryCache().findAll({ queryKey: ['local'] });
-    void Promise.allSettled(firstReads.flatMap(({ promise }) => promise ?? [])).then(() =>
+    void waitForFirstReads(client).then(() =>
       setTimeout(() => setIsSettled(true), SETTLE_DELAY_MS),
     );
   }, [client]);
