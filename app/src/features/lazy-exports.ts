@@ -75,7 +75,6 @@ export {
 } from './profile/editor-screens';
 export { ProfileScreen } from './profile/profile-screen';
 export { NotificationSettingsScreen } from './reminders/notification-settings-screen';
-export { ChangePanel } from './routines/changes/change-panel';
 export { ChangesScreen } from './routines/changes/changes-screen';
 export { RoutineScreen } from './routines/editor/routine-screen';
 export { NewTaskScreen, TaskScreen } from './routines/editor/task-screen';

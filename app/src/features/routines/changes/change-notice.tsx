@@ -4,12 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { getReadValue } from '../../../data/queries/read';
 import { useSubject } from '../../../data/subject/subject';
 import { Button } from '../../../ui/button';
-import { createLazyComponent } from '../../../ui/lazy-screen';
+import { ChangePanel } from './change-panel';
 import { useRoutineChanges } from './use-routine-changes';
-
-const ChangePanel = createLazyComponent(
-  async () => (await import('../../lazy-exports')).ChangePanel,
-);
 
 /** The oldest change by someone else that the owner has neither kept nor undone. */
 export function ChangeNotice() {
