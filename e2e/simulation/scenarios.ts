@@ -69,7 +69,7 @@ export const THREE_DEVICES: Scenario = {
   deviceNamesByAccount: { sam: ['sam-phone', 'sam-tablet', 'sam-laptop'] },
   profileIds: [],
   links: [],
-  stepCount: 60,
+  stepCount: 66,
   requiredActions: SYNC_ACTIONS,
   optionalActions: FAULT_ACTIONS,
 };
@@ -90,11 +90,11 @@ export const CIRCLE: Scenario = {
     buildLink('child', 'ben', 'guardian'),
     buildLink('child', 'kim', 'caregiver'),
   ],
-  stepCount: 110,
+  stepCount: 120,
   requiredActions: [...SYNC_ACTIONS, [completeCall, 15], [attemptRead, 5], [openInbox, 7]],
   optionalActions: [
     ...FAULT_ACTIONS,
-    [recordDoseAsCaregiver, 6],
+    [recordDoseAsCaregiver, 10],
     [togglePermission, 14],
     [endLink, 1],
     [removeGuardian, 1],
