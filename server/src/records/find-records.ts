@@ -23,7 +23,12 @@ export async function findRecordsByKey(
 ): Promise<RecordRow[]> {
   const rowLists = await Promise.all(
     [...groupBy(keys, ({ entity }) => entity)].map(([entity, entityKeys]) =>
-      queries.find(recordsTable, { ownerId, entity, id: { in: entityKeys.map(({ id }) => id) } }),
+      queries.find(recordsTable, {
+        ownerId,
+        // With an equality here PostgreSQL can expect one row, and scan all of the owner's.
+        entity: { in: [entity] },
+        id: { in: entityKeys.map(({ id }) => id) },
+      }),
     ),
   );
   return rowLists.flat();
