@@ -79,10 +79,10 @@ test('a denied camera is explained, with a link to the settings', async () => {
 test('a photo taken while the system had closed the app is recovered', async () => {
   const phone = createPhone(server);
   phone.photos.pickPhoto = () => new Promise(() => undefined);
-  const { unmount } = await renderApp(phone, { path: '/cards/new' });
+  await renderApp(phone, { path: '/cards/new' });
   await pressButton('Choose a picture');
   await pressButton('Take photo');
-  unmount();
+  screen.unmount();
   phone.photos.state.pendingPhoto = 'data:image/jpeg;base64,/9j/';
 
   await renderApp(phone, { path: '/cards/new' });

@@ -16,7 +16,7 @@ export function createPhone(server) {
   return createFakeDevice({ apiUrl: server.url, clock: server.clock, platform: Platform.OS });
 }
 
-/** Renders the whole app at `path` on an injected device, signed in if `account` is given. */
+/** Renders the whole app at `path`, signed in if `account` is given. Resolves to its workspace. */
 export async function renderApp(device, { account, path = '/' } = {}) {
   const sessionManager = createSessionManager(device);
   if (account) {
@@ -28,7 +28,8 @@ export async function renderApp(device, { account, path = '/' } = {}) {
     sessionManager,
     createBilling: createLocalBilling(device.network),
   };
-  return render(<AppRoot dependencies={dependencies} context={routes} location={path} />);
+  render(<AppRoot dependencies={dependencies} context={routes} location={path} />);
+  return (await sessionManager.openWorkspace()).workspace;
 }
 
 /** Renders the app for a new account whose records are `edits`. Resolves to its phone. */

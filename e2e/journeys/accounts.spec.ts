@@ -1,6 +1,7 @@
 import { readEmailedCode } from '@steady/dev/testing/emailed-code';
 import { createTestAccount } from '@steady/dev/testing/test-account';
 import { sessionsTable } from '@steady/server/accounts/tables';
+import { reloadApp } from '../support/app-activity';
 import { expect, goOffline, signIn, test } from '../support/fixtures';
 
 const findButton = (page, name) => page.getByRole('button', { name, exact: true });
@@ -76,7 +77,7 @@ test('an expired session keeps the app open and offers to sign in again', async 
   const account = await createTestAccount(server);
   const page = await openApp({ account });
   await server.store.remove(sessionsTable, { accountId: account.id });
-  await page.goto('/sync');
+  await reloadApp(page, '/sync');
   await findButton(page, 'Sign in again').click();
   await signIn(page, account);
   await page.getByRole('tab', { name: 'More' }).click();

@@ -74,7 +74,10 @@ test('check 10: a long-pressed reply is copied and pastes into another page', as
   const account = await createAccountWithMessages(server, ['Help me make my bed']);
   const page = await openApp({ account, path: '/assistant', permissions: ['clipboard-write'] });
 
-  await getAnswers(page).getByText('Smooth the sheet').click({ delay: 900 });
+  await getAnswers(page).getByText('Smooth the sheet').hover();
+  await page.mouse.down();
+  await page.getByRole('dialog').waitFor();
+  await page.mouse.up();
   await pressButton(page, 'Copy');
   await expect(page.getByText('Copied.')).toBeVisible();
 

@@ -1,17 +1,11 @@
 import { createTestAccount } from '@steady/dev/testing/test-account';
-import { expect, goOffline, test } from '../support/fixtures';
-
-async function openCalmOffline(openApp, account) {
-  const page = await openApp({ account });
-  await goOffline(page);
-  await page.goto('/calm');
-  return page;
-}
+import { reloadApp } from '../support/app-activity';
+import { expect, test } from '../support/fixtures';
 
 test('offline: breathing with no account ends in a rating that Calm stores', async ({
   openApp,
 }) => {
-  const page = await openCalmOffline(openApp);
+  const page = await openApp({ path: '/calm', offline: true });
   await page.getByRole('button', { name: /^Paced breathing/ }).click();
   await page.getByRole('radio', { name: '4', exact: true }).click();
   await page.getByRole('button', { name: 'Start' }).click();
@@ -27,7 +21,8 @@ test('offline: any sense of grounding can be skipped, and so can the rating', as
   server,
   openApp,
 }) => {
-  const page = await openCalmOffline(openApp, await createTestAccount(server));
+  const account = await createTestAccount(server);
+  const page = await openApp({ account, path: '/calm', offline: true });
   await page.getByRole('button', { name: /^5-4-3-2-1 grounding/ }).click();
 
   for (const sense of ['see', 'touch', 'hear', 'smell', 'taste']) {
@@ -42,7 +37,7 @@ test('offline: any sense of grounding can be skipped, and so can the rating', as
 test('offline: the timer counts through a locked screen and a restart, and finishes once', async ({
   openApp,
 }) => {
-  const page = await openCalmOffline(openApp);
+  const page = await openApp({ path: '/calm', offline: true });
   await page.getByRole('button', { name: /^Sound-off timer/ }).click();
   await page.getByRole('radio', { name: '10 minutes' }).click();
   await page.clock.setFixedTime('2027-06-10T08:00:00Z');
@@ -50,7 +45,7 @@ test('offline: the timer counts through a locked screen and a restart, and finis
 
   await page.clock.setFixedTime('2027-06-10T08:04:00Z');
   await expect(page.getByRole('timer')).toHaveText('6:00');
-  await page.goto('/calm');
+  await reloadApp(page, '/calm');
   await page.clock.setFixedTime('2027-06-10T08:15:00Z');
   await page.getByRole('button', { name: /^Sound-off timer/ }).click();
   await page.getByRole('button', { name: '5 · Very good' }).click();

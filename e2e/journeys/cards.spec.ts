@@ -7,14 +7,9 @@ import { expect, goOffline, test } from '../support/fixtures';
 const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 const closeCard = (page) => getButton(page.getByRole('dialog'), 'Back').click();
 
-async function restartOffline(page) {
-  await goOffline(page);
-  await reloadApp(page);
-}
-
 test('offline: a card is made, put first, deleted and restored', async ({ server, openApp }) => {
-  const page = await openApp({ account: await createTestAccount(server), path: '/cards' });
-  await restartOffline(page);
+  const account = await createTestAccount(server);
+  const page = await openApp({ account, path: '/cards', offline: true });
 
   await getButton(page, 'Edit cards').click();
   await getButton(page, 'Add card').click();
@@ -42,8 +37,11 @@ test('offline: a card is made, put first, deleted and restored', async ({ server
 test('offline: typed text fits a small screen, flips and is stored', async ({ openApp }) => {
   const text =
     'WHERE IS MY MUM? I have an appointment with Dr Martínez and the waiting room is overwhelming.';
-  const page = await openApp({ path: '/cards', viewport: { width: 320, height: 568 } });
-  await restartOffline(page);
+  const page = await openApp({
+    path: '/cards',
+    viewport: { width: 320, height: 568 },
+    offline: true,
+  });
 
   await getButton(page, 'Type something to show').click();
   await page.getByRole('textbox', { name: 'What do you want to say?' }).fill(text);
@@ -61,8 +59,8 @@ test('offline: quiet mode explains, answers and lets two people type', async ({
   server,
   openApp,
 }) => {
-  const page = await openApp({ account: await createTestAccount(server), path: '/cards' });
-  await restartOffline(page);
+  const account = await createTestAccount(server);
+  const page = await openApp({ account, path: '/cards', offline: true });
 
   await getButton(page, "I can't speak right now").click();
   await expect(page.getByText('I can understand you.')).toBeVisible();
@@ -101,7 +99,8 @@ test('offline: a large, rotated photo shows upright on a second device, with no 
   expect(await inspectCardImage(phone)).toEqual(expectedImage);
 
   await expect(getButton(tablet, 'My dog').locator('img')).toBeAttached();
-  await restartOffline(tablet);
+  await goOffline(tablet);
+  await reloadApp(tablet);
   expect(await inspectCardImage(tablet)).toEqual(expectedImage);
 });
 

@@ -96,7 +96,7 @@ test('circle: a reduction made offline says that it is not yet in effect, then a
   await removeEmotionsPermission(samPage);
   await expect(getButton(samPage, 'Change permissions')).toBeVisible();
   await waitForAppIdle(samPage);
-  await samPage.goto('/');
+  await reloadApp(samPage, '/');
   await getButton(samPage, 'See details').click();
   await expect(samPage.getByText('Not yet in effect')).toBeVisible();
   await expect(alexPage.getByText(/Anxious/).first()).toBeVisible();

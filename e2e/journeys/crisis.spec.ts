@@ -1,18 +1,11 @@
 import { createTestAccount, insertCareLink } from '@steady/dev/testing/test-account';
 import { reloadApp } from '../support/app-activity';
-import { expect, goOffline, test } from '../support/fixtures';
-
-async function openOffline(openApp, path, account) {
-  const page = await openApp({ account });
-  await goOffline(page);
-  await page.goto(path);
-  return page;
-}
+import { expect, test } from '../support/fixtures';
 
 test('offline: with no account, the emergency number follows the confirmed country or an override', async ({
   openApp,
 }) => {
-  const page = await openOffline(openApp, '/crisis');
+  const page = await openApp({ path: '/crisis', offline: true });
   await expect(page.getByText('Spain: are you there now?')).toBeVisible();
 
   await page.getByRole('button', { name: 'Another country' }).click();
@@ -31,7 +24,8 @@ test('offline: a new plan and contact are on Crisis after a cold start', async (
   server,
   openApp,
 }) => {
-  const page = await openOffline(openApp, '/crisis', await createTestAccount(server));
+  const account = await createTestAccount(server);
+  const page = await openApp({ account, path: '/crisis', offline: true });
   await page.getByRole('button', { name: 'Write my plan' }).click();
   await page.getByRole('textbox', { name: 'Steps 1' }).fill('Put on my headphones');
   await page.getByRole('button', { name: 'Add: Steps' }).click();
@@ -58,7 +52,8 @@ test('offline: About me shows a diagnosis only once the user picks it', async ({
   server,
   openApp,
 }) => {
-  const page = await openOffline(openApp, '/about-me', await createTestAccount(server));
+  const account = await createTestAccount(server);
+  const page = await openApp({ account, path: '/about-me', offline: true });
   await page.getByRole('button', { name: 'Edit details' }).click();
   await page.getByRole('textbox', { name: 'How I communicate' }).fill('Please write it down');
   await page.getByRole('textbox', { name: 'Diagnoses' }).fill('Epilepsy');

@@ -1,15 +1,12 @@
 import { createTestAccount } from '@steady/dev/testing/test-account';
-import { reloadApp } from '../support/app-activity';
-import { expect, goOffline, test } from '../support/fixtures';
+import { expect, test } from '../support/fixtures';
 import { buildCheckInEdit } from '../support/insight-records';
 
 test('offline: a check-in takes four taps from Today and joins the chart', async ({
   server,
   openApp,
 }) => {
-  const page = await openApp({ account: await createTestAccount(server) });
-  await goOffline(page);
-  await reloadApp(page);
+  const page = await openApp({ account: await createTestAccount(server), offline: true });
 
   await page.getByRole('button', { name: 'How do I feel?' }).click();
   await page.getByRole('radio', { name: 'Happy' }).click();
@@ -25,9 +22,8 @@ test('offline: "Not sure" leads through the body check to the matching card', as
   server,
   openApp,
 }) => {
-  const page = await openApp({ account: await createTestAccount(server) });
-  await goOffline(page);
-  await page.goto('/emotions/check-in');
+  const account = await createTestAccount(server);
+  const page = await openApp({ account, path: '/emotions/check-in', offline: true });
 
   await page.getByRole('radio', { name: 'Not sure' }).click();
   await page.getByRole('checkbox', { name: 'Noise' }).click();

@@ -147,7 +147,7 @@ test('family: two children share a tablet, a second parent gives a dose, and one
     await getButton(phone, 'Elegir qué compartir').click();
     await expect(getButton(phone, /^(Ana|Ben).*nada compartido/)).toHaveCount(2);
 
-    await tablet.goto('/');
+    await reloadApp(tablet, '/');
     await getButton(tablet, 'Ana, Cambiar de persona').click();
     await expect(tablet.getByRole('radio')).toHaveText([/Ana/, /Mía/]);
   });

@@ -1,4 +1,6 @@
 import { createTestAccount, insertCareLink } from '@steady/dev/testing/test-account';
+import { reloadApp } from '../support/app-activity';
+import { doubleTap } from '../support/double-tap';
 import { expect, test } from '../support/fixtures';
 import { buildLogEdit, buildMedicationEdit } from '../support/health-edits';
 
@@ -44,10 +46,10 @@ test('Taken tapped twice on Today leaves one dose taken and one upcoming', async
   await advanceTimeTo('2027-06-10T09:01+02:00');
   await expect(page.getByText('9:00 · Due now')).toBeVisible();
 
-  await getButton(page, 'Taken: Examplol, 9:00').dblclick({ delay: 100 });
+  await doubleTap(getButton(page, 'Taken: Examplol, 9:00'));
 
   await expect(page.getByText('Examplol is marked as taken.')).toBeVisible();
-  await page.goto('/health');
+  await reloadApp(page, '/health');
   await expect(page.getByText('9:00 · Taken at 9:01')).toBeVisible();
   await expect(getButton(page, 'Taken: Examplol, 21:00')).toBeVisible();
 });
@@ -120,7 +122,7 @@ test('a corrected past dose counts towards adherence and supply', async ({
   await getButton(page, 'Taken at 8:00').click();
   await expect(getButton(page, 'Remove this mark')).toBeVisible();
 
-  await page.goto('/health');
+  await reloadApp(page, '/health');
   await expect(page.getByRole('group', { name: 'Last 7 days' })).toHaveText(
     'Last 7 days1 of 1 dose taken',
   );

@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { createTestAccount } from '@steady/dev/testing/test-account';
 import { addDays } from '@steady/domain/time/local-date';
-import { reloadApp, waitForAppIdle } from '../support/app-activity';
+import { reloadApp } from '../support/app-activity';
 import { expect, test } from '../support/fixtures';
 import { buildAppointmentEdit, buildLogEdit } from '../support/health-edits';
 
@@ -19,7 +19,6 @@ test('an over-long log entry gets a message, and its draft survives a restart', 
   await page.getByRole('button', { name: 'Save entry' }).click();
 
   await expect(page.getByText('This is too long. Use 2000 characters or fewer.')).toBeVisible();
-  await waitForAppIdle(page);
   await reloadApp(page);
   await expect(textBox).toHaveValue('x'.repeat(2001));
 });

@@ -1,6 +1,6 @@
 import { seedHistory } from '@steady/dev/demo/seed-history';
 import { createTestAccount, insertCareLink } from '@steady/dev/testing/test-account';
-import { expect, goOffline, test } from '../support/fixtures';
+import { expect, test } from '../support/fixtures';
 import { buildCheckInEdit } from '../support/insight-records';
 
 test("check 5: an offline check-in is on the caregiver's chart after reconnecting", async ({
@@ -16,9 +16,7 @@ test("check 5: an offline check-in is on the caregiver's chart after reconnectin
     path: `/people/${recipient.id}/insights`,
   });
   const chart = caregiverPage.getByRole('region', { name: 'Strength of feelings' });
-  const page = await openApp({ account: recipient });
-  await goOffline(page);
-  await page.goto('/emotions/check-in');
+  const page = await openApp({ account: recipient, path: '/emotions/check-in', offline: true });
   await page.getByRole('radio', { name: 'Anxious' }).click();
   await page.getByRole('radio', { name: '3 Medium' }).click();
   await page.getByRole('button', { name: 'Save check-in' }).click();

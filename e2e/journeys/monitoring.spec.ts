@@ -1,7 +1,6 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { text } from 'node:stream/consumers';
-import { reloadApp } from '../support/app-activity';
 import { test as base, expect } from '../support/fixtures';
 
 const SENSITIVE_TEXT = 'Examplol 20 mg\n    at Examplol (40.41678:3:70379)';
@@ -25,9 +24,8 @@ test('a crash report holds no health text, coordinates or address', async ({
   openApp,
   collector,
 }) => {
-  const page = await openApp();
-  await page.addInitScript((dsn) => (globalThis.DEV_SENTRY_DSN = dsn), collector.dsn);
-  await page.goto('/welcome?note=Examplol');
+  const initScript = `window.DEV_SENTRY_DSN = '${collector.dsn}'`;
+  const page = await openApp({ path: '/welcome?note=Examplol', initScript });
   await page.waitForFunction(() => window.onerror);
 
   await page.evaluate((message) => {
@@ -46,9 +44,9 @@ test('a crash report holds no health text, coordinates or address', async ({
 });
 
 base('a crashed screen offers a retry and Get help', async ({ openApp }) => {
-  const page = await openApp({ serviceWorkers: 'block' });
+  const page = await openApp({ path: '/api/health', serviceWorkers: 'block' });
   await page.route('**/lazy-exports-*.js', (route) => route.abort());
-  await reloadApp(page);
+  await page.goto('/');
   await page.getByRole('button', { name: 'Sign in' }).click();
   await expect(page.getByRole('heading', { name: 'This screen did not open' })).toBeVisible();
   await expect(page.getByRole('button', { name: 'Get help' })).toBeVisible();

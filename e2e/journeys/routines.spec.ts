@@ -1,6 +1,7 @@
 import { buildRoutineEdits, LAUNDRY, MORNING } from '@steady/dev/testing/routine-edits';
 import { createTestAccount, insertCareLink } from '@steady/dev/testing/test-account';
 import { reloadApp } from '../support/app-activity';
+import { doubleTap } from '../support/double-tap';
 import { expect, goOffline, readNotifications, test } from '../support/fixtures';
 import { signUp } from '../support/sign-up';
 
@@ -55,7 +56,7 @@ test('edit offline, reload offline, reconnect: a second device shows it', async 
 
   await findButton(phone, 'Done: Get dressed').click();
   await expect(findHeading(phone, 'Breakfast')).toBeVisible();
-  await phone.goto('/routines/morning');
+  await reloadApp(phone, '/routines/morning');
   await findButton(phone, /^Step 2: Breakfast/).click();
   await findField(phone, 'What to do').fill('Porridge');
   await findButton(phone, 'Save routine').click();
@@ -101,7 +102,7 @@ test("Done at 00:10 marks yesterday's 23:40 step and leaves today's", async ({
   await advanceTimeTo('2027-06-11T22:10:00Z');
   await expect(findHeading(page, 'Now · Yesterday, 23:40 · 10 minutes')).toBeVisible();
 
-  await findButton(page, 'Done: Lock up').first().dblclick({ delay: 80 });
+  await doubleTap(findButton(page, 'Done: Lock up').first());
 
   await expect(findButton(page, 'Lock up, Yesterday, 23:40 · Done')).toBeVisible();
   await expect(findHeading(page, 'Next · 23:40 · 10 minutes')).toBeVisible();

@@ -1,5 +1,6 @@
 import { buildRoutineEdits, MORNING } from '@steady/dev/testing/routine-edits';
 import { createTestAccount, insertCareLink } from '@steady/dev/testing/test-account';
+import { waitForAppIdle } from '../support/app-activity';
 import { expect, test } from '../support/fixtures';
 
 const STORAGE_NOTICE = /^Your saved data did not open/;
@@ -27,9 +28,7 @@ function refuseStorage() {
 }
 
 test('Calm, Cards and Get help open in a browser that refuses storage', async ({ openApp }) => {
-  const page = await openApp({ path: '/api/health' });
-  await page.addInitScript(refuseStorage);
-  await page.goto('/calm');
+  const page = await openApp({ path: '/calm', initScript: refuseStorage });
 
   await expect(page.getByText(STORAGE_NOTICE)).toBeVisible();
   await expect(page.getByRole('button', { name: /^Paced breathing/ })).toBeVisible();
@@ -52,6 +51,7 @@ test('with no storage quota for a database, an alert pressed offline goes after 
   await expect(page.getByText(STORAGE_NOTICE)).toBeVisible();
   await expect(page.getByText(/^It goes to/)).toBeVisible();
 
+  await waitForAppIdle(page);
   await page.context().setOffline(true);
   await page.getByRole('button', { name: 'Alert my caregivers' }).click();
   await expect(page.getByText(/^This device could not save the alert/)).toBeVisible();

@@ -1,7 +1,4 @@
-import { setTimeout as sleep } from 'node:timers/promises';
-
-const QUIET_PERIOD_MS = 250;
-const loadingScriptsByContext = new WeakMap();
+const QUIET_PERIOD_MS = 100;
 
 /** Runs in the page. SQLite's worker answers each message with one of its own. */
 function countDatabaseCalls() {
@@ -19,35 +16,54 @@ function countDatabaseCalls() {
   };
 }
 
-export async function trackAppActivity(context) {
-  const loadingScripts = new Set();
-  loadingScriptsByContext.set(context, loadingScripts);
-  context.on('request', (request) => {
-    if (request.isNavigationRequest()) loadingScripts.clear();
-    if (request.url().includes('/lazy-exports-') && !request.serviceWorker())
-      loadingScripts.add(request);
-  });
-  context.on('requestfinished', (request) => loadingScripts.delete(request));
-  context.on('requestfailed', (request) => loadingScripts.delete(request));
-  await context.addInitScript(countDatabaseCalls);
+/** Runs in the page. Counts API requests, and the scripts that the app loads lazily. */
+function countNetworkCalls() {
+  const calls = (window.networkCalls = { startedCount: 0, finishedCount: 0 });
+  const finishCall = () => calls.finishedCount++;
+
+  const { fetch } = window;
+  window.fetch = (...parameters) => {
+    calls.startedCount++;
+    const request = fetch(...parameters);
+    request.then((response) => response.clone().arrayBuffer()).then(finishCall, finishCall);
+    return request;
+  };
+
+  HTMLHeadElement.prototype.appendChild = function (element) {
+    if (element instanceof HTMLScriptElement && element.src) {
+      calls.startedCount++;
+      element.addEventListener('load', finishCall);
+      element.addEventListener('error', finishCall);
+    }
+    return Node.prototype.appendChild.call(this, element);
+  };
 }
 
-/** Waits for work that no screen shows, such as planning reminders. */
-export async function waitForAppIdle(page) {
-  const loadingScripts = loadingScriptsByContext.get(page.context());
-  let idleCallCount = null;
+export async function trackAppActivity(context) {
+  await context.addInitScript(countDatabaseCalls);
+  await context.addInitScript(countNetworkCalls);
+}
+
+/** Runs in the page, so that the app's shorter timers fire first however slow the machine is. */
+async function waitForQuietPeriod(durationMs) {
+  const getTotal = (name) => window.databaseCalls[name] + window.networkCalls[name];
   for (;;) {
-    const calls = await page.evaluate(() => window.databaseCalls);
-    if (!calls) return;
-    const isIdle = loadingScripts.size === 0 && calls.finishedCount >= calls.startedCount;
-    if (isIdle && calls.startedCount === idleCallCount) return;
-    idleCallCount = isIdle ? calls.startedCount : null;
-    await sleep(QUIET_PERIOD_MS);
+    const finishedCount = getTotal('finishedCount');
+    await new Promise((resolve) => setTimeout(resolve, durationMs));
+    // React renders in tasks of its own, which precede an idle-priority task.
+    await scheduler.postTask(() => undefined, { priority: 'background' });
+    if (getTotal('startedCount') <= finishedCount) return;
   }
 }
 
+/** Waits for a screen, and then for work that no screen shows, such as planning reminders. */
+export async function waitForAppIdle(page) {
+  await page.locator('h1').first().waitFor({ state: 'attached' });
+  await page.evaluate(waitForQuietPeriod, QUIET_PERIOD_MS);
+}
+
 /** Local values are shown before they are stored, and a test can reload within those milliseconds. */
-export async function reloadApp(page) {
+export async function reloadApp(page, path) {
   await waitForAppIdle(page);
-  await page.reload();
+  await (path ? page.goto(path) : page.reload());
 }

@@ -17,7 +17,6 @@ export function deferPrecaching() {
 /** Replaces that worker with the one at `workerPath`, and resolves once it controls the page. */
 export async function activatePrecachingWorker(workerPath) {
   const { serviceWorker } = navigator;
-  await serviceWorker.ready;
   if (localStorage.workerPath === workerPath) return;
   localStorage.workerPath = workerPath;
   delete serviceWorker.register;

@@ -34,6 +34,7 @@ async function launchSignedIn(page, server, { credentials }, path) {
 
 /** Caches the app, then turns the network off. Reload afterwards for a cold start. */
 export async function goOffline(page, { cacheImages = false } = {}) {
+  await waitForAppIdle(page);
   await page.evaluate(activatePrecachingWorker, cacheImages ? WORKER_PATH : IMAGELESS_WORKER_PATH);
   await page.context().setOffline(true);
 }
@@ -57,29 +58,44 @@ export const test = base.extend({
   },
 
   /**
-   * Opens the app in a separate browser profile. Unless `precacheOnLoad` is set, the offline cache
-   * is filled only by `goOffline`. Other options go to `newContext`.
+   * Opens the app in a separate browser profile. With `offline`, it launches from the offline cache;
+   * otherwise only `precacheOnLoad` or `goOffline` fills that. Other options go to `newContext`.
    */
   openApp: async ({ browser, server }, provide) => {
     const contexts = [];
     const pageErrors = [];
-    await provide(async ({ account, path = '/', precacheOnLoad, ...contextOptions } = {}) => {
-      const context = await browser.newContext({
-        baseURL: server.url,
-        permissions: ['notifications'],
-        ...contextOptions,
-      });
-      contexts.push(context);
-      context.on('weberror', (webError) => pageErrors.push(webError.error()));
-      if (!precacheOnLoad) await context.addInitScript(deferPrecaching);
-      await trackAppActivity(context);
-      await context.clock.install({ time: server.clock.now() });
-      const page = await context.newPage();
-      await context.clock.setSystemTime(server.clock.now());
-      if (account) await launchSignedIn(page, server, account, path);
-      else await page.goto(path);
-      return page;
-    });
+    await provide(
+      async ({
+        account,
+        path = '/',
+        offline,
+        precacheOnLoad,
+        initScript,
+        ...contextOptions
+      } = {}) => {
+        const context = await browser.newContext({
+          baseURL: server.url,
+          permissions: ['notifications'],
+          ...contextOptions,
+        });
+        contexts.push(context);
+        context.on('weberror', (webError) => pageErrors.push(webError.error()));
+        if (!precacheOnLoad) await context.addInitScript(deferPrecaching);
+        if (initScript) await context.addInitScript(initScript);
+        await trackAppActivity(context);
+        await context.clock.install({ time: server.clock.now() });
+        const page = await context.newPage();
+        await context.clock.setSystemTime(server.clock.now());
+        if (offline) {
+          await page.goto('/api/health');
+          await page.evaluate(activatePrecachingWorker, IMAGELESS_WORKER_PATH);
+          await context.setOffline(true);
+        }
+        if (account) await launchSignedIn(page, server, account, path);
+        else await page.goto(path);
+        return page;
+      },
+    );
     for (const context of contexts) await context.close();
     expect(pageErrors).toEqual([]);
   },

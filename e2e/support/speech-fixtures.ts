@@ -40,10 +40,9 @@ export const test = base.extend({
   },
 
   openApp: async ({ openApp, speechDispatcher }, provide) => {
-    await provide(async ({ path, ...options }) => {
-      const page = await openApp(options);
-      if (!speechDispatcher) await page.addInitScript(installFakeSpeechSynthesis);
-      await page.goto(path);
+    await provide(async (options) => {
+      const initScript = speechDispatcher ? undefined : installFakeSpeechSynthesis;
+      const page = await openApp({ ...options, initScript });
       await page.evaluate(installUtteranceRecorder);
       await page.waitForFunction(() => speechSynthesis.getVoices().length > 0);
       return page;
