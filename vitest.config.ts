@@ -7,6 +7,8 @@ export default defineConfig({
     setupFiles: 'dev/testing/seed-properties.ts',
     // No test replaces a module, so files can share one load of the server's code.
     isolate: false,
+    // The default is one worker on two cores, and scenarios often wait for PostgreSQL or a timeout.
+    maxWorkers: 3,
     testTimeout: 60_000,
     hookTimeout: 60_000,
     expect: { poll: { timeout: 30_000 } },
