@@ -18,6 +18,7 @@ const evictDatabase = (page) =>
 
 /** Runs in the page. These calls fail in the same way when a browser blocks site data. */
 function refuseStorage() {
+  if (location.href === 'about:blank') return;
   const error = new DOMException('Access is denied', 'SecurityError');
   navigator.locks.request = () => Promise.reject(error);
   Object.defineProperty(window, 'localStorage', {

@@ -9,7 +9,7 @@ const MIN_DARK_FRACTION = 0.55;
 
 /** The fraction of the picture's opaque pixels that are dark in all three channels. */
 async function measureDarkFraction(name) {
-  const svg = await readFile(new URL(`../../app/assets/pictures/${name}.svg`, import.meta.url));
+  const svg = await readFile(new URL(`../../app/public/pictures/${name}.svg`, import.meta.url));
   const pixels = await sharp(svg).resize(32, 32).raw().toBuffer();
   let opaqueCount = 0;
   let darkCount = 0;

@@ -18,6 +18,8 @@ function countDatabaseCalls() {
 
 /** Runs in the page. Counts API requests, and the scripts that the app loads lazily. */
 function countNetworkCalls() {
+  // Sentry takes an unwrapped `fetch` from a frame.
+  if (window !== window.top) return;
   const calls = (window.networkCalls = { startedCount: 0, finishedCount: 0 });
   const finishCall = () => calls.finishedCount++;
 

@@ -39,10 +39,13 @@ export async function goOffline(page, { cacheImages = false } = {}) {
   await page.context().setOffline(true);
 }
 
-/** The notifications that the browser is really showing. */
+/** The notifications that the browser is really showing, read under the app's lock for them. */
 export function readNotifications(page) {
   return page.evaluate(async () => {
-    const notifications = await (await navigator.serviceWorker.ready).getNotifications();
+    const registration = await navigator.serviceWorker.ready;
+    const notifications = await navigator.locks.request('steady-notifications', () =>
+      registration.getNotifications(),
+    );
     return notifications.map(({ title, body }) => ({ title, body }));
   });
 }

@@ -7,7 +7,9 @@ export async function tapNotification(page, title) {
     .toContainEqual(expect.objectContaining({ title }));
   const [worker] = page.context().serviceWorkers();
   await worker.evaluate(async (expectedTitle) => {
-    const notifications = await self.registration.getNotifications();
+    const notifications = await navigator.locks.request('steady-notifications', () =>
+      self.registration.getNotifications(),
+    );
     const notification = notifications.find((candidate) => candidate.title === expectedTitle);
     self.dispatchEvent(new NotificationEvent('notificationclick', { notification }));
   }, title);

@@ -26,7 +26,8 @@ export const IMAGE_EDGES = { picture: 768, document: 2048 };
 export const imageDataUriSchema = z
   .string()
   .max((MAX_IMAGE_BYTES * 4) / 3 + 'data:image/svg+xml;base64,'.length)
-  .regex(/^data:image\/[a-z+]+;base64,[A-Za-z\d+/]+={0,2}$/);
+  // Lazy, because a greedy match of megabytes overflows the stack once V8 stops optimizing patterns.
+  .regex(/^data:image\/[a-z+]+;base64,[A-Za-z\d+/]+?={0,2}$/);
 
 /** Long enough to reach an SVG's root element past an editor's comments and doctype. */
 const HEADER_LENGTH = 4096;

@@ -11,6 +11,9 @@ import type {
 /** Timers stop while a computer sleeps, so a long wait is split and checked against the clock. */
 const MAX_TIMER_DELAY_MS = 20 * SECOND_MS;
 
+/** Chromium forgets a notification if the list is read while that one is being shown. */
+const LOCK_NAME = 'steady-notifications';
+
 const isSupported = 'Notification' in window && 'serviceWorker' in navigator;
 const pendingById = new Map<string, { request: NotificationRequest; at: number }>();
 let timer: ReturnType<typeof setTimeout> | undefined;
@@ -23,14 +26,15 @@ function readPermission(): PermissionStatus {
 async function showNotification(request: NotificationRequest): Promise<void> {
   const { id, title, body, channel, isTimeSensitive, payload } = request;
   const registration = await navigator.serviceWorker.ready;
-  await registration.showNotification(title, {
+  const options = {
     body,
     tag: id,
     icon: '/icon-192.png',
     silent: !isAudibleChannel(channel),
     requireInteraction: isTimeSensitive,
     data: { id, deliveredAt: Date.now(), payload } satisfies DeliveredNotification,
-  });
+  };
+  await navigator.locks.request(LOCK_NAME, () => registration.showNotification(title, options));
 }
 
 function showDueNotifications(): void {
@@ -51,7 +55,8 @@ function showDueNotifications(): void {
 
 async function listShownNotifications(tag?: string): Promise<Notification[]> {
   const registration = isSupported ? await navigator.serviceWorker.getRegistration() : undefined;
-  return registration?.active ? registration.getNotifications({ tag }) : [];
+  if (!registration?.active) return [];
+  return navigator.locks.request(LOCK_NAME, () => registration.getNotifications({ tag }));
 }
 
 export const notifications: Notifications = {
