@@ -16,7 +16,8 @@ export default defineConfig({
   globalSetup: ['../dev/testing/set-up-databases.ts', './support/build-dev-app.ts'],
   fullyParallel: true,
   forbidOnly: true,
-  workers: Math.min(availableParallelism(), 4),
+  // A journey often waits for a frame or a timer, and the extra worker uses that time.
+  workers: Math.min(availableParallelism() + 1, 4),
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: 'list',
