@@ -5,6 +5,8 @@ import { useTheme } from './theme/theme';
 
 const TRACK_COLORS = { primary: 'tint', calm: 'calmTint' } as const;
 const STROKE_RATIO = 0.085;
+/** Keeps the edge from being clipped where the ring lies between two pixels. */
+const EDGE_INSET = 1;
 
 interface ProgressRingProps {
   /** The filled part of the ring, 0 to 1, clockwise from the top. */
@@ -20,7 +22,7 @@ export function ProgressRing({ fraction, size, color = 'primary', children }: Pr
   const { colors } = useTheme();
   const center = size / 2;
   const strokeWidth = size * STROKE_RATIO;
-  const circle = { cx: center, cy: center, r: center - strokeWidth / 2, strokeWidth };
+  const circle = { cx: center, cy: center, r: center - strokeWidth / 2 - EDGE_INSET, strokeWidth };
   const circumference = 2 * Math.PI * circle.r;
 
   return (
