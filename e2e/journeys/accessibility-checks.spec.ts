@@ -24,3 +24,17 @@ test('accessibility: the audit reports each kind of violation', async ({ page })
     'horizontal overflow: "Wide"',
   ]);
 });
+
+test('accessibility: the audit reports a passed text colour on a new background', async ({
+  page,
+}) => {
+  await page.setContent(
+    '<html lang="en"><title>Contrast</title><div><p style="color: #444">Words</p></div>',
+  );
+  await injectAxe(page);
+  expect(await findViolations(page)).toEqual([]);
+
+  await page.locator('div').evaluate((element) => (element.style.background = '#333'));
+
+  expect(await findViolations(page)).toEqual(['axe color-contrast: <p>Words</p>']);
+});

@@ -2,6 +2,7 @@ import { grantPlan } from '@steady/dev/billing/grant-plan';
 import { seedHistory } from '@steady/dev/demo/seed-history';
 import { createTestAccount } from '@steady/dev/testing/test-account';
 import { buildOccurrenceId } from '@steady/domain/schedule/occurrence';
+import { DAY_MS } from '@steady/domain/time/clock';
 import { addCaregiver } from '../../alerts';
 import { buildAppointmentEdit, buildMedicationEdit } from '../../health-edits';
 import { buildCheckInEdit } from '../../insight-records';
@@ -38,6 +39,7 @@ const EXTRA_EDITS = [
     id: 'vitamin-d',
     data: { unitCount: 35, countedAt: 0, unitsPerDose: 1, refillThreshold: 14 },
   },
+  buildMedicationEdit({ name: 'Iron', times: ['01:00'] }),
   buildMedicationEdit({ frequencyKind: 'asNeeded' }),
   ...['2027-06-10', '2027-06-17'].map((date, index) =>
     buildAppointmentEdit(`therapy-${index}`, {
@@ -60,7 +62,10 @@ export async function seedOwnRecords(server, preferences) {
   const account = await createTestAccount(server, preferences);
   await seedHistory(server.context, account.id, { dayCount: 30, seed: 1 });
   await grantPlan(server.context, account.id, 'premium');
+  // Written a day earlier, so that the 01:00 dose is already late.
+  server.clock.advance(-DAY_MS);
   await account.writeEdits(EXTRA_EDITS);
+  server.clock.advance(DAY_MS);
   await addCaregiver(server, account, ['crisisAlerts']);
   return { account, ids: { eveningDoseId: buildOccurrenceId('melatonin-0', '2027-06-10') } };
 }
@@ -90,6 +95,11 @@ const pressText =
   (text) =>
   ({ page }) =>
     page.getByText(text).first().click();
+const pressLateDose = ({ page, t }) =>
+  page
+    .getByLabel(`${t('health.dose.take')}: Iron`)
+    .last()
+    .click();
 const waitForRecord =
   (text) =>
   ({ page }) =>
@@ -169,6 +179,7 @@ export const OWN_RECORD_STEPS = [
 
   openScreen('/health'),
   openDialog('health/medications/as-needed-row', 'health.dose.record'),
+  openDialog('health/late-taken-button', pressLateDose),
   openScreen('/health?tab=appointments'),
   openScreen('/health?tab=log'),
   openScreen('/health/medications/vitamin-d'),
