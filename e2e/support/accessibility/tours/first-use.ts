@@ -1,7 +1,6 @@
 import { createTestAccount } from '@steady/dev/testing/test-account';
 import { FREE_DAILY_MESSAGE_COUNT } from '@steady/domain/assistant/quota';
 import { chatQuotasTable } from '@steady/server/assistant/tables';
-import { buildCheckInEdit } from '../../insight-records';
 import { createTestAccounts, linkAccounts, requestLink } from '../../links';
 import {
   allowConsoleError,
@@ -15,10 +14,9 @@ import {
   waitForText,
 } from '../steps';
 
-/** A free account with one check-in, at its limits of caregivers and of messages. */
+/** A free account with no records, at its limits of caregivers and of messages. */
 export async function seedNewAccount(server, preferences) {
   const account = await createTestAccount(server, { ...preferences, setupComplete: false });
-  await account.writeEdits([buildCheckInEdit('2027-06-09T20:00Z', 'calm', 2)]);
   const [caregiver, applicant] = await createTestAccounts(server, 2);
   const pendingLinkId = await requestLink(account, applicant);
   await linkAccounts(account, caregiver);
@@ -52,7 +50,15 @@ async function downloadExport({ page, t }) {
   return (await download).path();
 }
 
-const blockChartScript = ({ page }) => page.route('**/bar-plot-*.js', (route) => route.abort());
+/** Makes the next screen throw when it focuses its heading. */
+function injectScreenCrash({ page }) {
+  return page.evaluate(() => {
+    HTMLHeadingElement.prototype.focus = () => {
+      delete HTMLHeadingElement.prototype.focus;
+      throw new Error('Injected crash');
+    };
+  });
+}
 
 export const FIRST_USE_STEPS = [
   openScreen('/welcome'),
@@ -110,11 +116,11 @@ export const FIRST_USE_STEPS = [
   openDialog('plans/purchase-button', 'plans.choose'),
   openScreen('/sync'),
   allowConsoleError(
-    /bar-plot/,
+    /Injected crash/,
     changeScreen(
       'screen crashed',
-      blockChartScript,
-      navigateTo('/emotions'),
+      injectScreenCrash,
+      navigateTo('/settings'),
       waitForText('shell.crashed.title'),
     ),
   ),
