@@ -14,7 +14,7 @@ import { useScreenFocus } from './use-screen-focus';
 const MAX_WIDTHS = { reading: 680, full: 1080 };
 const CONTENT_STYLE = { flexGrow: 1, paddingHorizontal: 16, paddingTop: 4, paddingBottom: 16 };
 /** Safari cannot scroll an area by keyboard unless it takes the focus or holds a control. */
-const SCROLL_TAB_INDEX = Platform.OS === 'web' ? 0 : undefined;
+export const SCROLL_TAB_INDEX = Platform.OS === 'web' ? 0 : undefined;
 
 interface ScreenProps {
   title: string;

@@ -4,6 +4,7 @@ import { ScrollView } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { getDefaultPreferences } from '../../data/subject/default-preferences';
 import { useDevice } from '../../device/device-context';
+import { SCROLL_TAB_INDEX } from '../../ui/screen';
 import { useTheme } from '../../ui/theme/theme';
 import { Logo } from '../accounts/logo';
 import { AppearanceProvider } from './appearance-provider';
@@ -13,6 +14,7 @@ function CenteredContent({ children }: { children: ReactNode }) {
   return (
     <SafeAreaView style={{ flex: 1, backgroundColor }}>
       <ScrollView
+        tabIndex={SCROLL_TAB_INDEX}
         contentContainerStyle={{
           flexGrow: 1,
           alignSelf: 'center',
