@@ -55,6 +55,12 @@ export function createMemoryQueries(committed: TableRows, overlay: TableRows): Q
     return Promise.resolve();
   }
 
+  function hasRow<Row>(table: Table<Row>, row: Row): boolean {
+    const key = getRowKey(table, row);
+    const changed = getRows(overlay, table.name);
+    return Boolean((changed.has(key) ? changed : getRows(committed, table.name)).get(key));
+  }
+
   const find: Queries['find'] = (table, filter, { orderBy, order, limit } = {}) => {
     const rows = selectRows(table, filter);
     if (orderBy)
@@ -74,6 +80,10 @@ export function createMemoryQueries(committed: TableRows, overlay: TableRows): Q
         tuples: JSON.stringify(rows.map((row) => tupleColumns.map((column) => row[column]))),
       }));
     },
+    insert: (table, rows) =>
+      rows.some((row) => hasRow(table, row))
+        ? Promise.reject(new Error(`duplicate key in table ${table.name}`))
+        : writeRows(table, rows, (row) => row),
     put: (table, rows) => writeRows(table, rows, (row) => row),
     update: (table, filter, patch) =>
       writeRows(table, selectRows(table, filter), (row) => ({ ...row, ...patch })),

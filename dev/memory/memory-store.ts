@@ -36,6 +36,7 @@ export function createMemoryStore(committed: TableRows, addJob: (job: JobRequest
     find: (table, filter, options) => runTransaction(({ find }) => find(table, filter, options)),
     findGroups: (table, filter, options) =>
       runTransaction(({ findGroups }) => findGroups(table, filter, options)),
+    insert: (table, rows) => runTransaction(({ insert }) => insert(table, rows)),
     put: (table, rows) => runTransaction(({ put }) => put(table, rows)),
     update: (table, filter, patch) => runTransaction(({ update }) => update(table, filter, patch)),
     remove: (table, filter) => runTransaction(({ remove }) => remove(table, filter)),

@@ -34,6 +34,15 @@ for (const name of ['in-memory', 'PostgreSQL']) {
       expect(await findKeys(filter)).toEqual(expected);
     });
 
+    test('insert adds a row', async () => {
+      await store.insert(table, [buildRow('d', 4)]);
+      expect(await store.find(table, { key: 'd' })).toEqual([buildRow('d', 4)]);
+    });
+
+    test('insert refuses an existing key', async () => {
+      await expect(store.insert(table, [buildRow('a', 4)])).rejects.toThrow('duplicate key');
+    });
+
     test('refuses an undefined filter value', async () => {
       await expect(findKeys({ key: undefined })).rejects.toThrow('undefined');
     });

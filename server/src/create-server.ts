@@ -5,6 +5,7 @@ import fastifySwagger from '@fastify/swagger';
 import fastifyWebsocket from '@fastify/websocket';
 import Fastify, { type FastifyInstance } from 'fastify';
 import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
+import * as z from 'zod';
 import { handleError } from './api/handle-error';
 import { buildLoggerOptions, type LogStream } from './api/logger-options';
 import { registerEndpoints } from './api/register-endpoints';
@@ -70,7 +71,9 @@ export async function createServer(options: ServerOptions): Promise<Server> {
   });
   const context: ServerContext = { ...dependencies, tables, log: app.log };
 
-  app.setValidatorCompiler(validatorCompiler);
+  app.setValidatorCompiler<z.ZodType>((route) =>
+    validatorCompiler({ ...route, schema: z.compile(route.schema) }),
+  );
   // Handlers are typed by the contract and the client validates each response.
   app.setSerializerCompiler(() => JSON.stringify);
   app.setErrorHandler(handleError);

@@ -36,15 +36,11 @@ export async function startSession(
   };
 }
 
-/** Throws `unauthorized` unless `token` is validly signed and names a live session. */
-export async function authenticateToken(
-  token: string,
+/** Throws `unauthorized` or `accountDeleted` if the session has ended. */
+export async function requireLiveSession(
+  { accountId, sessionId: id }: Identity,
   { store, clock, tokenSecret }: ServerContext,
-): Promise<Identity> {
-  const identity = verifyToken(token, tokenSecret);
-  if (!identity) throw new ApiError('unauthorized', 'Bearer token is missing or invalid');
-  const { accountId, sessionId: id } = identity;
-
+): Promise<void> {
   const now = clock.now();
   const [session] = await store.find(sessionsTable, {
     id,
@@ -58,5 +54,12 @@ export async function authenticateToken(
   if (now - session.lastSeenAt > LAST_SEEN_RESOLUTION_MS) {
     await store.update(sessionsTable, { id }, { lastSeenAt: now });
   }
+}
+
+/** Throws `unauthorized` unless `token` is validly signed and names a live session. */
+export async function authenticateToken(token: string, context: ServerContext): Promise<Identity> {
+  const identity = verifyToken(token, context.tokenSecret);
+  if (!identity) throw new ApiError('unauthorized', 'Bearer token is missing or invalid');
+  await requireLiveSession(identity, context);
   return identity;
 }

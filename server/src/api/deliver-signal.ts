@@ -2,14 +2,13 @@ import type { WebSocket } from '@fastify/websocket';
 import { isSessionEndedError } from '@steady/domain/api/errors';
 import { SOCKET_UNAUTHORIZED_CODE, type SignalPage } from '@steady/domain/api/socket';
 import type { Identity } from '../accounts/session-token';
-import { authenticateToken } from '../accounts/sessions';
+import { requireLiveSession } from '../accounts/sessions';
 import type { ServerContext } from '../context';
 import { pullSignalPage } from '../records/pull-page';
 import type { ServerSignal, WriteBatch } from '../store/store';
 
 export interface Connection extends Identity {
   socket: WebSocket;
-  token: string;
   /** Each delivery waits for this, so signals arrive in commit order. */
   lastDelivery?: Promise<void>;
 }
@@ -36,18 +35,18 @@ export function deliverSignal(
   let pagePull: Promise<SignalPage | undefined> | undefined;
 
   async function sendSignal(connection: Connection): Promise<void> {
-    const { socket, token, lastDelivery } = connection;
+    const { socket, lastDelivery } = connection;
     await lastDelivery;
     if (batch && receivesPage(connection, batch)) {
       pagePull ??= pullSignalPage(context.store, batch);
       // An operator can end a session in SQL, which sends no signal.
-      const [page] = await Promise.all([pagePull, authenticateToken(token, context)]);
+      const [page] = await Promise.all([pagePull, requireLiveSession(connection, context)]);
       socket.send(JSON.stringify({ ...signal, page }));
       return;
     }
     socket.send(JSON.stringify(signal));
     // The change may be the end of this session.
-    if (signal.topic === 'account') await authenticateToken(token, context);
+    if (signal.topic === 'account') await requireLiveSession(connection, context);
   }
 
   for (const connection of connections) {

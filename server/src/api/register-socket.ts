@@ -43,7 +43,7 @@ export async function registerSocket(
     await countRequest(accountId);
     if (socket.readyState !== socket.OPEN) return;
 
-    const connection = { socket, token, accountId, sessionId };
+    const connection = { socket, accountId, sessionId };
     const connections = connectionsByAccount.get(accountId) ?? new Set<Connection>();
     connectionsByAccount.set(accountId, connections.add(connection));
     socket.on('close', () => {

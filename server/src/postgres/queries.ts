@@ -52,22 +52,33 @@ function addFilter(
   };
 }
 
+/** JSON text needs only the escapes that JSON and SQL arrays share. node-postgres adds them slowly. */
+function toArrayLiteral(jsonTexts: unknown[]): string {
+  return `{${JSON.stringify(jsonTexts).slice(1, -1)}}`;
+}
+
 /** Binds one array for each column, so the statement is the same for any number of rows. */
-function buildUpsert(tableName: string, primaryKey: readonly string[], rows: Row[]): Statement {
+function buildInsert(tableName: string, rows: Row[]): Statement {
   const columns = Object.keys(rows[0] ?? {});
   const values: unknown[] = [];
   const sources = columns.map((column) => {
     const sample = rows.find((row) => (row[column] ?? null) !== null);
     if (!sample) return 'null';
     const cells = rows.map((row) => encodeValue(row[column]));
-    return `unnest(${bindValue(values, cells)}::${getSqlType(sample[column])}[])`;
+    const type = getSqlType(sample[column]);
+    return `unnest(${bindValue(values, type === 'json' ? toArrayLiteral(cells) : cells)}::${type}[])`;
   });
-  const names = columns.map(quoteName);
-  const text = `
-    insert into ${quoteName(tableName)} (${names.join()}) select ${sources.join()}
+  const target = `${quoteName(tableName)} (${columns.map(quoteName).join()})`;
+  return { text: `insert into ${target} select ${sources.join()}`, values };
+}
+
+function buildUpsert(tableName: string, primaryKey: readonly string[], rows: Row[]): Statement {
+  const insert = buildInsert(tableName, rows);
+  const names = Object.keys(rows[0] ?? {}).map(quoteName);
+  const text = `${insert.text}
     on conflict (${primaryKey.map(quoteName).join()})
     do update set ${names.map((name) => `${name} = excluded.${name}`).join()}`;
-  return { text, values };
+  return { ...insert, text };
 }
 
 function buildSelect<TableRow>(
@@ -98,6 +109,10 @@ export function createQueries(run: RunStatement): Queries {
         from (${select.text}) as found group by ${groupNames}`;
       const groups = await run({ ...select, text });
       return groups as RowGroup<NonNullable<typeof table.rowType>, (typeof groupColumns)[number]>[];
+    },
+
+    async insert(table, rows) {
+      if (rows.length > 0) await run(buildInsert(table.name, rows as Row[]));
     },
 
     async put(table, rows) {

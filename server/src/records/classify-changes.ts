@@ -1,11 +1,10 @@
+import type { SyncOutput } from '@steady/domain/api/records';
 import {
-  MAX_RECORD_LENGTH,
-  type RejectionReason,
-  type SyncOutput,
-} from '@steady/domain/api/records';
-import { getEntity, isEntityName } from '@steady/domain/entities/registry';
-import { computeSortKey } from '@steady/domain/records/range';
-import { indexRecords, isNewerStamp, type SyncRecord } from '@steady/domain/records/record';
+  formatRecordKey,
+  indexRecords,
+  isNewerStamp,
+  type SyncRecord,
+} from '@steady/domain/records/record';
 import { SECOND_MS } from '@steady/domain/time/clock';
 import type { RecordWrite } from './record-write';
 import type { RecordRow } from './tables';
@@ -13,18 +12,8 @@ import type { RecordRow } from './tables';
 /** Above the error of a device's clock offset, which one request's timeout bounds. */
 const FUTURE_STAMP_TOLERANCE_MS = 10 * SECOND_MS;
 
-export type ChangeAnswers = Pick<SyncOutput, 'rejected' | 'restamped' | 'deferred'>;
-
-interface ClassifiedChanges extends ChangeAnswers {
+interface ClassifiedChanges extends Pick<SyncOutput, 'restamped' | 'deferred'> {
   writes: RecordWrite[];
-}
-
-function validateChange(change: SyncRecord): SyncRecord | RejectionReason {
-  if (!isEntityName(change.entity)) return 'unknownEntity';
-  if (!change.data) return { ...change, sortKey: computeSortKey(change.entity, null) };
-  if (JSON.stringify(change.data).length > MAX_RECORD_LENGTH) return 'tooLarge';
-  const { success, data } = getEntity(change.entity).schema.safeParse(change.data);
-  return success ? { ...change, data, sortKey: computeSortKey(change.entity, data) } : 'invalid';
 }
 
 /** Maps each stamp in the future to a new one from `nextStamp` on. Their order is kept. */
@@ -36,7 +25,7 @@ function assignNewStamps(changes: SyncRecord[], nextStamp: number): Map<number, 
 }
 
 /**
- * Answers each pushed change on its own. One that lost to a later edit appears in no list.
+ * Answers each valid change on its own. One that lost to a later edit appears in no list.
  * `knownVersion` is how far the device had pulled when it sent them.
  */
 export function classifyChanges(
@@ -48,17 +37,14 @@ export function classifyChanges(
   const storedByKey = indexRecords(stored);
   const nextStamp = Math.max(now, ...stored.map(({ updatedAt }) => updatedAt + 1));
   const newStamps = assignNewStamps(changes, nextStamp);
-  const result: ClassifiedChanges = { writes: [], rejected: [], restamped: [], deferred: [] };
+  const result: ClassifiedChanges = { writes: [], restamped: [], deferred: [] };
 
-  for (const [key, change] of indexRecords(changes)) {
-    const { entity, id } = change;
-    const record = validateChange(change);
-    const previous = storedByKey.get(key);
-    const newStamp = newStamps.get(change.updatedAt);
+  for (const record of changes) {
+    const { entity, id } = record;
+    const previous = storedByKey.get(formatRecordKey(record));
+    const newStamp = newStamps.get(record.updatedAt);
 
-    if (typeof record === 'string') {
-      result.rejected.push({ entity, id, reason: record });
-    } else if (newStamp !== undefined) {
+    if (newStamp !== undefined) {
       // Stamping it here instead would let a repeated request overwrite a later edit.
       result.restamped.push({ entity, id, updatedAt: newStamp });
     } else if (!isNewerStamp(record, previous)) {

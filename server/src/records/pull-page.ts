@@ -10,9 +10,10 @@ import { DAY_MS } from '@steady/domain/time/clock';
 import type { Filter, Queries, WriteBatch } from '../store/store';
 import { recordsTable, type PersonRow, type RecordRow } from './tables';
 
-const MIN_PAGE_RECORD_COUNT = PAGE_VERSION_SPAN / 2;
+/** Keeps the first of several pages short, because Today and the next requests wait for it. */
+const FIRST_VERSION_SPAN = 100;
 const RECENT_WINDOW_MS = 4 * DAY_MS;
-const MAX_RECENT_RECORD_COUNT = 5000;
+const MAX_RECENT_RECORD_COUNT = 7000;
 // A socket's messages are not compressed, and a long one would delay an alert's signal.
 export const MAX_SIGNAL_RECORD_COUNT = 20;
 export const MAX_SIGNAL_PAGE_LENGTH = 16 * 1024;
@@ -33,16 +34,20 @@ export async function pullPage(
   afterVersion: number,
   now: number,
 ): Promise<RecordPage> {
+  const startsLongPull = afterVersion === 0 && latestVersion > PAGE_VERSION_SPAN;
+  let spanLength = startsLongPull ? FIRST_VERSION_SPAN : PAGE_VERSION_SPAN;
+  const minRecordCount = spanLength / 2;
   const groups = [];
   let recordCount = 0;
   let version = Math.min(afterVersion, latestVersion);
   // A span of versions bounds each query's work under any plan, which ORDER BY with LIMIT does not.
   // Edits and purges leave gaps, so a page can take several spans.
-  while (version < latestVersion && recordCount < MIN_PAGE_RECORD_COUNT) {
-    const span = { gt: version, lte: Math.min(version + PAGE_VERSION_SPAN, latestVersion) };
+  while (version < latestVersion && recordCount < minRecordCount) {
+    const span = { gt: version, lte: Math.min(version + spanLength, latestVersion) };
     groups.push(...(await findRecordGroups(queries, { ownerId, version: span })));
     recordCount = groups.reduce((sum, { rowCount }) => sum + rowCount, 0);
     version = span.lte;
+    spanLength = PAGE_VERSION_SPAN;
   }
 
   if (afterVersion === 0 && version < latestVersion) {

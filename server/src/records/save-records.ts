@@ -8,7 +8,13 @@ import { applyLocationRules } from '../location/apply-location-rules';
 import type { Transaction, WriteBatch } from '../store/store';
 import type { WriteState } from './load-write-state';
 import type { RecordWrite, WriteOrigin } from './record-write';
-import { checkpointsTable, peopleTable, recordsTable, type PersonRow } from './tables';
+import {
+  checkpointsTable,
+  peopleTable,
+  recordsTable,
+  type PersonRow,
+  type RecordRow,
+} from './tables';
 
 function isVisibleWrite(access: Access, { record, previous }: RecordWrite): boolean {
   const entity = record.entity as EntityName;
@@ -48,17 +54,17 @@ export async function saveRecords(
   };
   const updatedOwner = { ...owner, ...batch.cursor };
   const readerIds = [ownerId, ...listSignaledCaregiverIds(links, writes)];
+  const newRows: RecordRow[] = [];
+  const changedRows: RecordRow[] = [];
+  for (const [index, { record, previous }] of writes.entries()) {
+    const rows = previous ? changedRows : newRows;
+    rows.push({ ownerId, version: owner.version + index + 1, ...record });
+  }
   await Promise.all([
-    transaction.put(
-      recordsTable,
-      writes.map(({ record }, index) => ({
-        ownerId,
-        version: owner.version + index + 1,
-        ...record,
-      })),
-    ),
+    transaction.insert(recordsTable, newRows),
+    transaction.put(recordsTable, changedRows),
     transaction.put(peopleTable, [updatedOwner]),
-    transaction.put(checkpointsTable, [{ ownerId, checkpoint, createdAt: now }]),
+    transaction.insert(checkpointsTable, [{ ownerId, checkpoint, createdAt: now }]),
     transaction.notify(readerIds, { topic: 'records', ownerId, checkpoint, batch }),
     announceWrites(transaction, origin, links, writes),
   ]);

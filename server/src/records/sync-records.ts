@@ -1,19 +1,21 @@
-import type { SyncCursor } from '@steady/domain/api/records';
+import { setImmediate } from 'node:timers/promises';
+import type { SyncCursor, SyncOutput } from '@steady/domain/api/records';
 import type { SyncRecord } from '@steady/domain/records/record';
 import { MINUTE_MS } from '@steady/domain/time/clock';
 import { requireFullAccess } from '../access/resolve-access';
 import type { Handler } from '../api/handler';
 import { findDoseConflicts, recordDoseConflicts } from '../family/record-dose-conflicts';
 import type { Store } from '../store/store';
-import { classifyChanges, type ChangeAnswers } from './classify-changes';
+import { classifyChanges } from './classify-changes';
 import { loadWriteState } from './load-write-state';
 import { getPersonLockKey, INITIAL_CHECKPOINT, requirePerson } from './people';
 import { pullPage } from './pull-page';
 import type { WriteOrigin } from './record-write';
 import { saveRecords } from './save-records';
 import { checkpointsTable, peopleTable, type PersonRow } from './tables';
+import { validateChanges } from './validate-changes';
 
-interface PushResult extends ChangeAnswers {
+interface PushResult extends Pick<SyncOutput, 'rejected' | 'restamped' | 'deferred'> {
   ownerBefore: PersonRow;
   owner: PersonRow;
 }
@@ -32,13 +34,14 @@ async function pushChanges(
   }
   return store.transaction([getPersonLockKey(ownerId)], async (transaction) => {
     await requireFullAccess(transaction, actorId, ownerId);
-    const {
-      owner: ownerBefore,
-      links,
-      stored,
-    } = await loadWriteState(transaction, ownerId, changes);
+    const [{ owner: ownerBefore, links, stored }, { records, rejected }] = await Promise.all([
+      loadWriteState(transaction, ownerId, changes),
+      // Once the queries have been sent, so that PostgreSQL works meanwhile.
+      setImmediate(changes).then(validateChanges),
+    ]);
     const knownVersion = cursor?.version ?? 0;
-    const { writes, ...answers } = classifyChanges(changes, stored, knownVersion, now);
+    const { writes, restamped, deferred } = classifyChanges(records, stored, knownVersion, now);
+    const answers = { rejected, restamped, deferred };
     const unseenRecords = stored.filter(({ version }) => version > knownVersion);
     const conflicts = await findDoseConflicts(transaction, ownerId, changes, unseenRecords);
     const owner = await saveRecords(

@@ -59,6 +59,8 @@ export interface Queries {
     filter: NoInfer<Filter<Row>>,
     options: GroupOptions<NoInfer<Row>, GroupColumn>,
   ) => Promise<RowGroup<Row, GroupColumn>[]>;
+  /** Faster than `put`. It fails if a primary key exists. */
+  insert: <Row>(table: Table<Row>, rows: NoInfer<readonly Row[]>) => Promise<void>;
   /** Inserts, or replaces by primary key. */
   put: <Row>(table: Table<Row>, rows: NoInfer<readonly Row[]>) => Promise<void>;
   /** Changes existing rows only, so it cannot recreate a row that was just removed. */

@@ -4,6 +4,10 @@ import type { SqlConnection } from '../../device/databases/types';
 export type Execute = SqlConnection['execute'];
 
 export interface Database extends SqlConnection {
+  /** Like `transaction` for reads that one batch follows, in two fewer calls to the SQLite thread. */
+  runExclusive: <Result>(
+    work: (connection: Omit<SqlConnection, 'close'>) => Promise<Result>,
+  ) => Promise<Result>;
   /** `work` must use the `execute` that it is given; the outer one would deadlock. */
   transaction: <Result>(work: (execute: Execute) => Promise<Result>) => Promise<Result>;
 }
@@ -29,11 +33,13 @@ export function createDatabase(connection: SqlConnection): Database {
   const enqueue = pLimit(1);
   const execute: Execute = (sql, parameters) =>
     runOperation(() => connection.execute(sql, parameters));
+  const executeBatch: SqlConnection['executeBatch'] = (statements) =>
+    runOperation(() => connection.executeBatch(statements));
 
   return {
     execute: (sql, parameters) => enqueue(() => execute(sql, parameters)),
-    executeBatch: (statements) =>
-      enqueue(() => runOperation(() => connection.executeBatch(statements))),
+    executeBatch: (statements) => enqueue(() => executeBatch(statements)),
+    runExclusive: (work) => enqueue(() => work({ execute, executeBatch })),
     transaction: (work) =>
       enqueue(async () => {
         await execute('BEGIN IMMEDIATE');
@@ -57,6 +63,7 @@ export function createUnavailableDatabase(cause: unknown): Database {
   return {
     execute: rejectAccess,
     executeBatch: rejectAccess,
+    runExclusive: rejectAccess,
     transaction: rejectAccess,
     close: () => Promise.resolve(),
   };

@@ -6,7 +6,7 @@ import { loadReferencedImageIds } from '@steady/domain/images/image-references';
 import { splitIntoBatches } from '@steady/domain/split-into-batches';
 import { runInSlices } from '@steady/domain/time/pausable';
 import type { Execute } from '../database/database';
-import { decodeRow, selectRows, upsertRecords } from '../records/record-rows';
+import { buildUpserts, decodeRow, selectRows } from '../records/record-rows';
 import type { Workspace } from '../session/workspace';
 
 const RECORDS_PER_STATEMENT = 2000;
@@ -76,7 +76,7 @@ export async function restorePerson(
   }
   await database.transaction(async (execute) => {
     for (const batch of splitIntoBatches(plan.records, RECORDS_PER_STATEMENT)) {
-      await upsertRecords(execute, ownerId, batch, 'pending');
+      for (const upsert of buildUpserts(ownerId, batch, 'pending')) await execute(...upsert);
     }
   });
   records.announceChange(ownerId, plan.records, 'edit');

@@ -76,14 +76,10 @@ export function buildUpsert(
   ];
 }
 
-/** `execute` must be a transaction's, because each group of records takes a statement. */
-export async function upsertRecords(
-  execute: Execute,
+export function buildUpserts(
   ownerId: string,
   records: SyncRecord[],
   syncState: 'pending' | 'synced',
-): Promise<void> {
-  for (const group of encodeRecordGroups(records)) {
-    await execute(...buildUpsert(ownerId, group, syncState));
-  }
+): SqlStatement[] {
+  return encodeRecordGroups(records).map((group) => buildUpsert(ownerId, group, syncState));
 }

@@ -5,11 +5,12 @@ import type { RecordReader } from '@steady/domain/records/reader';
 import { indexRecords, type SyncRecord } from '@steady/domain/records/record';
 import { decodeRecordGroup, type RecordGroup } from '@steady/domain/records/record-group';
 import { splitIntoBatches } from '@steady/domain/split-into-batches';
+import type { SqlStatement } from '../../device/databases/types';
 import type { Database, Execute } from '../database/database';
 import { createEmitter } from '../observable';
 import { hasAccountRecords } from '../session/data-loss';
 import { createLocalReader } from './local-reader';
-import { decodeRow, selectRowsByKey, upsertRecords, type RecordRow } from './record-rows';
+import { buildUpserts, decodeRow, selectRowsByKey, type RecordRow } from './record-rows';
 import { createUnreadableRecords } from './unreadable-records';
 
 /** An import is validated in batches, so that the screen responds between them. */
@@ -73,7 +74,7 @@ export function createRecordStore(
     }
   }
 
-  async function writeBatch(
+  async function buildEditedRecords(
     execute: Execute,
     ownerId: string,
     edits: UncheckedEdit[],
@@ -83,9 +84,7 @@ export function createRecordStore(
     await requireLocalCopies(execute, ownerId, edits, rows);
     // A damaged unsent row has no fields to keep, but the new stamp must still exceed its own.
     const stored = rows.map((row) => decodeRow(row) ?? { ...row, data: {} });
-    const records = buildRecords(edits, stored, author);
-    await upsertRecords(execute, ownerId, records, 'pending');
-    return records;
+    return buildRecords(edits, stored, author);
   }
 
   /**
@@ -97,13 +96,17 @@ export function createRecordStore(
     edits: readonly UncheckedEdit[],
     minStamp = 0,
   ): Promise<void> {
-    const written = await database.transaction(async (execute) => {
+    const written = await database.runExclusive(async ({ execute, executeBatch }) => {
       const author = getAuthor(ownerId);
       const now = Math.max(author.now, minStamp);
       const records: SyncRecord[] = [];
+      const statements: SqlStatement[] = [];
       for (const batch of splitIntoBatches([...indexRecords(edits).values()], EDITS_PER_BATCH)) {
-        records.push(...(await writeBatch(execute, ownerId, batch, { ...author, now })));
+        const edited = await buildEditedRecords(execute, ownerId, batch, { ...author, now });
+        records.push(...edited);
+        statements.push(...buildUpserts(ownerId, edited, 'pending'));
       }
+      await executeBatch(statements);
       return records;
     });
     announceChange(ownerId, written, 'edit');

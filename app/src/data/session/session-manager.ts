@@ -9,7 +9,7 @@ import {
 import { eraseDatabase, migrateSchema } from '../database/schema';
 import { createObservable } from '../observable';
 import { restoreLock } from '../profiles/lock-backup';
-import { upsertRecords } from '../records/record-rows';
+import { buildUpserts } from '../records/record-rows';
 import { dataLossValue } from './data-loss';
 import {
   clearSession,
@@ -69,9 +69,7 @@ export function createSessionManager(device: Device) {
       }
       if (grant) {
         await serverClock.calibrate(grant.serverTime, serverClock.now());
-        await database.transaction((execute) =>
-          upsertRecords(execute, workspace.personId, grant.records, 'synced'),
-        );
+        await database.executeBatch(buildUpserts(workspace.personId, grant.records, 'synced'));
       }
       return { status: 'open', session, workspace, hasStorage: true };
     } catch (error) {

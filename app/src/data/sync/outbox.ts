@@ -9,7 +9,7 @@ import { groupBy } from '@steady/domain/group-by';
 import { restampRecord } from '@steady/domain/records/edits';
 import { formatRecordKey, type RecordKey, type SyncRecord } from '@steady/domain/records/record';
 import type { SqlStatement } from '../../device/databases/types';
-import type { Database } from '../database/database';
+import type { Database, Execute } from '../database/database';
 
 // The outbox is the set of records whose `sync_state` is not 'synced'.
 
@@ -55,21 +55,21 @@ export function buildRequeue(ownerId: string): SqlStatement {
 }
 
 export async function markRejected(
-  database: Database,
+  execute: Execute,
   ownerId: string,
   record: SyncRecord,
   reason: RejectionReason,
 ): Promise<void> {
-  await database.execute(...buildStateUpdate(ownerId, [record], reason));
+  await execute(...buildStateUpdate(ownerId, [record], reason));
 }
 
 /** The oldest pending records that fit in one request. */
 export async function takePendingBatch(
-  database: Database,
+  execute: Execute,
   ownerId: string,
   maxCount: number,
 ): Promise<SyncRecord[]> {
-  const rows = await database.execute<{ json: string }>(
+  const rows = await execute<{ json: string }>(
     // The first condition on sync_state selects the partial index.
     `SELECT json_object('entity', entity, 'id', id, 'data', json(data), 'updatedAt', updated_at,
        'updatedBy', updated_by, 'deviceId', device_id, 'sortKey', sort_key) AS json
@@ -83,7 +83,7 @@ export async function takePendingBatch(
   for (const { json } of rows) {
     const record = JSON.parse(json) as SyncRecord;
     if (json.length > MAX_RECORD_LENGTH) {
-      await markRejected(database, ownerId, record, 'tooLarge');
+      await markRejected(execute, ownerId, record, 'tooLarge');
       continue;
     }
     batchLength += json.length;

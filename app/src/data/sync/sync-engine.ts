@@ -2,6 +2,7 @@ import { getErrorCode } from '@steady/domain/api/errors';
 import { isSameCursor, type SyncCursor } from '@steady/domain/api/records';
 import type { SignalPage } from '@steady/domain/api/socket';
 import { StorageError } from '../database/database';
+import { resumeWalCheckpoints } from '../database/wal-checkpoints';
 import { createEmitter, createObservable } from '../observable';
 import { createBatchLimit } from './batch-limit';
 import { storePage } from './store-page';
@@ -47,6 +48,12 @@ export function createSyncEngine(options: SyncEngineOptions) {
     options.syncImages(options.listOwnerIds()).catch(() => undefined);
   }
 
+  function endHistoryPull(): void {
+    pullProgress.set(null);
+    // If this fails, SQLite runs the checkpoint after a later commit.
+    resumeWalCheckpoints(options.database).catch(() => undefined);
+  }
+
   async function syncAllOwners(): Promise<SyncStatus> {
     cursorsByOwner.clear();
     await options.commands.sendCommands(options.callApi);
@@ -70,7 +77,7 @@ export function createSyncEngine(options: SyncEngineOptions) {
     queuedRun ??= lastRun.then(async () => {
       queuedRun = null;
       const result = await syncAllOwners().catch(getFailureStatus);
-      pullProgress.set(null);
+      if (pullProgress.get() !== null) endHistoryPull();
       status.set(result);
       runEnds.emit(result);
       return result;

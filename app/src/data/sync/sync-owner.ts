@@ -2,7 +2,8 @@ import { getErrorCode } from '@steady/domain/api/errors';
 import { isSameCursor, type SyncCursor, type SyncOutput } from '@steady/domain/api/records';
 import type { SyncRecord } from '@steady/domain/records/record';
 import type { CallApi } from '../api/api-client';
-import type { Database } from '../database/database';
+import type { Database, Execute } from '../database/database';
+import { deferWalCheckpoints } from '../database/wal-checkpoints';
 import type { RecordStore } from '../records/record-store';
 import type { BatchLimit } from './batch-limit';
 import type { CommandQueue } from './command-queue';
@@ -17,6 +18,14 @@ export interface SyncDependencies {
   commands: CommandQueue;
   serverClock: ServerClock;
   callApi: CallApi;
+}
+
+async function readCursor(execute: Execute, ownerId: string): Promise<SyncCursor | null> {
+  const [cursor = null] = await execute<SyncCursor>(
+    'SELECT version, checkpoint FROM sync_cursors WHERE owner_id = ?',
+    [ownerId],
+  );
+  return cursor;
 }
 
 /** Pushes an owner's outbox and pulls their records until both are exhausted. Resolves to the cursor. */
@@ -57,7 +66,7 @@ export async function syncOwner(
       // This throws if the server refuses the request even without the change.
       await requestPage(cursor, []);
       const reason = code === 'tooLarge' ? code : 'invalid';
-      await markRejected(database, ownerId, firstChange, reason);
+      await markRejected(database.execute, ownerId, firstChange, reason);
       return null;
     }
   }
@@ -65,6 +74,7 @@ export async function syncOwner(
   /** Stores `firstPage` and every page after it. Resolves to the last cursor. */
   async function storePages(firstPage: SyncOutput, sent: SyncRecord[]): Promise<SyncCursor> {
     const fetchNextPage = createPagePrefetcher(fetchPage);
+    if (firstPage.cursor.version < firstPage.latestVersion) await deferWalCheckpoints(database);
     let page = firstPage;
     let unsettled = sent;
     while (page.cursor.version < page.latestVersion) {
@@ -86,16 +96,18 @@ export async function syncOwner(
     await database.execute('UPDATE sync_cursors SET version = 0 WHERE owner_id = ?', [ownerId]);
     ownerIdsToRepair.delete(ownerId);
   }
-  let [cursor = null] = await database.execute<SyncCursor>(
-    'SELECT version, checkpoint FROM sync_cursors WHERE owner_id = ?',
-    [ownerId],
+  // Exclusive access lets both reads reach the SQLite thread together.
+  let [cursor, changes] = await database.runExclusive(({ execute }) =>
+    Promise.all([
+      readCursor(execute, ownerId),
+      takePendingBatch(execute, ownerId, batchLimit.get()),
+    ]),
   );
-  let changes = await takePendingBatch(database, ownerId, batchLimit.get());
   for (;;) {
     const page = await pushBatch(cursor, changes);
     if (page && changes.length === 0 && isSameCursor(page.cursor, cursor)) return page.cursor;
     if (page) cursor = await storePages(page, changes);
-    changes = await takePendingBatch(database, ownerId, batchLimit.get());
+    changes = await takePendingBatch(database.execute, ownerId, batchLimit.get());
     if (page && cursor && changes.length === 0) return cursor;
   }
 }
