@@ -70,6 +70,23 @@ test("the dashboard names today's next dose", async () => {
   expect(await screen.findByText(/^Next dose: 0?8:20/)).toBeOnTheScreen();
 });
 
+test('the dashboard says that a dose was marked twice', async () => {
+  const worker = await createTestAccount(server, { role: 'caregiver' });
+  const eva = await createLinkedRecipient(worker, 'Eva', ['recordDoses']);
+  const dose = { medicationId: 'vitamin', slotId: 'vitamin-slot', date: '2027-06-10' };
+  const buildMarkEdit = () => ({
+    entity: 'doseRecord',
+    id: 'vitamin-slot_2027-06-10',
+    data: { ...dose, status: 'taken', at: server.clock.now() },
+  });
+  await eva.writeEdits([VITAMIN_EDIT, buildMarkEdit()]);
+  await worker.callApi('writeRecords', { ownerId: eva.id, edits: [buildMarkEdit()], seenUntil: 0 });
+
+  await renderApp(createPhone(server), { account: worker, path: `/people/${eva.id}` });
+
+  expect(await screen.findByText('One dose was marked twice')).toBeOnTheScreen();
+});
+
 test('a nickname ends the warning about two people with one name', async () => {
   const worker = await createTestAccount(server, { role: 'caregiver' });
   const eva = await createLinkedRecipient(worker, 'Eva', []);

@@ -3,6 +3,7 @@ import { useSubject } from '../../data/subject/subject';
 import { TwoColumns } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
 import { RecentUpdates } from '../alerts/recent-updates';
+import { DoseConflictPanels } from '../family/dose-conflicts';
 import { UnmarkedDoses } from '../health/doses/unmarked-doses';
 import { DashboardSections } from '../insights/dashboard-sections';
 import { DashboardLinks } from './dashboard-links';
@@ -27,6 +28,7 @@ export function DashboardScreen() {
       <TwoColumns
         first={
           <>
+            <DoseConflictPanels dayCount={1} />
             <UnmarkedDoses />
             <DashboardSections />
           </>

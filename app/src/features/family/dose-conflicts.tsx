@@ -16,8 +16,9 @@ const RECENT_DAY_COUNT = 7;
 
 type DoseConflict = RecordOf<'doseConflict'>;
 
-export function useRecentDoseConflicts(): DoseConflict[] {
-  const from = addDays(useSubjectDay().today, -RECENT_DAY_COUNT);
+/** The conflicts of today and of the `dayCount` days before. */
+export function useRecentDoseConflicts(dayCount = RECENT_DAY_COUNT): DoseConflict[] {
+  const from = addDays(useSubjectDay().today, -dayCount);
   return getReadValue(useRecords('doseConflict', { from, order: 'desc' })) ?? [];
 }
 
@@ -51,8 +52,8 @@ export function DoseConflictPanel({ conflict }: { conflict: DoseConflict }) {
 }
 
 /** For a linked person, whose conflicts never reach this device's banner. */
-export function DoseConflictPanels() {
-  return useRecentDoseConflicts().map((conflict) => (
+export function DoseConflictPanels({ dayCount }: { dayCount?: number }) {
+  return useRecentDoseConflicts(dayCount).map((conflict) => (
     <DoseConflictPanel key={conflict.id} conflict={conflict} />
   ));
 }
