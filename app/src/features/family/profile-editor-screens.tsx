@@ -4,6 +4,8 @@ import { LANGUAGES } from '@steady/domain/fields';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { createProfile } from '../../data/profiles/create-profile';
+import { loadDevicePeople } from '../../data/profiles/device-people';
+import { useScopedQuery } from '../../data/queries/use-scoped-query';
 import { useWorkspace } from '../../data/session/session-context';
 import { useViewer } from '../../data/subject/viewer';
 import { useDevice } from '../../device/device-context';
@@ -11,17 +13,14 @@ import { Button } from '../../ui/button';
 import { ChoiceField } from '../../ui/fields/choice-field';
 import { TextField } from '../../ui/fields/text-field';
 import { navigateBack } from '../../ui/navigation';
+import { ReadGate } from '../../ui/read-gate';
 import { Screen } from '../../ui/screen';
 import { DraftNotice } from '../forms/draft-notice';
 import { useDraftForm } from '../forms/use-draft-form';
 import { PictureField } from '../pictures/picture-field';
-import type { PictureName } from '../pictures/picture-names';
 import { ProfileRoute } from './profile-route';
-import { useProfileIds } from './use-person';
+import { findUnusedPicture } from './unused-picture';
 import { useUniqueNameSchema } from './use-unique-name-schema';
-
-/** Each new profile starts with the next one, so that siblings' pictures differ. */
-const DEFAULT_PICTURES: PictureName[] = ['fox', 'panda', 'turtle', 'penguin', 'sauropod', 'rocket'];
 
 interface ProfileEditorProps {
   /** Absent for a new profile. */
@@ -72,19 +71,25 @@ export function NewProfileScreen() {
   const workspace = useWorkspace();
   const device = useDevice();
   const { language } = useViewer().preferences;
-  const name = DEFAULT_PICTURES[useProfileIds().length] ?? 'star';
+  const read = useScopedQuery(['local', null, 'unusedPicture'], () =>
+    loadDevicePeople(workspace).then(findUnusedPicture),
+  );
 
   async function saveProfile(details: ProfileDetails): Promise<void> {
     router.replace(`/family/${await createProfile(workspace, device, details)}`);
   }
 
   return (
-    <ProfileEditor
-      title={t('family.list.add')}
-      draftName="newProfile"
-      initialValues={{ displayName: '', picture: { kind: 'bundled', name }, language }}
-      onSave={saveProfile}
-    />
+    <ReadGate title={t('family.list.add')} read={read}>
+      {(name) => (
+        <ProfileEditor
+          title={t('family.list.add')}
+          draftName="newProfile"
+          initialValues={{ displayName: '', picture: { kind: 'bundled', name }, language }}
+          onSave={saveProfile}
+        />
+      )}
+    </ReadGate>
   );
 }
 

@@ -1,5 +1,6 @@
+import { hasDuplicateName } from '@steady/domain/circle/duplicate-names';
 import type * as z from 'zod';
-import { isNameInUse } from '../../data/profiles/is-name-in-use';
+import { loadDevicePeople } from '../../data/profiles/device-people';
 import { useWorkspace } from '../../data/session/session-context';
 
 /** Refuses the name of anyone else on this device, because a reminder shows only a name. */
@@ -9,7 +10,11 @@ export function useUniqueNameSchema<Schema extends z.ZodType<{ displayName: stri
 ): Schema {
   const workspace = useWorkspace();
   return schema.refine(
-    async ({ displayName }) => !(await isNameInUse(workspace, displayName, personId)),
+    async ({ displayName }) =>
+      !hasDuplicateName(
+        { id: personId ?? '', name: displayName },
+        await loadDevicePeople(workspace),
+      ),
     { path: ['displayName'], params: { messageKey: 'family.editor.nameInUse' } },
   );
 }
