@@ -87,6 +87,17 @@ test('the dashboard says that a dose was marked twice', async () => {
   expect(await screen.findByText('One dose was marked twice')).toBeOnTheScreen();
 });
 
+test('the dashboard gives the time of a person in another zone', async () => {
+  const worker = await createTestAccount(server, { role: 'caregiver' });
+  const eva = await createLinkedRecipient(worker, 'Eva', ['health']);
+  const data = { zone: 'Asia/Tokyo', from: server.clock.now() + 60_000 };
+  await eva.writeEdits([{ entity: 'zoneChange', id: 'move', data }]);
+
+  await renderApp(createPhone(server), { account: worker, path: `/people/${eva.id}` });
+
+  expect(await screen.findByText(/^Eva has another time zone. It is 14:0/)).toBeOnTheScreen();
+});
+
 test('a nickname ends the warning about two people with one name', async () => {
   const worker = await createTestAccount(server, { role: 'caregiver' });
   const eva = await createLinkedRecipient(worker, 'Eva', []);

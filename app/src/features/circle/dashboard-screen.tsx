@@ -2,8 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { useSubject } from '../../data/subject/subject';
 import { TwoColumns } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
+import { Text } from '../../ui/text';
 import { RecentUpdates } from '../alerts/recent-updates';
 import { DoseConflictPanels } from '../family/dose-conflicts';
+import { useOtherZoneText } from '../family/use-other-zone-text';
 import { UnmarkedDoses } from '../health/doses/unmarked-doses';
 import { DashboardSections } from '../insights/dashboard-sections';
 import { DashboardLinks } from './dashboard-links';
@@ -11,6 +13,12 @@ import { useLinkedPerson } from './linked-person-context';
 import { DuplicateNameNotice, NicknameButton } from './nickname-controls';
 import { UnlinkButton } from './unlink-button';
 import { useFormatAge } from './use-format-age';
+
+/** Every time on the person's screens is in their zone. */
+function OtherZoneNote({ name }: { name: string }) {
+  const text = useOtherZoneText(name);
+  return text !== null && <Text variant="strong">{text}</Text>;
+}
 
 export function DashboardScreen() {
   const { t } = useTranslation();
@@ -24,6 +32,7 @@ export function DashboardScreen() {
 
   return (
     <Screen width="full" title={name} subtitle={subtitle}>
+      <OtherZoneNote name={name} />
       {!viewAs && person.isNameDuplicate && <DuplicateNameNotice person={person} />}
       <TwoColumns
         first={
