@@ -44,10 +44,10 @@ export const circle: Translation<typeof en.circle> = {
   },
   nickname: {
     choose: 'Elegir un nombre que solo veo yo',
-    field: 'Tu nombre para {{name}}',
+    field: 'Cómo llamas a {{name}}',
     hint: 'Por ejemplo, añade un apellido. También se usa en tus notificaciones. Déjalo vacío para usar su propio nombre.',
     duplicateTitle: 'Apoyas a más de una persona que se llama {{name}}',
-    duplicateText: 'Comprueba que es la persona correcta antes de marcar o cambiar algo.',
+    duplicateText: 'Comprueba que sea la persona correcta antes de marcar o cambiar algo.',
   },
   invite: {
     title: 'Invitar a una persona de apoyo',
@@ -171,7 +171,7 @@ export const circle: Translation<typeof en.circle> = {
   },
   unsent: {
     title: 'Aún no tiene efecto',
-    banner: 'Un cambio en lo que compartes aún no se aplicó.',
+    banner: 'Un cambio en lo que compartes aún no se ha aplicado.',
     open: 'Ver detalles',
     reduction: '{{name}} todavía tiene los permisos que quitaste.',
     unlink: 'El vínculo con {{name}} sigue activo.',
