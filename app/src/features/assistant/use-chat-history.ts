@@ -2,7 +2,7 @@ import type { RecordOf } from '@steady/domain/records/record';
 import { mapRead } from '../../data/queries/read';
 import { usePagedRecords } from '../../data/queries/use-paged-records';
 
-const PAGE_SIZE = 40;
+const PAGE_SIZE = 20;
 
 export type StoredMessage = RecordOf<'chatMessage'>;
 
