@@ -34,7 +34,7 @@ export interface FindOptions<Row> {
   limit?: number;
 }
 
-export interface GroupOptions<Row, GroupColumn> {
+interface GroupOptions<Row, GroupColumn> {
   groupColumns: readonly GroupColumn[];
   tupleColumns: readonly Column<Row>[];
   /** The most rows in all groups together. */
