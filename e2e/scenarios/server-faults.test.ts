@@ -12,10 +12,11 @@ import {
 } from '../support/deployment';
 import { linkAccounts } from '../support/links';
 import { startTcpProxy } from '../support/tcp-proxy';
-import { openAccountSocket } from '../support/test-socket';
+import { collectSignals, openAccountSocket } from '../support/test-socket';
 
 const WRITE_INTERVAL_MS = 100;
 const MAX_WRITE_COUNT = 300;
+const LOST_RESULT_COUNT = 5;
 const STALL_DURATION_MS = 9000;
 
 async function createLinkedPair(deployment, server) {
@@ -92,7 +93,7 @@ describe.runIf(HAS_POSTGRES)('PostgreSQL and built servers', DEPLOYMENT_TEST_OPT
   test('signals, jobs and writes resume after a database restart', async ({ onTestFinished }) => {
     const { deployment, server, owner, caregiver } = await startSingleServer(onTestFinished);
     const listLostIds = await startWriteLoad(server, owner);
-    const { signals } = await openAccountSocket(server, owner);
+    const signals = await collectSignals(server, owner, onTestFinished);
     server.smtp.stallTraffic();
     await sendTestAlert(server, owner);
     await waitUntil(server.smtp.hasConnections);
@@ -109,6 +110,28 @@ describe.runIf(HAS_POSTGRES)('PostgreSQL and built servers', DEPLOYMENT_TEST_OPT
     await waitUntil(() => new Set(signals.map(({ topic }) => topic)).size === 2);
     await waitUntil(() => deployment.listEmails(caregiver).length > 0);
     expect(await listLostIds()).toEqual([]);
+  });
+
+  test('jobs resume after an outage loses several job results', async ({ onTestFinished }) => {
+    const { deployment, server, owner, caregiver } = await startSingleServer(onTestFinished);
+    const countEmails = () => deployment.listEmails(caregiver).length;
+    server.smtp.stallTraffic();
+    await sendTestAlert(server, owner);
+    await waitUntil(server.smtp.hasConnections);
+    // This job is still running when the others end.
+    server.smtp.blackholeConnections();
+    for (let index = 0; index < LOST_RESULT_COUNT; index++) await sendTestAlert(server, owner);
+    await waitUntil(() => server.smtp.countConnections() > LOST_RESULT_COUNT);
+
+    server.database.refuseConnections();
+    server.smtp.resumeTraffic();
+    await waitUntil(() => countEmails() === LOST_RESULT_COUNT);
+    await waitUntil(() => server.smtp.countConnections() <= 1);
+    server.smtp.refuseConnections();
+    server.smtp.resumeTraffic();
+    server.database.resumeTraffic();
+
+    await waitUntil(() => countEmails() > LOST_RESULT_COUNT);
   });
 
   test('a stalled database gets a 503 and loses no write', async ({ onTestFinished }) => {

@@ -37,6 +37,8 @@ export async function startTcpProxy(getTarget) {
   return {
     port: server.address().port,
     hasConnections: () => sockets.size > 0,
+    /** Each connection has a client socket and an upstream socket. */
+    countConnections: () => sockets.size / 2,
     refuseConnections,
     /** Holds all data until `resumeTraffic`. */
     stallTraffic() {

@@ -1,4 +1,6 @@
 import { once } from 'node:events';
+import { openSignalSocket } from '@steady/app/data/sync/signal-socket';
+import { createNodeNetwork } from '@steady/dev/device/node-network';
 import { SOCKET_PATH } from '@steady/domain/api/socket';
 import { WebSocket } from 'ws';
 
@@ -20,4 +22,19 @@ export async function openAccountSocket(server, { token }) {
   connection.socket.send(JSON.stringify({ token }));
   await once(connection.socket, 'message');
   return connection;
+}
+
+/**
+ * Resolves, at the first signal, to the growing list of signals on the app's own socket. That one
+ * reconnects, and the server closes a socket whose signal fails on a database error.
+ */
+export function collectSignals({ url }, { token }, onTestFinished) {
+  return new Promise((resolve) => {
+    const signals = [];
+    const socket = openSignalSocket(createNodeNetwork(url), token, (signal) => {
+      signals.push(signal);
+      resolve(signals);
+    });
+    onTestFinished(socket.close);
+  });
 }

@@ -1,6 +1,6 @@
-import { EventEmitter } from 'node:events';
+import { EventEmitter, once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { Logger, parseCronItems, run, type Runner, type WorkerEvents } from 'graphile-worker';
+import { Logger, parseCronItems, run, type WorkerEvents } from 'graphile-worker';
 import type pg from 'pg';
 import type { JobRunner, RunnableJob } from '../jobs/job-runner';
 import { runJobRecovery } from './job-recovery';
@@ -9,9 +9,14 @@ import { clearResponseTimeout, setResponseTimeout } from './response-timeout';
 
 const CONCURRENCY = 8;
 const RESTART_DELAY_MS = 1000;
+/**
+ * How long workers get to stop after a database error. graphile-worker 0.17 never finishes stopping
+ * once two batches of job results have failed, because its count of pending batches turns negative.
+ */
+const STOP_TIMEOUT_MS = 3000;
 
 interface Workers {
-  /** Resolves once they have stopped, on request or after a database error. */
+  /** Resolves once they have stopped, or have been abandoned after a database error. */
   stopped: Promise<void>;
   requestStop: () => void;
 }
@@ -41,26 +46,31 @@ async function startWorkers(databaseUrl: string, jobs: readonly RunnableJob[]): 
   const pool = createPool(databaseUrl);
   const events: WorkerEvents = new EventEmitter();
   const recovery = new AbortController();
-  let runner: Runner | undefined;
-  // `stop` rejects if the runner is already stopping.
-  const requestStop = () => void runner?.stop().catch(() => undefined);
+  const failure = new AbortController();
+  const failed = once(failure.signal, 'abort');
+  const reportFailure = () => failure.abort();
 
   events.on('pool:create', ({ workerPool }) => {
-    runJobRecovery(pool, workerPool.id, recovery.signal).catch(requestStop);
+    runJobRecovery(pool, workerPool.id, recovery.signal).catch(reportFailure);
   });
   events.on('pool:listen:success', ({ client }) => clearResponseTimeout(client));
   events.on('pool:listen:release', ({ client }) => setResponseTimeout(client));
   // graphile-worker recovers from some database errors slowly and from others never.
-  events.on('pool:listen:error', () => setImmediate(requestStop));
-  events.on('worker:getJob:error', () => setImmediate(requestStop));
+  events.on('pool:listen:error', reportFailure);
+  events.on('pool:fatalError', reportFailure);
+  events.on('worker:getJob:error', reportFailure);
 
-  try {
-    runner = await startRunner(pool, jobs, events);
-  } catch (error) {
+  const runner = await startRunner(pool, jobs, events).catch(async (error: unknown) => {
     await pool.end();
     throw error;
-  }
-  const stopped = runner.promise.then(() => {
+  });
+  // `stop` rejects if the runner is already stopping.
+  const requestStop = () => void runner.stop().catch(() => undefined);
+  const stopTimeout = failed.then(() => {
+    requestStop();
+    return sleep(STOP_TIMEOUT_MS, undefined, { ref: false });
+  });
+  const stopped = Promise.race([runner.promise, stopTimeout]).then(() => {
     recovery.abort();
     return pool.end();
   });
