@@ -1,6 +1,6 @@
 import { groupBy } from '@steady/domain/group-by';
 import { listConditions, type Condition } from '@steady/server/store/conditions';
-import type { Queries, Table } from '@steady/server/store/store';
+import type { Queries, Table, Transaction } from '@steady/server/store/store';
 
 /** Rows by table name, then by primary key. In a transaction's overlay, null marks a removal. */
 export type TableRows = Map<string, Map<string, object | null>>;
@@ -24,12 +24,15 @@ function meetsCondition(row: object, { column, operator, value }: Condition): bo
   ];
 }
 
-function getRowKey<Row>(table: Table<Row>, row: Row): string {
+function getRowKey<Row>(table: Table<Row>, row: Partial<Row>): string {
   return JSON.stringify(table.primaryKey.map((column) => row[column]));
 }
 
 /** Reads `committed` through `overlay`, and writes to `overlay` alone. */
-export function createMemoryQueries(committed: TableRows, overlay: TableRows): Queries {
+export function createMemoryQueries(
+  committed: TableRows,
+  overlay: TableRows,
+): Queries & Pick<Transaction, 'findByKeys'> {
   function selectRows<Row>(table: Table<Row>, filter: object): Row[] {
     const conditions = listConditions(filter);
     const changed = getRows(overlay, table.name);
@@ -55,10 +58,10 @@ export function createMemoryQueries(committed: TableRows, overlay: TableRows): Q
     return Promise.resolve();
   }
 
-  function hasRow<Row>(table: Table<Row>, row: Row): boolean {
-    const key = getRowKey(table, row);
+  function getRow<Row>(table: Table<Row>, key: string) {
     const changed = getRows(overlay, table.name);
-    return Boolean((changed.has(key) ? changed : getRows(committed, table.name)).get(key));
+    const rows = changed.has(key) ? changed : getRows(committed, table.name);
+    return rows.get(key) as Row | null | undefined;
   }
 
   const find: Queries['find'] = (table, filter, { orderBy, order, limit } = {}) => {
@@ -71,6 +74,11 @@ export function createMemoryQueries(committed: TableRows, overlay: TableRows): Q
 
   return {
     find,
+    findByKeys(table, keys) {
+      const rowKeys = new Set(keys.map((key) => getRowKey(table, key)));
+      const rows = [...rowKeys].flatMap((rowKey) => getRow(table, rowKey) ?? []);
+      return Promise.resolve(structuredClone(rows));
+    },
     async findGroups(table, filter, { groupColumns, tupleColumns, limit }) {
       const found = await find(table, filter, { limit });
       const groups = groupBy(found, (row) => JSON.stringify(row, [...groupColumns]));
@@ -81,7 +89,7 @@ export function createMemoryQueries(committed: TableRows, overlay: TableRows): Q
       }));
     },
     insert: (table, rows) =>
-      rows.some((row) => hasRow(table, row))
+      rows.some((row) => getRow(table, getRowKey(table, row)))
         ? Promise.reject(new Error(`duplicate key in table ${table.name}`))
         : writeRows(table, rows, (row) => row),
     put: (table, rows) => writeRows(table, rows, (row) => row),

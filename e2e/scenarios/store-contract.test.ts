@@ -34,10 +34,45 @@ for (const name of ['in-memory', 'PostgreSQL']) {
       expect(await findKeys(filter)).toEqual(expected);
     });
 
+    test.each([
+      [
+        ['a', 'c'],
+        ['a', 'c'],
+      ],
+      [['a', 'a'], ['a']],
+      [['aa', 'z'], []],
+      [[], []],
+    ])('findByKeys with keys %j finds %j', async (keyValues, expected) => {
+      const keys = keyValues.map((key) => ({ key }));
+      const rows = await store.transaction([], ({ findByKeys }) => findByKeys(table, keys));
+      expect(rows.map(({ key }) => key).sort()).toEqual(expected);
+    });
+
+    test('findByKeys matches every column of the primary key', async () => {
+      const stamp = { version: 1, sortKey: '', updatedAt: 0, updatedBy: 'a', deviceId: 'a' };
+      const buildRecord = (ownerId, entity, id) => ({ ownerId, entity, id, data: null, ...stamp });
+      const expected = [buildRecord('x', 'card', 'a'), buildRecord('x', 'routine', 'b')];
+      const others = [buildRecord('y', 'card', 'a'), buildRecord('x', 'card', 'b')];
+      await store.put(recordsTable, [...expected, ...others]);
+      const rows = await store.transaction([], ({ findByKeys }) =>
+        findByKeys(recordsTable, expected),
+      );
+      await store.remove(recordsTable, { ownerId: { in: ['x', 'y'] } });
+      expect(new Set(rows)).toEqual(new Set(expected));
+    });
+
     test('insert adds a row', async () => {
       await store.insert(table, [buildRow('d', 4)]);
       expect(await store.find(table, { key: 'd' })).toEqual([buildRow('d', 4)]);
     });
+
+    test.each(['', 'NULL', ' {a, b} ', 'a\nb\t\u0001', '"\\', 'Sí 🙂'])(
+      'insert keeps the text %j',
+      async (key) => {
+        await store.insert(table, [buildRow(key, 4)]);
+        expect(await findKeys({ attemptCount: 4 })).toEqual([key]);
+      },
+    );
 
     test('insert refuses an existing key', async () => {
       await expect(store.insert(table, [buildRow('a', 4)])).rejects.toThrow('duplicate key');

@@ -1,4 +1,5 @@
 import type { Store, Transaction } from '../store/store';
+import { findByKeys } from './find-by-keys';
 import { createPool } from './pool';
 import { createQueries } from './queries';
 import { listenForSignals, SIGNAL_CHANNEL, type SignalPayload } from './signals';
@@ -7,6 +8,8 @@ import { withConnection, type RunStatement } from './statements';
 function createTransaction(run: RunStatement): Transaction {
   return {
     ...createQueries(run),
+
+    findByKeys: (table, keys) => findByKeys(run, table, keys),
 
     async notify(accountIds, signal) {
       const payloads = accountIds.map((accountId) =>

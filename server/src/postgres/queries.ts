@@ -8,7 +8,7 @@ type Row = Record<string, unknown>;
 
 const SQL_OPERATORS = { eq: '=', gt: '>', gte: '>=', lt: '<', lte: '<=' } as const;
 
-const quoteName = memoizeText((name) =>
+export const quoteName = memoizeText((name) =>
   pg.escapeIdentifier(name.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`)),
 );
 
@@ -30,7 +30,7 @@ function encodeValue(value: unknown = null): unknown {
   return value !== null && getSqlType(value) === 'json' ? JSON.stringify(value) : value;
 }
 
-function addFilter(
+export function addFilter(
   command: string,
   filter: object,
   values: unknown[] = [],
@@ -52,9 +52,14 @@ function addFilter(
   };
 }
 
-/** JSON text needs only the escapes that JSON and SQL arrays share. node-postgres adds them slowly. */
-function toArrayLiteral(jsonTexts: unknown[]): string {
-  return `{${JSON.stringify(jsonTexts).slice(1, -1)}}`;
+/**
+ * node-postgres escapes an array slowly. JSON and SQL arrays escape only quotes and backslashes
+ * alike, which is enough for JSON text and for text with no escape.
+ */
+function encodeArray(cells: unknown[], sqlType: string): unknown {
+  if (sqlType !== 'json' && sqlType !== 'text') return cells;
+  const elements = JSON.stringify(cells).slice(1, -1);
+  return sqlType === 'text' && elements.includes('\\') ? cells : `{${elements}}`;
 }
 
 /** Binds one array for each column, so the statement is the same for any number of rows. */
@@ -66,7 +71,7 @@ function buildInsert(tableName: string, rows: Row[]): Statement {
     if (!sample) return 'null';
     const cells = rows.map((row) => encodeValue(row[column]));
     const type = getSqlType(sample[column]);
-    return `unnest(${bindValue(values, type === 'json' ? toArrayLiteral(cells) : cells)}::${type}[])`;
+    return `unnest(${bindValue(values, encodeArray(cells, type))}::${type}[])`;
   });
   const target = `${quoteName(tableName)} (${columns.map(quoteName).join()})`;
   return { text: `insert into ${target} select ${sources.join()}`, values };

@@ -10,28 +10,21 @@ import {
   type RecordKey,
   type SyncRecord,
 } from '@steady/domain/records/record';
-import type { Filter, Queries } from '../store/store';
+import type { Filter, Queries, Transaction } from '../store/store';
 import { recordsTable, toSyncRecord, type RecordRow } from './tables';
 
 // These functions check no permission. Whatever leaves the server goes through `canReadRecord`.
 
-/** Includes tombstones. One query for all entities would look up every id in every partition. */
-export async function findRecordsByKey(
-  queries: Queries,
+/** Includes tombstones. */
+export function findRecordsByKey(
+  transaction: Transaction,
   ownerId: string,
   keys: readonly RecordKey[],
 ): Promise<RecordRow[]> {
-  const rowLists = await Promise.all(
-    [...groupBy(keys, ({ entity }) => entity)].map(([entity, entityKeys]) =>
-      queries.find(recordsTable, {
-        ownerId,
-        // With an equality here PostgreSQL can expect one row, and scan all of the owner's.
-        entity: { in: [entity] },
-        id: { in: entityKeys.map(({ id }) => id) },
-      }),
-    ),
+  return transaction.findByKeys(
+    recordsTable,
+    keys.map(({ entity, id }) => ({ ownerId, entity, id })),
   );
-  return rowLists.flat();
 }
 
 function buildRangeFilter(range: RecordRange): Filter<RecordRow> {

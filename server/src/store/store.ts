@@ -93,6 +93,8 @@ export type ServerSignal = ChangeSignal & { batch?: WriteBatch; page?: never };
 
 /** Signals and jobs take effect only if the transaction commits. */
 export interface Transaction extends Queries {
+  /** Each of `keys` holds every column of the primary key. It reads no other row, unlike `in`. */
+  findByKeys: <Row>(table: Table<Row>, keys: NoInfer<readonly Partial<Row>[]>) => Promise<Row[]>;
   notify: (accountIds: readonly string[], signal: ServerSignal) => Promise<void>;
   enqueue: (job: JobRequest) => Promise<void>;
 }
