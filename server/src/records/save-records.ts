@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { setImmediate } from 'node:timers/promises';
 import { canReadRecord, type Access } from '@steady/domain/access/access';
 import type { EntityName } from '@steady/domain/entities/registry';
 import type { CareLinkRow } from '../access/care-links-table';
@@ -16,6 +17,8 @@ import {
   type RecordRow,
 } from './tables';
 
+const INSERT_CHUNK_SIZE = 200;
+
 function isVisibleWrite(access: Access, { record, previous }: RecordWrite): boolean {
   const entity = record.entity as EntityName;
   return [record.data, previous?.data ?? null].some((data) =>
@@ -28,6 +31,15 @@ function listSignaledCaregiverIds(links: CareLinkRow[], writes: RecordWrite[]): 
   return links
     .filter((link) => writes.some((write) => isVisibleWrite(getLinkAccess(link), write)))
     .map(({ caregiverId }) => caregiverId);
+}
+
+/** Sends each chunk before it encodes the next, so that PostgreSQL works meanwhile. */
+async function insertRecords(transaction: Transaction, rows: RecordRow[]): Promise<void> {
+  if (rows.length <= INSERT_CHUNK_SIZE) return transaction.insert(recordsTable, rows);
+  await Promise.all([
+    transaction.insert(recordsTable, rows.slice(0, INSERT_CHUNK_SIZE)),
+    setImmediate().then(() => insertRecords(transaction, rows.slice(INSERT_CHUNK_SIZE))),
+  ]);
 }
 
 /**
@@ -61,7 +73,7 @@ export async function saveRecords(
     rows.push({ ownerId, version: owner.version + index + 1, ...record });
   }
   await Promise.all([
-    transaction.insert(recordsTable, newRows),
+    insertRecords(transaction, newRows),
     transaction.put(recordsTable, changedRows),
     transaction.put(peopleTable, [updatedOwner]),
     transaction.insert(checkpointsTable, [{ ownerId, checkpoint, createdAt: now }]),
