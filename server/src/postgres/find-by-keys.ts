@@ -1,6 +1,6 @@
 import { groupBy } from '@steady/domain/group-by';
 import type { Table } from '../store/store';
-import { addFilter, quoteName } from './queries';
+import { addFilter, encodeArray, quoteName } from './queries';
 import type { RunStatement, Statement } from './statements';
 
 /** One index probe for each of `values`. With `=` for BETWEEN, the planner would drop the ORDER BY. */
@@ -11,7 +11,9 @@ function buildLookup(
   values: unknown[],
 ): Statement {
   const column = quoteName(lastColumn);
-  const select = addFilter(`select * from ${quoteName(tableName)}`, prefix, [values]);
+  const select = addFilter(`select * from ${quoteName(tableName)}`, prefix, [
+    encodeArray(values, 'text'),
+  ]);
   const text = `
     select found.* from unnest($1::text[]) as key_value, lateral (
       ${select.text} and ${column} between key_value and key_value order by ${column} limit 1

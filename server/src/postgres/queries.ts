@@ -56,7 +56,7 @@ export function addFilter(
  * node-postgres escapes an array slowly. JSON and SQL arrays escape only quotes and backslashes
  * alike, which is enough for JSON text and for text with no escape.
  */
-function encodeArray(cells: unknown[], sqlType: string): unknown {
+export function encodeArray(cells: unknown[], sqlType: string): unknown {
   if (sqlType !== 'json' && sqlType !== 'text') return cells;
   const elements = JSON.stringify(cells).slice(1, -1);
   return sqlType === 'text' && elements.includes('\\') ? cells : `{${elements}}`;
