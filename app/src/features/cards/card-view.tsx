@@ -6,7 +6,7 @@ import { ScrollView, useWindowDimensions, View, type LayoutChangeEvent } from 'r
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../ui/button';
 import { Row } from '../../ui/layout';
-import { ScreenFrame } from '../../ui/screen';
+import { SCROLL_TAB_INDEX, ScreenFrame } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { RADIUS, TARGET_SIZE, useTheme } from '../../ui/theme/theme';
 import { useWakeLock } from '../../ui/use-wake-lock';
@@ -56,6 +56,7 @@ function CardContent({ text, picture }: ShownCard) {
 
   return (
     <ScrollView
+      tabIndex={SCROLL_TAB_INDEX}
       onLayout={handleLayout}
       contentContainerStyle={{
         flexGrow: 1,
