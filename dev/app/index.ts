@@ -22,12 +22,12 @@ const { DEV_SENTRY_DSN = null, DEV_SESSION_GRANT } = globalThis as {
   DEV_SESSION_GRANT?: SessionGrant;
 };
 
-// A journey navigates through this global to avoid a page load.
-Object.assign(globalThis, { DEV_ROUTER: router });
-
 const device = createRealDevice(process.env.EXPO_PUBLIC_API_URL ?? getDevApiUrl(), DEV_SENTRY_DSN);
 const sessionManager = createSessionManager(device);
 const dependencies = { device, sessionManager, createBilling: createLocalBilling(device.network) };
+
+// A journey navigates and changes account through these globals, to avoid a page load.
+Object.assign(globalThis, { DEV_ROUTER: router, DEV_SESSION_MANAGER: sessionManager });
 
 if (DEV_SESSION_GRANT) {
   void sessionManager.startSession(DEV_SESSION_GRANT).then(() => startApp(dependencies));

@@ -30,7 +30,7 @@ test('accessibility: main actions stay in view at 320 px with double text', asyn
 });
 
 test('accessibility: text follows the font size of the browser', async ({ openApp }) => {
-  const page = await openApp({ path: 'about:blank' });
+  const page = await openApp({ path: 'about:blank', newProfile: true });
 
   await loadWithTextScale(page, '/welcome', 2);
 
@@ -47,7 +47,7 @@ test('accessibility: chart labels grow with the text', async ({ server, openApp 
 });
 
 test('accessibility: a shown card shrinks to fit above a message', async ({ openApp }) => {
-  const page = await openApp({ path: 'about:blank' });
+  const page = await openApp({ path: 'about:blank', newProfile: true });
   await page.addInitScript(() => (speechSynthesis.getVoices = () => []));
 
   await page.goto('/cards/show?starter=tooLoud');

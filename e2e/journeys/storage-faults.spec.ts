@@ -45,7 +45,7 @@ test('with no storage quota for a database, an alert pressed offline goes after 
 }) => {
   const account = await createTestAccount(server);
   await insertCareLink(server, account, await createTestAccount(server), ['crisisAlerts']);
-  const page = await openApp({ account });
+  const page = await openApp({ account, newProfile: true });
   await evictDatabase(page);
   await sendStorageCommand(page, 'Storage.overrideQuotaForOrigin', { quotaSize: 1 });
   await page.goto('/crisis');
@@ -67,7 +67,7 @@ test('an evicted database is reported, and fills again from the account', async 
 }) => {
   const account = await createTestAccount(server);
   await account.writeEdits(buildRoutineEdits(MORNING));
-  const page = await openApp({ account });
+  const page = await openApp({ account, newProfile: true });
 
   await evictDatabase(page);
   await page.goto('/');

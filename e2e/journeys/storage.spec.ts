@@ -16,6 +16,7 @@ test('offline: a cached session opens with no server', async ({ server, openApp 
 test('a second tab waits, and opens when the first one closes', async ({ server, openApp }) => {
   const firstTab = await openApp({
     account: await createTestAccount(server, { displayName: 'Robin' }),
+    newProfile: true,
   });
   await goOffline(firstTab);
   const secondTab = await firstTab.context().newPage();

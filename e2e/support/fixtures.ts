@@ -3,13 +3,14 @@ import { fileURLToPath } from 'node:url';
 import { test as base, expect } from '@playwright/test';
 import { createTestApiClient } from '@steady/dev/testing/test-account';
 import { startTestServer } from '@steady/dev/testing/test-server';
-import { trackAppActivity, waitForAppIdle } from './app-activity';
+import { waitForAppIdle } from './app-activity';
 import {
   activatePrecachingWorker,
-  deferPrecaching,
   IMAGELESS_WORKER_PATH,
   WORKER_PATH,
 } from './deferred-precaching';
+import { createAppPage, launchApp, reopenApp } from './open-app';
+import { createPagePool } from './page-pool';
 
 export { expect };
 
@@ -21,15 +22,6 @@ export async function signIn(page, { credentials }) {
   const button = page.getByRole('button', { name: /^(Sign in|Iniciar sesión)$/ });
   await button.click();
   await page.waitForURL(({ pathname }) => pathname !== '/sign-in');
-}
-
-/** Launches the app with a session from the API, which the dev entry point stores first. */
-async function launchSignedIn(page, server, { credentials }, path) {
-  const grant = await createTestApiClient(server.url)('signIn', credentials);
-  const script = await page.addInitScript((value) => (window.DEV_SESSION_GRANT = value), grant);
-  await page.goto(path);
-  await script.dispose();
-  await page.locator('h1').first().waitFor({ state: 'attached' });
 }
 
 /** Caches the app, then turns the network off. Reload afterwards for a cold start. */
@@ -53,65 +45,63 @@ export function readNotifications(page) {
 export const test = base.extend({
   serverOptions: [{}, { option: true }],
 
+  pagePool: [
+    async ({ playwright }, provide) => {
+      const pagePool = createPagePool(playwright.chromium);
+      await provide(pagePool);
+      await pagePool.close();
+    },
+    { scope: 'worker' },
+  ],
+
   /** A server, database, mailbox and clock of this test's own. */
-  server: async ({ serverOptions }, provide) => {
-    const server = await startTestServer({ webDirectory: WEB_DIRECTORY, ...serverOptions });
+  server: async ({ serverOptions, pagePool }, provide) => {
+    const options = { webDirectory: WEB_DIRECTORY, ...serverOptions };
+    const server = await startTestServer(options, pagePool.getPort());
     await provide(server);
     await server.close();
   },
 
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from this pattern.
+  openedPages: ({}, provide) => provide([]),
+
   /**
-   * Opens the app in a separate browser profile. With `offline`, it launches from the offline cache;
-   * otherwise only `precacheOnLoad` or `goOffline` fills that. Other options go to `newContext`.
+   * Opens the app with no stored data, in a browser profile that no other page shares. Given only
+   * `account` and `path`, it reuses a running app. Any option of `createAppPage` gets a new profile and
+   * a launch; so does `newProfile`, which a test that alters its browser must set.
    */
-  openApp: async ({ browser, server }, provide) => {
-    const contexts = [];
+  openApp: async ({ browser, server, pagePool, openedPages }, provide, testInfo) => {
     const pageErrors = [];
-    await provide(
-      async ({
-        account,
-        path = '/',
-        offline,
-        precacheOnLoad,
-        initScript,
-        ...contextOptions
-      } = {}) => {
-        const context = await browser.newContext({
-          baseURL: server.url,
-          permissions: ['notifications'],
-          ...contextOptions,
-        });
-        contexts.push(context);
-        context.on('weberror', (webError) => pageErrors.push(webError.error()));
-        if (!precacheOnLoad) await context.addInitScript(deferPrecaching);
-        if (initScript) await context.addInitScript(initScript);
-        await trackAppActivity(context);
-        await context.clock.install({ time: server.clock.now() });
-        const page = await context.newPage();
-        await context.clock.setSystemTime(server.clock.now());
-        if (offline) {
-          await page.goto('/api/health');
-          await page.evaluate(activatePrecachingWorker, IMAGELESS_WORKER_PATH);
-          await context.setOffline(true);
-        }
-        if (account) await launchSignedIn(page, server, account, path);
-        else await page.goto(path);
-        return page;
-      },
-    );
-    for (const context of contexts) await context.close();
+    const recordError = (webError) => pageErrors.push(webError.error());
+
+    await provide(async ({ account, path = '/', newProfile = false, ...launchOptions } = {}) => {
+      const isReusable = !newProfile && Object.keys(launchOptions).length === 0;
+      const grant =
+        account && (await createTestApiClient(server.url)('signIn', account.credentials));
+      const idlePage = isReusable && (await pagePool.acquirePage(server));
+      const createContext = isReusable ? pagePool.createContext : browser.newContext.bind(browser);
+      const page = idlePage || (await createAppPage(createContext, server, launchOptions));
+      openedPages.push({ page, isReusable });
+      page.context().on('weberror', recordError);
+      await (idlePage ? reopenApp : launchApp)(page, grant, path);
+      return page;
+    });
+
+    for (const { page, isReusable } of openedPages) {
+      page.context().off('weberror', recordError);
+      if (isReusable && testInfo.status === 'passed') await pagePool.releasePage(page);
+      else await page.context().close();
+    }
     expect(pageErrors).toEqual([]);
   },
 
   /** Moves the server's clock and every browser's forward to an ISO time, firing due timers once. */
-  advanceTimeTo: async ({ browser, server }, provide) => {
+  advanceTimeTo: async ({ openedPages, server }, provide) => {
     await provide(async (isoTime) => {
-      await Promise.all(
-        browser.contexts().flatMap((context) => context.pages().map(waitForAppIdle)),
-      );
+      await Promise.all(openedPages.map(({ page }) => waitForAppIdle(page)));
       const durationMs = Date.parse(isoTime) - server.clock.now();
       server.clock.setTime(isoTime);
-      for (const context of browser.contexts()) await context.clock.fastForward(durationMs);
+      for (const { page } of openedPages) await page.clock.fastForward(durationMs);
     });
   },
 });
