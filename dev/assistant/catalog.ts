@@ -26,6 +26,11 @@ interface EntryMatch {
   score: number;
 }
 
+interface TriggerWord {
+  word: string;
+  stem: string;
+}
+
 export type Catalog = ReturnType<typeof loadCatalog>;
 
 function isNearMiss(word: string, expected: string): boolean {
@@ -52,6 +57,17 @@ export function loadCatalog(language: Language) {
     return toPhoneticKey(isInflected ? stem : word);
   }
 
+  // Every message is scored against every trigger, so each trigger is split and stemmed once.
+  const wordsByTrigger = new Map<string, TriggerWord[]>();
+
+  function getTriggerWords(trigger: string): TriggerWord[] {
+    const cachedWords = wordsByTrigger.get(trigger);
+    if (cachedWords) return cachedWords;
+    const words = splitWords(trigger).map((word) => ({ word, stem: toStem(word) }));
+    wordsByTrigger.set(trigger, words);
+    return words;
+  }
+
   /** Returns a function that gives the best score among triggers, or 0 if none matches `text`. */
   function createScorer(text: string) {
     const words = splitWords(text).filter((word) => !phrases.fillerWords.includes(word));
@@ -62,14 +78,15 @@ export function loadCatalog(language: Language) {
     const unknownWords = words.filter((word) => !knownWords.has(word));
 
     function scoreTrigger(trigger: string): number {
-      const expectedWords = splitWords(trigger);
+      const expectedWords = getTriggerWords(trigger);
       if (trigger.startsWith(WHOLE_MESSAGE_PREFIX) && words.length > expectedWords.length) return 0;
       const wordScore = trigger.startsWith(FALLBACK_PREFIX) ? 0 : SCORE_PER_WORD;
-      const score = expectedWords.length * wordScore + expectedWords.join('').length;
-      const missingWords = expectedWords.filter((word) => !stems.has(toStem(word)));
+      const letterCount = expectedWords.reduce((sum, { word }) => sum + word.length, 0);
+      const score = expectedWords.length * wordScore + letterCount;
+      const missingWords = expectedWords.filter(({ stem }) => !stems.has(stem));
       if (missingWords.length === 0) return score;
       // Several words together are evidence enough to accept worse misspellings.
-      const isMisspelled = (expected: string) =>
+      const isMisspelled = ({ word: expected }: TriggerWord) =>
         unknownWords.some((word) => correctWord(word) === expected || isNearMiss(word, expected));
       return expectedWords.length > 1 && missingWords.every(isMisspelled) ? score - 1 : 0;
     }

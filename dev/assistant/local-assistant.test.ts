@@ -1,7 +1,6 @@
 import { chatMessageSchema } from '@steady/domain/entities/assistant';
 import { describe, expect, test } from 'vitest';
 import { createLocalAssistant } from './local-assistant';
-import { renderNote } from './render-note';
 import { loadResponseEntries } from './response-files';
 
 const assistant = createLocalAssistant();
@@ -173,15 +172,4 @@ test('a call is answered in the language of its voice', async () => {
   expect((await getLastAnswer(['Ayúdame a lavar los platos'], { channel: 'call' })).language).toBe(
     'en',
   );
-});
-
-test('a photo of prose is quoted and gets no steps', async () => {
-  const photo = {
-    mimeType: 'image/jpeg',
-    bytes: await renderNote('The pool is closed on Monday.'),
-  };
-
-  const answer = await getLastAnswer(['What are the steps?'], { photo });
-
-  expect(answer).toMatchObject({ text: expect.stringContaining('pool is closed'), steps: [] });
 });

@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
+import { createLocalAssistant } from './local-assistant';
 import { readSteps } from './photo-steps';
 import { renderNote } from './render-note';
 
@@ -43,4 +44,19 @@ test('reads a note that lies on a carpet', async () => {
 
 test('finds no steps in a photo with no text', async () => {
   expect(await readSteps(await drawCarpet().jpeg().toBuffer())).toEqual([]);
+});
+
+test('the assistant quotes a photo of prose and gives no steps', async () => {
+  const bytes = await renderNote('The pool is closed on Monday.');
+
+  const reply = await createLocalAssistant().createReply({
+    text: 'What are the steps?',
+    photo: { mimeType: 'image/jpeg', bytes },
+    language: 'en',
+    channel: 'chat',
+    history: [],
+  });
+
+  expect(reply.text).toContain('pool is closed');
+  expect(reply.steps).toBeUndefined();
 });

@@ -1,44 +1,19 @@
-import { copyFile, mkdtemp, rm } from 'node:fs/promises';
-import { createRequire } from 'node:module';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import { setTimeout } from 'node:timers/promises';
 import pLimit from 'p-limit';
 import type { Worker } from 'tesseract.js';
 import { assembleText } from './assemble-text';
 import { preparePage, renderRotatedPage, type Page } from './prepare-page';
 import { findTextAngles } from './text-angles';
+import { acquireWorker, releaseWorker } from './worker-pool';
 
-const LANGUAGE_CODES = ['eng', 'spa'];
 /** Shorter than the server's timeout: a photo that takes this long is unreadable, and a retry cannot succeed. */
 const RECOGNITION_TIMEOUT_MS = 15_000;
 
 /** Each worker thread takes a core and over 100 MB. */
 const limitConcurrency = pLimit(2);
 
-/** tesseract.js reads every language from one directory, and npm installs each in its own. */
-async function startWorker(): Promise<Worker> {
-  const { createWorker, OEM } = await import('tesseract.js');
-  const { resolve } = createRequire(import.meta.url);
-  const langPath = await mkdtemp(join(tmpdir(), 'steady-ocr-'));
-  try {
-    for (const code of LANGUAGE_CODES) {
-      const fileName = `${code}.traineddata.gz`;
-      const source = resolve(`@tesseract.js-data/${code}/4.0.0_best_int/${fileName}`);
-      await copyFile(source, join(langPath, fileName));
-    }
-    return await createWorker(LANGUAGE_CODES, OEM.LSTM_ONLY, {
-      langPath,
-      cacheMethod: 'none',
-      // A failed job rejects its promise. With no handler it also throws an uncaught exception.
-      errorHandler: () => undefined,
-    });
-  } finally {
-    await rm(langPath, { recursive: true });
-  }
-}
-
-async function recognizePage(worker: Worker, page: Page): Promise<string> {
+/** Null after `RECOGNITION_TIMEOUT_MS`, when `worker` is still busy. */
+async function recognizePage(worker: Worker, page: Page): Promise<string | null> {
   // `preparePage` has made the text dark, so the slow retry of each line inverted is not needed.
   await worker.setParameters({ tessedit_do_invert: '0' });
   const timeout = setTimeout(RECOGNITION_TIMEOUT_MS, null, { ref: false });
@@ -49,7 +24,7 @@ async function recognizePage(worker: Worker, page: Page): Promise<string> {
   for (const rotation of rotations) {
     const image = await renderRotatedPage(page, rotation);
     const result = await Promise.race([worker.recognize(image, {}, { blocks: true }), timeout]);
-    if (!result) break;
+    if (!result) return null;
     const lines = (result.data.blocks ?? [])
       .flatMap(({ paragraphs }) => paragraphs)
       .flatMap((paragraph) => paragraph.lines);
@@ -59,19 +34,20 @@ async function recognizePage(worker: Worker, page: Page): Promise<string> {
   return '';
 }
 
-/**
- * The printed text of an image, or an empty string if none is readable. Each call has a worker
- * thread of its own, so nothing runs before the first photo or keeps the process alive after it.
- */
+/** The printed text of an image, or an empty string if none is readable. */
 export function recognizeText(bytes: Uint8Array, signal?: AbortSignal): Promise<string> {
   return limitConcurrency(async () => {
     signal?.throwIfAborted();
     const page = await preparePage(bytes);
-    const worker = await startWorker();
+    const worker = await acquireWorker();
+    let text: string | null = null;
     try {
-      return await recognizePage(worker, page);
+      text = await recognizePage(worker, page);
+      return text ?? '';
     } finally {
-      await worker.terminate();
+      // A worker that failed or timed out is not reused.
+      if (text === null) await worker.terminate();
+      else releaseWorker(worker);
     }
   });
 }
