@@ -9,6 +9,8 @@ export default defineConfig({
     isolate: false,
     // The default is one worker on two cores, and scenarios often wait for PostgreSQL or a timeout.
     maxWorkers: 3,
+    // A larger young generation means fewer garbage collections.
+    execArgv: ['--max-semi-space-size=64'],
     testTimeout: 60_000,
     hookTimeout: 60_000,
     expect: { poll: { timeout: 30_000 } },

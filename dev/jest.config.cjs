@@ -22,13 +22,12 @@ function defineProject(platform) {
   );
   const babelOptions = {
     presets: ['babel-preset-expo'],
-    caller: { name: 'metro', bundler: 'metro', platform },
+    caller: { name: 'metro', bundler: 'metro', engine: 'hermes', platform },
   };
   const esbuildOptions = {
     format: 'cjs',
     target: 'node20',
     jsx: 'automatic',
-    sourcemap: true,
     // Turns `import()` into `require`. Otherwise a lazy route never loads.
     supported: { 'dynamic-import': false },
     define: { 'process.env.EXPO_OS': JSON.stringify(platform) },

@@ -9,6 +9,7 @@ module.exports = {
     transformSync(source, {
       ...transformerConfig,
       loader: LOADERS[extname(path)] ?? 'jsx',
+      sourcemap: !path.includes('node_modules'),
       // For a .mjs name, esbuild would apply Node's rule for default imports in place of Metro's.
       sourcefile: basename(path).replace(/\.mjs$/, '.js'),
     }),

@@ -2,7 +2,8 @@ import { readdirSync } from 'node:fs';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { PERMISSIONS } from '@steady/domain/access/permissions';
 import { EMPTY_STEP_DRAFT } from '@steady/domain/routines/routine-draft';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { createLocalBilling } from '../app/local-billing';
 import { createTestAccount } from '../testing/test-account';
 import { signInTestClient } from '../testing/test-client';
@@ -36,6 +37,7 @@ const routeParameters = {
 };
 const QUERY_STRINGS = { '/emotions/suggestions': '?entryId=entry' };
 const phones = {};
+const monitoring = { reportError: jest.fn() };
 let pendingRequestCount = 0;
 
 function buildPath(route) {
@@ -91,6 +93,18 @@ async function waitUntilIdle() {
   }
 }
 
+async function expectRouteRendered(route) {
+  await screen.findAllByRole('heading', {}, { interval: 5 });
+  await waitUntilIdle();
+
+  const failures = [
+    ...monitoring.reportError.mock.calls,
+    ...screen.queryAllByText(NO_DATA_TEXT).map(({ props }) => props.children),
+    ...listNativeViolations(screen.toJSON()),
+  ];
+  expect({ route, failures }).toEqual({ route, failures: [] });
+}
+
 beforeAll(async () => {
   await server.resetTime();
   const recipient = await createRecipient();
@@ -110,22 +124,33 @@ beforeAll(async () => {
   phones.guest = createPhone(server);
 });
 
-describe.each([
+// A launch costs more than most screens, so each viewer launches once and navigates.
+test.each([
   ['recipient', RECIPIENT_ROUTES],
   ['caregiver', CAREGIVER_ROUTES],
   ['guest', GUEST_ROUTES],
-])('for a %s,', (viewer, routes) => {
-  test.each(routes)('a launch at %s renders', async (route) => {
-    const monitoring = { reportError: jest.fn() };
+])('every route of a %s renders', async (viewer, routes) => {
+  await renderApp({ ...phones[viewer], monitoring });
+  await expectRouteRendered('/');
 
-    await renderApp({ ...phones[viewer], monitoring }, { path: buildPath(route) });
-    await screen.findAllByRole('heading', {}, { interval: 5 });
-    await waitUntilIdle();
+  for (const route of routes) {
+    await act(async () => router.replace(buildPath(route)));
+    await expectRouteRendered(route);
+  }
+});
 
-    expect(monitoring.reportError).not.toHaveBeenCalled();
-    expect(screen.queryAllByText(NO_DATA_TEXT).map(({ props }) => props.children)).toEqual([]);
-    expect(listNativeViolations(screen.toJSON())).toEqual([]);
-  });
+test.each([
+  ['recipient', '/follow/[routineId]'],
+  ['recipient', '/health/doses/[doseId]'],
+  ['recipient', '/health/appointments/[appointmentId]'],
+  ['recipient', '/notes/[linkId]'],
+  ['caregiver', '/alerts/[alertId]'],
+  ['caregiver', '/people/[personId]/health'],
+  ['guest', '/cards'],
+  ['guest', '/crisis'],
+])('for a %s, a launch at %s renders', async (viewer, route) => {
+  await renderApp({ ...phones[viewer], monitoring }, { path: buildPath(route) });
+  await expectRouteRendered(route);
 });
 
 test('a launch at an unknown path renders the not-found screen', async () => {
