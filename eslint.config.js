@@ -48,7 +48,11 @@ export default defineConfig(
           property,
           message: 'Hermes lacks it.',
         })),
-        { object: 'z', allowProperties: usedExports.zod.names, message: NOT_BUNDLED_MESSAGE },
+        {
+          object: 'z',
+          allowProperties: ['infer', ...usedExports.zod.names],
+          message: NOT_BUNDLED_MESSAGE,
+        },
       ],
       '@typescript-eslint/no-restricted-imports': [
         'error',

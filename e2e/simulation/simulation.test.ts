@@ -4,7 +4,7 @@ import { CIRCLE, selectScenario, THREE_DEVICES } from './scenarios';
 
 // Replay a failure with: npm run simulate -- --from SEED --seeds 1 --trace
 
-const SEEDS = Array.from({ length: 200 }, (_, index) => index + 1);
+const SEEDS = Array.from({ length: 300 }, (_, index) => index + 1);
 const listSeeds = (scenario) => SEEDS.filter((seed) => selectScenario(seed) === scenario);
 
 test.each(listSeeds(THREE_DEVICES))(

@@ -41,7 +41,7 @@ function mergeByMinute(reminders: Reminder[], zone: string): Firing[] {
     .map((group) => {
       const fireAt = Math.max(...group.map((reminder) => reminder.fireAt));
       return {
-        reminders: group as Firing['reminders'],
+        reminders: group,
         fireAt,
         date: getLocalDate(fireAt, zone),
         time: getWallTime(fireAt, zone),
