@@ -7,7 +7,7 @@ import { Column, Row } from './layout';
 import { MessageBar } from './message-bar';
 import { BackButton, GetHelpButton, ScreenTitle } from './screen-header';
 import { Text } from './text';
-import { useTheme } from './theme/theme';
+import { TARGET_SIZE, useTheme } from './theme/theme';
 import { useIsKeyboardVisible } from './use-is-keyboard-visible';
 import { useScreenFocus } from './use-screen-focus';
 
@@ -48,8 +48,11 @@ export function ScreenFrame({
   footer,
   onBack,
   hidesGetHelp,
+  showsButtons = true,
   children,
 }: Omit<ScreenProps, 'children'> & {
+  /** If false, the header keeps its height. */
+  showsButtons?: boolean;
   children: (heading: ReactNode, footer: ReactNode) => ReactNode;
 }) {
   const { colors, isWide, isLargeText } = useTheme();
@@ -83,9 +86,10 @@ export function ScreenFrame({
         }}
       >
         <Row style={{ paddingHorizontal: 16, paddingTop: isWide ? 24 : 12, paddingBottom: 8 }}>
-          {hasBack && <BackButton onBack={onBack} />}
+          {!showsButtons && <View style={{ height: TARGET_SIZE.small }} />}
+          {showsButtons && hasBack && <BackButton onBack={onBack} />}
           {isTitleInHeader && heading}
-          {!hidesGetHelp && <GetHelpButton />}
+          {showsButtons && !hidesGetHelp && <GetHelpButton />}
         </Row>
         {children(
           !isTitleInHeader && heading,

@@ -1,6 +1,6 @@
 import type { PictureRef } from '@steady/domain/fields';
 import RotateCw from '@lucide/icons/icons/rotate-cw';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -79,19 +79,59 @@ function CardContent({ text, picture }: ShownCard) {
   );
 }
 
-/** One card that fills the screen, for another person to read. */
-export function CardView({ card, onBack }: { card: ShownCard; onBack?: () => void }) {
+interface CardButtonsProps {
+  card: ShownCard;
+  isFlipped: boolean;
+  onFlip: () => void;
+}
+
+function CardButtons({ card, isFlipped, onFlip }: CardButtonsProps) {
   const { t } = useTranslation();
-  const { colors, isLargeText } = useTheme();
-  const [isFlipped, setIsFlipped] = useState(false);
-  useWakeLock();
+  const { isLargeText } = useTheme();
   const buttonProps = {
     maxTextScale: MAX_BUTTON_TEXT_SCALE,
     style: { minHeight: TARGET_SIZE.large },
   };
 
   return (
-    <ScreenFrame kind="focus" width="full" title={t('shell.tabs.cards')} onBack={onBack}>
+    <Row wrap>
+      <Button
+        {...buttonProps}
+        grow={1}
+        icon={isLargeText ? undefined : RotateCw}
+        label={t('cards.flip')}
+        spokenLabel={t(isFlipped ? 'cards.flipBack' : 'cards.flipAway')}
+        onPress={onFlip}
+      />
+      <ReadAloudButton
+        {...buttonProps}
+        grow={1}
+        variant="primary"
+        text={card.spokenText || card.text}
+        autoPlay={card.autoPlay}
+        style={[buttonProps.style, { flexBasis: 170 }]}
+      />
+    </Row>
+  );
+}
+
+/** One card that fills the screen, for another person to read. */
+export function CardView({ card, onBack }: { card: ShownCard; onBack?: () => void }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const [isFlipped, setIsFlipped] = useState(false);
+  useWakeLock();
+  // The four buttons take longer to render than the card, so they follow it by one frame.
+  const showsButtons = useDeferredValue(true, false);
+
+  return (
+    <ScreenFrame
+      kind="focus"
+      width="full"
+      title={t('shell.tabs.cards')}
+      onBack={onBack}
+      showsButtons={showsButtons}
+    >
       {() => (
         <View style={{ flex: 1, gap: 12, paddingHorizontal: GAP, paddingBottom: 12 }}>
           <View
@@ -103,24 +143,15 @@ export function CardView({ card, onBack }: { card: ShownCard; onBack?: () => voi
           >
             <CardContent {...card} />
           </View>
-          <Row wrap>
-            <Button
-              {...buttonProps}
-              grow={1}
-              icon={isLargeText ? undefined : RotateCw}
-              label={t('cards.flip')}
-              spokenLabel={t(isFlipped ? 'cards.flipBack' : 'cards.flipAway')}
-              onPress={() => setIsFlipped(!isFlipped)}
+          {showsButtons ? (
+            <CardButtons
+              card={card}
+              isFlipped={isFlipped}
+              onFlip={() => setIsFlipped(!isFlipped)}
             />
-            <ReadAloudButton
-              {...buttonProps}
-              grow={1}
-              variant="primary"
-              text={card.spokenText || card.text}
-              autoPlay={card.autoPlay}
-              style={[buttonProps.style, { flexBasis: 170 }]}
-            />
-          </Row>
+          ) : (
+            <View style={{ height: TARGET_SIZE.large }} />
+          )}
         </View>
       )}
     </ScreenFrame>
