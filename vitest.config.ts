@@ -11,6 +11,8 @@ export default defineConfig({
     maxWorkers: 3,
     // A larger young generation means fewer garbage collections.
     execArgv: ['--max-semi-space-size=64'],
+    // Concurrent tests start servers, and PostgreSQL allows 100 connections by default.
+    maxConcurrency: 2,
     testTimeout: 60_000,
     hookTimeout: 60_000,
     expect: { poll: { timeout: 30_000 } },

@@ -45,17 +45,18 @@ export async function withConnection<Result>(
   work: (run: RunStatement) => Promise<Result>,
 ): Promise<Result> {
   const client = await pool.connect();
-  let hasFailedStatement = false;
+  let firstError: unknown;
   try {
     return await work((statement) =>
       runStatement(client, statement).catch((error: unknown) => {
-        hasFailedStatement = true;
-        throw error;
+        // Later statements of a failed transaction report only that it has failed.
+        firstError ??= error;
+        throw firstError;
       }),
     );
   } finally {
     // A failure can leave an open transaction, or mean that a migration has invalidated the
     // prepared statements, so it closes the connection.
-    client.release(hasFailedStatement);
+    client.release(firstError !== undefined);
   }
 }
