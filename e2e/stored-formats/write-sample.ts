@@ -22,6 +22,7 @@ const [account, caregiver] = [await createTestAccount(server), await createTestA
 await seedHistory(server.context, account.id, { dayCount: 2, seed: 1 });
 await grantPlan(server.context, account.id, 'premium');
 await insertCareLink(server, account, caregiver, ['routinesView']);
+await caregiver.callApi('setNickname', { ownerId: account.id, nickname: 'Sam at home' });
 
 const phone = await signInTestClient(server, account);
 const jpeg = await sharp({ create: { width: 8, height: 8, channels: 3, background: 'teal' } })
