@@ -39,6 +39,11 @@ export default defineConfig(
     languageOptions: { parserOptions: { project: ['tsconfig.app.json', 'tsconfig.node.json'] } },
   },
   {
+    files: ['e2e/**'],
+    // Playwright reads a fixture's dependencies from its first parameter, even when it has none.
+    rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
+  },
+  {
     files: ['app/src/**/*.{ts,tsx}', 'domain/src/**/*.ts'],
     rules: {
       'no-restricted-properties': [

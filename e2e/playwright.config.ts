@@ -1,6 +1,7 @@
 import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { CHROMIUM_ARGUMENTS, findChromium } from './support/chromium';
+import { DEFAULT_EMULATION } from './support/emulation';
 
 /** Most pages close within seconds, before optimized code has repaid its compilation. */
 const V8_FLAGS = [
@@ -16,13 +17,12 @@ export default defineConfig({
   globalSetup: ['../dev/testing/set-up-databases.ts', './support/build-dev-app.ts'],
   fullyParallel: true,
   forbidOnly: true,
-  // A journey often waits for a frame or a timer, and the extra worker uses that time.
-  workers: Math.min(availableParallelism() + 1, 4),
+  workers: Math.min(availableParallelism(), 4),
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: 'list',
   use: {
-    viewport: { width: 390, height: 844 },
+    viewport: DEFAULT_EMULATION.viewport,
     locale: 'en-GB',
     timezoneId: 'Europe/Madrid',
     actionTimeout: 30_000,

@@ -6,6 +6,7 @@ export function createTestClock(startTime = TEST_START_TIME) {
   let offsetMs = startTime - Date.now();
   return {
     now: () => Date.now() + offsetMs,
+    reset: () => void (offsetMs = startTime - Date.now()),
     advance: (durationMs: number) => void (offsetMs += durationMs),
     setTime: (isoTime: string) => void (offsetMs = Date.parse(isoTime) - Date.now()),
   };

@@ -17,7 +17,7 @@ function disableIntervals(jobRunner: JobRunner): JobRunner {
 }
 
 /** The dev server on a loopback port: on a scratch PostgreSQL database if DATABASE_URL is set. */
-export async function startTestServer(overrides: Partial<ServerOptions> = {}, preferredPort = 0) {
+export async function startTestServer(overrides: Partial<ServerOptions> = {}) {
   const backend = await openTestBackend();
   const mailbox = await startMailbox();
   const clock = createTestClock();
@@ -31,14 +31,11 @@ export async function startTestServer(overrides: Partial<ServerOptions> = {}, pr
       proxyCount: 1,
       ...overrides,
     });
-    await started.app.listen({ host: '127.0.0.1', port }).catch(async (error: unknown) => {
-      await started.app.close();
-      throw error;
-    });
+    await started.app.listen({ host: '127.0.0.1', port });
     return started;
   }
 
-  let server = await listen(preferredPort).catch(() => listen(0));
+  let server = await listen(0);
   const { port } = server.app.server.address() as AddressInfo;
 
   async function stopListening(): Promise<void> {

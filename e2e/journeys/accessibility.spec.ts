@@ -54,15 +54,11 @@ for (const { viewport, ...preferences } of CONFIGURATIONS) {
   const { language, theme, textScale } = preferences;
   const { t } = await loadI18n(language);
   const description = `at ${viewport.width} px, ${language}, ${theme}, text scale ${textScale}`;
-  const browserOptions = {
-    viewport,
-    locale: LOCALES[language],
-    colorScheme: theme === 'dark' ? 'dark' : 'light',
-  };
+  const emulation = { viewport, colorScheme: theme === 'dark' ? 'dark' : 'light' };
 
   test(`accessibility: first use ${description}`, async ({ server, openApp }) => {
     const { account, ids } = await seedNewAccount(server, { language, theme });
-    const page = await openApp({ ...browserOptions, path: 'about:blank' });
+    const page = await openApp({ ...emulation, locale: LOCALES[language], path: 'about:blank' });
     const pageErrors = recordPageErrors(page, server.url);
     // Signed-out screens have no text size setting of their own.
     await loadWithTextScale(page, '/welcome', textScale);
@@ -83,7 +79,7 @@ for (const { viewport, ...preferences } of CONFIGURATIONS) {
   for (const { name, seedAccount, steps } of SIGNED_IN_TOURS) {
     test(`accessibility: ${name} ${description}`, async ({ server, openApp }) => {
       const { account, ids } = await seedAccount(server, preferences);
-      const page = await openApp({ ...browserOptions, account });
+      const page = await openApp({ ...emulation, account });
       const pageErrors = recordPageErrors(page, server.url);
       await page.getByText('Get dressed').first().waitFor();
 

@@ -1,8 +1,8 @@
 import { grantPlan } from '@steady/dev/billing/grant-plan';
 import { installFakeSpeechRecognition } from '@steady/dev/device/browser-speech';
 import { createTestAccount } from '@steady/dev/testing/test-account';
-import { expect } from '../support/fixtures';
-import { readUtterances, test } from '../support/speech-fixtures';
+import { expect, test } from '../support/fixtures';
+import { readUtterances, testWithVoices } from '../support/speech-fixtures';
 
 async function createPremiumAccount(server) {
   const account = await createTestAccount(server);
@@ -18,41 +18,40 @@ async function startCallAndSay(page, text) {
   await page.evaluate((detail) => dispatchEvent(new CustomEvent('test-speech', { detail })), text);
 }
 
-test('check 7: the assistant speaks in the Spanish voice that was previewed and selected', async ({
-  server,
-  openApp,
-  speechDispatcher,
-}) => {
-  const account = await createPremiumAccount(server);
-  const page = await openApp({ account, path: '/assistant/call' });
-  await page.getByRole('button', { name: /^Voice: Ash/ }).click();
-  await expect(page.getByRole('radio')).toHaveCount(15);
-  await page.getByRole('button', { name: 'Preview: Azul' }).click();
-  await expect.poll(() => readUtterances(page)).toHaveLength(1);
-  await page.getByRole('button', { name: 'Preview: Cielo' }).click();
-  await expect.poll(() => readUtterances(page)).toHaveLength(2);
+testWithVoices(
+  'check 7: the assistant speaks in the Spanish voice that was previewed and selected',
+  async ({ server, openApp, speechDispatcher }) => {
+    const account = await createPremiumAccount(server);
+    const page = await openApp({ account, path: '/assistant/call' });
+    await page.getByRole('button', { name: /^Voice: Ash/ }).click();
+    await expect(page.getByRole('radio')).toHaveCount(15);
+    await page.getByRole('button', { name: 'Preview: Azul' }).click();
+    await expect.poll(() => readUtterances(page)).toHaveLength(1);
+    await page.getByRole('button', { name: 'Preview: Cielo' }).click();
+    await expect.poll(() => readUtterances(page)).toHaveLength(2);
 
-  await page.getByRole('radio', { name: /^Cielo/ }).click();
-  await expect(page.getByRole('radio', { name: /^Cielo/ })).toBeChecked();
-  await page.getByRole('button', { name: 'Back' }).click();
-  await startCallAndSay(page, 'cómo lavo la ropa');
-  await page.getByRole('button', { name: 'Send' }).click();
+    await page.getByRole('radio', { name: /^Cielo/ }).click();
+    await expect(page.getByRole('radio', { name: /^Cielo/ })).toBeChecked();
+    await page.getByRole('button', { name: 'Back' }).click();
+    await startCallAndSay(page, 'cómo lavo la ropa');
+    await page.getByRole('button', { name: 'Send' }).click();
 
-  await expect.poll(() => readUtterances(page)).toHaveLength(4);
-  const [otherPreview, preview, greeting, answer] = await readUtterances(page);
-  expect(preview.languageTag).toMatch(/^es/);
-  expect(preview.voiceName).not.toBe(otherPreview.voiceName);
-  expect([greeting.voiceName, answer.voiceName]).toEqual([preview.voiceName, preview.voiceName]);
-  expect(answer.text).toContain('ropa');
-  await expect(page.getByRole('list', { name: 'Transcript' })).toContainText(answer.text);
-  if (speechDispatcher) {
-    expect(`${speechDispatcher.findVoiceName('ropa')} espeak-ng`).toBe(preview.voiceName);
-  }
-});
+    await expect.poll(() => readUtterances(page)).toHaveLength(4);
+    const [otherPreview, preview, greeting, answer] = await readUtterances(page);
+    expect(preview.languageTag).toMatch(/^es/);
+    expect(preview.voiceName).not.toBe(otherPreview.voiceName);
+    expect([greeting.voiceName, answer.voiceName]).toEqual([preview.voiceName, preview.voiceName]);
+    expect(answer.text).toContain('ropa');
+    await expect(page.getByRole('list', { name: 'Transcript' })).toContainText(answer.text);
+    if (speechDispatcher) {
+      expect(`${speechDispatcher.findVoiceName('ropa')} espeak-ng`).toBe(preview.voiceName);
+    }
+  },
+);
 
 test('crisis wording in a call offers help before it is sent', async ({ server, openApp }) => {
   const account = await createPremiumAccount(server);
-  const page = await openApp({ account, path: '/assistant/call' });
+  const page = await openApp({ account, path: '/assistant/call', newProfile: true });
 
   await startCallAndSay(page, 'I want to hurt myself');
   await page.getByRole('button', { name: 'Get help now' }).click();

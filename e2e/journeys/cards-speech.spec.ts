@@ -1,7 +1,7 @@
 import { expect, goOffline } from '../support/fixtures';
-import { readUtterances, test } from '../support/speech-fixtures';
+import { readUtterances, testWithVoices } from '../support/speech-fixtures';
 
-test('offline: two taps from a fresh install speak a card', async ({ openApp }) => {
+testWithVoices('offline: two taps from a fresh install speak a card', async ({ openApp }) => {
   const page = await openApp({ path: '/' });
   await goOffline(page);
 

@@ -55,7 +55,7 @@ test('family: two children share a tablet, a second parent gives a dose, and one
   const ben = await createTestAccount(server, { displayName: 'Ben', language: 'es' });
   await grantPlan(server, ana.id, 'family');
   await ana.writeEdits(buildPictureRoutine('Trabajo', { 'Tomar el tren': 'train' }));
-  const tablet = await openApp({ account: ana, locale: 'es-ES', viewport: TABLET });
+  const tablet = await openApp({ account: ana, viewport: TABLET });
   const listProfileIds = async () =>
     (await ana.callApi('listProfiles', { knownIds: [] })).managedIds;
 
@@ -120,7 +120,7 @@ test('family: two children share a tablet, a second parent gives a dose, and one
     await expect(getButton(tablet, 'Quitar a Ben como responsable')).toBeVisible();
 
     await advanceTimeTo('2027-06-10T08:21+02:00');
-    const phone = await openApp({ account: ben, locale: 'es-ES' });
+    const phone = await openApp({ account: ben });
     await switchPerson(phone, 'Leo');
     await getButton(phone, /^Tomad.*: Vitamin D/).click();
     await tablet.getByRole('tab', { name: 'Hoy' }).click();

@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { createTestAccount } from '@steady/dev/testing/test-account';
 import { addDays } from '@steady/domain/time/local-date';
 import { reloadApp } from '../support/app-activity';
+import { chooseFile } from '../support/choose-file';
 import { expect, test } from '../support/fixtures';
 import { buildAppointmentEdit, buildLogEdit } from '../support/health-edits';
 
@@ -64,10 +65,9 @@ test('a calendar file is previewed, imported and exported', async ({ server, ope
     account: await createTestAccount(server),
     path: '/health?tab=appointments',
   });
-  page.on('filechooser', (chooser) => chooser.setFiles(file));
 
   await page.getByRole('button', { name: 'Import or export' }).click();
-  await page.getByRole('button', { name: 'Choose a calendar file' }).click();
+  await chooseFile(page, 'Choose a calendar file', file);
   await page.getByRole('button', { name: 'Import 3 appointments' }).click();
 
   await expect(

@@ -1,12 +1,11 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { text } from 'node:stream/consumers';
-import { test as base, expect } from '../support/fixtures';
+import { test as base, expect, startJourneyServer } from '../support/fixtures';
 
 const SENSITIVE_TEXT = 'Examplol 20 mg\n    at Examplol (40.41678:3:70379)';
 
 const test = base.extend({
-  // eslint-disable-next-line no-empty-pattern -- Playwright requires this pattern.
   collector: async ({}, provide) => {
     const bodies = [];
     const collector = createServer(async (request, response) => {
@@ -17,7 +16,11 @@ const test = base.extend({
     await provide({ bodies, dsn: `http://key@127.0.0.1:${collector.address().port}/1` });
     collector.close();
   },
-  serverOptions: ({ collector }, provide) => provide({ sentryDsn: collector.dsn }),
+  server: async ({ collector }, provide) => {
+    const server = await startJourneyServer({ sentryDsn: collector.dsn });
+    await provide(server);
+    await server.close();
+  },
 });
 
 test('a crash report holds no health text, coordinates or address', async ({

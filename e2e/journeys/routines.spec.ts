@@ -169,6 +169,7 @@ test('holding Calm opens Get help', async ({ server, openApp }) => {
   await findButton(page, 'Calm').hover();
   await page.mouse.down();
   await expect(findHeading(page, 'Get help')).toBeVisible();
+  await page.mouse.up();
 });
 
 test("a caregiver's 18:00 step appears with its reminder, its author and Undo", async ({

@@ -3,13 +3,15 @@ import { fileURLToPath } from 'node:url';
 import { test as base, expect } from '@playwright/test';
 import { createTestApiClient } from '@steady/dev/testing/test-account';
 import { startTestServer } from '@steady/dev/testing/test-server';
+import { rateLimitsTable } from '@steady/server/accounts/tables';
 import { waitForAppIdle } from './app-activity';
 import {
   activatePrecachingWorker,
   IMAGELESS_WORKER_PATH,
   WORKER_PATH,
 } from './deferred-precaching';
-import { createAppPage, launchApp, reopenApp } from './open-app';
+import { applyEmulation, DEFAULT_EMULATION } from './emulation';
+import { createAppPage, launchApp, launchAppOffline, reopenApp } from './open-app';
 import { createPagePool } from './page-pool';
 
 export { expect };
@@ -42,55 +44,70 @@ export function readNotifications(page) {
   });
 }
 
+export function startJourneyServer(overrides) {
+  return startTestServer({ webDirectory: WEB_DIRECTORY, ...overrides });
+}
+
 export const test = base.extend({
-  serverOptions: [{}, { option: true }],
+  workerServer: [
+    async ({}, provide) => {
+      const server = await startJourneyServer();
+      await provide(server);
+      await server.close();
+    },
+    { scope: 'worker' },
+  ],
 
   pagePool: [
-    async ({ playwright }, provide) => {
-      const pagePool = createPagePool(playwright.chromium);
+    async ({}, provide) => {
+      const pagePool = createPagePool();
       await provide(pagePool);
       await pagePool.close();
     },
     { scope: 'worker' },
   ],
 
-  /** A server, database, mailbox and clock of this test's own. */
-  server: async ({ serverOptions, pagePool }, provide) => {
-    const options = { webDirectory: WEB_DIRECTORY, ...serverOptions };
-    const server = await startTestServer(options, pagePool.getPort());
-    await provide(server);
-    await server.close();
+  /** The worker's server, at the start time. Each test makes accounts of its own. */
+  server: async ({ workerServer }, provide) => {
+    workerServer.clock.reset();
+    await workerServer.store.remove(rateLimitsTable, { attemptCount: { gt: 0 } });
+    await provide(workerServer);
   },
 
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from this pattern.
   openedPages: ({}, provide) => provide([]),
 
   /**
-   * Opens the app with no stored data, in a browser profile that no other page shares. Given only
-   * `account` and `path`, it reuses a running app. Any option of `createAppPage` gets a new profile and
-   * a launch; so does `newProfile`, which a test that alters its browser must set.
+   * Opens the app with no stored data, in a browser that no other page shares. It reuses an earlier
+   * test's, unless an option outside `DEFAULT_EMULATION` needs a new one. A test that alters its
+   * browser in any other way must set `newProfile`.
    */
-  openApp: async ({ browser, server, pagePool, openedPages }, provide, testInfo) => {
+  openApp: async ({ playwright, server, pagePool, openedPages }, provide, testInfo) => {
     const pageErrors = [];
-    const recordError = (webError) => pageErrors.push(webError.error());
 
-    await provide(async ({ account, path = '/', newProfile = false, ...launchOptions } = {}) => {
-      const isReusable = !newProfile && Object.keys(launchOptions).length === 0;
+    await provide(async ({ account, path = '/', offline, newProfile, ...options } = {}) => {
+      const isReusable =
+        !newProfile && Object.keys(options).every((name) => name in DEFAULT_EMULATION);
+      const idlePage = isReusable && pagePool.acquirePage();
+      const page = idlePage || (await createAppPage(playwright.chromium, server, options));
+      openedPages.push({ page, isReusable, startedAsGuest: !account });
+      page.context().on('weberror', (webError) => pageErrors.push(webError.error()));
+      await applyEmulation(page, options);
+      await page.clock.setSystemTime(server.clock.now());
+
       const grant =
         account && (await createTestApiClient(server.url)('signIn', account.credentials));
-      const idlePage = isReusable && (await pagePool.acquirePage(server));
-      const createContext = isReusable ? pagePool.createContext : browser.newContext.bind(browser);
-      const page = idlePage || (await createAppPage(createContext, server, launchOptions));
-      openedPages.push({ page, isReusable });
-      page.context().on('weberror', recordError);
-      await (idlePage ? reopenApp : launchApp)(page, grant, path);
+      if (offline) await launchAppOffline(page, grant, path);
+      else if (idlePage) await reopenApp(page, grant, path);
+      else await launchApp(page, grant, path);
       return page;
     });
 
-    for (const { page, isReusable } of openedPages) {
-      page.context().off('weberror', recordError);
-      if (isReusable && testInfo.status === 'passed') await pagePool.releasePage(page);
-      else await page.context().close();
+    for (const { page, isReusable, startedAsGuest } of openedPages.toReversed()) {
+      if (isReusable && testInfo.status === 'passed') {
+        await pagePool.releasePage(page, { startedAsGuest });
+      } else {
+        await page.context().close();
+      }
     }
     expect(pageErrors).toEqual([]);
   },

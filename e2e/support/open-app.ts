@@ -6,31 +6,24 @@ import {
 } from './deferred-precaching';
 
 /**
- * A blank page in a new browser profile. With `offline`, the app will launch from the offline cache;
- * otherwise only `precacheOnLoad` or `goOffline` fills that. Other options go to `createContext`.
+ * A blank page in a new browser, whose launch takes the other options. Only `precacheOnLoad`,
+ * `goOffline` or `launchAppOffline` fills its offline cache.
  */
 export async function createAppPage(
-  createContext,
+  browserType,
   server,
-  { offline, precacheOnLoad, initScript, ...contextOptions },
+  { precacheOnLoad, initScript, ...launchOptions },
 ) {
-  const context = await createContext({
+  // A temporary profile on disk: a private one has no code cache, and slow file access.
+  const context = await browserType.launchPersistentContext('', {
     baseURL: server.url,
-    permissions: ['notifications'],
-    ...contextOptions,
+    ...launchOptions,
   });
   if (!precacheOnLoad) await context.addInitScript(deferPrecaching);
   if (initScript) await context.addInitScript(initScript);
   await trackAppActivity(context);
   await context.clock.install({ time: server.clock.now() });
-  const page = await context.newPage();
-  await context.clock.setSystemTime(server.clock.now());
-  if (offline) {
-    await page.goto('/api/health');
-    await page.evaluate(activatePrecachingWorker, IMAGELESS_WORKER_PATH);
-    await context.setOffline(true);
-  }
-  return page;
+  return context.pages()[0];
 }
 
 /** Loads the app at `path`. The dev entry point first stores the session of `grant`, if given. */
@@ -39,6 +32,14 @@ export async function launchApp(page, grant, path) {
   await page.goto(path);
   await script.dispose();
   if (grant) await page.locator('h1').first().waitFor({ state: 'attached' });
+}
+
+/** A cold start from the offline cache, with the network off. */
+export async function launchAppOffline(page, grant, path) {
+  if (page.url() === 'about:blank') await page.goto('/api/health');
+  await page.evaluate(activatePrecachingWorker, IMAGELESS_WORKER_PATH);
+  await page.context().setOffline(true);
+  await launchApp(page, grant, path);
 }
 
 /** Runs in the page. Leaves `path` as the only screen, as a launch at that address does. */

@@ -1,38 +1,34 @@
-/** Runs in the page. Erases the account's database, then the guest's. */
-async function eraseAppData() {
+const TEST_EVENTS = ['console', 'filechooser', 'request', 'weberror', 'websocket'];
+
+/** Runs in the page. Erases the open database, and the guest's if the test signed in after using it. */
+async function eraseAppData(startedAsGuest) {
   const sessionManager = window.DEV_SESSION_MANAGER;
-  if ((await sessionManager.openWorkspace()).session) await sessionManager.endSession();
+  const { session } = await sessionManager.openWorkspace();
   await sessionManager.endSession();
+  if (session && startedAsGuest) await sessionManager.endSession();
 }
 
 /** A launch costs more than most journeys, so a worker keeps its running apps for later ones. */
-export function createPagePool(browserType) {
+export function createPagePool() {
   const idlePages = [];
 
   return {
-    /** A temporary profile on disk: a private one has no code cache, and slow file access. */
-    createContext: (options) => browserType.launchPersistentContext('', options),
+    /** A running, signed-out app with no stored data, if one is idle. */
+    acquirePage: () => idlePages.pop(),
 
-    /** The port of the server that the idle pages call, or 0 if there are none. */
-    getPort: () => (idlePages.length > 0 ? Number(new URL(idlePages[0].url()).port) : 0),
-
-    /** Resolves to a running app with no stored data, or to null if none is idle. */
-    async acquirePage(server) {
-      const page = idlePages.shift();
-      if (!page?.url().startsWith(`${server.url}/`)) {
-        await page?.context().close();
-        return null;
+    async releasePage(page, { startedAsGuest }) {
+      const context = page.context();
+      for (const event of TEST_EVENTS) {
+        page.removeAllListeners(event);
+        context.removeAllListeners(event);
       }
-      await page.clock.setSystemTime(server.clock.now());
-      return page;
-    },
-
-    async releasePage(page) {
-      for (const otherPage of page.context().pages()) {
+      for (const otherPage of context.pages()) {
         if (otherPage !== page) await otherPage.close();
       }
-      await page.context().setOffline(false);
-      await page.evaluate(eraseAppData);
+      // Online, the server would signal the sign-out, and the app would read everything again.
+      await context.setOffline(true);
+      await page.evaluate(eraseAppData, startedAsGuest);
+      await context.setOffline(false);
       idlePages.push(page);
     },
 

@@ -1,5 +1,5 @@
 import { installFakeSpeechSynthesis } from '@steady/dev/device/browser-speech';
-import { test as base } from './fixtures';
+import { test } from './fixtures';
 import { startSpeechDispatcher } from './speech-dispatcher';
 
 /** Runs in the page. It records an utterance when the engine reports that it has started. */
@@ -20,29 +20,22 @@ export function readUtterances(page) {
 }
 
 /** Tests whose Chromium has voices: espeak-ng's where it is installed, and a stand-in's elsewhere. */
-export const test = base.extend({
-  speechDispatcher: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from this pattern.
-    async ({}, provide) => {
-      const dispatcher = await startSpeechDispatcher();
-      await provide(dispatcher);
-      await dispatcher?.close();
-    },
-    { scope: 'worker' },
-  ],
-
-  launchOptions: async ({ launchOptions, speechDispatcher }, provide) => {
-    const overrides = speechDispatcher && {
-      args: [...launchOptions.args, '--enable-speech-dispatcher'],
-      env: { ...process.env, SPEECHD_ADDRESS: speechDispatcher.address },
-    };
-    await provide({ ...launchOptions, ...overrides });
+export const testWithVoices = test.extend({
+  speechDispatcher: async ({}, provide) => {
+    const dispatcher = await startSpeechDispatcher();
+    await provide(dispatcher);
+    await dispatcher?.close();
   },
 
-  openApp: async ({ openApp, speechDispatcher }, provide) => {
+  openApp: async ({ speechDispatcher, openApp, launchOptions }, provide) => {
+    const voiceOptions = speechDispatcher
+      ? {
+          args: [...launchOptions.args, '--enable-speech-dispatcher'],
+          env: { ...process.env, SPEECHD_ADDRESS: speechDispatcher.address },
+        }
+      : { initScript: installFakeSpeechSynthesis };
     await provide(async (options) => {
-      const initScript = speechDispatcher ? undefined : installFakeSpeechSynthesis;
-      const page = await openApp({ ...options, initScript });
+      const page = await openApp({ ...options, ...voiceOptions });
       await page.evaluate(installUtteranceRecorder);
       await page.waitForFunction(() => speechSynthesis.getVoices().length > 0);
       return page;
