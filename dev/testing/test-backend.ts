@@ -1,7 +1,8 @@
 import '../load-env-file';
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { openPostgresBackend, type Backend } from '@steady/server/startup';
+import { migrateDatabase } from '@steady/server/postgres/migrate';
+import { createPostgresBackend, type Backend } from '@steady/server/startup';
 import pg from 'pg';
 import { createMemoryBackend } from '../memory/memory-backend';
 
@@ -28,17 +29,24 @@ export interface TestBackend extends Backend {
   close: () => Promise<void>;
 }
 
-export async function queryDatabase<Row extends object>(
+async function withClient<Result>(
   databaseUrl: string,
-  sql: string,
-): Promise<Row[]> {
+  work: (client: pg.Client) => Promise<Result>,
+): Promise<Result> {
   const client = new pg.Client(databaseUrl);
   await client.connect();
   try {
-    return (await client.query<Row>(sql)).rows;
+    return await work(client);
   } finally {
     await client.end();
   }
+}
+
+export function queryDatabase<Row extends object>(
+  databaseUrl: string,
+  sql: string,
+): Promise<Row[]> {
+  return withClient(databaseUrl, async (client) => (await client.query<Row>(sql)).rows);
 }
 
 async function dropDatabase(name: string): Promise<void> {
@@ -60,23 +68,31 @@ export async function dropRunDatabases(runId: string): Promise<void> {
   for (const { datname } of rows) await dropDatabase(datname);
 }
 
-async function deleteAllRows(databaseUrl: string): Promise<void> {
-  const tables = await queryDatabase<{ name: string }>(databaseUrl, LIST_TABLES_SQL);
+async function createMigratedDatabase(): Promise<ScratchDatabase> {
+  const database = await createScratchDatabase();
+  await migrateDatabase(database.databaseUrl);
+  return database;
+}
+
+async function deleteAllRows(client: pg.Client): Promise<void> {
+  const { rows: tables } = await client.query<{ name: string }>(LIST_TABLES_SQL);
   // One statement, so that foreign keys are checked only at its end.
   const deletions = tables.map(({ name }, index) => `deletion_${index} as (delete from ${name})`);
-  await queryDatabase(databaseUrl, `with ${deletions.join(', ')} select`);
+  await client.query(`with ${deletions.join(', ')} select`);
 }
 
 /** With no TEST_RUN_ID, no global teardown follows, so the database is dropped now. */
 async function releaseDatabase(database: ScratchDatabase): Promise<void> {
   if (!process.env.TEST_RUN_ID) return database.dropDatabase();
-  await deleteAllRows(database.databaseUrl);
+  await withClient(database.databaseUrl, deleteAllRows);
   idleDatabases.push(database);
 }
 
 export async function drainPostgresJobs(databaseUrl: string): Promise<void> {
   const sql = 'select from graphile_worker.jobs where run_at <= now() and attempts < max_attempts';
-  while ((await queryDatabase(databaseUrl, sql)).length > 0) await sleep(DRAIN_POLL_INTERVAL_MS);
+  await withClient(databaseUrl, async (client) => {
+    while ((await client.query(sql)).rowCount) await sleep(DRAIN_POLL_INTERVAL_MS);
+  });
 }
 
 export async function openTestBackend(usePostgres = HAS_POSTGRES): Promise<TestBackend> {
@@ -84,9 +100,9 @@ export async function openTestBackend(usePostgres = HAS_POSTGRES): Promise<TestB
     const backend = createMemoryBackend();
     return { ...backend, databaseUrl: null, close: backend.store.close };
   }
-  const database = idleDatabases.pop() ?? (await createScratchDatabase());
+  const database = idleDatabases.pop() ?? (await createMigratedDatabase());
   const { databaseUrl } = database;
-  const backend = await openPostgresBackend(databaseUrl);
+  const backend = createPostgresBackend(databaseUrl);
   return {
     ...backend,
     databaseUrl,

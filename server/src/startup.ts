@@ -19,6 +19,14 @@ function describeError(error: unknown): string {
   return message === '' ? String(code) : message;
 }
 
+/** For a database that is already migrated. */
+export function createPostgresBackend(databaseUrl: string): Backend {
+  return {
+    store: createPostgresStore(databaseUrl),
+    jobRunner: createPostgresJobRunner(databaseUrl),
+  };
+}
+
 export async function openPostgresBackend(databaseUrl: string): Promise<Backend> {
   try {
     await migrateDatabase(databaseUrl);
@@ -27,10 +35,7 @@ export async function openPostgresBackend(databaseUrl: string): Promise<Backend>
       cause: error,
     });
   }
-  return {
-    store: createPostgresStore(databaseUrl),
-    jobRunner: createPostgresJobRunner(databaseUrl),
-  };
+  return createPostgresBackend(databaseUrl);
 }
 
 /** Reports a failed start in one line, with no stack trace. */
