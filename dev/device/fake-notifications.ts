@@ -118,6 +118,11 @@ export function createFakeNotifications({ clock, platform }: FakeDeviceOptions) 
       fireDueTriggers();
       return [...history].sort((first, second) => first.deliveredAt - second.deliveredAt);
     },
+    /** When the next notification with this title fires. Infinity if none is scheduled. */
+    getNextFiring(title: string): number {
+      const matches = [...pendingById.values()].filter(({ request }) => request.title === title);
+      return Math.min(...matches.map(({ nextAt }) => nextAt));
+    },
     tapNotification(delivery: Delivery): void {
       deliveredById.delete(delivery.id);
       taps.emit(delivery);

@@ -5,7 +5,7 @@ import { server } from './server';
 
 const findMessageBox = () => screen.findByLabelText('Message to Alba');
 
-async function openChat(preferences = {}, phone = createPhone(server)) {
+async function openChat(preferences = {}, phone = createPhone()) {
   const account = await createTestAccount(server, preferences);
   await renderApp(phone, { account, path: '/assistant' });
   return phone;
@@ -18,7 +18,7 @@ async function sendMessage(text) {
 
 /** A phone whose chat requests go through `handleRequest`, which gets the function that sends. */
 function createInterceptedPhone(handleRequest) {
-  const phone = createPhone(server);
+  const phone = createPhone();
   const { fetch } = phone.network;
   phone.network.fetch = (url, init) =>
     url.endsWith('/assistant/send') ? handleRequest(() => fetch(url, init)) : fetch(url, init);
@@ -99,4 +99,15 @@ test.each([
   const [first] = await screen.findAllByLabelText(/^(Call.*|Ready messages|Message to Alba)$/);
 
   expect(first).toHaveAccessibleName(expectedName);
+});
+
+test('a reply opens the card editor with its text', async () => {
+  await openChat();
+  await sendMessage('It is too loud');
+
+  await pressButton(/^Save as a card/);
+
+  expect(await screen.findByLabelText('Words on the card')).toHaveDisplayValue(
+    'It is too loud. I need a quiet place.',
+  );
 });

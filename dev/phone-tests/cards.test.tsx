@@ -1,11 +1,11 @@
 import { PALETTES } from '@steady/app/ui/theme/palettes';
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { createTestAccount } from '../testing/test-account';
-import { createPhone, pressButton, renderApp } from './phone-app';
+import { createPhone, fillField, pressButton, pressControl, renderApp } from './phone-app';
 import { server } from './server';
 
 test('a starter card is spoken when storage will not open', async () => {
-  const phone = createPhone(server);
+  const phone = createPhone();
   phone.databases.open = () => Promise.reject(new Error('Disk is full'));
   await renderApp(phone, { path: '/cards' });
 
@@ -17,7 +17,7 @@ test('a starter card is spoken when storage will not open', async () => {
 });
 
 test('with sound off, a card is spoken only on request', async () => {
-  const phone = createPhone(server);
+  const phone = createPhone();
   await renderApp(phone, {
     account: await createTestAccount(server, { sound: false }),
     path: '/cards',
@@ -32,7 +32,7 @@ test('with sound off, a card is spoken only on request', async () => {
 });
 
 test('quiet mode keeps other cards dim and silent', async () => {
-  const phone = createPhone(server);
+  const phone = createPhone();
   await renderApp(phone, { path: '/cards' });
   await pressButton("I can't speak right now");
   await pressButton('Back');
@@ -46,26 +46,26 @@ test('quiet mode keeps other cards dim and silent', async () => {
 });
 
 test('a card is moved into a new group', async () => {
-  await renderApp(createPhone(server), { path: '/cards/edit' });
+  await renderApp(createPhone(), { path: '/cards/edit' });
   await pressButton('Groups');
   await pressButton('Add group');
-  await userEvent.paste(await screen.findByLabelText('Group name'), 'School');
+  await fillField('Group name', 'School');
   await pressButton('Save group');
   await screen.findByRole('button', { name: 'School, 0 cards' });
   await pressButton('Back');
 
   await pressButton('It is too loud');
   await pressButton('Group: My cards');
-  await userEvent.press(await screen.findByRole('radio', { name: 'School, 0 cards' }));
+  await pressControl('radio', 'School, 0 cards');
   await pressButton('Save card');
-  await userEvent.press(await screen.findByRole('tab', { name: 'School' }));
+  await pressControl('tab', 'School');
 
   expect(await screen.findByRole('button', { name: 'It is too loud' })).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Yes' })).toBeNull();
 });
 
 test('a denied camera is explained, with a link to the settings', async () => {
-  const phone = createPhone(server);
+  const phone = createPhone();
   phone.photos.state.isCameraAllowed = false;
   await renderApp(phone, { path: '/cards/new' });
 
@@ -77,7 +77,7 @@ test('a denied camera is explained, with a link to the settings', async () => {
 });
 
 test('a photo taken while the system had closed the app is recovered', async () => {
-  const phone = createPhone(server);
+  const phone = createPhone();
   phone.photos.pickPhoto = () => new Promise(() => undefined);
   await renderApp(phone, { path: '/cards/new' });
   await pressButton('Choose a picture');

@@ -9,7 +9,14 @@ import { buildRoutineEdits, MORNING, VITAMIN_EDIT } from '../testing/routine-edi
 import { createTestAccount } from '../testing/test-account';
 import { signInTestClient } from '../testing/test-client';
 import { createTestProfile } from '../testing/test-profile';
-import { createPhone, pressButton, renderApp } from './phone-app';
+import {
+  createPhone,
+  fillField,
+  pressButton,
+  pressControl,
+  renderApp,
+  waitUntilTextIsGone,
+} from './phone-app';
 import { server } from './server';
 
 const PIN = '2468';
@@ -36,7 +43,7 @@ const OPEN_PATHS = [
 let phone;
 
 beforeEach(async () => {
-  phone = createPhone(server);
+  phone = createPhone();
   const guardian = await createTestAccount(server, { displayName: 'Ana' });
   await guardian.writeEdits([
     { ...VITAMIN_EDIT, data: { ...VITAMIN_EDIT.data, name: 'Examplol' } },
@@ -97,7 +104,7 @@ test('a step is read aloud, whatever the routine says', async () => {
 
 test('a check-in is saved with pictures alone', async () => {
   await pressButton('How do I feel?');
-  await userEvent.press(await screen.findByRole('radio', { name: 'Happy' }));
+  await pressControl('radio', 'Happy');
   await waitFor(() => expect(getLastSpokenText()).toContain('How strong is it?'));
   await userEvent.press(screen.getByRole('radio', { name: '3 Medium' }));
   await pressButton('Save check-in');
@@ -107,7 +114,7 @@ test('a check-in is saved with pictures alone', async () => {
 test('a dose is marked with the PIN, and the device stays locked', async () => {
   await pressButton(/^Vitamin D/);
   await typePin();
-  await waitFor(() => expect(screen.queryByText(/types the PIN/)).toBeNull());
+  await waitUntilTextIsGone(/types the PIN/);
   expect(screen.queryByRole('button', { name: /^Vitamin D/ })).toBeNull();
   expect(screen.getByRole('button', { name: 'Leo, Unlock' })).toBeOnTheScreen();
 });
@@ -124,14 +131,14 @@ test('the PIN ends simple mode, and two taps then change person', async () => {
   await pressButton('Leo, Unlock');
   await typePin();
   await pressButton('Leo, Change person');
-  await userEvent.press(await screen.findByRole('radio', { name: 'Ana' }));
+  await pressControl('radio', 'Ana');
   expect(await screen.findByText(/Examplol/)).toBeOnTheScreen();
 });
 
 test('a new profile cannot have the name of someone else on the device', async () => {
   await act(async () => router.navigate('/family/new'));
   await typePin();
-  await userEvent.paste(await screen.findByLabelText('Name'), 'ana');
+  await fillField('Name', 'ana');
   await pressButton('Save profile');
   expect(await screen.findByText(/^Someone else on this device has this name/)).toBeOnTheScreen();
 });

@@ -2,7 +2,6 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { VITAMIN_EDIT } from '../testing/routine-edits';
 import { pressButton, renderSignedInApp } from './phone-app';
-import { server } from './server';
 
 // The formats' rules are tested elsewhere. These run their libraries without Node's extra built-ins.
 
@@ -24,7 +23,7 @@ async function exportFile({ files }, buttonName) {
 }
 
 test('a recurring event is imported and exported', async () => {
-  const phone = await renderSignedInApp(server, { path: '/health/calendar-files' });
+  const phone = await renderSignedInApp({ path: '/health/calendar-files' });
   phone.files.filesToPick.push({ name: 'a.ics', bytes: new TextEncoder().encode(WEEKLY_EVENT) });
   await pressButton('Choose a calendar file');
   await pressButton('Import 3 appointments');
@@ -37,7 +36,7 @@ test('a recurring event is imported and exported', async () => {
 });
 
 test('an exported board package is read back', async () => {
-  const phone = await renderSignedInApp(server, { path: '/cards/files' });
+  const phone = await renderSignedInApp({ path: '/cards/files' });
   phone.files.filesToPick.push(await exportFile(phone, 'Export cards'));
 
   await pressButton('Choose a file');
@@ -46,7 +45,7 @@ test('an exported board package is read back', async () => {
 });
 
 test('a data export is read back', async () => {
-  const phone = await renderSignedInApp(server, { path: '/settings/data', edits: [VITAMIN_EDIT] });
+  const phone = await renderSignedInApp({ path: '/settings/data', edits: [VITAMIN_EDIT] });
   phone.files.filesToPick.push(await exportFile(phone, 'Export my data'));
 
   await pressButton('Choose an export file');

@@ -1,17 +1,24 @@
-import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { buildCheckInEdit } from '../testing/insight-records';
 import { createTestAccount } from '../testing/test-account';
-import { createPhone, renderApp } from './phone-app';
+import {
+  createPhone,
+  fillField,
+  pressButton,
+  pressControl,
+  renderApp,
+  renderSignedInApp,
+} from './phone-app';
 import { server } from './server';
 
 const INCLUDE_HIDDEN = { includeHiddenElements: true };
 
-const pressControl = async (role, name) => userEvent.press(await screen.findByRole(role, { name }));
 /** The test renderer lays nothing out, and charts and maps wait for their width. */
 const reportLayout = (element) =>
   fireEvent(element, 'layout', { nativeEvent: { layout: { width: 320, height: 200 } } });
 
 async function renderRecordingPhone() {
-  const phone = createPhone(server);
+  const phone = createPhone();
   const account = await createTestAccount(server);
   await renderApp(phone, { account, path: '/location' });
   await pressControl('switch', 'Record my location');
@@ -22,7 +29,7 @@ async function renderRecordingPhone() {
 
 test('a saved check-in is drawn by the chart library', async () => {
   const account = await createTestAccount(server);
-  await renderApp(createPhone(server), { account, path: '/emotions/check-in' });
+  await renderApp(createPhone(), { account, path: '/emotions/check-in' });
 
   await pressControl('radio', 'Calm');
   await pressControl('radio', '2 Mild');
@@ -51,7 +58,7 @@ test('a permission withdrawn in the system settings is reported on resume', asyn
 });
 
 test('"delete history" on another device empties this one', async () => {
-  const phone = createPhone(server);
+  const phone = createPhone();
   const account = await createTestAccount(server);
   const at = server.clock.now();
   const buildEventEdit = (kind) => ({
@@ -69,4 +76,41 @@ test('"delete history" on another device empties this one', async () => {
   await account.writeEdits([buildEventEdit('cleared')]);
 
   expect(await screen.findByText('No points to show')).toBeOnTheScreen();
+});
+
+test('an old check-in can be edited, deleted and restored', async () => {
+  const entryName = /^Sad · Mild, 2 of 5, Monday,? 1 March/;
+  const edits = [buildCheckInEdit('2027-03-01T08:00Z', 'sad', 2)];
+  await renderSignedInApp({ edits, path: '/emotions' });
+
+  await pressButton('Earlier days');
+  await pressButton(entryName);
+  await pressButton('Add details');
+  await fillField(/^Trigger/, 'NOISE ');
+  await pressControl('checkbox', 'Stimming');
+  await fillField('Another tag', 'Pacing');
+  await pressButton('Save check-in');
+  await screen.findByText('Trigger: Noise');
+
+  await pressButton(entryName);
+  await pressButton('Delete check-in');
+  await screen.findByText('No check-ins on these days');
+
+  await pressButton('Undo');
+  expect(await screen.findByText('Behaviour: Stimming, Pacing')).toBeOnTheScreen();
+});
+
+test('Insights leaves out hidden features and percentages', async () => {
+  const preferences = { showPercentages: false, hiddenFeatures: ['health', 'emotions'] };
+  const account = await createTestAccount(server, preferences);
+  await server.seedHistory(account.id, 30);
+  await renderApp(createPhone(), { account, path: '/insights' });
+
+  await pressControl('tab', '30 days');
+  await pressButton('Show table: Routines');
+
+  await screen.findByText(/12 May/);
+  const headings = screen.getAllByRole('heading').map(({ props }) => props.children);
+  expect(headings).toEqual(['Insights', 'Routines', 'App activity']);
+  expect(screen.queryByText(/%/, INCLUDE_HIDDEN)).toBeNull();
 });

@@ -3,8 +3,9 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { createTestAccount } from '../testing/test-account';
 import { signInTestClient } from '../testing/test-client';
+import { linkAccounts } from '../testing/test-links';
 import { createTestProfile } from '../testing/test-profile';
-import { createPhone, pressButton, renderApp } from './phone-app';
+import { createPhone, findHeading, pressButton, renderApp, waitUntilTextIsGone } from './phone-app';
 import { server } from './server';
 
 const MEDICATION_EDIT = {
@@ -25,7 +26,7 @@ let phone;
 let account;
 
 beforeEach(async () => {
-  phone = createPhone(server);
+  phone = createPhone();
   account = await createTestAccount(server);
   await account.writeEdits([MEDICATION_EDIT]);
 });
@@ -36,10 +37,14 @@ async function waitForScheduledReminders() {
 
 async function linkCaregiver() {
   const caregiver = await createTestAccount(server, { displayName: 'Ana', role: 'caregiver' });
-  const { code } = await account.callApi('createInvite', { ownerId: account.id });
-  const { linkId } = await caregiver.callApi('requestLink', { code });
-  await account.callApi('acceptLink', { linkId, permissions: ['crisisAlerts'] });
-  return { ...caregiver, linkId };
+  return { ...caregiver, linkId: await linkAccounts(account, caregiver, ['crisisAlerts']) };
+}
+
+async function tapNotification(title) {
+  const findDelivery = () =>
+    phone.notifications.listHistory().find((shown) => shown.title === title);
+  await waitFor(() => expect(findDelivery()).toBeDefined());
+  await act(async () => phone.notifications.tapNotification(findDelivery()));
 }
 
 test('with the permission denied, the banner opens the system settings', async () => {
@@ -54,7 +59,7 @@ test('a reminder allowed from Today fires, and its tap opens the dose', async ()
   phone.notifications.state.permission = 'undetermined';
   await renderApp(phone, { account });
   await pressButton('Allow notifications');
-  await waitFor(() => expect(screen.queryByText('Reminders are off')).toBeNull());
+  await waitUntilTextIsGone('Reminders are off');
   await waitForScheduledReminders();
   await server.setTime('2027-06-10T09:01+02:00');
 
@@ -111,7 +116,7 @@ test('an alert cancelled while queued reaches nobody', async () => {
 
   phone.network.setOffline(false);
 
-  await waitFor(() => expect(screen.queryByText('Your alert has ended on this device')).toBeNull());
+  await waitUntilTextIsGone('Your alert has ended on this device');
   expect(await caregiver.callApi('listInbox', {})).toEqual({ messages: [] });
 });
 
@@ -139,4 +144,27 @@ test('with the permission denied, a note opens from a banner', async () => {
   await renderApp(phone, { account });
   await pressButton('Open');
   expect(await screen.findByText('Home at 6')).toBeOnTheScreen();
+});
+
+test('a note opens from its notification', async () => {
+  const { callApi, linkId } = await linkCaregiver();
+  await renderApp(phone, { account });
+
+  await callApi('sendNote', { linkId, id: linkId, text: 'Home at 6' });
+  await tapNotification('Ana sent you a note');
+
+  expect(await screen.findByText('Home at 6')).toBeOnTheScreen();
+});
+
+test("a notification opens its own person while another person's screen is open", async () => {
+  const ana = await linkCaregiver();
+  const robin = await createTestAccount(server, { displayName: 'Robin' });
+  await linkAccounts(robin, ana);
+  await renderApp(phone, { account: ana, path: `/people/${robin.id}` });
+  await findHeading('Robin');
+
+  await account.callApi('sendNote', { linkId: ana.linkId, id: ana.linkId, text: 'Home at 6' });
+  await tapNotification('Sam sent you a note');
+
+  expect(await screen.findByText(/^Between you and/)).toHaveTextContent('Between you and Sam');
 });

@@ -4,9 +4,9 @@ import { PERMISSIONS } from '@steady/domain/access/permissions';
 import { EMPTY_STEP_DRAFT } from '@steady/domain/routines/routine-draft';
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { createLocalBilling } from '../app/local-billing';
 import { createTestAccount } from '../testing/test-account';
 import { signInTestClient } from '../testing/test-client';
+import { linkAccounts } from '../testing/test-links';
 import { createTestProfile } from '../testing/test-profile';
 import { listNativeViolations } from './native-rules';
 import { createPhone, renderApp, ROUTES_DIRECTORY } from './phone-app';
@@ -68,12 +68,12 @@ async function createRecipient() {
     { entity: 'emotionEntry', id: 'entry', data: entry },
     { entity: 'oneOffTask', id: routeParameters.taskId, data: task },
   ]);
-  await createLocalBilling(createPhone(server).network)(recipient).purchase('premium');
+  await server.grantPlan(recipient.id, 'premium');
   return recipient;
 }
 
 async function createSyncedPhone(account) {
-  const phone = createPhone(server);
+  const phone = createPhone();
   const { fetch } = phone.network;
   phone.network.fetch = (url, init) => {
     pendingRequestCount += 1;
@@ -110,9 +110,7 @@ beforeAll(async () => {
   const recipient = await createRecipient();
   const caregiver = await createTestAccount(server, { displayName: 'Alex', role: 'caregiver' });
   const ownerId = recipient.id;
-  const { code } = await recipient.callApi('createInvite', { ownerId });
-  const { linkId } = await caregiver.callApi('requestLink', { code });
-  await recipient.callApi('acceptLink', { linkId, permissions: PERMISSIONS });
+  const linkId = await linkAccounts(recipient, caregiver, PERMISSIONS);
   await caregiver.callApi('sendNote', { linkId, id: 'route-note', text: 'Home at 6' });
   const alert = { id: routeParameters.alertId, ownerId, need: null, pressedAt: server.clock.now() };
   await recipient.callApi('sendAlert', alert);
@@ -121,7 +119,7 @@ beforeAll(async () => {
   Object.assign(routeParameters, { linkId, personId: ownerId, profileId: profile.id });
   phones.recipient = await createSyncedPhone(recipient);
   phones.caregiver = await createSyncedPhone(caregiver);
-  phones.guest = createPhone(server);
+  phones.guest = createPhone();
 });
 
 // A launch costs more than most screens, so each viewer launches once and navigates.

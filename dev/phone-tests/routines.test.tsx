@@ -1,17 +1,17 @@
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { buildRoutineEdits, LAUNDRY, MORNING, VITAMIN_EDIT } from '../testing/routine-edits';
-import { pressButton, renderSignedInApp } from './phone-app';
+import {
+  fillField,
+  findHeading,
+  pressButton,
+  renderSignedInApp,
+  restartApp,
+  resumeAppAt,
+} from './phone-app';
 import { server } from './server';
 
-const fillField = async (label, text) => userEvent.paste(await screen.findByLabelText(label), text);
-
-async function resumeAppAt(phone, isoTime) {
-  await server.setTime(isoTime);
-  await act(async () => phone.system.resumeApp());
-}
-
 test('a new routine is on Today, and its reminders fire with the app closed', async () => {
-  const { notifications } = await renderSignedInApp(server);
+  const { notifications } = await renderSignedInApp();
   await pressButton('Create routine');
   await fillField('Routine name', 'Morning');
   await fillField('What to do', 'Brush teeth');
@@ -35,7 +35,7 @@ test('a new routine is on Today, and its reminders fire with the app closed', as
 
 test("backgrounded on Monday night and resumed on Tuesday, Today has Tuesday's steps", async () => {
   const routine = { name: 'Tuesdays', days: [2], steps: [{ title: 'Swim', time: '09:00' }] };
-  const phone = await renderSignedInApp(server, { edits: buildRoutineEdits(routine) });
+  const phone = await renderSignedInApp({ edits: buildRoutineEdits(routine) });
   await screen.findByText('Nothing is planned today');
   await resumeAppAt(phone, '2027-06-14T20:00:00Z');
   await screen.findByText(/^Monday/);
@@ -50,7 +50,7 @@ test.each([
   ['nowAndNext', 2],
   ['oneAtATime', 1],
 ])('the daily structure %s shows %i of 3 steps', async (dayStructure, expectedCount) => {
-  await renderSignedInApp(server, {
+  await renderSignedInApp({
     preferences: { dayStructure },
     edits: buildRoutineEdits(MORNING),
   });
@@ -59,7 +59,7 @@ test.each([
 
 test('one thing at a time still shows a dose that is due', async () => {
   const edits = [...buildRoutineEdits(MORNING), VITAMIN_EDIT];
-  const phone = await renderSignedInApp(server, {
+  const phone = await renderSignedInApp({
     preferences: { dayStructure: 'oneAtATime' },
     edits,
   });
@@ -69,33 +69,14 @@ test('one thing at a time still shows a dose that is due', async () => {
 });
 
 test('hiding Feelings removes the check-in from Today', async () => {
-  await renderSignedInApp(server, { preferences: { hiddenFeatures: ['emotions'] } });
+  await renderSignedInApp({ preferences: { hiddenFeatures: ['emotions'] } });
   await screen.findByText('No routine yet');
   expect(screen.queryByText('How do I feel?')).toBeNull();
 });
 
-test('a low-energy day leaves the essential step', async () => {
-  await renderSignedInApp(server, { edits: buildRoutineEdits(MORNING) });
-  await pressButton(/^Change today/);
-  await userEvent.press(await screen.findByRole('switch', { name: 'Low-energy day' }));
-  await pressButton('Close');
-  expect(await screen.findByText('Morning, step 1 of 1')).toBeOnTheScreen();
-});
-
-test('a duplicate is a second routine with steps of its own', async () => {
-  await renderSignedInApp(server, { edits: buildRoutineEdits(LAUNDRY), path: '/routines' });
-  await pressButton('Laundry, 3 steps');
-  await pressButton(/^Duplicate/);
-  await screen.findByText('New routine');
-  await pressButton('Save routine');
-
-  expect(await screen.findByRole('button', { name: 'Laundry (copy), 3 steps' })).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'Laundry, 3 steps' })).toBeOnTheScreen();
-});
-
 test('Today gives notice two minutes before a step', async () => {
   const edits = buildRoutineEdits({ ...MORNING, changeNotice: true });
-  const phone = await renderSignedInApp(server, { edits });
+  const phone = await renderSignedInApp({ edits });
   await screen.findByText('Get dressed');
   await resumeAppAt(phone, '2027-06-10T08:08+02:00');
   expect(await screen.findByText('Soon: Breakfast')).toBeOnTheScreen();
@@ -107,7 +88,7 @@ describe('step by step', () => {
   const listSpokenTexts = ({ speech }) => speech.audibleUtterances.map(({ text }) => text);
 
   async function followRoutineUntilNotice(preferences) {
-    const phone = await renderSignedInApp(server, { preferences, edits, path: '/routines' });
+    const phone = await renderSignedInApp({ preferences, edits, path: '/routines' });
     await pressButton('Start: Laundry');
     await screen.findByText('Then: Start the machine');
     await resumeAppAt(phone, '2027-06-10T05:09:00Z');
@@ -125,5 +106,21 @@ describe('step by step', () => {
     const phone = await followRoutineUntilNotice({ sound: false, haptics: false });
     expect(listSpokenTexts(phone)).toEqual([]);
     expect(phone.haptics.tapCount).toBe(0);
+  });
+
+  test('a plan resumes after the app closes', async () => {
+    const phone = await renderSignedInApp({ edits, path: '/routines' });
+    await pressButton('Start: Laundry');
+    await pressButton('Done');
+    await findHeading('Start the machine');
+    await pressButton('More time');
+    await resumeAppAt(phone, new Date(server.clock.now() + 245_000).toISOString());
+    await screen.findByText('About 11 minutes left');
+
+    await restartApp(phone);
+    await pressButton('Continue: Laundry, Start the machine');
+
+    expect(await findHeading('Laundry · step 2 of 3')).toBeOnTheScreen();
+    expect(screen.getByText('About 11 minutes left')).toBeOnTheScreen();
   });
 });

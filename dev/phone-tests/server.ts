@@ -5,8 +5,8 @@ import { createTestClock, TEST_START_TIME } from '../testing/test-clock';
 
 let serverProcess;
 
-async function sendCommand(name, argument) {
-  serverProcess.send({ name, argument });
+async function sendCommand(name, ...parameters) {
+  serverProcess.send({ name, parameters });
   const [{ result }] = await once(serverProcess, 'message');
   return result;
 }
@@ -31,6 +31,8 @@ export const server = {
   },
   resetTime: () => server.setTime(new Date(TEST_START_TIME).toISOString()),
   signUp: (input) => sendCommand('signUp', input),
-  /** Gives the person the demo's records for the last week. */
-  seedHistory: (ownerId) => sendCommand('seedHistory', ownerId),
+  grantPlan: (personId, planId) => sendCommand('grantPlan', personId, planId),
+  readEmailedCode: (address) => sendCommand('readEmailedCode', address),
+  /** Gives the person the demo's records for the last `dayCount` days. */
+  seedHistory: (ownerId, dayCount = 7) => sendCommand('seedHistory', ownerId, dayCount),
 };

@@ -9,7 +9,7 @@ let client;
 let phone;
 
 beforeEach(async () => {
-  phone = createPhone(server);
+  phone = createPhone();
   client = await signInTestClient(server, await createTestAccount(server), phone);
 });
 

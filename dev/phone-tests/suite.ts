@@ -12,12 +12,17 @@ const SINGLE_PLATFORMS = {
   circle: 'ios',
   health: 'ios',
   insights: 'ios',
+  sharing: 'ios',
   shell: 'ios',
   'storage-faults': 'ios',
   support: 'ios',
+  accounts: 'android',
   cards: 'android',
   family: 'android',
   'file-formats': 'android',
+  guardians: 'android',
+  plans: 'android',
+  'routine-editing': 'android',
 };
 
 beforeAll(server.start);

@@ -1,19 +1,18 @@
-import { screen, waitFor } from '@testing-library/react-native';
-import { createLocalBilling } from '../app/local-billing';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { createTestAccount } from '../testing/test-account';
-import { createPhone, pressButton, renderApp, renderSignedInApp } from './phone-app';
+import { createPhone, findHeading, pressButton, renderApp, renderSignedInApp } from './phone-app';
 import { server } from './server';
 
 const CONTACT = { name: 'Mum', phone: '+44 (0)7700 900123', order: 0 };
 
 function renderWithContact(path, preferences) {
   const edits = [{ entity: 'crisisContact', id: 'mum', data: CONTACT }];
-  return renderSignedInApp(server, { preferences, edits, path });
+  return renderSignedInApp({ preferences, edits, path });
 }
 
 async function startPremiumCall(phone) {
   const account = await createTestAccount(server);
-  await createLocalBilling(phone.network)(account).purchase('premium');
+  await server.grantPlan(account.id, 'premium');
   await renderApp(phone, { account, path: '/assistant/call' });
   await pressButton('Start call');
 }
@@ -28,7 +27,7 @@ test.each([
 });
 
 test('the screen stays awake only while the breathing runs', async () => {
-  const phone = createPhone(server);
+  const phone = createPhone();
   await renderApp(phone, { path: '/calm/breathing' });
   await pressButton('Start');
   expect(phone.wakeLock.heldLockCount).toBe(1);
@@ -65,7 +64,7 @@ test('a device that cannot call shows the number to dial', async () => {
 });
 
 test('the emergency number works when storage does not', async () => {
-  const phone = createPhone(server);
+  const phone = createPhone();
   phone.databases.open = () => Promise.reject(new Error('disk I/O error'));
   await renderApp(phone, { path: '/crisis' });
 
@@ -87,13 +86,13 @@ test('starting a call on the free plan shows the upgrade sheet', async () => {
 });
 
 test('on-device recognition listens without asking for consent', async () => {
-  const phone = createPhone(server);
+  const phone = createPhone();
   await startPremiumCall(phone);
   await waitFor(() => expect(phone.speechRecognition.isListening()).toBe(true));
 });
 
 test('refusing online recognition keeps the microphone closed', async () => {
-  const phone = createPhone(server);
+  const phone = createPhone();
   phone.speechRecognition.isOnDevice = false;
   await startPremiumCall(phone);
 
@@ -104,7 +103,7 @@ test('refusing online recognition keeps the microphone closed', async () => {
 });
 
 test('a denied microphone links to the system settings', async () => {
-  const phone = createPhone(server);
+  const phone = createPhone();
   phone.speechRecognition.isPermitted = false;
   await startPremiumCall(phone);
 
@@ -116,4 +115,15 @@ test('a denied microphone links to the system settings', async () => {
 test('with sound off, the call screen warns that a call makes sound', async () => {
   await renderWithContact('/assistant/call', { sound: false });
   expect(await screen.findByText('A call makes sound')).toBeOnTheScreen();
+});
+
+test('crisis wording in a call offers help before it is sent', async () => {
+  const phone = createPhone();
+  await startPremiumCall(phone);
+  await waitFor(() => expect(phone.speechRecognition.isListening()).toBe(true));
+
+  await act(async () => phone.speechRecognition.emitResult('I want to hurt myself'));
+  await pressButton('Get help now');
+
+  expect(await findHeading('Get help')).toBeOnTheScreen();
 });

@@ -8,7 +8,7 @@ import { server } from './server';
 
 const findMessageBox = () => screen.findByLabelText('Message to Alba');
 
-async function openChat(phone = createPhone(server)) {
+async function openChat(phone = createPhone()) {
   await renderApp(phone, { account: await createTestAccount(server), path: '/assistant' });
   await findMessageBox();
 }
@@ -51,7 +51,7 @@ test("VoiceOver's escape gesture closes a sheet", async () => {
 });
 
 test('a sheet that a response opens waits until the open sheet is closed', async () => {
-  const phone = createPhone(server);
+  const phone = createPhone();
   const { fetch } = phone.network;
   let resolveSend;
   phone.network.fetch = (url, init) =>
@@ -72,7 +72,7 @@ test('a sheet that a response opens waits until the open sheet is closed', async
 });
 
 test("a field's error is announced to screen readers", async () => {
-  await renderApp(createPhone(server), { path: '/cards/type' });
+  await renderApp(createPhone(), { path: '/cards/type' });
 
   await pressButton(/^Show/);
 
@@ -81,7 +81,7 @@ test("a field's error is announced to screen readers", async () => {
 });
 
 test('a background launch is not counted as a visit', async () => {
-  const phone = createPhone(server);
+  const phone = createPhone();
   const { reader } = await signInTestClient(server, await createTestAccount(server), phone);
   phone.system.isInBackground = jest.fn(() => true);
 
@@ -100,7 +100,7 @@ describe('on a screen that handles Back itself', () => {
 
   beforeEach(async () => {
     const account = await createTestAccount(server, { setupComplete: false });
-    await renderApp(createPhone(server), { account, path: '/setup' });
+    await renderApp(createPhone(), { account, path: '/setup' });
     await pressButton('Next');
     await screen.findByText(/^Step 2/);
   });

@@ -1,9 +1,9 @@
 import { buildRoutineEdits, MORNING, VITAMIN_EDIT } from '@steady/dev/testing/routine-edits';
 import { createTestAccount } from '@steady/dev/testing/test-account';
+import { requestLink } from '@steady/dev/testing/test-links';
 import { activateByKeyboard, typeByKeyboard } from '../support/accessibility/keyboard';
 import { addCaregiver, listInboxTitles } from '../support/alerts';
 import { expect, test } from '../support/fixtures';
-import { requestLink } from '../support/links';
 
 const findButton = (page, name) => page.getByRole('button', { name, exact: true });
 const findField = (page, name) => page.getByRole('textbox', { name, exact: true });

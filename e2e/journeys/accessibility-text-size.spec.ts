@@ -1,9 +1,9 @@
 import { seedHistory } from '@steady/dev/demo/seed-history';
+import { buildCheckInEdit } from '@steady/dev/testing/insight-records';
 import { createTestAccount } from '@steady/dev/testing/test-account';
 import { loadWithTextScale } from '../support/accessibility/browser-text-scale';
 import { navigateInApp } from '../support/accessibility/navigation';
 import { expect, test } from '../support/fixtures';
-import { buildCheckInEdit } from '../support/insight-records';
 
 const MAIN_ACTIONS = {
   '/': 'Calm',

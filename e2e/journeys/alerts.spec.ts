@@ -1,7 +1,6 @@
-import { randomUUID } from 'node:crypto';
-import { createTestAccount, insertCareLink } from '@steady/dev/testing/test-account';
-import { reloadApp } from '../support/app-activity';
+import { createTestAccount } from '@steady/dev/testing/test-account';
 import { addCaregiver, listInboxTitles, listNotificationEmails } from '../support/alerts';
+import { reloadApp } from '../support/app-activity';
 import { expect, goOffline, readNotifications, test } from '../support/fixtures';
 import { tapNotification } from '../support/tap-notification';
 
@@ -76,36 +75,4 @@ test('an alert pressed offline survives a reload and goes on reconnection', asyn
 
   await expect(page.getByText('Your alert is sent')).toBeVisible();
   expect(await listInboxTitles(ana)).toEqual(['Sam needs help']);
-});
-
-test("a caregiver's note opens from its notification", async ({ server, openApp }) => {
-  const sam = await createTestAccount(server);
-  const ana = await addCaregiver(server, sam, []);
-  const samPage = await openApp({ account: sam });
-  const anaPage = await openApp({ account: ana, path: `/people/${sam.id}` });
-
-  await pressButton(anaPage, 'Notes');
-  await anaPage.getByRole('textbox', { name: 'New note' }).fill('Home at 6');
-  await pressButton(anaPage, 'Send note');
-  await expect(anaPage.getByRole('textbox', { name: 'New note' })).toBeEmpty();
-  await tapNotification(samPage, 'Ana sent you a note');
-
-  await expect(samPage.getByText('Home at 6')).toBeVisible();
-});
-
-test("a notification opens its own person while another person's screen is open", async ({
-  server,
-  openApp,
-}) => {
-  const sam = await createTestAccount(server);
-  const robin = await createTestAccount(server, { displayName: 'Robin' });
-  const ana = await addCaregiver(server, sam, []);
-  await insertCareLink(server, robin, ana, []);
-  const page = await openApp({ account: ana, path: `/people/${robin.id}` });
-  await expect(page.getByRole('heading', { name: 'Robin', exact: true })).toBeVisible();
-
-  await sam.callApi('sendNote', { linkId: ana.linkId, id: randomUUID(), text: 'Home at 6' });
-  await tapNotification(page, 'Sam sent you a note');
-
-  await expect(page.getByText(/^Between you and/)).toHaveText('Between you and Sam');
 });

@@ -143,17 +143,6 @@ test('offline: the history and the draft stay, and a retry is answered', async (
   await expect(page.getByText('18 of 20 messages left today')).toBeVisible();
 });
 
-test('a reply opens the card editor with its text', async ({ server, openApp }) => {
-  const account = await createAccountWithMessages(server, ['It is too loud']);
-  const page = await openApp({ account, path: '/assistant' });
-
-  await page.getByRole('button', { name: /^Save as a card/ }).click();
-
-  await expect(page.getByRole('textbox').first()).toHaveValue(
-    'It is too loud. I need a quiet place.',
-  );
-});
-
 test('showing earlier messages does not move the ones in view', async ({ server, openApp }) => {
   const account = await createTestAccount(server);
   const message = { role: 'user', channel: 'chat', language: 'en', date: '2027-06-10' };

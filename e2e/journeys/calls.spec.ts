@@ -49,16 +49,6 @@ testWithVoices(
   },
 );
 
-test('crisis wording in a call offers help before it is sent', async ({ server, openApp }) => {
-  const account = await createPremiumAccount(server);
-  const page = await openApp({ account, path: '/assistant/call', newProfile: true });
-
-  await startCallAndSay(page, 'I want to hurt myself');
-  await page.getByRole('button', { name: 'Get help now' }).click();
-
-  await expect(page.getByRole('heading', { name: 'Get help' })).toBeVisible();
-});
-
 test('a denied microphone explains how to allow it and offers chat', async ({
   server,
   openApp,

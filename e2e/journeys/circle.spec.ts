@@ -1,7 +1,6 @@
 import { createTestAccount } from '@steady/dev/testing/test-account';
-import { reloadApp } from '../support/app-activity';
+import { linkAccounts } from '@steady/dev/testing/test-links';
 import { expect, goOffline, test } from '../support/fixtures';
-import { linkAccounts } from '../support/links';
 
 const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 const getCheckbox = (page, name) => page.getByRole('checkbox', { name });
@@ -41,12 +40,6 @@ async function enterCode(page, code) {
   await getButton(page, 'Send request').click();
 }
 
-async function removeEmotionsPermission(page) {
-  await getButton(page, 'Change permissions').click();
-  await getCheckbox(page, 'See my emotions').uncheck();
-  await getButton(page, 'Save permissions').click();
-}
-
 test('check 3: a code entered after 25 hours says "Code expired"', async ({
   server,
   openApp,
@@ -80,62 +73,6 @@ test('check 4: without the emotions permission, Emotions shows "Not shared"', as
 
   await expect(getSection(alexPage, 'Emotions')).toContainText('Not shared');
   await expect(getButton(alexPage, 'Routines')).toBeVisible();
-});
-
-test('circle: a reduction made offline says that it is not yet in effect, then applies', async ({
-  server,
-  openApp,
-}) => {
-  const { sam, alex } = await createPeople(server);
-  const linkId = await linkAccounts(sam, alex, ['emotions']);
-  const alexPage = await openApp({ account: alex, path: `/people/${sam.id}` });
-  const samPage = await openApp({ account: sam, path: `/circle/${linkId}` });
-  await expect(getSection(samPage, 'Emotions').getByText(/^Looked/)).toBeVisible();
-
-  await goOffline(samPage);
-  await removeEmotionsPermission(samPage);
-  await expect(getButton(samPage, 'Change permissions')).toBeVisible();
-  await reloadApp(samPage, '/');
-  await getButton(samPage, 'See details').click();
-  await expect(samPage.getByText('Not yet in effect')).toBeVisible();
-  await expect(alexPage.getByText(/Anxious/).first()).toBeVisible();
-  await samPage.context().setOffline(false);
-
-  await expect(samPage.getByText('Not yet in effect')).toBeHidden();
-  await expect(alexPage.getByText(/Anxious/)).toHaveCount(0);
-});
-
-test('circle: "See what they see" shows the same dashboard as the caregiver gets', async ({
-  server,
-  openApp,
-}) => {
-  const { sam, alex } = await createPeople(server);
-  const linkId = await linkAccounts(sam, alex, ['emotions']);
-  const page = await openApp({ account: sam, path: `/circle/${linkId}` });
-
-  await getButton(page, 'See what Alex sees').click();
-  await expect(page.getByText(/Anxious/).first()).toBeVisible();
-  await getButton(page, 'Close').click();
-  await removeEmotionsPermission(page);
-  await getButton(page, 'See what Alex sees').click();
-
-  await expect(getSection(page, 'Emotions')).toContainText('Not shared');
-  await expect(page.getByText(/Anxious/)).toHaveCount(0);
-});
-
-test("circle: unlinking clears the caregiver's open dashboard", async ({ server, openApp }) => {
-  const { sam, alex } = await createPeople(server);
-  const linkId = await linkAccounts(sam, alex, ['emotions']);
-  const alexPage = await openApp({ account: alex, path: `/people/${sam.id}` });
-  const samPage = await openApp({ account: sam, path: `/circle/${linkId}` });
-  await expect(alexPage.getByText(/Anxious/).first()).toBeVisible();
-
-  await getButton(samPage, 'Unlink Alex').click();
-  await getButton(samPage, 'Unlink').click();
-
-  await expect(samPage.getByText('No caregivers yet')).toBeVisible();
-  await expect(alexPage.getByText('You are not linked with this person')).toBeVisible();
-  await expect(alexPage.getByText(/Sam|Anxious/)).toHaveCount(0);
 });
 
 test('circle: shared data leaves the screen after a minute offline, until reconnecting', async ({

@@ -1,4 +1,4 @@
-import { createTestAccount, insertCareLink } from '@steady/dev/testing/test-account';
+import { createTestAccount } from '@steady/dev/testing/test-account';
 import { reloadApp } from '../support/app-activity';
 import { expect, test } from '../support/fixtures';
 
@@ -66,19 +66,4 @@ test('offline: About me shows a diagnosis only once the user picks it', async ({
   await page.getByRole('button', { name: 'Close' }).click();
 
   await expect(page.getByText('Epilepsy')).toBeVisible();
-});
-
-test('a permitted caregiver reads the support details and has no edit controls', async ({
-  server,
-  openApp,
-}) => {
-  const recipient = await createTestAccount(server);
-  const caregiver = await createTestAccount(server, { role: 'caregiver' });
-  await recipient.writeEdits([{ entity: 'profile', id: 'self', data: { allergies: 'Peanuts' } }]);
-  await insertCareLink(server, recipient, caregiver, ['supportDetails']);
-
-  const page = await openApp({ account: caregiver, path: `/people/${recipient.id}/profile` });
-
-  await expect(page.getByText('Peanuts')).toBeVisible();
-  await expect(page.getByRole('button', { name: /^Edit/ })).toHaveCount(0);
 });

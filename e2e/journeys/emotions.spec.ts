@@ -1,6 +1,6 @@
+import { buildCheckInEdit } from '@steady/dev/testing/insight-records';
 import { createTestAccount } from '@steady/dev/testing/test-account';
 import { expect, test } from '../support/fixtures';
-import { buildCheckInEdit } from '../support/insight-records';
 
 test('offline: a check-in takes four taps from Today and joins the chart', async ({
   server,
@@ -51,27 +51,4 @@ test('the history chart shows a day with no check-in as a gap', async ({ server,
     await page.getByRole('dialog').getByRole('radio', { name: 'Anxious' }).click();
     await expect(barLabels).toHaveText(['—', '—', '—', '4', '—', '—', '—']);
   });
-});
-
-test('an old check-in can be edited, deleted and restored', async ({ server, openApp }) => {
-  const account = await createTestAccount(server);
-  await account.writeEdits([buildCheckInEdit('2027-03-01T08:00Z', 'sad', 2)]);
-  const page = await openApp({ account, path: '/emotions' });
-  const entry = page.getByRole('button', { name: 'Sad · Mild, 2 of 5, Monday 1 March' });
-
-  await page.getByRole('button', { name: 'Earlier days' }).click();
-  await entry.click();
-  await page.getByRole('button', { name: 'Add details' }).click();
-  await page.getByRole('textbox', { name: 'Trigger' }).fill('NOISE ');
-  await page.getByRole('checkbox', { name: 'Stimming' }).click();
-  await page.getByRole('textbox', { name: 'Another tag' }).pressSequentially('Pacing');
-  await page.getByRole('button', { name: 'Save check-in' }).click();
-  await expect(page.getByText('Trigger: Noise', { exact: true })).toBeVisible();
-
-  await entry.click();
-  await page.getByRole('button', { name: 'Delete check-in' }).click();
-  await expect(page.getByText('No check-ins on these days')).toBeVisible();
-
-  await page.getByRole('button', { name: 'Undo' }).click();
-  await expect(page.getByText('Behaviour: Stimming, Pacing', { exact: true })).toBeVisible();
 });

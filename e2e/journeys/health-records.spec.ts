@@ -1,28 +1,10 @@
 import { readFile } from 'node:fs/promises';
+import { buildAppointmentEdit, buildLogEdit } from '@steady/dev/testing/health-edits';
 import { createTestAccount } from '@steady/dev/testing/test-account';
+import { APPOINTMENT_PAGE_SIZE } from '@steady/domain/health/appointments';
 import { addDays } from '@steady/domain/time/local-date';
-import { reloadApp } from '../support/app-activity';
 import { chooseFile } from '../support/choose-file';
 import { expect, test } from '../support/fixtures';
-import { buildAppointmentEdit, buildLogEdit } from '../support/health-edits';
-
-test('an over-long log entry gets a message, and its draft survives a restart', async ({
-  server,
-  openApp,
-}) => {
-  const page = await openApp({
-    account: await createTestAccount(server),
-    path: '/health/edit-log-entry',
-  });
-  const textBox = page.getByRole('textbox', { name: 'What do you want to note?' });
-  await textBox.fill('x'.repeat(2001));
-
-  await page.getByRole('button', { name: 'Save entry' }).click();
-
-  await expect(page.getByText('This is too long. Use 2000 characters or fewer.')).toBeVisible();
-  await reloadApp(page);
-  await expect(textBox).toHaveValue('x'.repeat(2001));
-});
 
 test('search finds the oldest of ten years of entries, ignoring case and accents', async ({
   server,
@@ -81,10 +63,10 @@ test('a calendar file is previewed, imported and exported', async ({ server, ope
   );
 });
 
-test('scrolling reaches the oldest of 250 past appointments', async ({ server, openApp }) => {
+test('scrolling loads the next page of past appointments', async ({ server, openApp }) => {
   const account = await createTestAccount(server);
   await account.writeEdits(
-    Array.from({ length: 250 }, (_, index) =>
+    Array.from({ length: APPOINTMENT_PAGE_SIZE + 1 }, (_, index) =>
       buildAppointmentEdit(`visit-${index}`, {
         title: `Visit ${index}`,
         date: addDays('2027-06-09', -index),
@@ -97,13 +79,9 @@ test('scrolling reaches the oldest of 250 past appointments', async ({ server, o
   const titles = page.getByText(/^Visit/);
   await expect(titles.first()).toHaveText('Visit 0');
 
-  await expect
-    .poll(
-      async () => {
-        await titles.last().evaluate((title) => title.scrollIntoView());
-        return titles.last().textContent();
-      },
-      { intervals: [50] },
-    )
-    .toBe('Visit 249');
+  // The list renders a few more rows after each scroll, and `toPass` has only the test's timeout.
+  await expect(async () => {
+    await titles.last().evaluate((title) => title.scrollIntoView());
+    expect(await titles.last().textContent()).toBe(`Visit ${APPOINTMENT_PAGE_SIZE}`);
+  }).toPass({ intervals: [50] });
 });

@@ -1,7 +1,7 @@
+import { buildLocationEventEdit, buildPointEdit } from '@steady/dev/testing/insight-records';
 import { createTestAccount, insertCareLink } from '@steady/dev/testing/test-account';
 import { reloadApp } from '../support/app-activity';
 import { expect, test } from '../support/fixtures';
-import { buildLocationEventEdit, buildPointEdit } from '../support/insight-records';
 
 const LOCATION_ALLOWED = {
   permissions: ['notifications', 'geolocation'],

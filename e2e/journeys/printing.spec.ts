@@ -1,9 +1,13 @@
 import { renderCardSheet } from '@steady/app/features/printing/documents/card-sheet';
 import { renderPage } from '@steady/app/features/printing/documents/page';
 import { loadI18n } from '@steady/app/i18n/i18n';
+import {
+  buildAppointmentEdit,
+  buildLogEdit,
+  buildMedicationEdit,
+} from '@steady/dev/testing/health-edits';
 import { createTestAccount } from '@steady/dev/testing/test-account';
 import { expect, test } from '../support/fixtures';
-import { buildAppointmentEdit, buildLogEdit, buildMedicationEdit } from '../support/health-edits';
 import { capturePrintedHtml, countPdfPages, openDocument } from '../support/printing';
 
 test('the appointment pack has the chosen language and sections, and no "Only me" entry', async ({

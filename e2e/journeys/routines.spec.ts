@@ -1,5 +1,5 @@
-import { buildRoutineEdits, LAUNDRY, MORNING } from '@steady/dev/testing/routine-edits';
-import { createTestAccount, insertCareLink } from '@steady/dev/testing/test-account';
+import { buildRoutineEdits, MORNING } from '@steady/dev/testing/routine-edits';
+import { createTestAccount } from '@steady/dev/testing/test-account';
 import { reloadApp } from '../support/app-activity';
 import { doubleTap } from '../support/double-tap';
 import { expect, goOffline, readNotifications, test } from '../support/fixtures';
@@ -70,28 +70,6 @@ test('edit offline, reload offline, reconnect: a second device shows it', async 
   await expect(findHeading(tablet, 'Porridge')).toBeVisible();
 });
 
-test('a rejected routine shows each error beside its field and keeps its draft', async ({
-  server,
-  openApp,
-}) => {
-  const page = await openApp({ account: await createTestAccount(server) });
-  await findButton(page, 'Start from an example').click();
-  await findButton(page, 'Bedtime, 5 steps').click();
-  await findButton(page, /^Step 2:/).click();
-  await findField(page, 'What to do').fill('a'.repeat(81));
-  await findField(page, 'Time').fill('soon');
-  await findButton(page, /^Step 5:/).click();
-
-  await findButton(page, 'Save routine').click();
-
-  await expect(page.getByRole('group', { name: 'Step 2' }).getByRole('alert')).toHaveText([
-    'This is too long. Use 80 characters or fewer.',
-    'This time is not clear. Type it like 8:30 or 20:30.',
-  ]);
-  await reloadApp(page);
-  await expect(findButton(page, /^Step 2: a{81},/)).toBeVisible();
-});
-
 test("Done at 00:10 marks yesterday's 23:40 step and leaves today's", async ({
   server,
   openApp,
@@ -108,96 +86,10 @@ test("Done at 00:10 marks yesterday's 23:40 step and leaves today's", async ({
   await expect(findHeading(page, 'Next · 23:40 · 10 minutes')).toBeVisible();
 });
 
-test('Running late moves the steps and their reminders', async ({
-  server,
-  openApp,
-  advanceTimeTo,
-}) => {
-  const page = await openApp({ account: await createAccountWith(server, MORNING) });
-
-  await findButton(page, 'Running late').click();
-  await findButton(page, '+30 minutes: Morning').click();
-
-  await expect(findButton(page, /^Brush teeth, 0?9:00/)).toBeVisible();
-  await reloadApp(page);
-  await expect(findHeading(page, 'Get dressed')).toBeVisible();
-  await advanceTimeTo('2027-06-10T06:29:57Z');
-  await expect.poll(() => readTitles(page)).toEqual(['Get dressed']);
-});
-
-test('a plan followed step by step resumes after the app closes', async ({
-  server,
-  openApp,
-  advanceTimeTo,
-}) => {
-  const page = await openApp({ account: await createAccountWith(server, LAUNDRY) });
-  await findButton(page, 'Routines').click();
-  await findButton(page, 'Start: Laundry').click();
-  await findButton(page, 'Done').click();
-  await expect(findHeading(page, 'Start the machine')).toBeVisible();
-  await findButton(page, 'More time').click();
-  await advanceTimeTo(new Date(server.clock.now() + 245_000).toISOString());
-  await expect(page.getByRole('timer')).toHaveText('About 11 minutes left');
-  await findButton(page, 'Back').click();
-  await findButton(page, 'Back').click();
-  const continueButton = findButton(page, 'Continue: Laundry, Start the machine');
-  await expect(continueButton).toBeVisible();
-
-  await reloadApp(page);
-  await continueButton.click();
-
-  await expect(findHeading(page, 'Laundry · step 2 of 3')).toBeVisible();
-  await expect(page.getByRole('timer')).toHaveText('About 11 minutes left');
-});
-
-test('a task for tomorrow is marked as different from usual', async ({ server, openApp }) => {
-  const page = await openApp({ account: await createAccountWith(server, MORNING) });
-  await findButton(page, /^Look ahead/).click();
-  await expect(page.getByText('Nothing is different from usual.')).toBeVisible();
-
-  await findButton(page, 'Add a task').click();
-  await findField(page, 'What to do').fill('Post a letter');
-  await findButton(page, 'Save task').click();
-
-  await expect(page.getByRole('listitem').filter({ hasText: 'Post a letter' })).toContainText(
-    'Only on this day',
-  );
-});
-
 test('holding Calm opens Get help', async ({ server, openApp }) => {
   const page = await openApp({ account: await createTestAccount(server) });
   await findButton(page, 'Calm').hover();
   await page.mouse.down();
   await expect(findHeading(page, 'Get help')).toBeVisible();
   await page.mouse.up();
-});
-
-test("a caregiver's 18:00 step appears with its reminder, its author and Undo", async ({
-  server,
-  openApp,
-  advanceTimeTo,
-}) => {
-  const account = await createAccountWith(server, MORNING);
-  const caregiver = await createTestAccount(server, { displayName: 'Alex' });
-  await insertCareLink(server, account, caregiver, ['routinesEdit']);
-  const ownerPage = await openApp({ account });
-  const caregiverPage = await openApp({
-    account: caregiver,
-    path: `/people/${account.id}/routines`,
-  });
-
-  await findButton(caregiverPage, /^Morning, Every day/).click();
-  await findButton(caregiverPage, 'Add step').click();
-  await findField(caregiverPage, 'What to do').fill('Feed the cat');
-  await findField(caregiverPage, 'Time').fill('6 pm');
-  await findButton(caregiverPage, 'Save routine').click();
-
-  const change = ownerPage.getByRole('group', { name: 'Changed by Alex' });
-  await expect(change).toContainText('Added: Feed the cat · 18:00');
-  await expect(findButton(ownerPage, 'Done: Feed the cat')).toBeVisible();
-  await advanceTimeTo('2027-06-10T15:59:57Z');
-  await expect.poll(() => readTitles(ownerPage)).toContain('Feed the cat');
-
-  await findButton(change, 'Undo').click();
-  await expect(findButton(caregiverPage, /^Morning, .* 3 steps$/)).toBeVisible();
 });

@@ -67,7 +67,7 @@ test('an evicted database is reported, and fills again from the account', async 
 }) => {
   const account = await createTestAccount(server);
   await account.writeEdits(buildRoutineEdits(MORNING));
-  const page = await openApp({ account, newProfile: true });
+  const page = await openApp({ account });
 
   await evictDatabase(page);
   await page.goto('/');

@@ -1,10 +1,11 @@
 import { readEmailedCode } from '@steady/dev/testing/emailed-code';
 import { createTestAccount, createTestApiClient } from '@steady/dev/testing/test-account';
+import { requestLink } from '@steady/dev/testing/test-links';
 import { MAX_SESSIONS_PER_ACCOUNT } from '@steady/server/accounts/sign-in';
 import { accountsTable, sessionsTable } from '@steady/server/accounts/tables';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { listNotificationEmails } from '../support/alerts';
-import { getOutcome, requestLink } from '../support/links';
+import { getOutcome } from '../support/get-outcome';
 import { startFileServer } from '../support/scenario-server';
 
 const server = await startFileServer();

@@ -1,9 +1,10 @@
 import { grantPlan } from '@steady/dev/billing/grant-plan';
 import { createTestAccount, insertCareLink } from '@steady/dev/testing/test-account';
+import { createTestAccounts, linkAccounts, requestLink } from '@steady/dev/testing/test-links';
 import { DAY_MS, MINUTE_MS } from '@steady/domain/time/clock';
 import { purgeInvites } from '@steady/server/circle/invites';
 import { beforeEach, expect, test } from 'vitest';
-import { createTestAccounts, getOutcome, linkAccounts, requestLink } from '../support/links';
+import { getOutcome } from '../support/get-outcome';
 import { startFileServer } from '../support/scenario-server';
 
 const server = await startFileServer();

@@ -1,8 +1,9 @@
 import { createTestAccount, insertCareLink } from '@steady/dev/testing/test-account';
+import { linkAccounts, requestLink } from '@steady/dev/testing/test-links';
 import { HOUR_MS, MINUTE_MS } from '@steady/domain/time/clock';
 import { careLinksTable } from '@steady/server/access/care-links-table';
 import { beforeEach, expect, onTestFinished, test } from 'vitest';
-import { getOutcome, linkAccounts, requestLink } from '../support/links';
+import { getOutcome } from '../support/get-outcome';
 import { startFileServer } from '../support/scenario-server';
 
 const server = await startFileServer();

@@ -1,8 +1,9 @@
 import { grantPlan } from '@steady/dev/billing/grant-plan';
 import { createTestAccount } from '@steady/dev/testing/test-account';
 import { HAS_POSTGRES } from '@steady/dev/testing/test-backend';
+import { createTestAccounts, requestLink } from '@steady/dev/testing/test-links';
 import { beforeAll, describe, expect, test } from 'vitest';
-import { createTestAccounts, getOutcome, requestLink } from '../support/links';
+import { getOutcome } from '../support/get-outcome';
 import { startFileServer } from '../support/scenario-server';
 
 const server = await startFileServer();

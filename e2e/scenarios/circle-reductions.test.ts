@@ -7,11 +7,11 @@ import { createFakeDevice } from '@steady/dev/device/fake-device';
 import { createTestAccount } from '@steady/dev/testing/test-account';
 import { launchTestClient, signInTestClient } from '@steady/dev/testing/test-client';
 import { createTestClock } from '@steady/dev/testing/test-clock';
+import { linkAccounts } from '@steady/dev/testing/test-links';
 import { DAY_MS, MINUTE_MS } from '@steady/domain/time/clock';
 import { careLinksTable } from '@steady/server/access/care-links-table';
 import { permissionGrantsTable } from '@steady/server/circle/tables';
 import { beforeEach, describe, expect, test } from 'vitest';
-import { linkAccounts } from '../support/links';
 import { startFileServer } from '../support/scenario-server';
 
 const server = await startFileServer();

@@ -3,7 +3,7 @@ import { createTestAccount, createTestApiClient } from '@steady/dev/testing/test
 import { signInTestClient } from '@steady/dev/testing/test-client';
 import { accountsTable, sessionsTable } from '@steady/server/accounts/tables';
 import { beforeEach, expect, test } from 'vitest';
-import { getOutcome } from '../support/links';
+import { getOutcome } from '../support/get-outcome';
 import { startFileServer } from '../support/scenario-server';
 
 const server = await startFileServer();

@@ -12,7 +12,7 @@ import {
 import { DAY_MS } from '@steady/domain/time/clock';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { createFamily, signInGuardian } from '../support/family';
-import { getOutcome } from '../support/links';
+import { getOutcome } from '../support/get-outcome';
 import { buildPreferencesEdit } from '../support/reminder-edits';
 import { startFileServer } from '../support/scenario-server';
 

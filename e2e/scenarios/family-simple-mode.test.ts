@@ -13,7 +13,7 @@ import { receiveMessages } from '@steady/app/features/alerts/watch-inbox';
 import { launchTestClient } from '@steady/dev/testing/test-client';
 import { beforeEach, expect, test } from 'vitest';
 import { createFamily, signInGuardian } from '../support/family';
-import { getOutcome } from '../support/links';
+import { getOutcome } from '../support/get-outcome';
 import { startFileServer } from '../support/scenario-server';
 
 const PIN = '2468';

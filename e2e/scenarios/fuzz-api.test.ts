@@ -17,7 +17,7 @@ import {
   buildMutatedJson,
   getFuzzOptions,
 } from '../support/fuzzing';
-import { getOutcome } from '../support/links';
+import { getOutcome } from '../support/get-outcome';
 import { startFileServer } from '../support/scenario-server';
 import { openTestSocket } from '../support/test-socket';
 import { SAMPLE_IMAGE } from './permission-matrix/entity-cases';

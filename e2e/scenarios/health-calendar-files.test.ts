@@ -1,3 +1,4 @@
+import { buildAppointmentEdit } from '@steady/dev/testing/health-edits';
 import { createTestAccount } from '@steady/dev/testing/test-account';
 import { signInTestClient } from '@steady/dev/testing/test-client';
 import { buildImportEdits, getImportPeriod, planImport } from '@steady/domain/calendar/plan-import';
@@ -5,7 +6,6 @@ import { readCalendarSeries } from '@steady/domain/calendar/read-series';
 import { writeCalendar } from '@steady/domain/calendar/write-calendar';
 import { runSync } from '@steady/domain/time/pausable';
 import { beforeEach, expect, test } from 'vitest';
-import { buildAppointmentEdit } from '../support/health-edits';
 import { startFileServer } from '../support/scenario-server';
 
 const server = await startFileServer();

@@ -1,3 +1,4 @@
+import { buildMedicationEdit } from '@steady/dev/testing/health-edits';
 import { createTestAccount } from '@steady/dev/testing/test-account';
 import { signInTestClient } from '@steady/dev/testing/test-client';
 import { computeAdherence } from '@steady/domain/health/adherence';
@@ -11,7 +12,6 @@ import { findRecentZoneChange, loadDoseGaps } from '@steady/domain/health/zone-c
 import { buildZoneTimeline } from '@steady/domain/schedule/timeline';
 import { getWallTime } from '@steady/domain/time/zone';
 import { beforeEach, describe, expect, test } from 'vitest';
-import { buildMedicationEdit } from '../support/health-edits';
 import { startFileServer } from '../support/scenario-server';
 
 const MADRID = 'Europe/Madrid';

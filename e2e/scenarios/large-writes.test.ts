@@ -1,9 +1,9 @@
 import { collectPerson } from '@steady/app/data/export/person-records';
 import { createFakeDevice } from '@steady/dev/device/fake-device';
+import { buildLogEdit } from '@steady/dev/testing/health-edits';
 import { launchTestClient } from '@steady/dev/testing/test-client';
 import { createTestClock } from '@steady/dev/testing/test-clock';
 import { expect, test } from 'vitest';
-import { buildLogEdit } from '../support/health-edits';
 
 const EDITS = Array.from({ length: 4500 }, (_, index) =>
   buildLogEdit(`entry-${index}`, { text: 'Slept well' }),

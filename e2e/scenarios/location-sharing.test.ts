@@ -1,7 +1,7 @@
+import { buildLocationEventEdit, buildPointEdit } from '@steady/dev/testing/insight-records';
 import { createTestAccount, insertCareLink } from '@steady/dev/testing/test-account';
 import { purgeLocationPoints } from '@steady/server/location/purge-location-points';
 import { beforeEach, describe, expect, test } from 'vitest';
-import { buildLocationEventEdit, buildPointEdit } from '../support/insight-records';
 import { startFileServer } from '../support/scenario-server';
 
 // A stopped clock, because these rules are exact to the millisecond.

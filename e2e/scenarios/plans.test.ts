@@ -2,10 +2,11 @@ import { GRANT_PATH } from '@steady/dev/billing/grant-path';
 import { grantPlan } from '@steady/dev/billing/grant-plan';
 import { createMemoryBackend } from '@steady/dev/memory/memory-backend';
 import { createTestAccount } from '@steady/dev/testing/test-account';
+import { createTestAccounts, linkAccounts, requestLink } from '@steady/dev/testing/test-links';
 import { DAY_MS } from '@steady/domain/time/clock';
 import { createServer } from '@steady/server/create-server';
 import { beforeEach, describe, expect, onTestFinished, test } from 'vitest';
-import { createTestAccounts, getOutcome, linkAccounts, requestLink } from '../support/links';
+import { getOutcome } from '../support/get-outcome';
 import { startFileServer } from '../support/scenario-server';
 
 const server = await startFileServer();

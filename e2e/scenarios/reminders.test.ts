@@ -2,10 +2,10 @@ import { recordZoneChange } from '@steady/app/data/session/record-zone-change';
 import { managedOwnerIdsValue } from '@steady/app/data/session/workspace';
 import { reminderHoldValue } from '@steady/app/features/reminders/reminder-hold';
 import { reminderStatusValue } from '@steady/app/features/reminders/reminder-status';
+import { buildAppointmentEdit } from '@steady/dev/testing/health-edits';
 import { buildAdjustmentEdit } from '@steady/domain/routines/adjustments';
 import { buildWallTime } from '@steady/domain/time/wall-time';
 import { beforeEach, describe, expect, test } from 'vitest';
-import { buildAppointmentEdit } from '../support/health-edits';
 import {
   buildDailyMedicationEdit,
   buildDailyRoutineEdits,

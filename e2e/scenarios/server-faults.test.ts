@@ -2,6 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { createTestAccount } from '@steady/dev/testing/test-account';
 import { HAS_POSTGRES } from '@steady/dev/testing/test-backend';
 import { signInTestClient } from '@steady/dev/testing/test-client';
+import { linkAccounts } from '@steady/dev/testing/test-links';
 import { describe, expect, test } from 'vitest';
 import { listInbox, sendTestAlert } from '../support/alerts';
 import {
@@ -10,7 +11,6 @@ import {
   registerServerBuild,
   waitUntil,
 } from '../support/deployment';
-import { linkAccounts } from '../support/links';
 import { startTcpProxy } from '../support/tcp-proxy';
 import { collectSignals, openAccountSocket } from '../support/test-socket';
 

@@ -8,7 +8,7 @@ import { MAX_RECORDS_PER_READ } from '@steady/server/records/read-records';
 import { recordsTable } from '@steady/server/records/tables';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { addCaregiver, sendTestAlert } from '../support/alerts';
-import { getOutcome } from '../support/links';
+import { getOutcome } from '../support/get-outcome';
 import { startFileServer } from '../support/scenario-server';
 import { openAccountSocket, openTestSocket } from '../support/test-socket';
 

@@ -1,7 +1,7 @@
 import { createTestAccount } from '@steady/dev/testing/test-account';
 import { HAS_POSTGRES, queryDatabase } from '@steady/dev/testing/test-backend';
 import { beforeEach, expect, test } from 'vitest';
-import { getOutcome } from '../support/links';
+import { getOutcome } from '../support/get-outcome';
 import { startFileServer } from '../support/scenario-server';
 import { openTestSocket } from '../support/test-socket';
 

@@ -6,6 +6,7 @@ import { syncLinks } from '@steady/app/features/circle/sync-links';
 import { createTestAccount, createTestApiClient } from '@steady/dev/testing/test-account';
 import { createScratchDatabase, HAS_POSTGRES } from '@steady/dev/testing/test-backend';
 import { signInTestClient } from '@steady/dev/testing/test-client';
+import { linkAccounts } from '@steady/dev/testing/test-links';
 import { endpoints } from '@steady/domain/api/contract';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import {
@@ -15,7 +16,7 @@ import {
   runCommand,
   waitUntil,
 } from '../support/deployment';
-import { getOutcome, linkAccounts } from '../support/links';
+import { getOutcome } from '../support/get-outcome';
 import { startUrlProxy } from '../support/tcp-proxy';
 import { openAccountSocket } from '../support/test-socket';
 

@@ -1,4 +1,5 @@
 import { watchDeviceZone, recordZoneChanges } from '@steady/app/data/session/record-zone-change';
+import { buildMedicationEdit } from '@steady/dev/testing/health-edits';
 import { createTestAccount } from '@steady/dev/testing/test-account';
 import { signInTestClient } from '@steady/dev/testing/test-client';
 import { getDoseStatus } from '@steady/domain/health/dose-occurrences';
@@ -6,7 +7,6 @@ import { loadTodayRecords } from '@steady/domain/routines/today';
 import { buildZoneTimeline } from '@steady/domain/schedule/timeline';
 import { getLocalDate, getWallTime } from '@steady/domain/time/zone';
 import { beforeEach, expect, test } from 'vitest';
-import { buildMedicationEdit } from '../support/health-edits';
 import { startFileServer } from '../support/scenario-server';
 
 const MEXICO_CITY = 'America/Mexico_City';

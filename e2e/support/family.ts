@@ -2,8 +2,8 @@ import { syncProfiles } from '@steady/app/data/profiles/sync-profiles';
 import { grantPlan } from '@steady/dev/billing/grant-plan';
 import { createTestAccount } from '@steady/dev/testing/test-account';
 import { signInTestClient } from '@steady/dev/testing/test-client';
+import { linkAccounts } from '@steady/dev/testing/test-links';
 import { createTestProfile } from '@steady/dev/testing/test-profile';
-import { linkAccounts } from './links';
 
 /** Links `caregiver` to `profile` and makes them a guardian. Resolves to the link's id. */
 export async function addGuardian(guardian, profile, caregiver) {

@@ -4,9 +4,10 @@ import {
   createTestApiClient,
   insertCareLink,
 } from '@steady/dev/testing/test-account';
+import { requestLink } from '@steady/dev/testing/test-links';
 import { endpoints } from '@steady/domain/api/contract';
 import { describe, expect, test } from 'vitest';
-import { getOutcome, requestLink } from '../../support/links';
+import { getOutcome } from '../../support/get-outcome';
 import { startFileServer } from '../../support/scenario-server';
 import { createActors, FULL_ACCESS, PERMISSION_NAMES } from './actors';
 import {

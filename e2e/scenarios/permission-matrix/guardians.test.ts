@@ -1,12 +1,12 @@
 import { grantPlan } from '@steady/dev/billing/grant-plan';
 import { createTestAccount } from '@steady/dev/testing/test-account';
+import { linkAccounts } from '@steady/dev/testing/test-links';
 import { createTestProfile, handOverTestProfile } from '@steady/dev/testing/test-profile';
 import { HOUR_MS } from '@steady/domain/time/clock';
 import { careLinksTable } from '@steady/server/access/care-links-table';
 import { peopleTable } from '@steady/server/records/tables';
 import { describe, expect, test } from 'vitest';
 import { addGuardian } from '../../support/family';
-import { linkAccounts } from '../../support/links';
 import { startFileServer } from '../../support/scenario-server';
 import { listAllowedActors, PERMISSION_NAMES } from './actors';
 import { ALERT, GUARDIAN_ENDPOINTS, OWNER_ENDPOINTS } from './endpoint-cases';

@@ -3,11 +3,11 @@ import { grantPlan } from '@steady/dev/billing/grant-plan';
 import { seedHistory } from '@steady/dev/demo/seed-history';
 import { buildRoutineEdits, MORNING, VITAMIN_EDIT } from '@steady/dev/testing/routine-edits';
 import { createTestAccount, insertCareLink } from '@steady/dev/testing/test-account';
+import { requestLink } from '@steady/dev/testing/test-links';
 import { createTestProfile } from '@steady/dev/testing/test-profile';
 import { PERMISSIONS } from '@steady/domain/access/permissions';
 import { buildOccurrenceId } from '@steady/domain/schedule/occurrence';
 import { sendTestAlert } from '../../alerts';
-import { requestLink } from '../../links';
 import {
   allowConsoleError,
   changeScreen,

@@ -1,7 +1,7 @@
 import { createTestAccount } from '@steady/dev/testing/test-account';
+import { createTestAccounts, linkAccounts, requestLink } from '@steady/dev/testing/test-links';
 import { FREE_DAILY_MESSAGE_COUNT } from '@steady/domain/assistant/quota';
 import { chatQuotasTable } from '@steady/server/assistant/tables';
-import { createTestAccounts, linkAccounts, requestLink } from '../../links';
 import {
   allowConsoleError,
   changeScreen,

@@ -1,11 +1,11 @@
 import { grantPlan } from '@steady/dev/billing/grant-plan';
 import { seedHistory } from '@steady/dev/demo/seed-history';
+import { buildAppointmentEdit, buildMedicationEdit } from '@steady/dev/testing/health-edits';
+import { buildCheckInEdit } from '@steady/dev/testing/insight-records';
 import { createTestAccount } from '@steady/dev/testing/test-account';
 import { buildOccurrenceId } from '@steady/domain/schedule/occurrence';
 import { DAY_MS } from '@steady/domain/time/clock';
 import { addCaregiver } from '../../alerts';
-import { buildAppointmentEdit, buildMedicationEdit } from '../../health-edits';
-import { buildCheckInEdit } from '../../insight-records';
 import {
   changeScreen,
   fillField,

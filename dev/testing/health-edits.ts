@@ -1,11 +1,17 @@
+import type { EntityInput } from '@steady/domain/entities/registry';
 import {
   buildMedication,
   medicationFormSchema,
   toMedicationFormValues,
+  type MedicationFormValues,
 } from '@steady/domain/health/medication-form';
+import type { Medication } from '@steady/domain/health/medication-schedule';
 
 /** What the editor saves for `values`. The id is the name in lower case; slots are `<id>.1`, …. */
-export function buildMedicationEdit(values = {}, previous = null) {
+export function buildMedicationEdit(
+  values: Partial<MedicationFormValues> = {},
+  previous: Medication | null = null,
+) {
   const form = medicationFormSchema.parse({
     ...toMedicationFormValues(null, '2027-06-10'),
     name: 'Examplol',
@@ -15,7 +21,7 @@ export function buildMedicationEdit(values = {}, previous = null) {
   return { entity: 'medication', id, data: buildMedication(id, form, previous) };
 }
 
-export function buildAppointmentEdit(id, fields = {}) {
+export function buildAppointmentEdit(id: string, fields: Partial<EntityInput<'appointment'>> = {}) {
   const data = {
     title: 'Dentist',
     date: '2027-06-11',
@@ -27,7 +33,7 @@ export function buildAppointmentEdit(id, fields = {}) {
   return { entity: 'appointment', id, data: { ...data, ...fields } };
 }
 
-export function buildLogEdit(id, fields) {
+export function buildLogEdit(id: string, fields: Partial<EntityInput<'dailyLog'>>) {
   return {
     entity: 'dailyLog',
     id,
