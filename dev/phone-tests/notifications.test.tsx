@@ -1,4 +1,5 @@
 import { managedOwnerIdsValue } from '@steady/app/data/session/workspace';
+import { registerReminderTask } from '@steady/app/features/reminders/reminder-task';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { createTestAccount } from '../testing/test-account';
@@ -167,4 +168,15 @@ test("a notification opens its own person while another person's screen is open"
   await tapNotification('Sam sent you a note');
 
   expect(await screen.findByText(/^Between you and/)).toHaveTextContent('Between you and Sam');
+});
+
+test('the background task schedules reminders with no screen mounted', async () => {
+  const { manager } = await signInTestClient(server, account, phone);
+  registerReminderTask(phone, manager);
+
+  await phone.notifications.state.backgroundTask();
+
+  expect(phone.notifications.getNextFiring('Medication')).toBe(
+    Date.parse('2027-06-10T09:00+02:00'),
+  );
 });

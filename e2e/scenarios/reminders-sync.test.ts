@@ -1,6 +1,6 @@
 import { startLiveSync } from '@steady/app/data/sync/live-sync';
 import { releaseDeviceOnSignOut } from '@steady/app/features/reminders/release-device';
-import { registerReminderTask } from '@steady/app/features/reminders/reminder-task';
+import { renewReminders } from '@steady/app/features/reminders/renew-reminders';
 import { watchReminders } from '@steady/app/features/reminders/watch-reminders';
 import { createTestAccount, insertCareLink } from '@steady/dev/testing/test-account';
 import { signInTestClient } from '@steady/dev/testing/test-client';
@@ -24,7 +24,6 @@ beforeEach(async () => {
   caregiver = await createTestAccount(server);
   await insertCareLink(server, account, caregiver, ['routinesEdit', 'recordDoses']);
   phone = toReminderPhone(await signInTestClient(server, account));
-  registerReminderTask(phone.device, phone.manager);
   releaseDeviceOnSignOut(phone.device, phone.manager);
 });
 
@@ -45,7 +44,7 @@ test('the background task withdraws the reminder of a dose that a caregiver gave
   await phone.saveEdits([buildDailyMedicationEdit(['09:00'])]);
   await phone.sync.syncNow();
   await writeAsCaregiver([buildTakenEdit(server)]);
-  await phone.notifications.state.backgroundTask();
+  await renewReminders(phone.device, phone.manager);
   expect(phone.listShownUntil('06-11 10:00')).toEqual(['06-11 09:00 Medication']);
 });
 

@@ -75,6 +75,7 @@ export {
 } from './profile/editor-screens';
 export { ProfileScreen } from './profile/profile-screen';
 export { NotificationSettingsScreen } from './reminders/notification-settings-screen';
+export { renewReminders } from './reminders/renew-reminders';
 export { ChangesScreen } from './routines/changes/changes-screen';
 export { RoutineScreen } from './routines/editor/routine-screen';
 export { NewTaskScreen, TaskScreen } from './routines/editor/task-screen';
