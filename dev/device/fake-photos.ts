@@ -1,8 +1,6 @@
 import { PhotoError, type Photos } from '@steady/app/device/photos/types';
 import { parseDataUri } from '@steady/domain/images/image-data';
 
-const BUNDLED_IMAGE = '<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 1 1"/>';
-
 /** Refuses what the real adapters refuse, but has no codec: an image comes back unchanged. */
 export function createFakePhotos() {
   const state = {
@@ -27,7 +25,6 @@ export function createFakePhotos() {
       state.pendingPhoto = null;
       return Promise.resolve(pendingPhoto);
     },
-    readBundledImage: () => Promise.resolve(new TextEncoder().encode(BUNDLED_IMAGE)),
   };
   return { ...photos, state };
 }

@@ -17,7 +17,6 @@ export function createFakePrinter() {
   const printer: Printer = {
     print,
     createPdf: (job) => print(job).then(() => new TextEncoder().encode('%PDF-')),
-    readAssetBase64: () => Promise.resolve(''),
   };
   return { ...printer, jobs };
 }

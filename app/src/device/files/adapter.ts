@@ -1,6 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { loadAssetFile } from './asset-file';
 import { FileTooLargeError, type Files } from './types';
 
 export const files: Files = {
@@ -15,6 +16,8 @@ export const files: Files = {
       cachedCopy.delete();
     }
   },
+
+  readAsset: async (asset) => (await loadAssetFile(asset)).bytes(),
 
   async shareFile({ name, mimeType, bytes }) {
     // On Android the receiving app can read the file after the sheet closes, so each shared file

@@ -12,6 +12,12 @@ export const files: Files = {
     return { name: file.name, bytes: new Uint8Array(await file.arrayBuffer()) };
   },
 
+  async readAsset(assetUrl) {
+    const response = await fetch(String(assetUrl));
+    if (!response.ok) throw new Error(`Asset ${assetUrl} returned status ${response.status}`);
+    return new Uint8Array(await response.arrayBuffer());
+  },
+
   shareFile({ name, mimeType, bytes }) {
     const link = document.createElement('a');
     link.href = URL.createObjectURL(

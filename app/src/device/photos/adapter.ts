@@ -8,7 +8,6 @@ import {
   launchImageLibraryAsync,
   type ImagePickerResult,
 } from 'expo-image-picker';
-import { loadAssetFile } from '../asset-file';
 import {
   computeBoundedSize,
   getMimeType,
@@ -81,6 +80,4 @@ export const photos: Photos = {
     encodeImage(dataUri, getMimeType(dataUri), maxEdge).catch(() => {
       throw new PhotoError('notAnImage');
     }),
-
-  readBundledImage: async (assetModule) => (await loadAssetFile(assetModule)).bytes(),
 };

@@ -70,9 +70,4 @@ export const photos: Photos = {
 
   reencodeImage: async (dataUri, maxEdge) =>
     encodeImage(await loadImage(dataUri, null), getMimeType(dataUri), maxEdge),
-
-  async readBundledImage(assetUrl) {
-    const response = await fetch(String(assetUrl));
-    return new Uint8Array(await response.arrayBuffer());
-  },
 };

@@ -23,6 +23,4 @@ export interface Photos {
   /** The photo picked while Android had closed the app to free memory, if any. */
   recoverPhoto: (maxEdge: number) => Promise<string | null>;
   reencodeImage: (dataUri: string, maxEdge: number) => Promise<string>;
-  /** The bytes of an image that ships with the app. */
-  readBundledImage: (assetModule: number | string) => Promise<Uint8Array>;
 }

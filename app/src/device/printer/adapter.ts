@@ -1,6 +1,5 @@
 import { File } from 'expo-file-system';
 import { printAsync, printToFileAsync } from 'expo-print';
-import { loadAssetFile } from '../asset-file';
 import { PAGE_MARGIN_PT, type Printer, type PrintJob } from './types';
 
 /** Only iOS reads these. Android reads the document's `@page` rule. */
@@ -37,6 +36,4 @@ export const printer: Printer = {
       file.delete();
     }
   },
-
-  readAssetBase64: async (assetId) => (await loadAssetFile(assetId)).base64(),
 };

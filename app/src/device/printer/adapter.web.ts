@@ -1,4 +1,3 @@
-import { base64 } from '@scure/base';
 import type { Printer } from './types';
 
 const FRAME_ID = 'print-frame';
@@ -33,10 +32,4 @@ export const printer: Printer = {
   },
 
   createPdf: null,
-
-  async readAssetBase64(assetUrl) {
-    const response = await fetch(String(assetUrl));
-    if (!response.ok) throw new Error(`Asset ${assetUrl} returned status ${response.status}`);
-    return base64.encode(new Uint8Array(await response.arrayBuffer()));
-  },
 };

@@ -13,6 +13,4 @@ export interface Printer {
   print: (job: PrintJob) => Promise<void>;
   /** Null in a browser, whose print dialog saves a PDF. */
   createPdf: ((job: PrintJob) => Promise<Uint8Array>) | null;
-  /** A bundled picture or font in base 64, for embedding in `html`. */
-  readAssetBase64: (assetId: number | string) => Promise<string>;
 }

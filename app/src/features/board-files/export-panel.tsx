@@ -15,7 +15,7 @@ import { exportBoards } from './export-boards';
 
 export function ExportPanel({ library }: { library: CardLibrary }) {
   const { t, i18n } = useTranslation();
-  const { files, photos } = useDevice();
+  const { files } = useDevice();
   const { images } = useWorkspace();
   const { today } = useSubjectDay();
   const showMessage = useShowMessage();
@@ -23,7 +23,7 @@ export function ExportPanel({ library }: { library: CardLibrary }) {
   async function readPicture(picture: PictureRef) {
     if (picture.kind === 'image') return images.readImageFile(picture.imageId);
     const source = PICTURE_SOURCES[picture.name];
-    return source === undefined ? null : identifyImage(await photos.readBundledImage(source));
+    return source === undefined ? null : identifyImage(await files.readAsset(source));
   }
 
   async function shareBoards(): Promise<void> {

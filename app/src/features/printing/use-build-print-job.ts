@@ -1,5 +1,6 @@
 import { AtkinsonHyperlegibleNext_400Regular } from '@expo-google-fonts/atkinson-hyperlegible-next/400Regular';
 import { AtkinsonHyperlegibleNext_700Bold } from '@expo-google-fonts/atkinson-hyperlegible-next/700Bold';
+import { base64 } from '@scure/base';
 import type { Language, PictureRef } from '@steady/domain/fields';
 import { useWorkspace } from '../../data/session/session-context';
 import { useSubject } from '../../data/subject/subject';
@@ -17,14 +18,17 @@ const LETTER_SIZE_PT = { width: 612, height: 792 };
 const LETTER_REGIONS = 'BZ CA CL CO CR GT MX NI PA PH PR SV US VE'.split(' ');
 
 export function useBuildPrintJob() {
-  const { printer, system } = useDevice();
+  const { files, system } = useDevice();
   const { images } = useWorkspace();
   const subject = useSubject();
+
+  const readAssetBase64 = async (asset: number | string) =>
+    base64.encode(await files.readAsset(asset));
 
   async function loadPicture(picture: PictureRef): Promise<string | null> {
     if (picture.kind === 'image') return images.readImage(subject, picture.imageId);
     const assetId = Object.hasOwn(PICTURE_SOURCES, picture.name) && PICTURE_SOURCES[picture.name];
-    return assetId ? `data:image/svg+xml;base64,${await printer.readAssetBase64(assetId)}` : null;
+    return assetId ? `data:image/svg+xml;base64,${await readAssetBase64(assetId)}` : null;
   }
 
   return async (language: Language, renderDocument: RenderDocument): Promise<PrintJob> => {
@@ -32,8 +36,8 @@ export function useBuildPrintJob() {
     const settings = system.getLocaleSettings();
     const [content, regular, bold] = await Promise.all([
       renderDocument({ t: i18n.t, formatter: createFormatter(i18n, settings), loadPicture }),
-      printer.readAssetBase64(AtkinsonHyperlegibleNext_400Regular),
-      printer.readAssetBase64(AtkinsonHyperlegibleNext_700Bold),
+      readAssetBase64(AtkinsonHyperlegibleNext_400Regular),
+      readAssetBase64(AtkinsonHyperlegibleNext_700Bold),
     ]);
     return {
       html: renderPage(content, language, { regular, bold }),
