@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { VITAMIN_EDIT } from '../testing/routine-edits';
 import { createTestAccount } from '../testing/test-account';
 import { launchTestClient } from '../testing/test-client';
@@ -83,4 +83,18 @@ test('a sole guardian deletes the profile before the account', async () => {
   await pressButton('Delete profile');
 
   expect(await findHeading('A profile for each child')).toBeOnTheScreen();
+});
+
+test('a change of profile keeps the socket open', async () => {
+  const phone = createPhone();
+  const openSocket = jest.spyOn(phone.network, 'openSocket');
+  await renderApp(phone, { account: ana });
+
+  await pressButton('Leo, Open their day');
+  await findButton(/^Taken: Vitamin D/);
+
+  const sockets = openSocket.mock.results.map(({ value }) => value);
+  await waitFor(() =>
+    expect(sockets.map(({ readyState }) => readyState)).toEqual([sockets[0].OPEN]),
+  );
 });

@@ -10,23 +10,26 @@ import { createLazyComponent } from '../../ui/lazy-screen';
 import { useTheme } from '../../ui/theme/theme';
 import { QuietBanner } from '../cards/quiet-banner';
 import { ProfileBar } from '../family/profile-bar';
-import { AfterFirstReads } from './after-first-reads';
 import { CrashBoundary } from './crash-boundary';
-import { LiveSync } from './live-sync';
 import { MessageReset } from './message-reset';
 import { NavigationBar } from './navigation-bar';
 import { StackLayout } from './stack-layout';
 import { StorageBanner } from './storage-banner';
+import { useAreFirstReadsDone } from './use-are-first-reads-done';
 
 const AccountServices = createLazyComponent(
   async () => (await import('../lazy-exports')).AccountServices,
 );
 
-export function AppFrame() {
+export function AppFrame({ onFirstReadsDone }: { onFirstReadsDone: () => void }) {
   const { colors, isDark, isWide } = useTheme();
   const { t } = useTranslation();
   const { account } = useWorkspace();
+  const areFirstReadsDone = useAreFirstReadsDone();
   useEffect(() => hideSplashScreen(), []);
+  useEffect(() => {
+    if (areFirstReadsDone) onFirstReadsDone();
+  }, [areFirstReadsDone, onFirstReadsDone]);
 
   return (
     // Android draws edge to edge and no longer resizes the window, so both phones need the padding.
@@ -41,19 +44,16 @@ export function AppFrame() {
           <ProfileBar />
           <StorageBanner />
           <QuietBanner />
-          <AfterFirstReads>
-            <LiveSync />
-            <CrashBoundary
-              renderFallback={(retry) => (
-                <Banner
-                  text={t('shell.servicesStopped')}
-                  actions={[{ label: t('common.retry'), onPress: retry }]}
-                />
-              )}
-            >
-              {account && <AccountServices />}
-            </CrashBoundary>
-          </AfterFirstReads>
+          <CrashBoundary
+            renderFallback={(retry) => (
+              <Banner
+                text={t('shell.servicesStopped')}
+                actions={[{ label: t('common.retry'), onPress: retry }]}
+              />
+            )}
+          >
+            {account && areFirstReadsDone && <AccountServices />}
+          </CrashBoundary>
           <StackLayout />
           <MessageReset />
         </View>

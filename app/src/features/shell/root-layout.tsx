@@ -1,11 +1,10 @@
 import { useEffect, useSyncExternalStore } from 'react';
 import { useAreFontsReady } from '../../ui/theme/use-are-fonts-ready';
 import { AppCrashed } from './app-crashed';
-import { AppFrame } from './app-frame';
 import { CrashBoundary } from './crash-boundary';
 import { useDependencies } from './dependencies-context';
 import { OpenElsewhere } from './open-elsewhere';
-import { ViewerProvider } from './viewer-provider';
+import { WorkspaceApp } from './workspace-app';
 import { WorkspaceProvider } from './workspace-provider';
 
 export function RootLayout() {
@@ -23,9 +22,7 @@ export function RootLayout() {
       renderFallback={(retry) => <AppCrashed onRetry={retry} />}
     >
       <WorkspaceProvider state={state}>
-        <ViewerProvider>
-          <AppFrame />
-        </ViewerProvider>
+        <WorkspaceApp />
       </WorkspaceProvider>
     </CrashBoundary>
   );

@@ -1,5 +1,5 @@
 import { useQueryClient, type QueryClient } from '@tanstack/react-query';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useState } from 'react';
 
 /** Long enough for the result of the last read to be drawn. */
 const SETTLE_DELAY_MS = 50;
@@ -11,8 +11,8 @@ async function waitForFirstReads(client: QueryClient): Promise<void> {
   await Promise.allSettled(queries.flatMap(({ promise }) => promise ?? []));
 }
 
-/** Mounts `children` once the first screen has its data, so that they do not compete with it. */
-export function AfterFirstReads({ children }: { children: ReactNode }) {
+/** True once the first screen has its data. Other work waits for it, so that they do not compete. */
+export function useAreFirstReadsDone(): boolean {
   const client = useQueryClient();
   const [isSettled, setIsSettled] = useState(false);
 
@@ -22,5 +22,5 @@ export function AfterFirstReads({ children }: { children: ReactNode }) {
     );
   }, [client]);
 
-  return isSettled && children;
+  return isSettled;
 }
