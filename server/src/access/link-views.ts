@@ -27,7 +27,7 @@ export async function recordViews(
 ): Promise<void> {
   const viewedAt = Math.floor(clock.now() / MINUTE_MS) * MINUTE_MS;
   const view = { caregiverId: accountId, topic, viewedAt };
-  const recorded = await store.find(linkViewsTable, view);
+  const recorded = await store.find(linkViewsTable, { ...view, recipientId: { in: recipientIds } });
   const recordedIds = new Set(recorded.map(({ recipientId }) => recipientId));
   const newViews = recipientIds
     .filter((recipientId) => !recordedIds.has(recipientId))
