@@ -52,6 +52,7 @@ function defineProject(platform) {
 
 module.exports = {
   projects: [defineProject('ios'), defineProject('android')],
-  maxWorkers: 2,
+  // The second preset then reuses the first one's compiled modules.
+  maxWorkers: 1,
   testTimeout: 120_000,
 };

@@ -45,7 +45,8 @@ export async function findAxeViolations() {
   const { violations } = await axe.run(root, {
     ...OPTIONS,
     runOnly: WCAG_TAGS,
-    rules: { [CONTRAST_RULE]: { enabled: false } },
+    // `findLayoutViolations` requires targets of 48 px, where this slow rule requires 24.
+    rules: { [CONTRAST_RULE]: { enabled: false }, 'target-size': { enabled: false } },
     reporter: 'no-passes',
   });
   return [...violations, ...(await checkContrast())].flatMap(({ id, nodes }) =>

@@ -6,7 +6,7 @@ export function findLayoutViolations() {
   const MIN_TARGET_PX = 48;
   const TOLERANCE_PX = 1;
   const TARGET_SELECTOR =
-    'a[href], button, input, textarea, [role=button], [role=tab], [role=radio], [role=checkbox], [role=switch]';
+    'a[href], button, input, select, textarea, [role=button], [role=link], [role=tab], [role=radio], [role=checkbox], [role=switch]';
   // A line may break after a hyphen or a slash.
   const WORD_PATTERN = /[^\s\-–/]+/g;
 
