@@ -79,14 +79,24 @@ test("a caregiver sees Monday's point as Monday's, until the owner deletes it", 
   await expect(caregiverPage.getByText('No points to show')).toBeVisible();
 });
 
-test("the map shows the operator's tiles with their attribution", async ({ server, openApp }) => {
-  server.context.mapTileUrl = `${server.url}/icon-192.png?tile={z}/{x}/{y}`;
-  server.context.mapAttribution = '© Example Maps';
-  const { caregiver, path } = await createLinkedPair(server);
+test.describe("with the operator's tiles", () => {
+  test.beforeEach(({ server }) => {
+    server.context.mapTileUrl = `${server.url}/icon-192.png?tile={z}/{x}/{y}`;
+    server.context.mapAttribution = '© Example Maps';
+  });
 
-  const page = await openApp({ account: caregiver, path });
+  test.afterEach(({ server }) => {
+    server.context.mapTileUrl = null;
+    server.context.mapAttribution = null;
+  });
 
-  const tile = page.locator('img[src$="/icon-192.png?tile=16/32097/24711"]');
-  await expect(tile).toHaveJSProperty('naturalWidth', 192);
-  await expect(page.getByText('© Example Maps')).toBeVisible();
+  test('the map shows them with their attribution', async ({ server, openApp }) => {
+    const { caregiver, path } = await createLinkedPair(server);
+
+    const page = await openApp({ account: caregiver, path });
+
+    const tile = page.locator('img[src$="/icon-192.png?tile=16/32097/24711"]');
+    await expect(tile).toHaveJSProperty('naturalWidth', 192);
+    await expect(page.getByText('© Example Maps')).toBeVisible();
+  });
 });

@@ -81,12 +81,18 @@ export const test = base.extend({
    * test's, unless an option outside `DEFAULT_EMULATION` needs a new one. A test that alters its
    * browser in any other way must set `newProfile`.
    */
-  openApp: async ({ playwright, server, pagePool, openedPages }, provide, testInfo) => {
+  openApp: async (
+    { playwright, server, workerServer, pagePool, openedPages },
+    provide,
+    testInfo,
+  ) => {
     const pageErrors = [];
 
     await provide(async ({ account, path = '/', offline, newProfile, ...options } = {}) => {
       const isReusable =
-        !newProfile && Object.keys(options).every((name) => name in DEFAULT_EMULATION);
+        !newProfile &&
+        server === workerServer &&
+        Object.keys(options).every((name) => name in DEFAULT_EMULATION);
       const idlePage = isReusable && pagePool.acquirePage();
       const page = idlePage || (await createAppPage(playwright.chromium, server, options));
       openedPages.push({ page, isReusable, startedAsGuest: !account });

@@ -38,6 +38,10 @@ export async function launchApp(page, grant, path) {
 export async function launchAppOffline(page, grant, path) {
   if (page.url() === 'about:blank') await page.goto('/api/health');
   await page.evaluate(activatePrecachingWorker, IMAGELESS_WORKER_PATH);
+  // The HTTP cache would hide a file that the service worker lacks.
+  const session = await page.context().newCDPSession(page);
+  await session.send('Network.clearBrowserCache');
+  await session.detach();
   await page.context().setOffline(true);
   await launchApp(page, grant, path);
 }
