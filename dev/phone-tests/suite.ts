@@ -8,6 +8,7 @@ import { server } from './server';
 const TEST_SUFFIX = '.test.tsx';
 /** No flow in these files differs by platform, so each runs under one preset. Others run under both. */
 const SINGLE_PLATFORMS = {
+  alerts: 'ios',
   assistant: 'ios',
   circle: 'ios',
   health: 'ios',
@@ -23,6 +24,7 @@ const SINGLE_PLATFORMS = {
   guardians: 'android',
   plans: 'android',
   'routine-editing': 'android',
+  today: 'android',
 };
 
 beforeAll(server.start);
