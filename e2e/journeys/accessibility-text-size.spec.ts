@@ -3,6 +3,7 @@ import { buildCheckInEdit } from '@steady/dev/testing/insight-records';
 import { createTestAccount } from '@steady/dev/testing/test-account';
 import { loadWithTextScale } from '../support/accessibility/browser-text-scale';
 import { navigateInApp } from '../support/accessibility/navigation';
+import { seedCircleAndFamily } from '../support/accessibility/tours/circle-and-family';
 import { expect, test } from '../support/fixtures';
 
 const MAIN_ACTIONS = {
@@ -54,4 +55,18 @@ test('accessibility: a shown card shrinks to fit above a message', async ({ open
   await expect(page.getByText(/^This device has no English voice/)).toBeVisible();
 
   await expect(page.getByRole('heading', { name: 'It is too loud' })).toBeInViewport({ ratio: 1 });
+});
+
+test('accessibility: with several banners, the urgent ones and Today stay in view', async ({
+  server,
+  openApp,
+}) => {
+  const { account } = await seedCircleAndFamily(server, { textScale: 2, language: 'es' });
+
+  const page = await openApp({ account, viewport: { width: 320, height: 568 } });
+
+  await page.getByText('Noa quiere apoyarte').waitFor();
+  await expect(page.getByText('Dani necesita ayuda')).toBeInViewport({ ratio: 1 });
+  await expect(page.getByText('se marcó dos veces')).toBeInViewport({ ratio: 1 });
+  await expect(page.getByRole('heading', { level: 1 })).toBeInViewport({ ratio: 1 });
 });

@@ -5,7 +5,7 @@ import { ActivityCounter } from '../insights/activity-counter';
 import { LocationRecorder } from '../location/location-recorder';
 import { ReminderScheduler } from '../reminders/reminder-scheduler';
 
-/** What runs above every screen while someone is signed in. Each may show a banner. */
+/** What runs above every screen while someone is signed in. Urgent banners come first. */
 export function AccountServices() {
   return (
     <>
@@ -13,8 +13,8 @@ export function AccountServices() {
       <InboxListener />
       <ReminderScheduler />
       <ActivityCounter />
-      <CircleService />
       <FamilyService />
+      <CircleService />
     </>
   );
 }

@@ -6,6 +6,7 @@ import { KeyboardAvoidingView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useWorkspace } from '../../data/session/session-context';
 import { Banner } from '../../ui/banner';
+import { BannerArea } from '../../ui/banner-area';
 import { createLazyComponent } from '../../ui/lazy-screen';
 import { useTheme } from '../../ui/theme/theme';
 import { QuietBanner } from '../cards/quiet-banner';
@@ -42,18 +43,20 @@ export function AppFrame({ onFirstReadsDone }: { onFirstReadsDone: () => void })
         {isWide && <NavigationBar />}
         <View role="main" style={{ flex: 1 }}>
           <ProfileBar />
-          <StorageBanner />
-          <QuietBanner />
-          <CrashBoundary
-            renderFallback={(retry) => (
-              <Banner
-                text={t('shell.servicesStopped')}
-                actions={[{ label: t('common.retry'), onPress: retry }]}
-              />
-            )}
-          >
-            {account && areFirstReadsDone && <AccountServices />}
-          </CrashBoundary>
+          <BannerArea>
+            <StorageBanner />
+            <QuietBanner />
+            <CrashBoundary
+              renderFallback={(retry) => (
+                <Banner
+                  text={t('shell.servicesStopped')}
+                  actions={[{ label: t('common.retry'), onPress: retry }]}
+                />
+              )}
+            >
+              {account && areFirstReadsDone && <AccountServices />}
+            </CrashBoundary>
+          </BannerArea>
           <StackLayout />
           <MessageReset />
         </View>
