@@ -108,6 +108,8 @@ describe("the caregiver's open dashboard", () => {
   });
 
   test('drops the data of a removed permission', async () => {
+    await server.setTime('2027-06-10T07:05+02:00');
+
     await sam.callApi('revokePermission', {
       linkId,
       permission: 'emotions',
