@@ -9,7 +9,7 @@ import { VITAMIN_EDIT } from '@steady/dev/testing/routine-edits';
 import { createTestAccount, insertCareLink } from '@steady/dev/testing/test-account';
 import { launchTestClient, signInTestClient } from '@steady/dev/testing/test-client';
 import { buildZoneTimeline, getValueAt } from '@steady/domain/schedule/timeline';
-import { DAY_MS, MINUTE_MS } from '@steady/domain/time/clock';
+import { DAY_MS, MINUTE_MS, SECOND_MS } from '@steady/domain/time/clock';
 import { careLinksTable } from '@steady/server/access/care-links-table';
 import { beforeEach, expect, test } from 'vitest';
 import { listNames, saveContact, saveContacts, syncInOrder } from '../support/contact-edits';
@@ -79,6 +79,27 @@ test('revisions that were stamped a year ahead keep their order', async () => {
   expect(creation.before).toBeNull();
   expect(creation.at).toBeLessThan(change.at);
 });
+
+test.each([
+  ['one request', Infinity],
+  ['a request each', 1],
+])(
+  'revisions stamped 9 s and a minute ahead keep their order in %s',
+  async (_name, maxChangeCount) => {
+    clockErrorMs = 9 * SECOND_MS;
+    await phone.writeEdits([VITAMIN_EDIT]);
+    clockErrorMs = MINUTE_MS;
+    await phone.writeEdits([{ ...VITAMIN_EDIT, data: { name: 'Iron' } }]);
+    interceptRequests(phone, 'syncRecords', ({ input, forwardRequest }) =>
+      input.changes.length > maxChangeCount ? new Response('', { status: 413 }) : forwardRequest(),
+    );
+
+    await expect.poll(phone.sync.syncNow).toBe('synced');
+
+    const revisions = await phone.reader.list('medicationRevision');
+    expect(revisions.map(({ after }) => after.name)).toEqual(['Vitamin D', 'Iron']);
+  },
+);
 
 test('a medication that is added with the clock a year behind has no past', async () => {
   clockErrorMs = -YEAR_MS;

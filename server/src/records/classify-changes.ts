@@ -5,23 +5,11 @@ import {
   isNewerStamp,
   type SyncRecord,
 } from '@steady/domain/records/record';
-import { SECOND_MS } from '@steady/domain/time/clock';
 import type { RecordWrite } from './record-write';
 import type { RecordRow } from './tables';
 
-/** Above the error of a device's clock offset, which one request's timeout bounds. */
-const FUTURE_STAMP_TOLERANCE_MS = 10 * SECOND_MS;
-
 interface ClassifiedChanges extends Pick<SyncOutput, 'restamped' | 'deferred'> {
   writes: RecordWrite[];
-}
-
-/** Maps each stamp in the future to a new one from `nextStamp` on. Their order is kept. */
-function assignNewStamps(changes: SyncRecord[], nextStamp: number): Map<number, number> {
-  const futureStamps = [...new Set(changes.map(({ updatedAt }) => updatedAt))]
-    .filter((stamp) => stamp > nextStamp + FUTURE_STAMP_TOLERANCE_MS)
-    .sort((first, second) => first - second);
-  return new Map(futureStamps.map((stamp, index) => [stamp, nextStamp + index]));
 }
 
 /**
@@ -32,11 +20,9 @@ export function classifyChanges(
   changes: SyncRecord[],
   stored: RecordRow[],
   knownVersion: number,
-  now: number,
+  newStamps: Map<number, number>,
 ): ClassifiedChanges {
   const storedByKey = indexRecords(stored);
-  const nextStamp = Math.max(now, ...stored.map(({ updatedAt }) => updatedAt + 1));
-  const newStamps = assignNewStamps(changes, nextStamp);
   const result: ClassifiedChanges = { writes: [], restamped: [], deferred: [] };
 
   for (const record of changes) {

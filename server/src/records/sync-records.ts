@@ -6,6 +6,7 @@ import { requireFullAccess } from '../access/resolve-access';
 import type { Handler } from '../api/handler';
 import { findDoseConflicts, recordDoseConflicts } from '../family/record-dose-conflicts';
 import type { Store } from '../store/store';
+import { assignNewStamps } from './assign-new-stamps';
 import { classifyChanges } from './classify-changes';
 import { loadWriteState } from './load-write-state';
 import { getPersonLockKey, INITIAL_CHECKPOINT, requirePerson } from './people';
@@ -40,7 +41,13 @@ async function pushChanges(
       setImmediate(changes).then(validateChanges),
     ]);
     const knownVersion = cursor?.version ?? 0;
-    const { writes, restamped, deferred } = classifyChanges(records, stored, knownVersion, now);
+    const newStamps = await assignNewStamps(transaction, origin, records, stored);
+    const { writes, restamped, deferred } = classifyChanges(
+      records,
+      stored,
+      knownVersion,
+      newStamps,
+    );
     const answers = { rejected, restamped, deferred };
     const unseenRecords = stored.filter(({ version }) => version > knownVersion);
     const conflicts = await findDoseConflicts(transaction, ownerId, changes, unseenRecords);
