@@ -17,7 +17,8 @@ export default defineConfig({
   globalSetup: ['../dev/testing/set-up-databases.ts', './support/build-dev-app.ts'],
   fullyParallel: true,
   forbidOnly: true,
-  workers: Math.min(availableParallelism(), 4),
+  // With the phone tests' server, these use up to 88 of PostgreSQL's default 100 connections.
+  workers: Math.min(availableParallelism(), 3),
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: 'list',

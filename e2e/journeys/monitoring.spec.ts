@@ -1,33 +1,12 @@
-import { once } from 'node:events';
-import { createServer } from 'node:http';
-import { text } from 'node:stream/consumers';
-import { test as base, expect, startJourneyServer } from '../support/fixtures';
+import { expect, test } from '../support/fixtures';
 
 const SENSITIVE_TEXT = 'Examplol 20 mg\n    at Examplol (40.41678:3:70379)';
 
-const test = base.extend({
-  collector: async ({}, provide) => {
-    const bodies = [];
-    const collector = createServer(async (request, response) => {
-      bodies.push(await text(request));
-      response.setHeader('access-control-allow-origin', '*').end('{}');
-    }).listen(0, '127.0.0.1');
-    await once(collector, 'listening');
-    await provide({ bodies, dsn: `http://key@127.0.0.1:${collector.address().port}/1` });
-    collector.close();
-  },
-  server: async ({ collector }, provide) => {
-    const server = await startJourneyServer({ sentryDsn: collector.dsn });
-    await provide(server);
-    await server.close();
-  },
-});
-
 test('a crash report holds no health text, coordinates or address', async ({
   openApp,
-  collector,
+  crashCollector,
 }) => {
-  const initScript = `window.DEV_SENTRY_DSN = '${collector.dsn}'`;
+  const initScript = `window.DEV_SENTRY_DSN = '${crashCollector.dsn}'`;
   const page = await openApp({ path: '/welcome?note=Examplol', initScript });
   await page.waitForFunction(() => window.onerror);
 
@@ -42,11 +21,11 @@ test('a crash report holds no health text, coordinates or address', async ({
     );
   }, SENSITIVE_TEXT);
 
-  await expect.poll(() => collector.bodies.join()).toContain('"type":"TypeError"');
-  expect(collector.bodies.join()).not.toMatch(/Examplol|40\.41678|"colno":70379|welcome/);
+  await expect.poll(() => crashCollector.bodies.join()).toContain('"type":"TypeError"');
+  expect(crashCollector.bodies.join()).not.toMatch(/Examplol|40\.41678|"colno":70379|welcome/);
 });
 
-base('a crashed screen offers a retry and Get help', async ({ openApp }) => {
+test('a crashed screen offers a retry and Get help', async ({ openApp }) => {
   const page = await openApp({ path: '/api/health', serviceWorkers: 'block' });
   await page.route('**/lazy-exports-*.js', (route) => route.abort());
   await page.goto('/');

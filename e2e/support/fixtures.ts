@@ -5,6 +5,7 @@ import { createTestApiClient } from '@steady/dev/testing/test-account';
 import { startTestServer } from '@steady/dev/testing/test-server';
 import { rateLimitsTable } from '@steady/server/accounts/tables';
 import { waitForAppIdle } from './app-activity';
+import { startCrashCollector } from './crash-collector';
 import {
   activatePrecachingWorker,
   IMAGELESS_WORKER_PATH,
@@ -44,14 +45,22 @@ export function readNotifications(page) {
   });
 }
 
-export function startJourneyServer(overrides) {
-  return startTestServer({ webDirectory: WEB_DIRECTORY, ...overrides });
-}
-
 export const test = base.extend({
-  workerServer: [
+  crashCollector: [
     async ({}, provide) => {
-      const server = await startJourneyServer();
+      const crashCollector = await startCrashCollector();
+      await provide(crashCollector);
+      crashCollector.close();
+    },
+    { scope: 'worker' },
+  ],
+
+  workerServer: [
+    async ({ crashCollector }, provide) => {
+      const server = await startTestServer({
+        webDirectory: WEB_DIRECTORY,
+        sentryDsn: crashCollector.dsn,
+      });
       await provide(server);
       await server.close();
     },
@@ -81,18 +90,12 @@ export const test = base.extend({
    * test's, unless an option outside `DEFAULT_EMULATION` needs a new one. A test that alters its
    * browser in any other way must set `newProfile`.
    */
-  openApp: async (
-    { playwright, server, workerServer, pagePool, openedPages },
-    provide,
-    testInfo,
-  ) => {
+  openApp: async ({ playwright, server, pagePool, openedPages }, provide, testInfo) => {
     const pageErrors = [];
 
     await provide(async ({ account, path = '/', offline, newProfile, ...options } = {}) => {
       const isReusable =
-        !newProfile &&
-        server === workerServer &&
-        Object.keys(options).every((name) => name in DEFAULT_EMULATION);
+        !newProfile && Object.keys(options).every((name) => name in DEFAULT_EMULATION);
       const idlePage = isReusable && pagePool.acquirePage();
       const page = idlePage || (await createAppPage(playwright.chromium, server, options));
       openedPages.push({ page, isReusable, startedAsGuest: !account });
