@@ -6,6 +6,7 @@ const TRANSFORMED_PACKAGES = [
   '@expo',
   'standard-navigation',
   '@lucide',
+  '@sentry/react-native',
   'gifted-charts-core',
   'p-limit',
   'yocto-queue',
@@ -20,27 +21,13 @@ function defineProject(platform) {
   const assetTransforms = Object.entries(preset.transform).filter(
     ([, transformer]) => !String(transformer).includes('babel-jest'),
   );
-  const babelOptions = {
-    presets: ['babel-preset-expo'],
-    caller: { name: 'metro', bundler: 'metro', engine: 'hermes', platform },
-  };
-  const esbuildOptions = {
-    format: 'cjs',
-    target: 'node20',
-    jsx: 'automatic',
-    // Turns `import()` into `require`. Otherwise a lazy route never loads.
-    supported: { 'dynamic-import': false },
-    define: { 'process.env.EXPO_OS': JSON.stringify(platform) },
-  };
   return {
     ...preset,
     displayName: platform,
     rootDir: __dirname,
     testMatch: ['<rootDir>/phone-tests/suite.ts'],
     transform: {
-      // React Native is written in Flow, which esbuild cannot parse.
-      '/node_modules/@?react-native/.+\\.js$': ['babel-jest', babelOptions],
-      '\\.m?[jt]sx?$': ['<rootDir>/phone-tests/esbuild-transformer.cjs', esbuildOptions],
+      '\\.m?[jt]sx?$': ['<rootDir>/phone-tests/transformer.cjs', { platform }],
       ...Object.fromEntries(assetTransforms),
     },
     transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],

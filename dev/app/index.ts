@@ -5,6 +5,7 @@ import type { SessionGrant } from '@steady/domain/api/accounts';
 import Constants from 'expo-constants';
 import { router } from 'expo-router';
 import { Platform } from 'react-native';
+import { createFakeMonitoring } from '../device/fake-monitoring';
 import { createLocalBilling } from './local-billing';
 
 /** The API runs on the machine that served this bundle. An exported bundle shares its port too. */
@@ -16,13 +17,13 @@ function getDevApiUrl(): string {
   return url.origin;
 }
 
-// A journey sets these globals: the address of its own collector, and a session to start with.
-const { DEV_SENTRY_DSN = null, DEV_SESSION_GRANT } = globalThis as {
-  DEV_SENTRY_DSN?: string;
-  DEV_SESSION_GRANT?: SessionGrant;
-};
+// A journey sets this global to start with a session.
+const { DEV_SESSION_GRANT } = globalThis as { DEV_SESSION_GRANT?: SessionGrant };
 
-const device = createRealDevice(process.env.EXPO_PUBLIC_API_URL ?? getDevApiUrl(), DEV_SENTRY_DSN);
+const device = createRealDevice(
+  process.env.EXPO_PUBLIC_API_URL ?? getDevApiUrl(),
+  createFakeMonitoring(),
+);
 const sessionManager = createSessionManager(device);
 const dependencies = { device, sessionManager, createBilling: createLocalBilling(device.network) };
 

@@ -13,6 +13,10 @@ export const ROUTES_DIRECTORY = join(__dirname, '../../app/src/app');
 
 const routes = getMockContext(ROUTES_DIRECTORY);
 
+// With an empty cache, compiling the screens would use up the first query's timeout.
+routes.keys().forEach(routes);
+jest.requireActual('@steady/app/features/lazy-exports');
+
 export function createPhone() {
   return createFakeDevice({ apiUrl: server.url, clock: server.clock, platform: Platform.OS });
 }

@@ -13,6 +13,7 @@ const SINGLE_PLATFORMS = {
   circle: 'ios',
   health: 'ios',
   insights: 'ios',
+  monitoring: 'ios',
   sharing: 'ios',
   shell: 'ios',
   'storage-faults': 'ios',

@@ -5,7 +5,6 @@ import { createTestApiClient } from '@steady/dev/testing/test-account';
 import { startTestServer } from '@steady/dev/testing/test-server';
 import { rateLimitsTable } from '@steady/server/accounts/tables';
 import { waitForAppIdle } from './app-activity';
-import { startCrashCollector } from './crash-collector';
 import {
   activatePrecachingWorker,
   IMAGELESS_WORKER_PATH,
@@ -46,21 +45,9 @@ export function readNotifications(page) {
 }
 
 export const test = base.extend({
-  crashCollector: [
-    async ({}, provide) => {
-      const crashCollector = await startCrashCollector();
-      await provide(crashCollector);
-      crashCollector.close();
-    },
-    { scope: 'worker' },
-  ],
-
   workerServer: [
-    async ({ crashCollector }, provide) => {
-      const server = await startTestServer({
-        webDirectory: WEB_DIRECTORY,
-        sentryDsn: crashCollector.dsn,
-      });
+    async ({}, provide) => {
+      const server = await startTestServer({ webDirectory: WEB_DIRECTORY });
       await provide(server);
       await server.close();
     },
@@ -86,18 +73,18 @@ export const test = base.extend({
   openedPages: ({}, provide) => provide([]),
 
   /**
-   * Opens the app with no stored data, in a browser that no other page shares. It reuses an earlier
+   * Opens the app with no stored data, in a profile that no other page shares. It reuses an earlier
    * test's, unless an option outside `DEFAULT_EMULATION` needs a new one. A test that alters its
    * browser in any other way must set `newProfile`.
    */
-  openApp: async ({ playwright, server, pagePool, openedPages }, provide, testInfo) => {
+  openApp: async ({ browser, server, pagePool, openedPages }, provide, testInfo) => {
     const pageErrors = [];
 
     await provide(async ({ account, path = '/', offline, newProfile, ...options } = {}) => {
       const isReusable =
         !newProfile && Object.keys(options).every((name) => name in DEFAULT_EMULATION);
       const idlePage = isReusable && pagePool.acquirePage();
-      const page = idlePage || (await createAppPage(playwright.chromium, server, options));
+      const page = idlePage || (await createAppPage(browser, server, isReusable, options));
       openedPages.push({ page, isReusable, startedAsGuest: !account });
       page.context().on('weberror', (webError) => pageErrors.push(webError.error()));
       await applyEmulation(page, options);

@@ -6,24 +6,26 @@ import {
 } from './deferred-precaching';
 
 /**
- * A blank page in a new browser, whose launch takes the other options. Only `precacheOnLoad`,
+ * A blank page in a new browser profile, which takes the other options. Only `precacheOnLoad`,
  * `goOffline` or `launchAppOffline` fills its offline cache.
  */
 export async function createAppPage(
-  browserType,
+  browser,
   server,
-  { precacheOnLoad, initScript, ...launchOptions },
+  isReusable,
+  { precacheOnLoad, initScript, ...overrides },
 ) {
-  // A temporary profile on disk: a private one has no code cache, and slow file access.
-  const context = await browserType.launchPersistentContext('', {
-    baseURL: server.url,
-    ...launchOptions,
-  });
+  const options = { baseURL: server.url, ...overrides };
+  // A private profile starts faster, but has no code cache, slow file access and no `args`.
+  const context =
+    isReusable || options.args
+      ? await browser.browserType().launchPersistentContext('', options)
+      : await browser.newContext(options);
   if (!precacheOnLoad) await context.addInitScript(deferPrecaching);
   if (initScript) await context.addInitScript(initScript);
   await trackAppActivity(context);
   await context.clock.install({ time: server.clock.now() });
-  return context.pages()[0];
+  return context.pages()[0] ?? context.newPage();
 }
 
 /** Loads the app at `path`. The dev entry point first stores the session of `grant`, if given. */

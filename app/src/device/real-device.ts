@@ -12,7 +12,7 @@ import { files } from './files/adapter';
 import { haptics } from './haptics/adapter';
 import { links } from './links/adapter';
 import { location } from './location/adapter';
-import { createMonitoring } from './monitoring/adapter';
+import type { Monitoring } from './monitoring/types';
 import { notifications } from './notifications/adapter';
 import { photos } from './photos/adapter';
 import { printer } from './printer/adapter';
@@ -24,7 +24,7 @@ import { system } from './system/adapter';
 import { wakeLock } from './wake-lock/adapter';
 
 /** Only an entry point imports this: several adapters throw on import without their native module. */
-export function createRealDevice(apiUrl: string, sentryDsn: string | null): Device {
+export function createRealDevice(apiUrl: string, monitoring: Monitoring): Device {
   return {
     clock: systemClock,
     network: createNetwork(apiUrl),
@@ -36,7 +36,7 @@ export function createRealDevice(apiUrl: string, sentryDsn: string | null): Devi
     haptics,
     links,
     location,
-    monitoring: createMonitoring(sentryDsn),
+    monitoring,
     notifications,
     photos,
     printer,
