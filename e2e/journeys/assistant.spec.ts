@@ -97,7 +97,7 @@ test('check 11: a photo of instructions becomes steps and a draft routine', asyn
   const page = await openApp({ account, path: '/assistant' });
   const note = 'Fish tank\n\n1. Open the lid\n2. Add a pinch of food\n3. Close the lid';
 
-  await choosePhoto(page, 'note.jpg', await renderNote(note, { width: 4000, height: 3000 }));
+  await choosePhoto(page, 'note.jpg', await renderNote(note));
   await expect(page.getByRole('img', { name: 'Attached photo' })).toBeVisible();
   await sendMessage(page, 'What are the steps?');
 

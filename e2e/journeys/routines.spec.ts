@@ -22,7 +22,7 @@ test('check 1: a new account makes a routine, sees it on Today and is reminded',
   openApp,
   advanceTimeTo,
 }) => {
-  const page = await openApp({ newProfile: true });
+  const page = await openApp();
   await signUp(page, { email: 'sam@example.org', password: 'plum kettle window' });
   await expect(findHeading(page, 'No routine yet')).toBeVisible();
 
