@@ -1,5 +1,3 @@
-// Other imports run on first use, and `createMonitoring` needs Expo's `import()`.
-import 'expo';
 import { startApp } from './src/start-app';
 import { createMonitoring } from './src/device/monitoring/adapter';
 import { getApiUrl } from './src/device/network/api-url';
