@@ -3,6 +3,7 @@ import { renderNote } from '@steady/dev/assistant/render-note';
 import { createTestAccount } from '@steady/dev/testing/test-account';
 import { createRecordReader } from '@steady/server/records/find-records';
 import { reloadApp } from '../support/app-activity';
+import { chooseFile } from '../support/choose-file';
 import { expect, goOffline, test } from '../support/fixtures';
 
 const getMessageBox = (page) => page.getByRole('textbox', { name: 'Message to Alba' });
@@ -27,9 +28,7 @@ async function createAccountWithMessages(server, texts) {
 
 async function choosePhoto(page, name, buffer) {
   await pressButton(page, 'Attach a photo');
-  const fileChooser = page.waitForEvent('filechooser');
-  await pressButton(page, 'Choose photo');
-  await (await fileChooser).setFiles({ name, mimeType: 'image/jpeg', buffer });
+  await chooseFile(page, 'Choose photo', { name, mimeType: 'image/jpeg', buffer });
 }
 
 test('check 2: after 20 messages the upgrade sheet appears and nothing is sent', async ({

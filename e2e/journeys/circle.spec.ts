@@ -1,3 +1,4 @@
+import { buildCheckInEdit } from '@steady/dev/testing/insight-records';
 import { createTestAccount } from '@steady/dev/testing/test-account';
 import { linkAccounts } from '@steady/dev/testing/test-links';
 import { expect, goOffline, test } from '../support/fixtures';
@@ -9,22 +10,7 @@ const getSection = (page, title) => page.getByRole('listitem').filter({ hasText:
 async function createPeople(server) {
   const sam = await createTestAccount(server);
   const alex = await createTestAccount(server, { displayName: 'Alex', role: 'caregiver' });
-  await sam.writeEdits([
-    {
-      entity: 'emotionEntry',
-      id: 'morning',
-      data: {
-        date: '2027-06-10',
-        at: server.clock.now(),
-        emotion: 'anxious',
-        intensity: 4,
-        trigger: '',
-        behaviors: [],
-        note: '',
-        onlyMe: false,
-      },
-    },
-  ]);
+  await sam.writeEdits([buildCheckInEdit('2027-06-10T05:00Z', 'anxious', 4)]);
   return { sam, alex };
 }
 

@@ -1,12 +1,9 @@
 import { seedHistory } from '@steady/dev/demo/seed-history';
 import { createTestAccount } from '@steady/dev/testing/test-account';
+import { chooseFile } from '../support/choose-file';
 import { expect, goOffline, test } from '../support/fixtures';
 
-async function pickExportFile(page, file) {
-  const fileChooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: 'Choose an export file' }).click();
-  await (await fileChooser).setFiles(file);
-}
+const pickExportFile = (page, file) => chooseFile(page, 'Choose an export file', file);
 
 test('offline: an export downloads, and restores into a new account', async ({
   server,

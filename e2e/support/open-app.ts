@@ -16,7 +16,7 @@ export async function createAppPage(
   { precacheOnLoad, initScript, ...overrides },
 ) {
   const options = { baseURL: server.url, ...overrides };
-  // A private profile starts faster, but has no code cache, slow file access and no `args`.
+  // A private profile starts faster, but reads files slowly, caches no code and takes no `args`.
   const context =
     isReusable || options.args
       ? await browser.browserType().launchPersistentContext('', options)
